@@ -1,0 +1,52 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@notifee',
+  'nativewind',
+  'sonner-native',
+  'standard-navigation',
+];
+
+/** Tests in these directories import nothing from React Native, so they run once. */
+const NODE_TEST_DIRECTORIES = '/test/(config|db|domain|i18n|theme)/';
+
+const sharedConfig = {
+  roots: ['<rootDir>/test'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/support/emptyModule.ts',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [NODE_TEST_DIRECTORIES],
+    setupFiles: ['<rootDir>/test/support/setupHermes.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testRegex: `${NODE_TEST_DIRECTORIES}.*\\.test\\.ts$`,
+      setupFiles: ['<rootDir>/test/support/setupHermes.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
