@@ -1,0 +1,64 @@
+import type { DayKey } from './day';
+import type { Moment } from './moment';
+
+export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
+export type MoodScore = (typeof MOOD_SCORES)[number];
+
+/** Maximum lengths, in the unit of `countCharacters`. */
+export const TEXT_LIMITS = {
+  entryTitle: 120,
+  entryBody: 50_000,
+  moodNote: 280,
+  tagName: 30,
+  gratitudeItem: 200,
+} as const;
+
+export interface Tag {
+  id: string;
+  name: string;
+  emoji: string | null;
+  archived: boolean;
+  createdAt: number;
+}
+
+export interface MoodLog {
+  id: string;
+  moment: Moment;
+  score: MoodScore;
+  tagIds: string[];
+  note: string | null;
+}
+
+/** The fields that the user edits. A `moodScore` is stored as a mood log that the entry owns. */
+export interface EntryContent {
+  moment: Moment;
+  title: string;
+  body: string;
+  moodScore: MoodScore | null;
+  tagIds: string[];
+}
+
+export interface Entry extends EntryContent {
+  id: string;
+}
+
+/** An entry as lists show it: `preview` is an excerpt of the body. */
+export interface EntrySummary extends Omit<Entry, 'body'> {
+  preview: string;
+}
+
+export type GratitudeItems = [string, string, string];
+
+export interface GratitudeNote {
+  id: string;
+  day: DayKey;
+  items: GratitudeItems;
+}
+
+/** One row of a day's timeline. A mood log that an entry owns appears only as that entry. */
+export type TimelineItem = ({ type: 'entry' } & EntrySummary) | ({ type: 'moodLog' } & MoodLog);
+
+/** Rounds a mean of scores half up to the nearest score. */
+export function roundMoodScore(meanScore: number): MoodScore {
+  return MOOD_SCORES.findLast((score) => meanScore >= score - 0.5) ?? 1;
+}

@@ -1,0 +1,27 @@
+export type Direction = 'ltr' | 'rtl';
+
+// With the `u` flag, a surrogate range matches only unpaired surrogates.
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufeff]/;
+
+/** Removes NUL, at which SQLite on iOS truncates text, and unpaired surrogates. */
+export function sanitizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '');
+}
+
+/** Counts code points, as SQLite's `length` does. Every text limit uses this unit. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
+}
+
+export function isBlank(text: string): boolean {
+  return !/[^\s\0]/.test(text);
+}
+
+/** Returns the direction of the first letter of `text`, or null when it has no letter. */
+export function detectTextDirection(text: string): Direction | null {
+  const firstLetter = /\p{L}/u.exec(text)?.[0];
+  if (firstLetter === undefined) return null;
+  return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
+}

@@ -1,0 +1,7 @@
+import type { IconId } from '@/domain/settings';
+
+export interface AppIcons {
+  isSupported(): boolean;
+  /** Does nothing when `iconId` is already active. iOS shows an alert; Android may close the app. */
+  setIcon(iconId: IconId): Promise<void>;
+}

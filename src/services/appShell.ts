@@ -1,0 +1,7 @@
+export interface AppShell {
+  /** The user-facing version, such as 1.0.0. */
+  version: string;
+  hideSplashScreen(): void;
+  /** Hides the Android recents thumbnail. Screenshots stay allowed. */
+  protectAppSwitcher(): Promise<void>;
+}

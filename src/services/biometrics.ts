@@ -1,0 +1,13 @@
+export type BiometricType = 'face' | 'fingerprint';
+
+export interface BiometricPrompt {
+  message: string;
+  cancelLabel: string;
+}
+
+export interface Biometrics {
+  /** Resolves to null when the device has no strong biometric enrolled. */
+  getEnrolledType(): Promise<BiometricType | null>;
+  /** Resolves to false on failure or cancellation. The device's own PIN is never accepted. */
+  authenticate(prompt: BiometricPrompt): Promise<boolean>;
+}

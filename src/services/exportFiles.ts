@@ -1,0 +1,19 @@
+/** A partial file. It has its final name only after `commit`. */
+export interface ExportFileWriter {
+  /** Appends `text` as UTF-8. */
+  append(text: string): Promise<void>;
+  /** Closes the file, moves it to its final name and resolves to its URI. */
+  commit(): Promise<string>;
+  /** Closes and deletes the partial file. */
+  discard(): Promise<void>;
+}
+
+export interface ExportFiles {
+  createWriter(fileName: string): Promise<ExportFileWriter>;
+  /** Renders `html` to an A4 PDF and resolves to its URI. */
+  printPdf(html: string, fileName: string): Promise<string>;
+  /** Opens the system share sheet. It resolves the same way when the user cancels. */
+  share(uri: string, mimeType: string): Promise<void>;
+  /** Deletes every export, partial file and print output. */
+  deleteAll(): Promise<void>;
+}
