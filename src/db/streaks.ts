@@ -1,0 +1,44 @@
+import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
+import { calculateStreak, type Streak } from '@/domain/streak';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+export interface StreakSummary extends Streak {
+  lastActiveDay: DayKey | null;
+}
+
+/** Lists the days in `range` that have an entry, a mood log or a gratitude note, ascending. */
+export async function listActiveDays(sql: SqlExecutor, range: DayRange): Promise<DayKey[]> {
+  const bounds = [range.firstDay, range.lastDay];
+  const rows = await sql.query<{ day: DayKey }>(
+    `SELECT day FROM mood_logs WHERE deleted_at IS NULL AND day BETWEEN ? AND ?
+     UNION SELECT day FROM entries WHERE deleted_at IS NULL AND day BETWEEN ? AND ?
+     UNION SELECT day FROM gratitude_notes WHERE day BETWEEN ? AND ?
+     ORDER BY day`,
+    [...bounds, ...bounds, ...bounds],
+  );
+  return rows.map((row) => row.day);
+}
+
+async function calculateStreakSummary(sql: SqlExecutor, today: DayKey): Promise<StreakSummary> {
+  const activeDays = await listActiveDays(sql, { firstDay: MIN_DAY, lastDay: today });
+  return { ...calculateStreak(activeDays, today), lastActiveDay: activeDays.at(-1) ?? null };
+}
+
+export async function refreshStreakCache(sql: SqlExecutor, today: DayKey): Promise<void> {
+  const { current, longest, lastActiveDay } = await calculateStreakSummary(sql, today);
+  await sql.query(
+    `REPLACE INTO streak_cache
+       (row_id, calculated_on_day, current_length, longest_length, last_active_day)
+     VALUES (1, ?, ?, ?, ?)`,
+    [today, current, longest, lastActiveDay],
+  );
+}
+
+export async function getStreakSummary(sql: SqlExecutor, today: DayKey): Promise<StreakSummary> {
+  const [cachedSummary] = await sql.query<StreakSummary>(
+    `SELECT current_length AS current, longest_length AS longest, last_active_day AS lastActiveDay
+     FROM streak_cache WHERE calculated_on_day = ?`,
+    [today],
+  );
+  return cachedSummary ?? calculateStreakSummary(sql, today);
+}

@@ -1,0 +1,29 @@
+import type { Moment } from '@/domain/moment';
+import { getCurrentMoment } from '@/services/clock';
+import type { SqlExecutor } from '@/services/databaseFile';
+import type { Services } from '@/services/services';
+
+import type { Database } from './database';
+import { refreshStreakCache } from './streaks';
+
+/** What a repository needs to write: the open transaction, its time, and a source of ids. */
+export interface Transaction extends SqlExecutor {
+  now: Moment;
+  createId(): string;
+}
+
+export type WriteServices = Pick<Services, 'clock' | 'cryptography'>;
+
+/** The only write path: runs `task` and refreshes the streak cache in one transaction. */
+export function commitWrite<Result>(
+  database: Database,
+  { clock, cryptography }: WriteServices,
+  task: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const now = getCurrentMoment(clock);
+  return database.transact(async (sql) => {
+    const result = await task({ ...sql, now, createId: cryptography.createUuid });
+    await refreshStreakCache(sql, now.day);
+    return result;
+  });
+}

@@ -1,0 +1,34 @@
+import { existsSync, rmSync } from 'node:fs';
+
+import { Database as SqlCipherDatabase } from '@signalapp/sqlcipher';
+
+import type { DatabaseFile, SqlValue } from '@/services/databaseFile';
+
+/** A real SQLCipher file at `filePath`, for Node. */
+export function createSqlCipherFile(filePath: string): DatabaseFile {
+  return {
+    exists: async () => existsSync(filePath),
+
+    async open(keyHex) {
+      const database = new SqlCipherDatabase(filePath);
+      database.exec(`PRAGMA key = "x'${keyHex}'"`);
+      return {
+        execute: async (statements) => database.exec(statements),
+        async query<Row>(statement: string, parameters: SqlValue[] = []) {
+          const preparedStatement = database.prepare(statement);
+          try {
+            // The addon creates rows outside Jest's realm, where `toEqual` rejects their prototypes.
+            return Array.from(preparedStatement.all(parameters)) as Row[];
+          } finally {
+            preparedStatement.close();
+          }
+        },
+        close: async () => database.close(),
+      };
+    },
+
+    async delete() {
+      for (const suffix of ['', '-wal', '-shm']) rmSync(filePath + suffix, { force: true });
+    },
+  };
+}
