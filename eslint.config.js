@@ -127,6 +127,8 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Services and stores are closures, and none of their methods reads `this`.
+      '@typescript-eslint/unbound-method': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-console': 'error',
