@@ -12,6 +12,10 @@ import {
 import { encodeHex } from '@/domain/hex';
 import type { Cryptography } from '@/services/cryptography';
 
+function decodeBase64(base64: string): Uint8Array {
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+}
+
 export const cryptography: Cryptography = {
   createUuid: randomUUID,
 
@@ -28,7 +32,11 @@ export const cryptography: Cryptography = {
 
   async decryptText(keyHex, ciphertext) {
     const key = await AESEncryptionKey.import(keyHex, 'hex');
-    const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key);
-    return new TextDecoder().decode(bytes);
+    // fromCombined is typed to accept base64, but its Android implementation takes only bytes.
+    const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
+    const bytes = await aesDecryptAsync(sealedData, key);
+    // Android returns its whole output buffer, which Cipher may size above the plaintext length.
+    const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(bytes.subarray(0, byteCount));
   },
 };
