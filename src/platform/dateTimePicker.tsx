@@ -1,0 +1,95 @@
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+import type { DayKey } from '@/domain/day';
+import { getTimeOfDay, type TimeOfDay } from '@/domain/moment';
+import { getMomentAt, resolveLocalTime } from '@/services/clock';
+import type { DateTimePicker, DateTimePickerProps } from '@/services/dateTimePicker';
+
+import { clock } from './clock';
+
+// The native pickers exchange instants in the device's current time zone. Every conversion goes
+// through `clock`, because the local getters of `Date` keep the zone that Hermes started with.
+
+/** No time zone changed its offset on this day, so every time of day exists on it. */
+const TIME_MODE_DAY: DayKey = '2020-01-08';
+
+function createDate(day: DayKey, time: TimeOfDay): Date {
+  return new Date(resolveLocalTime(clock, day, time).timestamp);
+}
+
+function createNativeProps({ mode, value, maxDay }: DateTimePickerProps) {
+  if (mode === 'time') return { mode, value: createDate(TIME_MODE_DAY, value) };
+  return {
+    mode,
+    value: createDate(value, '12:00'),
+    maximumDate: maxDay === undefined ? undefined : createDate(maxDay, '23:59'),
+  };
+}
+
+function formatValue(mode: DateTimePickerProps['mode'], date: Date): string {
+  const moment = getMomentAt(clock, date.getTime());
+  return mode === 'date' ? moment.day : getTimeOfDay(moment);
+}
+
+/** UIDatePicker takes its digits and its hour cycle only from the locale identifier. */
+function createLocaleIdentifier({ language, is24Hour }: DateTimePickerProps): string {
+  const hourCycle = is24Hour ? 'h23' : 'h12';
+  const numberingSystem = language === 'ar' ? 'arab' : 'latn';
+  return `${language}@hours=${hourCycle};numbers=${numberingSystem}`;
+}
+
+function SpinnerPicker(props: DateTimePickerProps) {
+  return (
+    <NativePicker
+      {...createNativeProps(props)}
+      display="spinner"
+      locale={createLocaleIdentifier(props)}
+      themeVariant={props.colorScheme}
+      accessibilityLabel={props.accessibilityLabel}
+      style={{ alignSelf: 'center' }}
+      onValueChange={(_event, date) => props.onChange(formatValue(props.mode, date))}
+    />
+  );
+}
+
+/** The library's own component reopens its dialog, losing the selection, on each parent render. */
+function DialogPicker(props: DateTimePickerProps) {
+  const { mode } = props;
+  const getOptions = useEffectEvent(() => ({
+    ...createNativeProps(props),
+    is24Hour: props.is24Hour,
+  }));
+  const reportResult = useEffectEvent((date: Date | null) =>
+    date ? props.onChange(formatValue(mode, date)) : props.onDismiss(),
+  );
+
+  useEffect(() => {
+    let isOpen = true;
+    function handleClose(date: Date | null) {
+      if (!isOpen) return;
+      isOpen = false;
+      reportResult(date);
+    }
+
+    DateTimePickerAndroid.open({
+      ...getOptions(),
+      onValueChange: (_event, date) => handleClose(date),
+      onDismiss: () => handleClose(null),
+      onError: () => handleClose(null),
+    });
+    return () => {
+      // `dismiss` rejects when the activity, and with it the dialog, is already gone.
+      if (isOpen) DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+      isOpen = false;
+    };
+  }, [mode]);
+
+  return null;
+}
+
+export const dateTimePicker: DateTimePicker =
+  Platform.OS === 'ios'
+    ? { presentation: 'inline', Picker: SpinnerPicker }
+    : { presentation: 'dialog', Picker: DialogPicker };

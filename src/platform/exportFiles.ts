@@ -1,0 +1,82 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns a thrown file error into a rejection. */
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { ExportFiles } from '@/services/exportFiles';
+
+import { deleteIfExists } from './deleteIfExists';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** The cache subdirectory that expo-print writes to. */
+const PRINT_DIRECTORY_NAME = 'Print';
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** Android ignores this option and takes its margins from the document's `@page` rule. */
+// eslint-disable-next-line no-restricted-syntax -- Paper margins do not mirror.
+const IOS_MARGINS_POINTS = { top: 48, bottom: 48, left: 48, right: 48 };
+const PRINT_TIMEOUT_MILLISECONDS = 180_000;
+
+function prepareExportDirectory(): Directory {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+async function moveToExportDirectory(sourceUri: string, fileName: string): Promise<string> {
+  const destination = new File(prepareExportDirectory(), fileName);
+  await new File(sourceUri).move(destination, { overwrite: true });
+  return destination.uri;
+}
+
+/** expo-print never settles when its web view crashes, so the call has a timeout. */
+function renderPdf(html: string): Promise<{ uri: string }> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`PDF rendering timed out after ${PRINT_TIMEOUT_MILLISECONDS} ms.`)),
+      PRINT_TIMEOUT_MILLISECONDS,
+    );
+    printToFileAsync({
+      html,
+      ...A4_SIZE_POINTS,
+      margins: IOS_MARGINS_POINTS,
+    })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+function appendText(file: File, text: string): void {
+  // On a full iOS disk a handle throws, whereas File.write raises an Objective-C exception.
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
+
+export const exportFiles: ExportFiles = {
+  async createWriter(fileName) {
+    const partialFile = new File(prepareExportDirectory(), `${randomUUID()}.partial`);
+    partialFile.create();
+    return {
+      append: async (text) => appendText(partialFile, text),
+      commit: () => moveToExportDirectory(partialFile.uri, fileName),
+      discard: async () => deleteIfExists(partialFile),
+    };
+  },
+
+  async printPdf(html, fileName) {
+    const { uri } = await renderPdf(html);
+    return moveToExportDirectory(uri, fileName);
+  },
+
+  share: (uri, mimeType) => shareAsync(uri, { mimeType }),
+
+  async deleteAll() {
+    deleteIfExists(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+    deleteIfExists(new Directory(Paths.cache, PRINT_DIRECTORY_NAME));
+  },
+};

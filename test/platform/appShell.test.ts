@@ -1,0 +1,27 @@
+import { hide } from 'expo-splash-screen';
+import { Platform } from 'react-native';
+
+import { appShell } from '@/platform/appShell';
+
+import { DevicePrivacy } from '../../modules/device-privacy';
+
+jest.mock('expo', () => jest.requireActual('./mockExpoModules').mockExpoModules());
+jest.mock('expo-application', () => ({ nativeApplicationVersion: '1.2.3' }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
+test('reports the version of the installed binary', () => {
+  expect(appShell.version).toBe('1.2.3');
+});
+
+test('hides the splash screen', () => {
+  appShell.hideSplashScreen();
+
+  expect(hide).toHaveBeenCalledTimes(1);
+});
+
+test('hides the recents thumbnail on Android only', async () => {
+  await appShell.protectAppSwitcher();
+
+  const expectedCallCount = Platform.OS === 'android' ? 1 : 0;
+  expect(DevicePrivacy.hideRecentsThumbnail).toHaveBeenCalledTimes(expectedCallCount);
+});

@@ -1,0 +1,70 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { importFiles } from '@/platform/importFiles';
+
+jest.mock('expo-application', () => ({ applicationId: 'app.maknun.journal' }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+function createFile(...pathSegments) {
+  const file = new File(...pathSegments);
+  file.create({ intermediates: true });
+  file.write('abc');
+  return file;
+}
+
+function mockPickedFile() {
+  const file = createFile(Paths.cache, 'DocumentPicker', 'copy.json');
+  const assets = [{ uri: file.uri, name: 'journal.json', size: undefined }];
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+  return file;
+}
+
+afterEach(async () => {
+  await importFiles.deleteAll();
+  jest.restoreAllMocks();
+});
+
+test('resolves to null when the user cancels', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await importFiles.pickFile()).toBeNull();
+});
+
+test('reports the original name, and the size even when the provider omits it', async () => {
+  mockPickedFile();
+
+  expect(await importFiles.pickFile()).toMatchObject({ name: 'journal.json', byteCount: 3 });
+});
+
+test('reads the bytes of the picked file', async () => {
+  mockPickedFile();
+
+  const pickedFile = await importFiles.pickFile();
+
+  expect(Array.from(await pickedFile.readBytes())).toEqual([97, 98, 99]);
+});
+
+test('rejects when the picker cannot copy the file', async () => {
+  getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document'));
+
+  await expect(importFiles.pickFile()).rejects.toThrow('Failed to read');
+});
+
+test("deleteAll removes the library's copy", async () => {
+  const copy = mockPickedFile();
+
+  await importFiles.deleteAll();
+
+  expect(copy.exists).toBe(false);
+});
+
+test('deleteAll removes the copy that iOS made', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const copy = createFile(Paths.document.parentDirectory, 'tmp/app.maknun.journal-Inbox/a.json');
+
+  await importFiles.deleteAll();
+
+  expect(copy.exists).toBe(false);
+});

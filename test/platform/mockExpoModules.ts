@@ -1,0 +1,13 @@
+const deviceModules: Record<string, Record<string, jest.Mock>> = {
+  DeviceClock: { getUptimeMilliseconds: jest.fn(), getUtcOffsetSeconds: jest.fn() },
+  DevicePrivacy: { excludeFromBackup: jest.fn(), hideRecentsThumbnail: jest.fn() },
+};
+
+/** A `jest.mock('expo')` factory result in which the Swift and Kotlin of modules/device-* are mocks. */
+export function mockExpoModules() {
+  const expo = jest.requireActual('expo');
+  return {
+    ...expo,
+    requireNativeModule: (name: string) => deviceModules[name] ?? expo.requireNativeModule(name),
+  };
+}
