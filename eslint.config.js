@@ -80,7 +80,7 @@ const RESTRICTED_SYNTAX = [
   ['Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]', 'Use a colour of theme/tokens.json.'],
   ['JSXText[value=/[A-Za-z\u0621-\u064a]/]', 'Move this text to the catalogs in src/i18n.'],
   [
-    'JSXAttribute[name.name=/^(accessibilityLabel|accessibilityHint|label|message|placeholder|title)$/] > Literal',
+    'JSXAttribute[name.name=/^(aria-label|accessibilityLabel|accessibilityHint|label|message|placeholder|title)$/] > Literal',
     'Move this text to the catalogs in src/i18n.',
   ],
   [

@@ -1,0 +1,8 @@
+export const about = {
+  ar: {
+    title: 'عن مكنون',
+  },
+  en: {
+    title: 'About Maknun',
+  },
+};

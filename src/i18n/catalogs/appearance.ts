@@ -1,0 +1,8 @@
+export const appearance = {
+  ar: {
+    title: 'المظهر',
+  },
+  en: {
+    title: 'Appearance',
+  },
+};

@@ -1,0 +1,1 @@
+export const gratitude = { ar: {}, en: {} };

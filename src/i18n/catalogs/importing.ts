@@ -1,0 +1,8 @@
+export const importing = {
+  ar: {
+    title: 'الاستيراد',
+  },
+  en: {
+    title: 'Import',
+  },
+};

@@ -1,0 +1,73 @@
+export const storage = {
+  ar: {
+    other: {
+      title: 'تعذّر فتح يومياتك',
+      message:
+        'لم يستجب التخزين الآمن في الجهاز، ولم يتغير شيء في يومياتك. إن تكرر ذلك فقد تفيد إعادة تشغيل الجهاز.',
+    },
+    missingKey: {
+      title: 'مفتاح اليوميات مفقود',
+      message:
+        'اليوميات موجودة على الجهاز، لكن مفتاح تشفيرها لم يعد في التخزين الآمن، ولا تُقرأ من دونه. لم نغيّر فيها شيئًا.',
+    },
+    corrupt: {
+      title: 'ملف اليوميات تالف',
+      message:
+        'تعذّرت قراءة الملف، وتركناه كما هو. إن كانت لديك نسخة مصدَّرة فيمكن استيرادها بعد البدء من جديد.',
+    },
+    diskFull: {
+      title: 'مساحة الجهاز ممتلئة',
+      message: 'يومياتك سليمة، لكن فتحها يحتاج إلى إخلاء بعض المساحة.',
+    },
+    newerVersion: {
+      title: 'يلزم تحديث مكنون',
+      message: 'حُفظت يومياتك بإصدار أحدث من التطبيق. ستجدها كما تركتها بعد التحديث.',
+    },
+    resetFailed: {
+      title: 'لم يكتمل المسح',
+      message: 'تعذّر حذف ملف اليوميات، وما بقي منه مشفّر ومقفل.',
+    },
+    resetMessage:
+      'إن لم تنجح إعادة المحاولة فيمكنك مسح اليوميات والبدء من جديد، ثم استيراد نسخة مصدَّرة إن وُجدت.',
+    crash: {
+      title: 'حدث خطأ غير متوقع',
+      message: 'يومياتك سليمة، وما كان قيد الكتابة حُفظ مسودةً.',
+    },
+  },
+  en: {
+    other: {
+      title: 'Your journal didn’t open',
+      message:
+        'The phone’s secure storage didn’t respond. Nothing has changed. If this happens again, restart your phone.',
+    },
+    missingKey: {
+      title: 'The journal’s key is missing',
+      message:
+        'Your journal is on this phone, but its encryption key is no longer in secure storage and it can’t be read without it. Nothing has been changed.',
+    },
+    corrupt: {
+      title: 'The journal’s file is damaged',
+      message:
+        'The file can’t be read and has been left as it is. If you have an export, you can import it after starting over.',
+    },
+    diskFull: {
+      title: 'Your phone is full',
+      message: 'Your journal is safe. Free some space to open it.',
+    },
+    newerVersion: {
+      title: 'Maknun needs an update',
+      message:
+        'Your journal was saved by a newer version of the app. It will be just as you left it after you update.',
+    },
+    resetFailed: {
+      title: 'Erasing didn’t finish',
+      message: 'The journal’s file couldn’t be deleted. Whatever remains is encrypted and locked.',
+    },
+    resetMessage:
+      'If trying again doesn’t help, you can erase the journal and start over, then import an export if you have one.',
+    crash: {
+      title: 'Something went wrong',
+      message: 'Your journal is safe, and anything you were writing is kept as a draft.',
+    },
+  },
+};

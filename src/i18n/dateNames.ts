@@ -1,0 +1,81 @@
+const ar = {
+  months: {
+    hijri: [
+      'محرم',
+      'صفر',
+      'ربيع الأول',
+      'ربيع الآخر',
+      'جمادى الأولى',
+      'جمادى الآخرة',
+      'رجب',
+      'شعبان',
+      'رمضان',
+      'شوال',
+      'ذو القعدة',
+      'ذو الحجة',
+    ],
+    gregorian: [
+      'يناير',
+      'فبراير',
+      'مارس',
+      'أبريل',
+      'مايو',
+      'يونيو',
+      'يوليو',
+      'أغسطس',
+      'سبتمبر',
+      'أكتوبر',
+      'نوفمبر',
+      'ديسمبر',
+    ],
+  },
+  weekdays: {
+    long: ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت'],
+    short: ['أحد', 'اثنين', 'ثلاثاء', 'أربعاء', 'خميس', 'جمعة', 'سبت'],
+  },
+  beforeNoon: 'ص',
+  afterNoon: 'م',
+  comma: '، ',
+};
+
+const en: typeof ar = {
+  months: {
+    hijri: [
+      'Muharram',
+      'Safar',
+      'Rabi’ I',
+      'Rabi’ II',
+      'Jumada I',
+      'Jumada II',
+      'Rajab',
+      'Sha’ban',
+      'Ramadan',
+      'Shawwal',
+      'Dhu al-Qa’dah',
+      'Dhu al-Hijjah',
+    ],
+    gregorian: [
+      'January',
+      'February',
+      'March',
+      'April',
+      'May',
+      'June',
+      'July',
+      'August',
+      'September',
+      'October',
+      'November',
+      'December',
+    ],
+  },
+  weekdays: {
+    long: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+    short: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+  },
+  beforeNoon: 'AM',
+  afterNoon: 'PM',
+  comma: ', ',
+};
+
+export const DATE_NAMES = { ar, en };

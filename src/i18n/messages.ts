@@ -1,0 +1,56 @@
+import type { Language } from '@/domain/settings';
+
+import { about } from './catalogs/about';
+import { appearance } from './catalogs/appearance';
+import { common } from './catalogs/common';
+import { deleted } from './catalogs/deleted';
+import { editor } from './catalogs/editor';
+import { exporting } from './catalogs/exporting';
+import { gratitude } from './catalogs/gratitude';
+import { importing } from './catalogs/importing';
+import { insights } from './catalogs/insights';
+import { journal } from './catalogs/journal';
+import { lock } from './catalogs/lock';
+import { mood } from './catalogs/mood';
+import { onboarding } from './catalogs/onboarding';
+import { onThisDay } from './catalogs/onThisDay';
+import { premium } from './catalogs/premium';
+import { reminders } from './catalogs/reminders';
+import { settings } from './catalogs/settings';
+import { storage } from './catalogs/storage';
+import { tags } from './catalogs/tags';
+import { today } from './catalogs/today';
+import { widgets } from './catalogs/widgets';
+
+const CATALOGS = {
+  about,
+  appearance,
+  common,
+  deleted,
+  editor,
+  exporting,
+  gratitude,
+  importing,
+  insights,
+  journal,
+  lock,
+  mood,
+  onboarding,
+  onThisDay,
+  premium,
+  reminders,
+  settings,
+  storage,
+  tags,
+  today,
+  widgets,
+};
+
+/** Arabic is written first, so it defines the keys. A test holds English to the same keys. */
+export type Messages = { [Name in keyof typeof CATALOGS]: (typeof CATALOGS)[Name]['ar'] };
+
+export function getMessages(language: Language): Record<string, object> {
+  return Object.fromEntries(
+    Object.entries(CATALOGS).map(([name, catalog]) => [name, catalog[language]]),
+  );
+}

@@ -1,0 +1,24 @@
+import type { FontName } from './fonts';
+
+interface TextStyle {
+  fontFamily: FontName;
+  fontSize: number;
+  lineHeight: number;
+}
+
+// Arabic needs these tall lines: tighter ones clip its diacritics and descenders.
+export const TEXT_STYLES = {
+  display: { fontFamily: 'naskhSemibold', fontSize: 32, lineHeight: 52 },
+  title: { fontFamily: 'naskhSemibold', fontSize: 23, lineHeight: 36 },
+  journal: { fontFamily: 'naskh', fontSize: 18, lineHeight: 32 },
+  preview: { fontFamily: 'naskh', fontSize: 16, lineHeight: 28 },
+  headline: { fontFamily: 'sansSemibold', fontSize: 16, lineHeight: 25 },
+  body: { fontFamily: 'sans', fontSize: 15, lineHeight: 24 },
+  label: { fontFamily: 'sansMedium', fontSize: 14, lineHeight: 22 },
+  caption: { fontFamily: 'sans', fontSize: 13, lineHeight: 20 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** The font scale limit for text in a control that cannot grow, such as a tab or a calendar cell. */
+export const FIXED_CONTROL_FONT_SCALE = 1.3;
