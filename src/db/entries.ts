@@ -38,7 +38,7 @@ async function saveOwnedMoodLog(transaction: Transaction, entry: Entry): Promise
   return id;
 }
 
-/** Inserts `entry`, or replaces the content of the entry with its id. */
+/** Inserts `entry`, or replaces and restores the entry with its id. */
 export async function saveEntry(transaction: Transaction, entry: Entry): Promise<void> {
   const { id, moment } = entry;
   const title = sanitizeText(entry.title).trim();
@@ -51,7 +51,8 @@ export async function saveEntry(transaction: Transaction, entry: Entry): Promise
      VALUES (?, ?, ?, ?, (SELECT row_id FROM mood_logs WHERE id = ?), ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET day = excluded.day, timestamp = excluded.timestamp,
        utc_offset_minutes = excluded.utc_offset_minutes, mood_log_row_id = excluded.mood_log_row_id,
-       updated_at = excluded.updated_at, title = excluded.title, body = excluded.body`,
+       updated_at = excluded.updated_at, title = excluded.title, body = excluded.body,
+       deleted_at = NULL`,
     [
       id,
       moment.day,

@@ -4,7 +4,7 @@ import { isBlank, sanitizeText } from '@/domain/text';
 import { replaceTagLinks } from './tagLinks';
 import type { Transaction } from './write';
 
-/** Inserts `moodLog`, or replaces the content of the log with its id. */
+/** Inserts `moodLog`, or replaces and restores the log with its id. */
 export async function saveMoodLog(transaction: Transaction, moodLog: MoodLog): Promise<void> {
   const { id, moment, score, note, tagIds } = moodLog;
   await transaction.query(
@@ -12,7 +12,7 @@ export async function saveMoodLog(transaction: Transaction, moodLog: MoodLog): P
      VALUES (?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET day = excluded.day, timestamp = excluded.timestamp,
        utc_offset_minutes = excluded.utc_offset_minutes, score = excluded.score,
-       note = excluded.note, updated_at = excluded.updated_at`,
+       note = excluded.note, updated_at = excluded.updated_at, deleted_at = NULL`,
     [
       id,
       moment.day,

@@ -1,6 +1,5 @@
 import type { Tag } from '@/domain/records';
-import { normalizeSearchText } from '@/domain/search';
-import { sanitizeText } from '@/domain/text';
+import { cleanTagName, normalizeTagName } from '@/domain/tags';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import type { Transaction } from './write';
@@ -18,12 +17,12 @@ export async function listTags(sql: SqlExecutor): Promise<Tag[]> {
 /** Resolves to the id of the new tag. Rejects when another tag has the same normalized name. */
 export async function createTag(transaction: Transaction, content: TagContent): Promise<string> {
   const id = transaction.createId();
-  const name = sanitizeText(content.name).trim();
+  const name = cleanTagName(content.name);
   const { timestamp } = transaction.now;
   await transaction.query(
     `INSERT INTO tags (id, name, normalized_name, emoji, archived, created_at, updated_at)
      VALUES (?, ?, ?, ?, 0, ?, ?)`,
-    [id, name, normalizeSearchText(name), content.emoji, timestamp, timestamp],
+    [id, name, normalizeTagName(name), content.emoji, timestamp, timestamp],
   );
   return id;
 }
@@ -32,13 +31,13 @@ export async function updateTag(
   transaction: Transaction,
   tag: Omit<Tag, 'createdAt'>,
 ): Promise<void> {
-  const name = sanitizeText(tag.name).trim();
+  const name = cleanTagName(tag.name);
   await transaction.query(
     `UPDATE tags SET name = ?, normalized_name = ?, emoji = ?, archived = ?, updated_at = ?
      WHERE id = ?`,
     [
       name,
-      normalizeSearchText(name),
+      normalizeTagName(name),
       tag.emoji,
       Number(tag.archived),
       transaction.now.timestamp,

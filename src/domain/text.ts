@@ -25,3 +25,11 @@ export function detectTextDirection(text: string): Direction | null {
   if (firstLetter === undefined) return null;
   return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
 }
+
+const EXCERPT_LENGTH = 240;
+
+/** Returns the start of `text` with each run of white space replaced by one space. */
+export function createSingleLineExcerpt(text: string): string {
+  // Slicing can split a surrogate pair, whose remaining half `sanitizeText` removes.
+  return sanitizeText(text.trim().slice(0, EXCERPT_LENGTH)).replace(/\s+/g, ' ');
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { countCharacters } from '@/domain/text';
+
+import { AppText } from './AppText';
+
+const VISIBLE_FROM_RATIO = 0.8;
+
+/** Appears near `limit`. Inputs have no `maxLength`, because it would cut pasted text silently. */
+export function CharacterCounter({ text, limit }: { text: string; limit: number }) {
+  const { t } = useTranslation();
+  const value = countCharacters(text);
+  if (value < limit * VISIBLE_FROM_RATIO) return null;
+
+  const isOverLimit = value > limit;
+  return (
+    <AppText
+      variant="caption"
+      align="end"
+      color={isOverLimit ? 'danger' : 'textSubtle'}
+      aria-live={isOverLimit ? 'polite' : 'off'}
+    >
+      {t(isOverLimit ? 'common.overLimit' : 'common.countOfLimit', { value, limit })}
+    </AppText>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Overlay } from './Overlay';
+
+interface DialogProps {
+  isOpen: boolean;
+  onClose: () => void;
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** The caller closes the dialog. */
+  onConfirm: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog(props: DialogProps) {
+  const { t } = useTranslation();
+  const { isOpen, onClose, icon, title, message, isDestructive = false, children } = props;
+  const tone = isDestructive ? 'danger' : 'primary';
+  return (
+    <Overlay placement="center" isOpen={isOpen} onClose={onClose}>
+      <View
+        role="alertdialog"
+        className="m-6 w-11/12 max-w-sm shrink self-center rounded-sheet bg-surface"
+      >
+        <ScrollView contentContainerClassName="gap-2 p-6" alwaysBounceVertical={false}>
+          <View className="items-center">
+            <IconBadge icon={icon} tone={tone} size={52} />
+          </View>
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+          <AppText color="textMuted" align="center" className="pb-2">
+            {message}
+          </AppText>
+          {children}
+          <Button label={props.confirmLabel} variant={tone} onPress={props.onConfirm} />
+          <Button
+            label={props.cancelLabel ?? t('common.cancel')}
+            variant="plain"
+            onPress={onClose}
+          />
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DraftStatus } from '@/hooks/useDraftAutosave';
+import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function DraftIndicator({ status }: { status: DraftStatus }) {
+  const { t } = useTranslation();
+  if (status === 'idle') return null;
+  const color = status === 'saved' ? 'textSubtle' : 'danger';
+  return (
+    <View className="shrink flex-row items-center gap-1">
+      <Icon name={status === 'saved' ? 'checkmark' : 'alert-circle'} size={14} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        className="shrink"
+        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+      >
+        {t(`common.draft.${status}`)}
+      </AppText>
+    </View>
+  );
+}

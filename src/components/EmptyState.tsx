@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  /** The actions. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  return (
+    <View className="grow items-center justify-center gap-1 px-4 py-3">
+      <Illustration name={illustration} />
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSubtle" align="center" className="max-w-xs">
+        {message}
+      </AppText>
+      {children ? <View className="gap-2 pt-3">{children}</View> : null}
+    </View>
+  );
+}
+
+export function ErrorState({ onRetry }: { onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="warning"
+      title={t('common.loadErrorTitle')}
+      message={t('common.loadErrorMessage')}
+    >
+      <Button label={t('common.retry')} variant="secondary" icon="refresh" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+export function LoadingState() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View className="grow items-center justify-center p-10">
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconBadge, type Tone } from './IconBadge';
+
+interface FeatureRowProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  description: string;
+}
+
+/** An icon badge beside a title and one explanatory line. */
+export function FeatureRow({ icon, tone, title, description }: FeatureRowProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconBadge icon={icon} tone={tone} size={44} />
+      <View className="flex-1">
+        <AppText variant="headline">{title}</AppText>
+        <AppText variant="caption" color="textSubtle">
+          {description}
+        </AppText>
+      </View>
+    </View>
+  );
+}

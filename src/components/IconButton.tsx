@@ -1,0 +1,26 @@
+import type { ColorName } from '@/theme/colors';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color = 'text', disabled }: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      className="h-11 w-11 items-center justify-center"
+      style={disabled && { opacity: 0.3 }}
+    >
+      <Icon name={icon} size={24} color={color} />
+    </Touchable>
+  );
+}

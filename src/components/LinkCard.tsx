@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconBadge, type Tone } from './IconBadge';
+
+interface LinkCardProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  description: string;
+  /** Replaces the chevron. */
+  detail?: string;
+  onPress: () => void;
+}
+
+/** A one-line summary that opens another screen. */
+export function LinkCard({ icon, tone, title, description, detail, onPress }: LinkCardProps) {
+  return (
+    <Card className="flex-row items-center gap-3 px-4 py-3" onPress={onPress}>
+      <IconBadge icon={icon} tone={tone} />
+      <View className="flex-1">
+        <AppText variant="headline">{title}</AppText>
+        <AppText variant="caption" color="textSubtle" numberOfLines={1}>
+          {description}
+        </AppText>
+      </View>
+      {detail ? (
+        <AppText variant="caption" color="textSubtle">
+          {detail}
+        </AppText>
+      ) : (
+        <Icon name="chevron-forward" size={18} color="textSubtle" />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { getMoonPhase } from '@/domain/moonPhase';
+import { useTheme } from '@/theme/ThemeProvider';
+
+const RADIUS = 24;
+
+/** Returns the lit area of a waxing moon centred on the origin: the right limb, then the terminator. */
+function buildLitPath(illuminatedFraction: number): string {
+  const terminatorRadius = RADIUS * Math.abs(1 - 2 * illuminatedFraction);
+  const sweepFlag = illuminatedFraction > 0.5 ? 1 : 0;
+  return `M0 ${-RADIUS}A${RADIUS} ${RADIUS} 0 0 1 0 ${RADIUS}A${terminatorRadius} ${RADIUS} 0 0 ${sweepFlag} 0 ${-RADIUS}z`;
+}
+
+export function Moon({ hijriDayOfMonth, size }: { hijriDayOfMonth: number; size: number }) {
+  const { colors } = useTheme();
+  const { illuminatedFraction, isWaxing } = getMoonPhase(hijriDayOfMonth);
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
+      <G fill={colors.moon}>
+        <Circle r={50} opacity={0.06} />
+        <Circle r={36} opacity={0.09} />
+        <Circle r={RADIUS} opacity={0.12} />
+        <Path d={buildLitPath(illuminatedFraction)} transform={`rotate(${isWaxing ? 20 : 160})`} />
+      </G>
+      <G fill={colors.onSky} opacity={0.5}>
+        <Circle cx={-44} cy={-42} r={1} />
+        <Circle cx={43} cy={-38} r={1.3} />
+        <Circle cx={46} cy={36} r={0.9} />
+      </G>
+    </Svg>
+  );
+}

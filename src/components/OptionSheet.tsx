@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+import type { OverlayState } from '@/hooks/useOverlayState';
+import { useServices } from '@/services/ServicesContext';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { DividedList } from './DividedList';
+import { Icon } from './Icon';
+import { Sheet, SheetBody } from './Sheet';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+interface OptionSheetProps<Value> {
+  sheet: OverlayState;
+  title: string;
+  description?: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A single-choice list that closes when an option is chosen. */
+export function OptionSheet<Value extends string | number>(props: OptionSheetProps<Value>) {
+  const { sheet, title, description, options, value, onChange } = props;
+  const { haptics } = useServices();
+
+  function selectOption(option: Option<Value>) {
+    haptics.play('selection');
+    sheet.close();
+    onChange(option.value);
+  }
+
+  return (
+    <Sheet isOpen={sheet.isOpen} onClose={sheet.close}>
+      <SheetBody title={title}>
+        {description ? <AppText color="textMuted">{description}</AppText> : null}
+        <Card className="px-4">
+          <DividedList>
+            {options.map((option) => {
+              const isSelected = option.value === value;
+              return (
+                <Touchable
+                  key={option.value}
+                  role="radio"
+                  aria-checked={isSelected}
+                  onPress={() => selectOption(option)}
+                  className="min-h-14 flex-row items-center gap-3 py-2"
+                >
+                  <View className="flex-1">
+                    <AppText font="sansMedium">{option.label}</AppText>
+                    {option.description ? (
+                      <AppText variant="caption" color="textSubtle">
+                        {option.description}
+                      </AppText>
+                    ) : null}
+                  </View>
+                  <Icon
+                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                    size={24}
+                    color={isSelected ? 'primary' : 'textSubtle'}
+                  />
+                </Touchable>
+              );
+            })}
+          </DividedList>
+        </Card>
+      </SheetBody>
+    </Sheet>
+  );
+}

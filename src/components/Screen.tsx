@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppNavigation } from '@/hooks/navigation';
+import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface ScreenProps {
+  title: string;
+  /** A control at the end edge of the header. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** A tab's screen, under a large title. */
+export function TabScreen({ title, action, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <View className="flex-row items-center gap-3 px-5 pb-1 pt-2">
+        <AppText
+          role="heading"
+          variant="display"
+          className="flex-1"
+          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A screen above the tabs. An editor has a close button in place of the back button. */
+export function StackScreen({
+  title,
+  action,
+  isEditor = false,
+  children,
+}: ScreenProps & { isEditor?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: isEditor ? 0 : insets.bottom }}
+    >
+      <View className="min-h-[60px] flex-row items-center gap-2 pe-4 ps-2">
+        <View className="min-w-11 grow basis-0 items-start">
+          <IconButton
+            icon={isEditor ? 'close' : 'chevron-back'}
+            label={t(isEditor ? 'common.close' : 'common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+        <AppText
+          role="heading"
+          variant="headline"
+          align="center"
+          className="max-w-[56%]"
+          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        <View className="grow basis-0 flex-row items-center justify-end">{action}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The scrolling content of a screen, with the standard gutter and gap. */
+export function ScreenScroll({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow gap-3 px-5 pb-6 pt-2"
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+
+import { useServices } from '@/services/ServicesContext';
+import { useTheme } from '@/theme/ThemeProvider';
+import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  isIconOnly?: boolean;
+}
+
+interface SegmentedControlProps<Value> {
+  segments: Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+
+  function selectSegment(segment: Segment<Value>) {
+    haptics.play('selection');
+    onChange(segment.value);
+  }
+
+  return (
+    <View role="radiogroup" className="flex-row rounded-field bg-surfaceMuted p-0.5">
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        const color = isSelected ? 'primary' : 'textSubtle';
+        return (
+          <Touchable
+            key={segment.value}
+            role="radio"
+            aria-label={segment.accessibilityLabel ?? segment.label}
+            aria-checked={isSelected}
+            onPress={() => selectSegment(segment)}
+            className={`min-h-11 min-w-12 flex-row items-center justify-center gap-1 rounded-[14px] px-1 ${
+              segment.isIconOnly ? '' : 'flex-1'
+            } ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+            style={isSelected && { boxShadow: `0 1px 4px ${colors.shadow}` }}
+          >
+            {segment.icon && (
+              <Icon name={segment.icon} size={segment.isIconOnly ? 20 : 13} color={color} />
+            )}
+            {!segment.isIconOnly && (
+              <AppText
+                variant="label"
+                color={color}
+                align="center"
+                className="shrink"
+                maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+              >
+                {segment.label}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

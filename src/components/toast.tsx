@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+
+import { classifyStorageError } from '@/domain/storageFailure';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconBadge } from './IconBadge';
+
+const TOAST_DURATION_MILLISECONDS = 5_000;
+
+/** Keeps a screen's Save button reachable while an error is shown. */
+const HEADER_CLEARANCE = 56;
+
+interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+function Toast({ message, isError = false, action }: ToastOptions) {
+  const { colors } = useTheme();
+
+  function runAction() {
+    dismissToasts();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      role="alert"
+      onLayout={() => AccessibilityInfo.announceForAccessibility(message)}
+      className="mx-4 min-h-14 flex-row items-center gap-3 rounded-button border border-border bg-surface px-3 py-1.5"
+      style={{ boxShadow: `0 8px 24px ${colors.skyShade}` }}
+    >
+      <IconBadge
+        icon={isError ? 'alert-circle' : 'checkmark-circle'}
+        tone={isError ? 'danger' : 'primary'}
+        size={32}
+      />
+      <AppText variant="label" className="flex-1">
+        {message}
+      </AppText>
+      {action && (
+        <Button label={action.label} variant="secondary" size="small" onPress={runAction} />
+      )}
+    </View>
+  );
+}
+
+export function getSaveErrorKey(error: unknown) {
+  return classifyStorageError(error) === 'diskFull' ? 'common.diskFullError' : 'common.saveError';
+}
+
+function SaveErrorToast({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  return <Toast isError message={t(getSaveErrorKey(error))} />;
+}
+
+export function showToast(options: ToastOptions): void {
+  toast.custom(<Toast {...options} />);
+}
+
+export function showSaveErrorToast(error: unknown): void {
+  toast.custom(<SaveErrorToast error={error} />);
+}
+
+export function dismissToasts(): void {
+  toast.dismiss();
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  // The full-window overlay of iOS would draw above the lock screen.
+  return (
+    <Toaster
+      fullWindowOverlay={false}
+      position="top-center"
+      offset={insets.top + HEADER_CLEARANCE}
+      visibleToasts={1}
+      duration={TOAST_DURATION_MILLISECONDS}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { Calendar } from '@/domain/calendar';
+import type { DayKey } from '@/domain/day';
+
+export type TabRoutes = {
+  Today: undefined;
+  Journal: undefined;
+  Insights: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without `entryId` it opens a new entry, dated `day` or now. */
+  EntryEditor: { entryId?: string; day?: DayKey };
+  Gratitude: { day: DayKey };
+  OnThisDay: { calendar: Calendar };
+  ChangePasscode: undefined;
+  EnableBiometrics: undefined;
+  Tags: undefined;
+  RecentlyDeleted: undefined;
+  Appearance: undefined;
+  Export: undefined;
+  Import: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}
