@@ -1,0 +1,63 @@
+import { BlurView } from 'expo-blur';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Mark } from '@/components/Mark';
+import { dismissToasts } from '@/components/toast';
+import { useIsLocked } from '@/hooks/JournalContext';
+import { useAppStatus } from '@/hooks/useAppStatus';
+import { useSettings } from '@/hooks/useSettings';
+
+import { LockScreen } from './LockScreen';
+import { useSession } from './SessionProvider';
+
+/** Stays mounted and is not animated, so it is drawn before the system takes its snapshot. */
+function AppSwitcherCover({ isVisible }: { isVisible: boolean }) {
+  return (
+    <View
+      testID="app-switcher-cover"
+      aria-hidden={!isVisible}
+      className="absolute inset-0 items-center justify-center"
+      style={{ opacity: isVisible ? 1 : 0, pointerEvents: 'none' }}
+    >
+      <BlurView intensity={100} tint="dark" style={StyleSheet.absoluteFill} />
+      {/* Android draws no blur here, so this layer must hide the text on its own. */}
+      <View className="absolute inset-0 bg-skyTop opacity-[0.98]" />
+      <Mark size={96} isOnSky />
+    </View>
+  );
+}
+
+/** Keeps `children` mounted under the lock screen, so an open editor resumes with its state. */
+export function LockGate({ children }: { children: ReactNode }) {
+  const session = useSession();
+  const isLocked = useIsLocked();
+  const isActive = useAppStatus() === 'active';
+  const { autoLockSeconds } = useSettings();
+
+  useEffect(() => session.setAutoLockSeconds(autoLockSeconds), [session, autoLockSeconds]);
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    dismissToasts();
+  }, [isLocked]);
+
+  return (
+    <>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={{ flex: 1, opacity: isLocked ? 0 : 1, pointerEvents: isLocked ? 'none' : 'auto' }}
+      >
+        {children}
+      </View>
+      <AppSwitcherCover isVisible={!isActive && !isLocked} />
+      {isLocked && (
+        <View className="absolute inset-0">
+          <LockScreen />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Mark } from '@/components/Mark';
+
+import { useIsCompactHeight } from './useIsCompactHeight';
+
+export function PasscodeHeading({ title }: { title: string }) {
+  const isCompact = useIsCompactHeight();
+  return (
+    <View className="items-center gap-1 pt-2">
+      <Mark size={isCompact ? 48 : 76} isOnSky />
+      <AppText
+        role="heading"
+        variant={isCompact ? 'title' : 'display'}
+        color="onSky"
+        align="center"
+      >
+        {title}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { useServices } from '@/services/ServicesContext';
+
+import { Keypad, type IconKey } from './Keypad';
+import { PASSCODE_LENGTH } from './passcodeHash';
+import { useIsCompactHeight } from './useIsCompactHeight';
+
+const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
+const SHAKE_STEP_MILLISECONDS = 60;
+
+interface PasscodePadProps {
+  prompt: string;
+  /** Replaces `prompt`. */
+  errorMessage: string | null;
+  disabled?: boolean;
+  extraKey?: IconKey;
+  /** Receives ASCII digits in both languages, and resolves to false to reject them. */
+  onSubmit: (passcode: string) => Promise<boolean>;
+}
+
+export function PasscodePad(props: PasscodePadProps) {
+  const { prompt, errorMessage, disabled = false, extraKey, onSubmit } = props;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const isCompact = useIsCompactHeight();
+  const [passcode, setPasscode] = useState('');
+  const shakeOffset = useSharedValue(0);
+  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
+  const isSubmitting = passcode.length === PASSCODE_LENGTH;
+
+  async function appendDigit(digit: number) {
+    if (isSubmitting) return;
+    const nextPasscode = `${passcode}${digit}`;
+    haptics.play('selection');
+    setPasscode(nextPasscode);
+    if (nextPasscode.length < PASSCODE_LENGTH) return;
+
+    const isAccepted = await onSubmit(nextPasscode);
+    setPasscode('');
+    if (isAccepted) return;
+    haptics.play('warning');
+    const steps = SHAKE_OFFSETS.map((offset) =>
+      withTiming(offset, { duration: SHAKE_STEP_MILLISECONDS }),
+    );
+    shakeOffset.set(withSequence(...steps));
+  }
+
+  function removeDigit() {
+    if (!isSubmitting) setPasscode(passcode.slice(0, -1));
+  }
+
+  return (
+    <View className="items-center gap-3">
+      <AppText
+        aria-live="polite"
+        align="center"
+        font={errorMessage ? 'sansSemibold' : 'sans'}
+        color={errorMessage ? 'moon' : 'onSkyMuted'}
+      >
+        {errorMessage ?? prompt}
+      </AppText>
+      <Animated.View style={shakeStyle}>
+        <View
+          accessible
+          role="status"
+          aria-label={t('lock.progress', { value: passcode.length, limit: PASSCODE_LENGTH })}
+          className={`flex-row gap-4 ${isCompact ? 'pb-1' : 'pb-6 pt-2'}`}
+          style={{ direction: 'ltr' }}
+        >
+          {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              className={`h-[13px] w-[13px] rounded-full border border-moon ${
+                index < passcode.length ? 'bg-moon' : 'bg-transparent'
+              }`}
+            />
+          ))}
+        </View>
+      </Animated.View>
+      <Keypad
+        disabled={disabled}
+        extraKey={extraKey}
+        onDigit={(digit) => void appendDigit(digit)}
+        onBackspace={removeDigit}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/IconButton';
+import { Sky } from '@/components/Sky';
+
+/** The full-screen sky behind every keypad. */
+export function SkyScreen({ onBack, children }: { onBack?: () => void; children: ReactNode }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-skyTop" style={{ paddingTop: insets.top }}>
+      <StatusBar style="light" />
+      <Sky duneHeight={insets.bottom + 56} hasStars />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow items-center justify-center gap-2 px-5"
+        contentContainerStyle={{ paddingBottom: insets.bottom + 32 }}
+      >
+        {children}
+      </ScrollView>
+      {onBack && (
+        <View className="absolute start-2" style={{ top: insets.top + 8 }}>
+          <IconButton icon="chevron-back" label={t('common.back')} color="onSky" onPress={onBack} />
+        </View>
+      )}
+    </View>
+  );
+}

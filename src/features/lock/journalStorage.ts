@@ -1,0 +1,117 @@
+import { NewerDatabaseError, openDatabase, type Database } from '@/db/database';
+import { createDraftStore } from '@/db/drafts';
+import { findSettings, saveSettings } from '@/db/settings';
+import { createTag, type TagContent } from '@/db/tags';
+import { commitWrite } from '@/db/write';
+import type { Settings } from '@/domain/settings';
+import { classifyStorageError, type StorageFailure } from '@/domain/storageFailure';
+import type { Journal } from '@/hooks/JournalContext';
+import type { Services } from '@/services/services';
+
+import type { PasscodeGuard } from './passcodeGuard';
+import { createSecrets } from './secrets';
+
+const KEY_BYTE_COUNT = 32;
+
+export type StartupFailure = StorageFailure | 'missingKey' | 'newerVersion';
+
+export interface JournalSetup {
+  passcode: string;
+  settings: Settings;
+  tags: TagContent[];
+}
+
+class MissingKeyError extends Error {
+  constructor() {
+    super('The database exists, but secure storage lacks its key or the passcode record.');
+  }
+}
+
+export function classifyStartupError(error: unknown): StartupFailure {
+  if (error instanceof MissingKeyError) return 'missingKey';
+  if (error instanceof NewerDatabaseError) return 'newerVersion';
+  return classifyStorageError(error);
+}
+
+async function closeOnError<Result>(database: Database, task: Promise<Result>): Promise<Result> {
+  try {
+    return await task;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/** Resolves to null when no journal exists: a new install, a reset or an interrupted onboarding. */
+export async function openJournal(services: Services): Promise<Journal | null> {
+  if (!(await services.databaseFile.exists())) return null;
+
+  const secrets = createSecrets(services.secureStorage);
+  const keys = await secrets.encryptionKeys.read();
+  if (!keys || !(await secrets.passcode.read())) throw new MissingKeyError();
+
+  const database = await openDatabase(services.databaseFile, keys.databaseKeyHex);
+  const initialSettings = await closeOnError(database, database.read(findSettings));
+  if (!initialSettings) {
+    await database.close();
+    return null;
+  }
+  return { database, initialSettings, drafts: createDraftStore(services, keys.draftKeyHex) };
+}
+
+/** The settings row is the commit point: without it, the next launch starts onboarding again. */
+export async function createJournal(
+  services: Services,
+  passcodeGuard: PasscodeGuard,
+  { passcode, settings, tags }: JournalSetup,
+): Promise<Journal> {
+  const { cryptography, databaseFile, secureStorage } = services;
+  // An interrupted attempt can leave a file that is encrypted with an earlier key.
+  await databaseFile.delete();
+
+  const keys = {
+    databaseKeyHex: await cryptography.generateRandomHex(KEY_BYTE_COUNT),
+    draftKeyHex: await cryptography.generateRandomHex(KEY_BYTE_COUNT),
+  };
+  const { encryptionKeys } = createSecrets(secureStorage);
+  await encryptionKeys.write(keys);
+  if ((await encryptionKeys.read())?.databaseKeyHex !== keys.databaseKeyHex) {
+    throw new Error('Secure storage did not return the database key after writing it.');
+  }
+  await passcodeGuard.savePasscode(passcode);
+  await passcodeGuard.clearFailedAttempts();
+
+  const database = await openDatabase(databaseFile, keys.databaseKeyHex);
+  const setupWrite = commitWrite(database, services, async (transaction) => {
+    await saveSettings(transaction, settings);
+    for (const tag of tags) await createTag(transaction, tag);
+  });
+  await closeOnError(database, setupWrite);
+  return {
+    database,
+    initialSettings: settings,
+    drafts: createDraftStore(services, keys.draftKeyHex),
+  };
+}
+
+/** Exports and import copies are not encrypted. A failure here is retried at the next launch. */
+export async function deleteTemporaryFiles({ exportFiles, importFiles }: Services): Promise<void> {
+  await Promise.allSettled([exportFiles.deleteAll(), importFiles.deleteAll()]);
+}
+
+/**
+ * Runs at every launch that finds no journal, so it also finishes an interrupted reset and clears
+ * keychain items that outlived an uninstall.
+ */
+export async function eraseRemainingData(services: Services): Promise<void> {
+  // First, so that a database file never exists without its key.
+  await services.databaseFile.delete();
+  await Promise.allSettled([
+    ...Object.values(createSecrets(services.secureStorage)).map((secret) => secret.remove()),
+    services.draftStorage.clear(),
+    services.widgetStore.clear(),
+    services.reminders.cancel(),
+  ]);
+  // Last, because Android can close the app when its icon changes.
+  await services.appIcons.setIcon('default').catch(() => undefined);
+}

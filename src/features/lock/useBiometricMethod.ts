@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/Icon';
+import { useAppStatus } from '@/hooks/useAppStatus';
+import type { BiometricPrompt, BiometricType } from '@/services/biometrics';
+import { useServices } from '@/services/ServicesContext';
+
+export interface BiometricMethod {
+  icon: IconName;
+  label: string;
+}
+
+export function useBiometricPrompt(): BiometricPrompt {
+  const { t } = useTranslation();
+  return { message: t('lock.biometricPrompt'), cancelLabel: t('common.cancel') };
+}
+
+/** Returns null when the device has no enrolled biometric. It checks again on each foreground. */
+export function useBiometricMethod(): BiometricMethod | null {
+  const { t } = useTranslation();
+  const { biometrics } = useServices();
+  const isActive = useAppStatus() === 'active';
+  const [type, setType] = useState<BiometricType | null>(null);
+
+  useEffect(() => {
+    biometrics.getEnrolledType().then(setType, () => setType(null));
+  }, [biometrics, isActive]);
+
+  if (type === null) return null;
+  return {
+    icon: type === 'face' ? 'scan' : 'finger-print',
+    label: t(`lock.biometrics.${type}`),
+  };
+}

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Below this window height, the full-size keypad and mark do not fit without scrolling. */
+const MIN_REGULAR_HEIGHT = 760;
+
+export function useIsCompactHeight(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+}

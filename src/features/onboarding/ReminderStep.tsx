@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { getSaveErrorKey } from '@/components/toast';
+import type { TimeOfDay } from '@/domain/moment';
+import { ReminderRows } from '@/features/reminders';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+
+import { StepLayout, type StepProgress } from './StepLayout';
+
+interface ReminderStepProps {
+  progress: StepProgress;
+  onBack: () => void;
+  onFinish: (reminderTime: TimeOfDay | null) => Promise<void>;
+}
+
+export function ReminderStep({ progress, onBack, onFinish }: ReminderStepProps) {
+  const { t } = useTranslation();
+  const [reminderTime, setReminderTime] = useState<TimeOfDay | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const finishOnboarding = useSingleFlight(async () => {
+    setIsSaving(true);
+    try {
+      await onFinish(reminderTime);
+    } catch (error) {
+      setErrorMessage(t(getSaveErrorKey(error)));
+      setIsSaving(false);
+    }
+  });
+
+  return (
+    <StepLayout
+      icon="notifications"
+      title={t('onboarding.reminder.title')}
+      subtitle={t('onboarding.reminder.subtitle')}
+      progress={progress}
+      onBack={isSaving ? undefined : onBack}
+      actions={
+        <>
+          {errorMessage ? (
+            <AppText role="alert" variant="label" color="danger" align="center">
+              {errorMessage}
+            </AppText>
+          ) : null}
+          <Button label={t('onboarding.finish')} isBusy={isSaving} onPress={finishOnboarding} />
+        </>
+      }
+    >
+      <Card className="px-4">
+        <ReminderRows time={reminderTime} onChange={setReminderTime} />
+      </Card>
+      <AppText variant="caption" color="textSubtle" align="center">
+        {t('onboarding.reminder.privacy')}
+      </AppText>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,88 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Mark } from '@/components/Mark';
+import { Sky } from '@/components/Sky';
+
+export interface StepProgress {
+  stepIndex: number;
+  stepCount: number;
+}
+
+function StepIndicator({ stepIndex, stepCount }: StepProgress) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('onboarding.progress', { step: stepIndex + 1, stepCount })}
+      className="flex-row justify-center gap-1.5 pt-1"
+    >
+      {Array.from({ length: stepCount }, (_, index) => (
+        <View
+          key={index}
+          className={`h-1.5 rounded-full ${index === stepIndex ? 'w-6 bg-primary' : 'w-3 bg-border'}`}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface StepLayoutProps {
+  /** Without an icon, the app mark is shown. */
+  icon?: IconName;
+  title: string;
+  subtitle: string;
+  progress: StepProgress;
+  onBack?: () => void;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+export function StepLayout(props: StepLayoutProps) {
+  const { icon, title, subtitle, progress, onBack, actions, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background">
+      <StatusBar style="light" />
+      <ScrollView contentContainerClassName="grow" bounces={false}>
+        <View
+          className="grow items-center justify-center gap-1 px-6 pb-24"
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <Sky duneHeight={100} hasStars hasForeground />
+          {icon ? (
+            <View className="h-24 w-24 items-center justify-center rounded-card bg-skyControl">
+              <Icon name={icon} size={48} color="moon" />
+            </View>
+          ) : (
+            <Mark size={96} isOnSky />
+          )}
+          <AppText role="heading" variant="display" color="onSky" align="center">
+            {title}
+          </AppText>
+          <AppText color="onSky" align="center">
+            {subtitle}
+          </AppText>
+        </View>
+        <View className="min-h-52 gap-4 px-6 py-6">{children}</View>
+      </ScrollView>
+      <View className="gap-3 px-6 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+        {actions}
+        <StepIndicator {...progress} />
+      </View>
+      {onBack && (
+        <View className="absolute start-2" style={{ top: insets.top + 8 }}>
+          <IconButton icon="chevron-back" label={t('common.back')} color="onSky" onPress={onBack} />
+        </View>
+      )}
+    </View>
+  );
+}

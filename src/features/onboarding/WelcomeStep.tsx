@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { FeatureRow } from '@/components/FeatureRow';
+import { LanguageControl } from '@/components/LanguageControl';
+import type { Language } from '@/domain/settings';
+
+import { StepLayout, type StepProgress } from './StepLayout';
+
+const PROMISES = [
+  ['locked', 'lock-closed'],
+  ['offline', 'cloud-offline'],
+  ['calendars', 'moon'],
+] as const;
+
+interface WelcomeStepProps {
+  progress: StepProgress;
+  onChangeLanguage: (language: Language) => void;
+  onNext: () => void;
+}
+
+export function WelcomeStep({ progress, onChangeLanguage, onNext }: WelcomeStepProps) {
+  const { t } = useTranslation();
+  return (
+    <StepLayout
+      title={t('common.appName')}
+      subtitle={t('onboarding.tagline')}
+      progress={progress}
+      actions={
+        <>
+          <LanguageControl onChange={onChangeLanguage} />
+          <Button label={t('onboarding.start')} onPress={onNext} />
+        </>
+      }
+    >
+      {PROMISES.map(([key, icon]) => (
+        <FeatureRow
+          key={key}
+          icon={icon}
+          title={t(`onboarding.${key}.title`)}
+          description={t(`onboarding.${key}.description`)}
+        />
+      ))}
+    </StepLayout>
+  );
+}

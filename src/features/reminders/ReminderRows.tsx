@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { DateTimePrompt } from '@/components/DateTimePrompt';
+import { DividedList } from '@/components/DividedList';
+import { SettingsRow, SwitchRow } from '@/components/SettingsRow';
+import type { TimeOfDay } from '@/domain/moment';
+import { useAppStatus } from '@/hooks/useAppStatus';
+import { useOverlayState } from '@/hooks/useOverlayState';
+import { useLocale } from '@/i18n/LocaleProvider';
+import type { NotificationPermission } from '@/services/reminders';
+import { useServices } from '@/services/ServicesContext';
+
+const DEFAULT_REMINDER_TIME = '21:00';
+
+function PermissionNotice() {
+  const { t } = useTranslation();
+  const { reminders } = useServices();
+  return (
+    <View className="my-3 items-center rounded-field bg-accentSoft px-3 pt-3">
+      <AppText role="alert" variant="label" color="accent" align="center">
+        {t('reminders.permissionDenied')}
+      </AppText>
+      <Button
+        label={t('reminders.openSystemSettings')}
+        variant="plain"
+        size="small"
+        icon="open-outline"
+        onPress={() => void reminders.openSystemSettings()}
+      />
+    </View>
+  );
+}
+
+interface ReminderRowsProps {
+  time: TimeOfDay | null;
+  onChange: (time: TimeOfDay | null) => void;
+}
+
+/** The reminder switch, its time, and the notice for a denied permission. */
+export function ReminderRows({ time, onChange }: ReminderRowsProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useLocale();
+  const { reminders } = useServices();
+  const isActive = useAppStatus() === 'active';
+  const timePrompt = useOverlayState();
+  const [permission, setPermission] = useState<NotificationPermission>();
+
+  useEffect(() => {
+    if (isActive) reminders.getPermission().then(setPermission, () => setPermission(undefined));
+  }, [isActive, reminders]);
+
+  async function turnOnReminder() {
+    setPermission(await reminders.requestPermission().catch(() => 'denied' as const));
+    onChange(DEFAULT_REMINDER_TIME);
+  }
+
+  return (
+    <View>
+      <DividedList>
+        <SwitchRow
+          icon="notifications"
+          label={t('reminders.title')}
+          isOn={time !== null}
+          onChange={(isOn) => (isOn ? void turnOnReminder() : onChange(null))}
+        />
+        {time !== null && (
+          <SettingsRow
+            icon="time"
+            label={t('reminders.time')}
+            value={formatTime(time)}
+            onPress={timePrompt.open}
+          />
+        )}
+        {time !== null && permission === 'denied' && <PermissionNotice />}
+      </DividedList>
+      <DateTimePrompt
+        prompt={timePrompt}
+        mode="time"
+        title={t('reminders.time')}
+        value={time ?? DEFAULT_REMINDER_TIME}
+        onConfirm={onChange}
+      />
+    </View>
+  );
+}

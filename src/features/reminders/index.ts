@@ -1,0 +1,2 @@
+export { ReminderRows } from './ReminderRows';
+export { useReminderSync } from './useReminderSync';
