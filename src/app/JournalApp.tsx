@@ -1,0 +1,52 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { AppFrame } from '@/components/AppFrame';
+import { ToastHost } from '@/components/toast';
+import { useAppIconSync } from '@/features/appearance';
+import { useExpiredRecordPurge } from '@/features/deleted';
+import { LockGate } from '@/features/lock';
+import { useReminderSync } from '@/features/reminders';
+import { useWidgetSync } from '@/features/widgets';
+import { IsLockedContext, JournalContext, type Journal } from '@/hooks/JournalContext';
+import { useSettings } from '@/hooks/useSettings';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { createQueryClient } from './queryClient';
+import { RootNavigator } from './RootNavigator';
+
+/** Keeps the device in step with the database, also while the app is locked. */
+function BackgroundTasks() {
+  useExpiredRecordPurge();
+  useReminderSync();
+  useWidgetSync();
+  useAppIconSync();
+  return null;
+}
+
+function JournalFrame() {
+  return (
+    <AppFrame settings={useSettings()}>
+      <BackgroundTasks />
+      <LockGate>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+        <ToastHost />
+      </LockGate>
+    </AppFrame>
+  );
+}
+
+export function JournalApp({ journal, isLocked }: { journal: Journal; isLocked: boolean }) {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <JournalContext value={journal}>
+      <IsLockedContext value={isLocked}>
+        <QueryClientProvider client={queryClient}>
+          <JournalFrame />
+        </QueryClientProvider>
+      </IsLockedContext>
+    </JournalContext>
+  );
+}

@@ -1,0 +1,93 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+
+import { OverlayHost } from '@/components/OverlayHost';
+import { AboutScreen } from '@/features/about';
+import { AppearanceScreen } from '@/features/appearance';
+import { RecentlyDeletedScreen } from '@/features/deleted';
+import { EntryEditorScreen } from '@/features/editor';
+import { ExportScreen } from '@/features/export';
+import { GratitudeScreen } from '@/features/gratitude';
+import { ImportScreen } from '@/features/import';
+import { InsightsScreen } from '@/features/insights';
+import { JournalScreen } from '@/features/journal';
+import { ChangePasscodeScreen, EnableBiometricsScreen } from '@/features/lock';
+import { OnThisDayScreen } from '@/features/onThisDay';
+import { PremiumProvider } from '@/features/premium';
+import { SettingsScreen } from '@/features/settings';
+import { TagsScreen } from '@/features/tags';
+import { TodayScreen } from '@/features/today';
+import { useIsLocked } from '@/hooks/JournalContext';
+import type { StackRoutes, TabRoutes } from '@/hooks/navigation';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Journal" component={JournalScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** Every screen is a card. iOS would present a modal above the lock screen. */
+function Screens() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen name="Gratitude" component={GratitudeScreen} />
+      <Stack.Screen name="OnThisDay" component={OnThisDayScreen} />
+      <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+      <Stack.Screen name="EnableBiometrics" component={EnableBiometricsScreen} />
+      <Stack.Screen name="Tags" component={TagsScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const { direction } = useLocale();
+  const { colors } = useTheme();
+  const isLocked = useIsLocked();
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+
+  // Unlocking opens Today, unless a screen above the tabs has work to resume.
+  useEffect(() => {
+    if (isLocked && navigationRef.isReady() && navigationRef.getRootState()?.index === 0) {
+      navigationRef.navigate('Tabs', { screen: 'Today' });
+    }
+  }, [isLocked, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      direction={direction}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }}
+    >
+      <OverlayHost>
+        <PremiumProvider>
+          <Screens />
+        </PremiumProvider>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

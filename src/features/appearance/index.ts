@@ -1,0 +1,2 @@
+export const AppearanceScreen = () => null;
+export const useAppIconSync = () => null;

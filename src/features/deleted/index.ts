@@ -1,0 +1,3 @@
+export { useDeleteRecord } from './useDeleteRecord';
+export const RecentlyDeletedScreen = () => null;
+export const useExpiredRecordPurge = () => null;

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
+
+import { AppTextInput } from '@/components/AppTextInput';
+import { CharacterCounter } from '@/components/CharacterCounter';
+import { TEXT_LIMITS, type Entry } from '@/domain/records';
+import { useIsLocked } from '@/hooks/JournalContext';
+
+export function TitleField({ store }: { store: StoreApi<Entry> }) {
+  const { t } = useTranslation();
+  const title = useStore(store, (entry) => entry.title);
+  return (
+    <View>
+      <AppTextInput
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        variant="title"
+        label={t('editor.title')}
+        placeholder={t('editor.title')}
+        value={title}
+        className="min-h-11 px-0 py-1"
+        onChangeText={(text) => store.setState({ title: text.replaceAll('\n', ' ') })}
+      />
+      <CharacterCounter text={title} limit={TEXT_LIMITS.entryTitle} />
+    </View>
+  );
+}
+
+export function BodyField({ store, autoFocus }: { store: StoreApi<Entry>; autoFocus: boolean }) {
+  const { t } = useTranslation();
+  const isLocked = useIsLocked();
+  const body = useStore(store, (entry) => entry.body);
+  return (
+    <AppTextInput
+      multiline
+      autoFocus={autoFocus && !isLocked}
+      scrollEnabled={false}
+      variant="journal"
+      label={t('editor.body')}
+      placeholder={t('editor.bodyPlaceholder')}
+      value={body}
+      className="min-h-40 grow px-0 pb-6 pt-0"
+      onChangeText={(text) => store.setState({ body: text })}
+    />
+  );
+}
+
+/** Drawn in the toolbar, where it is visible at any scroll position of a long body. */
+export function BodyCounter({ store }: { store: StoreApi<Entry> }) {
+  const body = useStore(store, (entry) => entry.body);
+  return <CharacterCounter text={body} limit={TEXT_LIMITS.entryBody} />;
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore, type StoreApi } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { DraftIndicator } from '@/components/DraftIndicator';
+import { Sheet, SheetBody } from '@/components/Sheet';
+import type { Entry } from '@/domain/records';
+import { MoodSelector } from '@/features/mood';
+import { TagPicker } from '@/features/tags';
+import type { DraftStatus } from '@/hooks/useDraftAutosave';
+import { useOverlayState } from '@/hooks/useOverlayState';
+import { useTagsById } from '@/hooks/useTags';
+
+import { BodyCounter } from './EntryTextFields';
+
+interface EntryToolbarProps {
+  store: StoreApi<Entry>;
+  draftStatus: DraftStatus;
+}
+
+export function EntryToolbar({ store, draftStatus }: EntryToolbarProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const moodScore = useStore(store, (entry) => entry.moodScore);
+  const tagIds = useStore(store, (entry) => entry.tagIds);
+  const tags = useTagsById(tagIds);
+  const tagSheet = useOverlayState();
+
+  return (
+    <View
+      className="gap-1.5 border-t border-border bg-surface pt-2"
+      style={{ paddingBottom: insets.bottom + 8 }}
+    >
+      <View className="px-4">
+        <BodyCounter store={store} />
+        <View className="flex-row items-center justify-between gap-1">
+          <MoodSelector
+            score={moodScore}
+            onSelect={(score) => store.setState({ moodScore: score === moodScore ? null : score })}
+          />
+          <DraftIndicator status={draftStatus} />
+        </View>
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow gap-2 px-5"
+      >
+        <Chip label={t('tags.title')} icon="pricetag-outline" onPress={tagSheet.open} />
+        {tags.map((tag) => (
+          <Chip
+            key={tag.id}
+            isSelected
+            label={tag.name}
+            emoji={tag.emoji}
+            onPress={tagSheet.open}
+          />
+        ))}
+      </ScrollView>
+      <Sheet isOpen={tagSheet.isOpen} onClose={tagSheet.close}>
+        <SheetBody
+          title={t('tags.title')}
+          footer={<Button label={t('common.done')} onPress={tagSheet.close} />}
+        >
+          <TagPicker
+            tagIds={tagIds}
+            onChange={(nextTagIds) => store.setState({ tagIds: nextTagIds })}
+          />
+        </SheetBody>
+      </Sheet>
+    </View>
+  );
+}

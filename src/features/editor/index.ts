@@ -1,0 +1,2 @@
+export { DraftCards } from './DraftCards';
+export { EntryEditorScreen } from './EntryEditorScreen';

@@ -1,0 +1,2 @@
+export const ExportScreen = () => null;
+export const ExportRow = () => null;

@@ -1,0 +1,2 @@
+export const GratitudeCard: (props: { today: string }) => null = () => null;
+export const GratitudeScreen = () => null;

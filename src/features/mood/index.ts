@@ -1,0 +1,3 @@
+export { MoodCard } from './MoodCard';
+export { MoodLogSheet } from './MoodLogSheet';
+export { MoodSelector } from './MoodSelector';

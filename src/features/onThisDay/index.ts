@@ -1,0 +1,2 @@
+export const OnThisDayCard: (props: { today: string }) => null = () => null;
+export const OnThisDayScreen = () => null;

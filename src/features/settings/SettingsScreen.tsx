@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScreenScroll, TabScreen } from '@/components/Screen';
+import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/SettingsRow';
+import { ExportRow } from '@/features/export';
+import { PremiumBanner } from '@/features/premium';
+import { ReminderRows } from '@/features/reminders';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+
+import { LocaleSettings } from './LocaleSettings';
+import { LockSettings } from './LockSettings';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { reminderTime, faithPromptsOn } = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+
+  return (
+    <TabScreen title={t('common.tabs.Settings')}>
+      <ScreenScroll>
+        <PremiumBanner />
+        <LockSettings />
+        <LocaleSettings />
+        <SettingsGroup title={t('settings.writing')}>
+          <ReminderRows
+            time={reminderTime}
+            onChange={(time) => updateSettings({ reminderTime: time })}
+          />
+          <SwitchRow
+            icon="heart"
+            label={t('settings.faithPrompts')}
+            isOn={faithPromptsOn}
+            onChange={(isOn) => updateSettings({ faithPromptsOn: isOn })}
+          />
+          <SettingsRow icon="pricetags" label={t('tags.title')} onPress={() => navigate('Tags')} />
+        </SettingsGroup>
+        <SettingsGroup title={t('settings.data')}>
+          <ExportRow />
+          <SettingsRow
+            icon="download"
+            label={t('importing.title')}
+            onPress={() => navigate('Import')}
+          />
+          <SettingsRow
+            icon="trash"
+            label={t('deleted.title')}
+            onPress={() => navigate('RecentlyDeleted')}
+          />
+        </SettingsGroup>
+        <SettingsGroup title={t('settings.app')}>
+          <SettingsRow
+            icon="color-palette"
+            label={t('appearance.title')}
+            onPress={() => navigate('Appearance')}
+          />
+          <SettingsRow
+            icon="information-circle"
+            label={t('about.title')}
+            onPress={() => navigate('About')}
+          />
+        </SettingsGroup>
+      </ScreenScroll>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { TagPicker } from './TagPicker';
+export const TagsScreen = () => null;

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Moon } from '@/components/Moon';
+import { Sky } from '@/components/Sky';
+import type { DayKey } from '@/domain/day';
+import { convertToHijri } from '@/domain/hijri';
+import { getTimeOfDay, type Moment } from '@/domain/moment';
+import { useClockValue } from '@/hooks/useClock';
+import { useSettings } from '@/hooks/useSettings';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { FIXED_CONTROL_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
+
+import { StreakPill } from './StreakPill';
+
+const HORIZONTAL_SPACING = 48;
+
+/** The mean glyph width of the display font, as a fraction of its size. */
+const GLYPH_WIDTH_RATIO = { ar: 0.45, en: 0.58 };
+
+function getGreetingKey(now: Moment) {
+  const time = getTimeOfDay(now);
+  if (time >= '04:00' && time < '12:00') return 'morning';
+  return time >= '12:00' && time < '17:00' ? 'afternoon' : 'evening';
+}
+
+export function TodayHeader({ today }: { today: DayKey }) {
+  const { t } = useTranslation();
+  const { formatDatePair, language } = useLocale();
+  const { hijriOffset } = useSettings();
+  const { width } = useWindowDimensions();
+  const greetingKey = useClockValue(getGreetingKey);
+  const [primaryDate, secondaryDate] = formatDatePair(today, { hasWeekday: true });
+
+  // A long month name shrinks to stay on one line beside the moon.
+  const moonSize = width < 360 ? 64 : 92;
+  const fittingFontSize =
+    (width - moonSize - HORIZONTAL_SPACING) / (primaryDate.length * GLYPH_WIDTH_RATIO[language]);
+  const fontSize = Math.min(TEXT_STYLES.display.fontSize, Math.floor(fittingFontSize));
+
+  return (
+    <View className="gap-2.5 px-5 pb-[60px] pt-3">
+      <Sky duneHeight={72} hasForeground />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <AppText variant="label" color="onSkyMuted">
+            {t(`today.greetings.${greetingKey}`)}
+          </AppText>
+          <AppText
+            role="heading"
+            variant="display"
+            color="onSky"
+            style={{ fontSize }}
+            maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+          >
+            {primaryDate}
+          </AppText>
+          <AppText color="onSkyMuted">{secondaryDate}</AppText>
+        </View>
+        <Moon hijriDayOfMonth={convertToHijri(today, hijriOffset).day} size={moonSize} />
+      </View>
+      <StreakPill today={today} />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DraftCards } from '@/features/editor';
+import { GratitudeCard } from '@/features/gratitude';
+import { MoodCard } from '@/features/mood';
+import { OnThisDayCard } from '@/features/onThisDay';
+import { useToday } from '@/hooks/useClock';
+
+import { TodayHeader } from './TodayHeader';
+import { TodayTimeline } from './TodayTimeline';
+
+export function TodayScreen() {
+  const today = useToday();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <View className="flex-1 bg-skyTop" style={{ paddingTop: insets.top }}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView bounces={false} contentContainerClassName="grow bg-background pb-6">
+        <TodayHeader today={today} />
+        <View className="-mt-8 gap-3 px-5">
+          <MoodCard />
+          <DraftCards />
+          <TodayTimeline today={today} />
+          <GratitudeCard today={today} />
+          <OnThisDayCard today={today} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
+import { listTimelineItems } from '@/db/timeline';
+import type { DayKey } from '@/domain/day';
+import type { MoodLog, TimelineItem } from '@/domain/records';
+import { MoodLogSheet } from '@/features/mood';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useOverlayState } from '@/hooks/useOverlayState';
+
+import { TimelineRow } from './TimelineRow';
+
+export function TodayTimeline({ today }: { today: DayKey }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const moodLogSheet = useOverlayState<MoodLog>();
+  const query = useDatabaseQuery(['todayTimeline', today], (sql) =>
+    listTimelineItems(sql, [today]),
+  );
+
+  const writeButtonProps = {
+    label: t('common.write'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('EntryEditor', {}),
+  } as const;
+
+  function openItem(item: TimelineItem) {
+    if (item.type === 'entry') navigation.navigate('EntryEditor', { entryId: item.id });
+    else moodLogSheet.open(item);
+  }
+
+  return (
+    <>
+      <QueryContent query={query}>
+        {(items) =>
+          items.length === 0 ? (
+            <Card className="py-3">
+              <EmptyState
+                illustration="book"
+                title={t('today.emptyTitle')}
+                message={t('today.emptyMessage')}
+              >
+                <Button {...writeButtonProps} />
+              </EmptyState>
+            </Card>
+          ) : (
+            <>
+              <View className="flex-row items-center justify-between">
+                <AppText role="heading" variant="headline">
+                  {t('today.timeline')}
+                </AppText>
+                <Button size="small" {...writeButtonProps} />
+              </View>
+              <Card className="px-4">
+                <DividedList>
+                  {items.map((item) => (
+                    <TimelineRow key={item.id} item={item} onPress={() => openItem(item)} />
+                  ))}
+                </DividedList>
+              </Card>
+            </>
+          )
+        }
+      </QueryContent>
+      <MoodLogSheet sheet={moodLogSheet} />
+    </>
+  );
+}
