@@ -1,0 +1,42 @@
+import type { Services } from '@/services/services';
+
+import { createFakeAppIcons } from './appIcons';
+import { createFakeAppState } from './appState';
+import { createFakeBiometrics } from './biometrics';
+import { createFakeClock } from './clock';
+import { createFakeDateTimePicker } from './dateTimePicker';
+import { createFakeDeviceLocale } from './deviceLocale';
+import { createFakeExportFiles } from './exportFiles';
+import { createFakeHaptics } from './haptics';
+import { createFakeImportFiles } from './importFiles';
+import { createFakePurchases } from './purchases';
+import { createFakeReminders } from './reminders';
+import { createMemoryStorage } from './storage';
+import { createFakeWidgetStore } from './widgetStore';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Every service except the database file and cryptography, which are real on each host. */
+export function createFakeServices() {
+  return {
+    appIcons: createFakeAppIcons(),
+    appShell: {
+      version: '0.0.0',
+      hideSplashScreen: () => undefined,
+      protectAppSwitcher: async () => undefined,
+    },
+    appState: createFakeAppState(),
+    biometrics: createFakeBiometrics(),
+    clock: createFakeClock(),
+    dateTimePicker: createFakeDateTimePicker(),
+    deviceLocale: createFakeDeviceLocale(),
+    draftStorage: createMemoryStorage(),
+    exportFiles: createFakeExportFiles(),
+    haptics: createFakeHaptics(),
+    importFiles: createFakeImportFiles(),
+    purchases: createFakePurchases(),
+    reminders: createFakeReminders(),
+    secureStorage: createMemoryStorage(),
+    widgetStore: createFakeWidgetStore(),
+  } satisfies Omit<Services, 'databaseFile' | 'cryptography'>;
+}

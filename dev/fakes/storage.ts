@@ -1,0 +1,11 @@
+export function createMemoryStorage() {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async (key: string) => items.get(key) ?? null,
+    setItem: async (key: string, value: string) => void items.set(key, value),
+    removeItem: async (key: string) => void items.delete(key),
+    listKeys: async () => [...items.keys()],
+    clear: async () => items.clear(),
+  };
+}

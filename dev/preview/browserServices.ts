@@ -1,0 +1,83 @@
+import { cryptography } from '@/platform/cryptography';
+import { createSqliteConnection } from '@/platform/sqliteConnection';
+import type { DatabaseFile } from '@/services/databaseFile';
+import type { PickedFile } from '@/services/importFiles';
+import type { DraftStorage } from '@/services/keyValueStorage';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { createFakeServices } from '../fakes';
+import type { SharedFile } from '../fakes/exportFiles';
+
+const DATABASE_NAME = 'journal.db';
+
+function createBrowserStorage(prefix: string): DraftStorage {
+  const listKeys = async () =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length));
+  const removeItem = async (key: string) => localStorage.removeItem(prefix + key);
+  return {
+    listKeys,
+    removeItem,
+    getItem: async (key) => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    clear: async () => void (await Promise.all((await listKeys()).map(removeItem))),
+  };
+}
+
+/** The browser build of SQLite has no encryption and no way to ask whether a file exists. */
+const databaseFile: DatabaseFile = {
+  exists: async () => localStorage.getItem(DATABASE_NAME) !== null,
+  async open() {
+    localStorage.setItem(DATABASE_NAME, 'created');
+    return createSqliteConnection(await openDatabaseAsync(DATABASE_NAME));
+  },
+  async delete() {
+    localStorage.removeItem(DATABASE_NAME);
+    await deleteDatabaseAsync(DATABASE_NAME);
+  },
+};
+
+/** The browser cannot print to a file, so a PDF export downloads its HTML. */
+function downloadFile({ uri, mimeType, text }: SharedFile): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text]));
+  link.download = mimeType === 'application/pdf' ? `${uri}.html` : uri;
+  link.click();
+}
+
+function pickBrowserFile(): Promise<PickedFile | null> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  return new Promise((resolve) => {
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(
+        file ? { name: file.name, byteCount: file.size, readBytes: () => file.bytes() } : null,
+      );
+    };
+    input.click();
+  });
+}
+
+export type BrowserServices = ReturnType<typeof createBrowserServices>;
+
+export function createBrowserServices() {
+  const fakes = createFakeServices();
+  return {
+    ...fakes,
+    cryptography,
+    databaseFile,
+    draftStorage: createBrowserStorage('draft:'),
+    secureStorage: createBrowserStorage('secure:'),
+    importFiles: { ...fakes.importFiles, pickFile: pickBrowserFile },
+    exportFiles: {
+      ...fakes.exportFiles,
+      async share(uri: string, mimeType: string) {
+        await fakes.exportFiles.share(uri, mimeType);
+        fakes.exportFiles.sharedFiles.splice(0).forEach(downloadFile);
+      },
+    },
+  };
+}
