@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { act } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -9,3 +12,14 @@ jest.mock(
 );
 
 jest.requireActual('react-native-reanimated').setUpTests();
+
+jest.useFakeTimers();
+
+// react-native-modal uses InteractionManager, whose deprecation notice would repeat in every file.
+const { warn } = console;
+console.warn = (...warning) => {
+  if (!String(warning[0]).startsWith('InteractionManager has been deprecated')) warn(...warning);
+};
+
+// sonner-native keeps its toasts in a module-level store.
+afterEach(() => act(() => void toast.dismiss()));

@@ -1,0 +1,18 @@
+import { listTags } from '@/db/tags';
+import { listTimelineItems } from '@/db/timeline';
+
+import { openApp, press } from '../support/app';
+import { readDatabase } from '../support/device';
+
+test('tapping mood 4 and picking Work stores one mood log with that score and tag', async () => {
+  const device = await openApp();
+
+  await press('Good');
+  await press('Work', 'checkbox');
+  await press('Done');
+
+  const workTag = (await readDatabase(device, listTags)).find((tag) => tag.name === 'Work');
+  expect(await readDatabase(device, (sql) => listTimelineItems(sql, ['2027-02-12']))).toMatchObject(
+    [{ type: 'moodLog', score: 4, tagIds: [workTag.id] }],
+  );
+});

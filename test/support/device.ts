@@ -1,0 +1,60 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { openDatabase, type Database } from '@/db/database';
+import { createSecrets } from '@/features/lock/secrets';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+import { nodeCryptography } from './nodeCryptography';
+import { createSqlCipherFile } from './sqlCipherFile';
+import { createFakeServices } from '../../dev/fakes';
+
+/** Friday 5 Ramadan 1448. */
+export const DEFAULT_NOW = '2027-02-12T19:40:00+03:00';
+
+export interface DeviceOptions {
+  now?: string;
+  timeZone?: string;
+}
+
+export type Device = ReturnType<typeof createDevice>;
+
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'maknun-test-'));
+afterAll(() => rmSync(rootDirectory, { recursive: true }));
+
+/** The fakes, a real SQLCipher file and real cryptography. A device outlives an app restart. */
+export function createDevice({ now = DEFAULT_NOW, timeZone = 'Asia/Riyadh' }: DeviceOptions = {}) {
+  const databasePath = path.join(mkdtempSync(path.join(rootDirectory, 'device-')), 'journal.db');
+  const device = {
+    ...createFakeServices(),
+    cryptography: { ...nodeCryptography },
+    databaseFile: createSqlCipherFile(databasePath),
+    databasePath,
+  };
+  device.clock.setTimeZone(timeZone);
+  device.clock.setDateTime(now);
+  return device;
+}
+
+/** Runs `task` on a second connection, which sees only what the app has committed. */
+export async function withDatabase<Result>(
+  device: Device,
+  task: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const keys = await createSecrets(device.secureStorage).encryptionKeys.read();
+  if (!keys) throw new Error('The device has no database key.');
+  const database = await openDatabase(
+    createSqlCipherFile(device.databasePath),
+    keys.databaseKeyHex,
+  );
+  try {
+    return await task(database);
+  } finally {
+    await database.close();
+  }
+}
+
+export function readDatabase<Result>(device: Device, task: (sql: SqlExecutor) => Promise<Result>) {
+  return withDatabase(device, (database) => database.read(task));
+}
