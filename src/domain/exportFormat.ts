@@ -1,0 +1,129 @@
+import { z } from 'zod';
+
+import { CALENDARS } from './calendar';
+import { MIN_DAY } from './day';
+import { MOOD_SCORES, TEXT_LIMITS } from './records';
+import { HIJRI_OFFSETS, ICON_IDS, LANGUAGES, THEME_IDS } from './settings';
+import { isValidTagName } from './tags';
+import { countCharacters, isBlank, sanitizeText } from './text';
+
+/** Identifies a JSON file as an export of this app. */
+export const EXPORT_FORMAT = 'maknun-journal';
+
+/** Increment it for any change that the previous release would misread or refuse. */
+export const EXPORT_FORMAT_VERSION = 1;
+
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
+/** Formats `timestamp` as the export stores every instant: ISO 8601 in UTC, with milliseconds. */
+export function formatInstant(timestamp: number): string {
+  return new Date(timestamp).toISOString();
+}
+
+function createTextSchema(maxCharacterCount: number) {
+  return z
+    .string()
+    .overwrite(sanitizeText)
+    .refine((text) => countCharacters(text) <= maxCharacterCount);
+}
+
+const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+const instantSchema = z.iso.datetime({ offset: true });
+const daySchema = z.iso.date().refine((day) => day >= MIN_DAY);
+const utcOffsetSchema = z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
+const gratitudeItemSchema = createTextSchema(TEXT_LIMITS.gratitudeItem);
+
+const tagSchema = z.object({
+  id: idSchema,
+  name: z.string().refine(isValidTagName),
+  emoji: z.string().overwrite(sanitizeText).nullable(),
+  archived: z.boolean(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+
+const moodLogSchema = z.object({
+  id: idSchema,
+  loggedAt: instantSchema,
+  utcOffsetMinutes: utcOffsetSchema,
+  /** The local day of `loggedAt` at `utcOffsetMinutes`. */
+  day: daySchema,
+  score: z.literal(MOOD_SCORES),
+  tagIds: z.array(idSchema),
+  note: createTextSchema(TEXT_LIMITS.moodNote).nullable(),
+  updatedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+});
+
+const entrySchema = z.object({
+  id: idSchema,
+  /** The date and time that the user gave the entry. `createdAt` is when it was first saved. */
+  writtenAt: instantSchema,
+  utcOffsetMinutes: utcOffsetSchema,
+  /** The local day of `writtenAt` at `utcOffsetMinutes`. */
+  entryDate: daySchema,
+  title: createTextSchema(TEXT_LIMITS.entryTitle),
+  body: createTextSchema(TEXT_LIMITS.entryBody).refine((body) => !isBlank(body)),
+  /** The log in `moodLogs` that this entry owns. */
+  moodLogId: idSchema.nullable(),
+  tagIds: z.array(idSchema),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+});
+
+const gratitudeNoteSchema = z.object({
+  id: idSchema,
+  day: daySchema,
+  items: z
+    .tuple([gratitudeItemSchema, gratitudeItemSchema, gratitudeItemSchema])
+    .refine((items) => !items.every(isBlank)),
+  updatedAt: instantSchema,
+});
+
+/** The settings that describe the user's taste. Lock settings belong to one phone. */
+export const preferencesSchema = z.object({
+  language: z.enum(LANGUAGES),
+  hijriOffset: z.literal(HIJRI_OFFSETS),
+  primaryCalendar: z.enum(CALENDARS),
+  faithPromptsOn: z.boolean(),
+  reminderTime: z.iso.time({ precision: -1 }).nullable(),
+  themeId: z.enum(THEME_IDS),
+  iconId: z.enum(ICON_IDS),
+});
+
+/** Informative only: an import never reads Premium from a file. */
+const purchaseSchema = z.object({
+  productId: z.string(),
+  state: z.enum(['none', 'pending', 'owned']),
+  verifiedAt: instantSchema.nullable(),
+});
+
+/** The two fields that every version of the format has. */
+export const exportSignatureSchema = z.object({
+  format: z.literal(EXPORT_FORMAT),
+  formatVersion: z.int().positive(),
+});
+
+const exportHeaderSchema = exportSignatureSchema.extend({
+  formatVersion: z.literal(EXPORT_FORMAT_VERSION),
+  exportedAt: instantSchema,
+  settings: preferencesSchema,
+  purchase: purchaseSchema,
+});
+
+/** `moodLogs` and `entries` include soft-deleted records. */
+export const journalExportSchema = exportHeaderSchema.extend({
+  tags: z.array(tagSchema),
+  moodLogs: z.array(moodLogSchema),
+  entries: z.array(entrySchema),
+  gratitudeNotes: z.array(gratitudeNoteSchema),
+});
+
+export type ExportedTag = z.infer<typeof tagSchema>;
+export type ExportedMoodLog = z.infer<typeof moodLogSchema>;
+export type ExportedEntry = z.infer<typeof entrySchema>;
+export type ExportedGratitudeNote = z.infer<typeof gratitudeNoteSchema>;
+export type Preferences = z.infer<typeof preferencesSchema>;
+export type ExportHeader = z.infer<typeof exportHeaderSchema>;
+export type JournalExport = z.infer<typeof journalExportSchema>;
