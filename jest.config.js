@@ -30,7 +30,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['**/*.test.ts?(x)'],
-    testPathIgnorePatterns: [NODE_TEST_DIRECTORIES],
+    testPathIgnorePatterns: [NODE_TEST_DIRECTORIES, '<rootDir>/test/native/'],
     setupFiles: ['<rootDir>/test/support/setupHermes.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.ts'],
   };

@@ -1,0 +1,132 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
+
+import { ICON_IDS } from '@/domain/settings';
+
+import { deleteDirectory, listLinkedModules, prebuildProject } from './expoProject';
+
+const APP_GROUP_ENTITLEMENTS = {
+  'com.apple.security.application-groups': ['group.app.maknun.journal'],
+};
+
+let projectRoot;
+let infoPlist;
+let linkedModules;
+
+function readText(relativePath) {
+  return readFileSync(path.resolve(projectRoot, 'ios', relativePath), 'utf8');
+}
+
+function readPlist(relativePath) {
+  return plist.parse(readText(relativePath));
+}
+
+function getReleaseBuildSettings(targetName) {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectRoot);
+  return IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, { targetName }).buildSettings;
+}
+
+beforeAll(() => {
+  projectRoot = prebuildProject('ios');
+  infoPlist = readPlist('Maknun/Info.plist');
+  linkedModules = listLinkedModules(projectRoot, 'apple');
+});
+afterAll(() => deleteDirectory(projectRoot));
+
+describe('privacy', () => {
+  test('the manifest declares no tracking and no collected data', () => {
+    expect(readPlist('Maknun/PrivacyInfo.xcprivacy')).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    });
+  });
+
+  test('the manifest gives the reason for reading the uptime', () => {
+    expect(readPlist('Maknun/PrivacyInfo.xcprivacy').NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+      NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+    });
+  });
+
+  test('the only entitlement is the app group', () => {
+    expect(readPlist('Maknun/Maknun.entitlements')).toEqual(APP_GROUP_ENTITLEMENTS);
+  });
+
+  test("the only permissions are Face ID and the development client's local network", () => {
+    const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+    expect(usageKeys).toEqual(['NSFaceIDUsageDescription', 'NSLocalNetworkUsageDescription']);
+  });
+
+  test('a build phase strips the local network permission from a release', () => {
+    expect(readText('Maknun.xcodeproj/project.pbxproj')).toContain(
+      'Delete :NSLocalNetworkUsageDescription',
+    );
+  });
+
+  test.each(['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace'])(
+    '%s does not expose the database directory',
+    (key) => {
+      expect(infoPlist[key]).toBeFalsy();
+    },
+  );
+
+  test('AsyncStorage keeps its default exclusion from backup', () => {
+    expect(infoPlist).not.toHaveProperty('RCTAsyncStorageExcludeFromBackup');
+  });
+
+  test('over-the-air updates are disabled', () => {
+    expect(readPlist('Maknun/Supporting/Expo.plist').EXUpdatesEnabled).toBe(false);
+  });
+});
+
+describe('icons and names', () => {
+  test.each([
+    ['ar', 'مكنون', /NSFaceIDUsageDescription = "\p{Script=Arabic}/u],
+    ['en', 'Maknun', /NSFaceIDUsageDescription = "\p{Script=Latin}/u],
+  ])('%s has the app name and the Face ID text', (language, appName, faceIdPattern) => {
+    const strings = readText(`Maknun/Supporting/${language}.lproj/InfoPlist.strings`);
+
+    expect(strings).toContain(`CFBundleDisplayName = "${appName}";`);
+    expect(strings).toMatch(faceIdPattern);
+  });
+
+  test('every alternate icon is compiled into the app', () => {
+    const iconNames =
+      getReleaseBuildSettings('Maknun').ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES;
+    const fileNames = iconNames.map((name) => {
+      const iconSet = readText(`Maknun/Images.xcassets/${name}.appiconset/Contents.json`);
+      return JSON.parse(iconSet).images[0].filename;
+    });
+
+    expect(['default.png', ...fileNames]).toEqual(ICON_IDS.map((iconId) => `${iconId}.png`));
+  });
+});
+
+describe('build', () => {
+  test('expo-sqlite is compiled with SQLCipher', () => {
+    expect(JSON.parse(readText('Podfile.properties.json'))['expo.sqlite.useSQLCipher']).toBe(
+      'true',
+    );
+  });
+
+  test.each(['ExpoLocalization_supportsRTL', 'ExpoLocalization_forcesRTL'])(
+    '%s does not overwrite the stored direction',
+    (key) => {
+      expect(infoPlist).not.toHaveProperty(key);
+    },
+  );
+
+  test.each(['device-clock', 'device-privacy'])(
+    'the module %s is linked by the name of its Swift class',
+    (moduleName) => {
+      const { pods, modules } = linkedModules.find(({ packageName }) => packageName === moduleName);
+
+      expect(existsSync(path.join(pods[0].podspecDir, `${modules[0].class}.swift`))).toBe(true);
+    },
+  );
+});
