@@ -100,8 +100,8 @@ const config: ExpoConfig = {
       {
         image: './assets/splash.png',
         imageWidth: 96,
-        backgroundColor: themes.oasis.light.background,
-        dark: { image: './assets/splash.png', backgroundColor: themes.oasis.dark.background },
+        // The colour of the loading and lock screens that follow it.
+        backgroundColor: themes.oasis.light.skyTop,
       },
     ],
     [

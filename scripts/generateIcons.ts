@@ -1,10 +1,8 @@
 // Renders every PNG in assets/ with Chromium. Run it with `npx tsx scripts/generateIcons.ts`.
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
-
 import iconColors from '../assets/iconColors.json';
+import { launchBrowser } from '../e2e/support/browser';
 import { ICON_IDS, type IconId } from '../src/domain/settings';
 
 type IconColors = (typeof iconColors)[IconId];
@@ -70,12 +68,8 @@ const IMAGES: Image[] = [
   },
 ];
 
-function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
-}
-
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await launchBrowser();
   try {
     const page = await browser.newPage();
     for (const { fileName, pixelSize, viewBox, shapes } of IMAGES) {
