@@ -1,0 +1,133 @@
+import { Platform } from 'react-native';
+
+import { PREMIUM_PRODUCT_ID, type PurchaseState } from '@/domain/purchase';
+import { getCurrentMoment, type Clock } from '@/services/clock';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+import type { PurchaseOutcome, Purchases } from '@/services/purchases';
+
+import { appState } from './appState';
+import { StoreBilling, type EntitlementStatus } from '../../modules/store-billing';
+
+const QUERY_TIMEOUT_MILLISECONDS = 20_000;
+
+/** Holds the comma-separated days on which Google Play, while online, reported no purchase. */
+const ABSENT_DAYS_KEY = 'purchaseAbsentDays';
+const ABSENT_DAY_LIMIT = 3;
+
+/** For queries only. A call that waits for the user has no timeout. */
+function applyTimeout<Result>(query: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`The store did not answer within ${QUERY_TIMEOUT_MILLISECONDS} ms.`)),
+      QUERY_TIMEOUT_MILLISECONDS,
+    );
+    query.finally(() => clearTimeout(timeoutId)).then(resolve, reject);
+  });
+}
+
+function queryEntitlement(): Promise<EntitlementStatus> {
+  return applyTimeout(StoreBilling.queryEntitlement(PREMIUM_PRODUCT_ID));
+}
+
+/** `storage` must not be the draft storage, whose keys are all read as drafts. */
+export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchases {
+  /** Incremented by each request, so that a slow automatic query cannot overwrite a newer result. */
+  let latestRequestId = 0;
+
+  /**
+   * The store reports a non-consumable at every query, so acknowledging it before the app has saved
+   * it loses nothing. The next query also retries a failure here.
+   */
+  function confirmOwnership(): void {
+    StoreBilling.acknowledgePurchases(PREMIUM_PRODUCT_ID).catch(() => undefined);
+    storage.removeItem(ABSENT_DAYS_KEY).catch(() => undefined);
+  }
+
+  /** Google Play has no refund event: the purchase disappears, as it also does from a stale cache. */
+  async function recordAbsence(): Promise<PurchaseState | null> {
+    if (Platform.OS !== 'android' || !(await StoreBilling.hasValidatedNetwork())) return null;
+
+    const absentDays = new Set((await storage.getItem(ABSENT_DAYS_KEY))?.split(','));
+    absentDays.add(getCurrentMoment(clock).day);
+    if (absentDays.size >= ABSENT_DAY_LIMIT) return 'none';
+    await storage.setItem(ABSENT_DAYS_KEY, [...absentDays].join(','));
+    return null;
+  }
+
+  /** Resolves to null when the store's answer is no reason to change the cached state. */
+  async function queryPurchaseState(): Promise<PurchaseState | null> {
+    switch (await queryEntitlement()) {
+      case 'owned':
+        confirmOwnership();
+        return 'owned';
+      case 'pending':
+        return 'pending';
+      case 'revoked':
+        return 'none';
+      case 'absent':
+        return recordAbsence();
+      case 'unverified':
+        return null;
+    }
+  }
+
+  async function buy(): Promise<PurchaseOutcome> {
+    const result = await StoreBilling.launchPurchaseFlow(PREMIUM_PRODUCT_ID);
+    if (result === 'cancelled') return result;
+
+    const status = result === 'alreadyOwned' ? await queryEntitlement() : result;
+    if (status !== 'owned' && status !== 'pending') {
+      throw new Error(`The purchase ended with status "${status}"; expected owned or pending.`);
+    }
+    latestRequestId += 1;
+    if (status === 'owned') confirmOwnership();
+    return status;
+  }
+
+  async function restore(): Promise<string[]> {
+    if (Platform.OS === 'ios') await StoreBilling.syncWithAppStore();
+    const status = await queryEntitlement();
+    if (status === 'owned') {
+      latestRequestId += 1;
+      confirmOwnership();
+      return [PREMIUM_PRODUCT_ID];
+    }
+    if (status === 'unverified') throw new Error('The restored purchase failed verification.');
+    if (Platform.OS === 'android' && !(await StoreBilling.hasValidatedNetwork())) {
+      throw new Error('Google Play answered from its cache, because the device is offline.');
+    }
+    return [];
+  }
+
+  return {
+    buy,
+    restore,
+
+    async getProduct() {
+      const localizedPrice = await applyTimeout(StoreBilling.queryPrice(PREMIUM_PRODUCT_ID));
+      return { productId: PREMIUM_PRODUCT_ID, localizedPrice };
+    },
+
+    onChange(listener) {
+      async function reportPurchaseState() {
+        const requestId = ++latestRequestId;
+        const state = await queryPurchaseState().catch(() => null);
+        if (state !== null && requestId === latestRequestId) listener(state);
+      }
+
+      const storeSubscription = StoreBilling.addListener('onPurchasesUpdated', () => {
+        void reportPurchaseState();
+      });
+      const unsubscribeFromAppState = appState.subscribe((status) => {
+        if (status === 'active') void reportPurchaseState();
+      });
+      void reportPurchaseState();
+
+      return () => {
+        latestRequestId += 1;
+        storeSubscription.remove();
+        unsubscribeFromAppState();
+      };
+    },
+  };
+}
