@@ -1,0 +1,29 @@
+export interface ProgressOptions {
+  /** Aborting it rejects the export with an `ExportCancelledError`. */
+  signal?: AbortSignal;
+  /** Receives the completed fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export class ExportCancelledError extends Error {
+  constructor() {
+    super('The signal of the export was aborted.');
+  }
+}
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new ExportCancelledError();
+}
+
+/** Returns the function to await after each page of records. */
+export function createProgressReporter(totalCount: number, options: ProgressOptions) {
+  let completedCount = 0;
+
+  return async function reportPage(recordCount: number): Promise<void> {
+    completedCount += recordCount;
+    options.onProgress?.(completedCount / totalCount);
+    // File writes are synchronous, so a timer lets React render and Cancel run between pages.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    throwIfCancelled(options.signal);
+  };
+}
