@@ -1,9 +1,10 @@
 const deviceModules: Record<string, Record<string, jest.Mock>> = {
   DeviceClock: { getUptimeMilliseconds: jest.fn(), getUtcOffsetSeconds: jest.fn() },
   DevicePrivacy: { excludeFromBackup: jest.fn(), hideRecentsThumbnail: jest.fn() },
+  HomeWidget: { writeSnapshots: jest.fn(), deleteSnapshots: jest.fn() },
 };
 
-/** A `jest.mock('expo')` factory result in which the Swift and Kotlin of modules/device-* are mocks. */
+/** A `jest.mock('expo')` factory result in which the Swift and Kotlin of these modules are mocks. */
 export function mockExpoModules() {
   const expo = jest.requireActual('expo');
   return {

@@ -1,0 +1,64 @@
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  RepeatFrequency,
+  TriggerType,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+
+import type { NotificationPermission, Reminders } from '@/services/reminders';
+
+/** A trigger replaces the one with the same id, so at most one reminder exists. */
+const NOTIFICATION_ID = 'daily-reminder';
+const CHANNEL_ID = 'daily-reminder';
+
+// notifee requires a handler. A tap only opens the app, so there is nothing to handle.
+notifee.onBackgroundEvent(() => Promise.resolve());
+
+async function resolvePermission({
+  authorizationStatus,
+}: NotificationSettings): Promise<NotificationPermission> {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  if (authorizationStatus === AuthorizationStatus.DENIED) return 'denied';
+  // Android can block the channel while it allows the app. iOS always reports false.
+  return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'denied' : 'granted';
+}
+
+export const reminders: Reminders = {
+  getPermission: async () => resolvePermission(await notifee.getNotificationSettings()),
+
+  requestPermission: async () =>
+    resolvePermission(await notifee.requestPermission({ alert: true, sound: true, badge: false })),
+
+  async schedule({ firstTimestamp, title, body, channelName }) {
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: 'default' });
+    await notifee.createTriggerNotification(
+      {
+        id: NOTIFICATION_ID,
+        title,
+        body,
+        ios: { sound: 'default' },
+        android: {
+          channelId: CHANNEL_ID,
+          smallIcon: 'notification_icon',
+          // `default` resolves to the launcher alias of the active icon.
+          pressAction: { id: 'default', launchActivity: 'default' },
+        },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: firstTimestamp,
+        repeatFrequency: RepeatFrequency.DAILY,
+        // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+
+  cancel: () => notifee.cancelNotification(NOTIFICATION_ID),
+
+  // notifee's method does nothing on iOS.
+  openSystemSettings: () =>
+    Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
+};
