@@ -61,12 +61,13 @@ test('an entry names its mood log and its tags by id', async () => {
 });
 
 test('soft-deleted records are included with their deletion time', async () => {
-  await journal.write(async (transaction) => {
+  const deletedAt = await journal.write(async (transaction) => {
     const { id } = await addEntry(transaction, { moodScore: 4 });
     await softDeleteRecord(transaction, { type: 'entry', id });
+    return transaction.now.timestamp;
   });
 
-  const deletedRecord = { deletedAt: '2027-02-12T16:40:00.000Z' };
+  const deletedRecord = { deletedAt: formatInstant(deletedAt) };
   expect(await exportJson()).toMatchObject({ entries: [deletedRecord], moodLogs: [deletedRecord] });
 });
 
