@@ -1,13 +1,12 @@
 export type Direction = 'ltr' | 'rtl';
 
-// With the `u` flag, a surrogate range matches only unpaired surrogates.
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
+const PAIR_OR_UNSTORABLE_CHARACTER = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufeff]/;
 
 /** Removes NUL, at which SQLite on iOS truncates text, and unpaired surrogates. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '');
+  return text.replace(PAIR_OR_UNSTORABLE_CHARACTER, '$1');
 }
 
 /** Counts code points, as SQLite's `length` does. Every text limit uses this unit. */
@@ -16,7 +15,7 @@ export function countCharacters(text: string): number {
 }
 
 export function isBlank(text: string): boolean {
-  return !/[^\s\0]/.test(text);
+  return sanitizeText(text).trim() === '';
 }
 
 /** Returns the direction of the first letter of `text`, or null when it has no letter. */

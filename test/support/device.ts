@@ -1,13 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { openDatabase, type Database } from '@/db/database';
 import { createSecrets } from '@/features/lock/secrets';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { nodeCryptography } from './nodeCryptography';
 import { createSqlCipherFile } from './sqlCipherFile';
+import { createTemporaryPath } from './temporaryFiles';
 import { createFakeServices } from '../../dev/fakes';
 
 /** Friday 5 Ramadan 1448. */
@@ -20,12 +17,9 @@ export interface DeviceOptions {
 
 export type Device = ReturnType<typeof createDevice>;
 
-const rootDirectory = mkdtempSync(path.join(tmpdir(), 'maknun-test-'));
-afterAll(() => rmSync(rootDirectory, { recursive: true }));
-
 /** The fakes, a real SQLCipher file and real cryptography. A device outlives an app restart. */
 export function createDevice({ now = DEFAULT_NOW, timeZone = 'Asia/Riyadh' }: DeviceOptions = {}) {
-  const databasePath = path.join(mkdtempSync(path.join(rootDirectory, 'device-')), 'journal.db');
+  const databasePath = createTemporaryPath('journal.db');
   const device = {
     ...createFakeServices(),
     cryptography: { ...nodeCryptography },
