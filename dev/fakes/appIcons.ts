@@ -5,9 +5,11 @@ export function createFakeAppIcons() {
     activeIconId: 'default' as IconId,
     /** iOS shows one system alert per change. */
     systemAlertCount: 0,
+    isFailing: false,
     isSupported: () => true,
     async setIcon(iconId: IconId) {
       if (iconId === fake.activeIconId) return;
+      if (fake.isFailing) throw new Error(`The fake launcher refused the icon "${iconId}".`);
       fake.activeIconId = iconId;
       fake.systemAlertCount += 1;
     },

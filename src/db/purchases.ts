@@ -1,5 +1,16 @@
-import { PREMIUM_PRODUCT_ID, type Purchase } from '@/domain/purchase';
+import { PREMIUM_PRODUCT_ID, type Purchase, type PurchaseState } from '@/domain/purchase';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { SqlExecutor } from '@/services/databaseFile';
+
+import { updateSettings } from './settings';
+import type { Transaction } from './write';
+
+export type Appearance = Pick<Settings, 'themeId' | 'iconId'>;
+
+const FREE_APPEARANCE: Appearance = {
+  themeId: DEFAULT_SETTINGS.themeId,
+  iconId: DEFAULT_SETTINGS.iconId,
+};
 
 export async function getPremiumPurchase(sql: SqlExecutor): Promise<Purchase> {
   const [purchase] = await sql.query<Purchase>(
@@ -16,4 +27,29 @@ export async function savePurchase(sql: SqlExecutor, purchase: Purchase): Promis
     purchase.state,
     purchase.verifiedAt,
   ]);
+}
+
+/** Caches the store's answer. Losing Premium resets the theme and the icon, and nothing else. */
+export async function recordPurchaseState(
+  transaction: Transaction,
+  state: PurchaseState,
+): Promise<void> {
+  // A second, unpaid order says nothing about the one that is already paid.
+  if (state === 'pending' && (await getPremiumPurchase(transaction)).state === 'owned') return;
+
+  const verifiedAt = state === 'none' ? null : transaction.now.timestamp;
+  await savePurchase(transaction, { productId: PREMIUM_PRODUCT_ID, state, verifiedAt });
+  if (state === 'none') await updateSettings(transaction, FREE_APPEARANCE);
+}
+
+/** Checks the entitlement in the same transaction, so a refund cannot land between check and write. */
+export async function saveAppearance(
+  transaction: Transaction,
+  changes: Partial<Appearance>,
+): Promise<void> {
+  const { state } = await getPremiumPurchase(transaction);
+  if (state !== 'owned') {
+    throw new Error(`Cannot change the appearance in purchase state "${state}"; expected owned.`);
+  }
+  await updateSettings(transaction, changes);
 }

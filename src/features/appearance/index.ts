@@ -1,2 +1,2 @@
-export const AppearanceScreen = () => null;
-export const useAppIconSync = () => null;
+export { AppearanceScreen } from './AppearanceScreen';
+export { useAppIconSync } from './useAppIcon';

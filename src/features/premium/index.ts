@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-
-export { useIsPremium } from './useIsPremium';
-export const PremiumProvider = ({ children }: { children: ReactNode }) => children;
-export const useOpenPremiumSheet = (): (() => void) => () => undefined;
-export const PremiumBanner = () => null;
+export { PremiumBanner } from './PremiumBanner';
+export { PremiumProvider, useOpenPremiumSheet } from './PremiumProvider';
+export { useIsPremium } from './usePurchaseState';

@@ -1,0 +1,82 @@
+import type { Phone } from '../../support/phone';
+import type { Scene } from '../scene';
+
+type StoreScript = Partial<Window['services']['purchases']>;
+
+function scriptStore({ page }: Phone, script: StoreScript) {
+  return page.evaluate((values) => void Object.assign(window.services.purchases, values), script);
+}
+
+async function openSettings({ unlock, openTab }: Phone) {
+  await unlock();
+  await openTab('Settings');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'premium',
+    options: { journal: 'empty' },
+    isMain: true,
+    async run(phone, capture) {
+      const { page, t, press } = phone;
+      const buyLabel = t('premium.buy', { price: '' });
+      await openSettings(phone);
+      await capture('01-banner');
+      await scriptStore(phone, { isReachable: false, delayMilliseconds: 3_000 });
+      await press(t('premium.title'));
+      await capture('02-loading-price');
+      await page.getByText(t('premium.priceUnavailable')).waitFor();
+      await capture('03-price-unavailable');
+      await scriptStore(phone, { isReachable: true, delayMilliseconds: 0 });
+      await press(t('common.retry'));
+      await capture('04-ready');
+      await scriptStore(phone, { nextOutcome: 'cancelled', delayMilliseconds: 3_000 });
+      await press(buyLabel);
+      await capture('05-purchasing');
+      await page.getByText(t('premium.results.cancelled')).waitFor();
+      await capture('06-cancelled');
+      await scriptStore(phone, { nextOutcome: 'pending', delayMilliseconds: 0 });
+      await press(t('premium.restore'));
+      await capture('07-nothing-to-restore');
+      await press(buyLabel);
+      await capture('08-pending');
+      await page.evaluate(() => window.services.purchases.changeStoreState('owned'));
+      await capture('09-owned');
+      await press(t('premium.restore'));
+      await capture('10-restored');
+      await press(t('common.done'));
+      await page.getByRole('alert').last().waitFor({ state: 'hidden' });
+      await capture('11-owned-banner');
+      await page.evaluate(() => window.services.purchases.changeStoreState('none'));
+      await capture('12-refunded');
+    },
+  },
+  {
+    name: 'appearance',
+    options: { journal: 'empty' },
+    isMain: true,
+    async run(phone, capture) {
+      const { page, t, press } = phone;
+      await openSettings(phone);
+      await press(t('appearance.title'));
+      await capture('1-free');
+      await press(t('appearance.themes.night'), 'radio');
+      await capture('2-theme-preview');
+      await press(t('appearance.icons.rose'), 'radio');
+      await capture('3-icon-preview');
+      await press(t('appearance.unlock'));
+      await press(t('premium.buy', { price: '' }));
+      await press(t('common.done'));
+      await press(t('appearance.applyTheme'));
+      await press(t('appearance.icons.disguise'), 'switch');
+      await capture('4-disguise-preview');
+      await press(t('appearance.applyIcon'));
+      await press(t('appearance.previewSchemes.dark'), 'radio');
+      await capture('5-owned');
+      await page.evaluate(() => (window.services.appIcons.isFailing = true));
+      await press(t('appearance.icons.dune'), 'radio');
+      await press(t('appearance.applyIcon'));
+      await capture('6-icon-error');
+    },
+  },
+];

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { MoodFace } from '@/components/MoodFace';
+import { Moon } from '@/components/Moon';
+import { SegmentedControl, type Segment } from '@/components/SegmentedControl';
+import { SectionLabel } from '@/components/SettingsRow';
+import { Sky } from '@/components/Sky';
+import { MOOD_SCORES } from '@/domain/records';
+import { DEFAULT_SETTINGS, THEME_IDS, type ThemeId } from '@/domain/settings';
+import type { ColorScheme } from '@/theme/colors';
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
+
+import { AppearanceOption } from './AppearanceOption';
+
+const CRESCENT_DAY_OF_MONTH = 6;
+
+/** A miniature of Today, drawn by the same components. */
+function ThemeThumbnail() {
+  return (
+    <View className="overflow-hidden rounded-field border border-border bg-background">
+      <View className="h-[72px] items-end p-1.5">
+        <Sky duneHeight={32} hasForeground />
+        <Moon hijriDayOfMonth={CRESCENT_DAY_OF_MONTH} size={38} />
+      </View>
+      <View className="flex-row justify-evenly px-0.5 pt-2">
+        {MOOD_SCORES.map((score) => (
+          <MoodFace key={score} score={score} size={14} />
+        ))}
+      </View>
+      <View className="mb-4 mt-3.5 h-3.5 w-7/12 self-center rounded-full bg-primary" />
+    </View>
+  );
+}
+
+interface ThemePickerProps {
+  selectedThemeId: ThemeId;
+  onSelect: (themeId: ThemeId) => void;
+}
+
+export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps) {
+  const { t } = useTranslation();
+  const { colorScheme: systemScheme } = useTheme();
+  const [chosenScheme, setChosenScheme] = useState<ColorScheme>();
+  const thumbnailScheme = chosenScheme ?? systemScheme;
+  const schemeSegments: Segment<ColorScheme>[] = [
+    {
+      value: 'light',
+      icon: 'sunny',
+      isIconOnly: true,
+      label: t('appearance.previewSchemes.light'),
+    },
+    { value: 'dark', icon: 'moon', isIconOnly: true, label: t('appearance.previewSchemes.dark') },
+  ];
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <SectionLabel title={t('appearance.theme')} />
+          <AppText variant="caption" color="textSubtle">
+            {t('appearance.followsSystem')}
+          </AppText>
+        </View>
+        <SegmentedControl
+          segments={schemeSegments}
+          value={thumbnailScheme}
+          onChange={setChosenScheme}
+        />
+      </View>
+      <View role="radiogroup" className="-mx-1.5 flex-row flex-wrap gap-y-1.5">
+        {THEME_IDS.map((themeId) => (
+          <View key={themeId} className="w-[33.3%] px-px">
+            <AppearanceOption
+              name={t(`appearance.themes.${themeId}`)}
+              showsName
+              isFree={themeId === DEFAULT_SETTINGS.themeId}
+              isSelected={themeId === selectedThemeId}
+              onSelect={() => onSelect(themeId)}
+            >
+              <ThemeProvider themeId={themeId} colorScheme={thumbnailScheme}>
+                <ThemeThumbnail />
+              </ThemeProvider>
+            </AppearanceOption>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useServices } from '@/services/ServicesContext';
+
+import { formatPrice } from './formatPrice';
+import type { PurchaseFlow } from './usePurchaseFlow';
+import { usePurchaseState } from './usePurchaseState';
+
+function PriceError({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2">
+      <AppText role="alert" variant="label" color="danger" align="center">
+        {t('premium.priceUnavailable')}
+      </AppText>
+      <Button label={t('common.retry')} variant="secondary" icon="refresh" onPress={onRetry} />
+    </View>
+  );
+}
+
+/** Offers the purchase only with the store's current price, which is requested at each mount. */
+export function BuyButton({ flow }: { flow: PurchaseFlow }) {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const { purchases } = useServices();
+  // Still enabled while pending, because no store reports a declined request.
+  const variant = usePurchaseState() === 'pending' ? 'secondary' : 'primary';
+  const {
+    data: product,
+    isFetching,
+    refetch,
+  } = useQuery({ queryKey: ['premiumProduct'], queryFn: () => purchases.getProduct(), gcTime: 0 });
+
+  if (!product && !isFetching) return <PriceError onRetry={() => void refetch()} />;
+  return (
+    <Button
+      label={
+        product
+          ? t('premium.buy', { price: formatPrice(product.localizedPrice, language) })
+          : t('premium.loadingPrice')
+      }
+      variant={product ? variant : 'secondary'}
+      isBusy={!product || flow.activeRequest === 'buy'}
+      disabled={flow.activeRequest === 'restore'}
+      onPress={() => flow.startRequest('buy')}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FeatureRow } from '@/components/FeatureRow';
+import { Mark } from '@/components/Mark';
+import { SheetBody } from '@/components/Sheet';
+
+import { BuyButton } from './BuyButton';
+import type { PurchaseFlow } from './usePurchaseFlow';
+import { useIsPremium, usePurchaseState } from './usePurchaseState';
+
+/** On a shorter screen the mark would push the benefits out of view. */
+const MIN_WINDOW_HEIGHT_FOR_MARK = 700;
+
+const BENEFITS = [
+  { name: 'insights', icon: 'sparkles' },
+  { name: 'themes', icon: 'color-palette' },
+  { name: 'icons', icon: 'apps' },
+  { name: 'disguise', icon: 'eye-off' },
+] as const;
+
+interface PremiumSheetBodyProps {
+  flow: PurchaseFlow;
+  onClose: () => void;
+}
+
+function PremiumActions({ flow, onClose }: PremiumSheetBodyProps) {
+  const { t } = useTranslation();
+  const isPremium = useIsPremium();
+  return (
+    <View>
+      {isPremium ? (
+        <Button label={t('common.done')} onPress={onClose} />
+      ) : (
+        <BuyButton flow={flow} />
+      )}
+      <Button
+        label={t('premium.restore')}
+        variant="plain"
+        size="small"
+        className="mt-1"
+        isBusy={flow.activeRequest === 'restore'}
+        disabled={flow.activeRequest === 'buy'}
+        onPress={() => flow.startRequest('restore')}
+      />
+      {!isPremium && (
+        <AppText variant="caption" color="textSubtle" align="center">
+          {t('premium.freeForever')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function PremiumSheetBody(props: PremiumSheetBodyProps) {
+  const { t } = useTranslation();
+  const state = usePurchaseState();
+  const isOwned = state === 'owned';
+  const hasMark = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_MARK;
+
+  return (
+    <SheetBody footer={<PremiumActions {...props} />}>
+      <View className="items-center gap-1 pb-1">
+        {hasMark && <Mark size={76} />}
+        <AppText role="heading" variant="title" align="center">
+          {t('premium.title')}
+        </AppText>
+        <AppText color="textSubtle" align="center">
+          {t(isOwned ? 'premium.thanks' : 'premium.tagline')}
+        </AppText>
+      </View>
+      {state === 'pending' && (
+        <Card className="p-3">
+          <FeatureRow
+            icon="hourglass"
+            title={t('premium.pendingTitle')}
+            description={t('premium.pendingMessage')}
+          />
+        </Card>
+      )}
+      {BENEFITS.map(({ name, icon }) => (
+        <FeatureRow
+          key={name}
+          icon={isOwned ? 'checkmark' : icon}
+          tone={isOwned ? 'primary' : 'accent'}
+          title={t(`premium.benefits.${name}.title`)}
+          description={t(`premium.benefits.${name}.description`)}
+        />
+      ))}
+    </SheetBody>
+  );
+}

@@ -1,0 +1,89 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { getPremiumPurchase, recordPurchaseState } from '@/db/purchases';
+import { PREMIUM_PRODUCT_ID, type PurchaseState } from '@/domain/purchase';
+import { createTaskQueue } from '@/domain/taskQueue';
+import { useJournal } from '@/hooks/JournalContext';
+import { useWrite } from '@/hooks/useDatabaseMutation';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useServices } from '@/services/ServicesContext';
+
+import { usePurchaseState } from './usePurchaseState';
+import { usePurchaseToast, type PurchaseResult } from './usePurchaseToast';
+
+type StoreRequest = 'buy' | 'restore';
+
+export interface PurchaseFlow {
+  activeRequest: StoreRequest | null;
+  startRequest(request: StoreRequest): void;
+}
+
+/** Returns the function that caches a state from the store and resolves to the previous state. */
+function useCachePurchaseState() {
+  const { database } = useJournal();
+  const write = useWrite();
+  const [enqueue] = useState(createTaskQueue);
+
+  return (state: PurchaseState) =>
+    enqueue(async () => {
+      const { state: previousState } = await database.read(getPremiumPurchase);
+      // The store repeats its answer at each foreground, and a write reloads every screen.
+      // `pending` is written each time, because that postpones its expiry.
+      if (state !== previousState || state === 'pending') {
+        await write((transaction) => recordPurchaseState(transaction, state));
+      }
+      return previousState;
+    });
+}
+
+/** Keeps the cached purchase equal to what the store reports, also while the app is locked. */
+export function usePurchaseFlow(): PurchaseFlow {
+  const { haptics, purchases } = useServices();
+  const purchaseState = usePurchaseState();
+  const cacheState = useCachePurchaseState();
+  const showResult = usePurchaseToast();
+  const [activeRequest, setActiveRequest] = useState<StoreRequest | null>(null);
+
+  const handleStoreChange = useEffectEvent(async (state: PurchaseState) => {
+    const previousState = await cacheState(state);
+    if (previousState !== 'owned' && state === 'owned') showResult('unlocked');
+    if (previousState === 'owned' && state === 'none') showResult('revoked');
+  });
+
+  // A failed write is retried when the store reports the state again, at the next foreground.
+  useEffect(
+    () => purchases.onChange((state) => void handleStoreChange(state).catch(() => undefined)),
+    [purchases],
+  );
+
+  async function buyPremium(): Promise<PurchaseResult> {
+    const outcome = await purchases.buy().catch(() => null);
+    if (outcome === null) return 'purchaseFailed';
+    if (outcome === 'cancelled') return 'cancelled';
+    await cacheState(outcome);
+    if (outcome === 'pending') return 'pending';
+    haptics.play('success');
+    return 'unlocked';
+  }
+
+  async function restorePremium(): Promise<PurchaseResult> {
+    const productIds = await purchases.restore().catch(() => null);
+    if (productIds === null) return 'restoreFailed';
+    if (productIds.includes(PREMIUM_PRODUCT_ID)) {
+      await cacheState('owned');
+      return 'restored';
+    }
+    // The list holds only owned products, so it says nothing about a pending purchase.
+    if (purchaseState === 'pending') return 'pending';
+    return (await cacheState('none')) === 'owned' ? 'revoked' : 'nothingToRestore';
+  }
+
+  const startRequest = useSingleFlight(async (request: StoreRequest) => {
+    setActiveRequest(request);
+    const result = request === 'buy' ? buyPremium() : restorePremium();
+    showResult(await result.catch(() => 'saveFailed' as const));
+    setActiveRequest(null);
+  });
+
+  return { activeRequest, startRequest };
+}

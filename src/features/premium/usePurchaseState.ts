@@ -1,0 +1,20 @@
+import { getPremiumPurchase } from '@/db/purchases';
+import { getCurrentPurchaseState, type PurchaseState } from '@/domain/purchase';
+import { useClockValue } from '@/hooks/useClock';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+
+/** PremiumProvider starts this read under the lock screen, so it is done before a screen is shown. */
+function useCachedPurchase() {
+  return useDatabaseQuery(['purchase'], getPremiumPurchase).data;
+}
+
+export function useIsPremium(): boolean {
+  return useCachedPurchase()?.state === 'owned';
+}
+
+export function usePurchaseState(): PurchaseState | 'loading' {
+  const purchase = useCachedPurchase();
+  return useClockValue((now) =>
+    purchase ? getCurrentPurchaseState(purchase, now.timestamp) : 'loading',
+  );
+}
