@@ -1,8 +1,21 @@
-import { addDays, parseDayKey, type CalendarDate, type DayKey, type DayRange } from './day';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekdayIndex,
+  listDays,
+  parseDayKey,
+  type CalendarDate,
+  type DayKey,
+  type DayRange,
+} from './day';
 import { convertToHijri } from './hijri';
 
 export const CALENDARS = ['hijri', 'gregorian'] as const;
 export type Calendar = (typeof CALENDARS)[number];
+
+export const MONTHS_PER_YEAR = 12;
+
+const MEAN_DAYS_PER_MONTH = { hijri: 29.530588, gregorian: 30.436875 };
 
 export function getOtherCalendar(calendar: Calendar): Calendar {
   return calendar === 'hijri' ? 'gregorian' : 'hijri';
@@ -16,6 +29,17 @@ export function getCalendarDate(
   return calendar === 'hijri' ? convertToHijri(day, hijriOffset) : parseDayKey(day);
 }
 
+/** Returns the difference between the `calendar` year numbers of two days. */
+export function countYearsBetween(
+  firstDay: DayKey,
+  lastDay: DayKey,
+  calendar: Calendar,
+  hijriOffset: number,
+): number {
+  const getYear = (day: DayKey) => getCalendarDate(day, calendar, hijriOffset).year;
+  return getYear(lastDay) - getYear(firstDay);
+}
+
 /** Returns the first and last day of the `calendar` month that contains `day`. */
 export function getMonthRange(day: DayKey, calendar: Calendar, hijriOffset: number): DayRange {
   const getFirstDayOfMonth = (dayInMonth: DayKey) =>
@@ -25,4 +49,31 @@ export function getMonthRange(day: DayKey, calendar: Calendar, hijriOffset: numb
   // A month of either calendar has 28 to 31 days, so 31 days after its first is in the next month.
   const firstDayOfNextMonth = getFirstDayOfMonth(addDays(firstDay, 31));
   return { firstDay, lastDay: addDays(firstDayOfNextMonth, -1) };
+}
+
+/** Returns the `calendar` month that is `monthCount` months after `month`, or before it if negative. */
+export function addMonths(
+  month: DayRange,
+  monthCount: number,
+  calendar: Calendar,
+  hijriOffset: number,
+): DayRange {
+  // Month starts stay within a few days of their mean, so an estimate of day 15 is in the month.
+  const dayCount = 14 + Math.round(monthCount * MEAN_DAYS_PER_MONTH[calendar]);
+  return getMonthRange(addDays(month.firstDay, dayCount), calendar, hijriOffset);
+}
+
+/** Splits `month` into rows of seven cells. A cell outside the month is null. */
+export function listMonthWeeks(month: DayRange, firstWeekdayIndex: number): (DayKey | null)[][] {
+  const days = listDays(month);
+  const leadingCellCount =
+    (getWeekdayIndex(month.firstDay) - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekCount = Math.ceil((leadingCellCount + days.length) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from(
+      { length: DAYS_PER_WEEK },
+      (_cell, columnIndex) =>
+        days[weekIndex * DAYS_PER_WEEK + columnIndex - leadingCellCount] ?? null,
+    ),
+  );
 }

@@ -1,3 +1,5 @@
+import { sanitizeText } from './text';
+
 const TATWEEL = '\u0640';
 const DIRECTION_MARKS = '\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069';
 const LATIN_DIACRITICS = '\u0300-\u036f';
@@ -36,12 +38,16 @@ function listWordAlternatives(word: string): string[] {
   return spellings.map(normalizeSearchText);
 }
 
+/** One group of normalized alternatives per word of a query. */
+export type SearchTerms = string[][];
+
 /**
  * Returns one group of normalized alternatives per word of `query`. Text matches when its
  * normalized form contains one alternative of every group.
  */
-export function parseSearchQuery(query: string): string[][] {
+export function parseSearchQuery(query: string): SearchTerms {
   // Hamza stays composed here, so that the أل of ألوان is not read as the article.
-  const words = query.normalize('NFKC').replace(IGNORED_CHARACTERS, '').match(/\S+/g) ?? [];
+  const words =
+    sanitizeText(query).normalize('NFKC').replace(IGNORED_CHARACTERS, '').match(/\S+/g) ?? [];
   return words.map(listWordAlternatives);
 }

@@ -1,1 +1,2 @@
-export const JournalScreen = () => null;
+export { JournalScreen } from './JournalScreen';
+export { RecordList, type RecordListRow } from './records/RecordList';

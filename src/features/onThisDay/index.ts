@@ -1,2 +1,2 @@
-export const OnThisDayCard: (props: { today: string }) => null = () => null;
-export const OnThisDayScreen = () => null;
+export { OnThisDayCard } from './OnThisDayCard';
+export { OnThisDayScreen } from './OnThisDayScreen';

@@ -1,1 +1,26 @@
-export const onThisDay = { ar: {}, en: {} };
+export const onThisDay = {
+  ar: {
+    title: 'في مثل هذا اليوم',
+    summary: '{{yearsAgo}}: {{text}}',
+    moodSummary: 'كان المزاج «{{mood}}»',
+    dateInCalendar: '{{date}} ({{calendar}})',
+    emptyTitle: 'لا ذكريات في هذا التاريخ',
+    emptyMessage: 'تدوينة اليوم ستظهر هنا بعد سنة.',
+    yearsAgo_zero: 'هذه السنة',
+    yearsAgo_one: 'قبل سنة',
+    yearsAgo_two: 'قبل سنتين',
+    yearsAgo_few: 'قبل {{count}} سنوات',
+    yearsAgo_many: 'قبل {{count}} سنة',
+    yearsAgo_other: 'قبل {{count}} سنة',
+  },
+  en: {
+    title: 'On This Day',
+    summary: '{{yearsAgo}}: {{text}}',
+    moodSummary: 'your mood was “{{mood}}”',
+    dateInCalendar: '{{date}} ({{calendar}})',
+    emptyTitle: 'No memories on this date',
+    emptyMessage: 'What you write today will be here in a year.',
+    yearsAgo_one: '{{count}} year ago',
+    yearsAgo_other: '{{count}} years ago',
+  },
+};

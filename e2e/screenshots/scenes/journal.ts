@@ -1,0 +1,76 @@
+import type { Scene } from '../scene';
+
+const SEARCH_WORDS = { ar: 'الساحة', en: 'yard' };
+
+export const scenes: Scene[] = [
+  {
+    name: 'journal',
+    options: { journal: 'demo' },
+    isMain: true,
+    async run({ t, language, press, fill, unlock, openTab }, capture) {
+      await unlock();
+      await openTab('Journal');
+      await capture('1-list');
+      await fill(t('journal.search'), SEARCH_WORDS[language]);
+      await capture('2-search');
+      await press(t('mood.label'));
+      await press(t('common.moods.4'), 'checkbox');
+      await press(t('common.moods.5'), 'checkbox');
+      await capture('3-mood-filter');
+      await press(t('common.done'));
+      await capture('4-no-match');
+      await press(t('tags.title'));
+      await press(t('onboarding.starterTags.family'), 'checkbox');
+      await capture('5-tag-filter');
+    },
+  },
+  {
+    name: 'calendar',
+    options: { journal: 'demo' },
+    isMain: true,
+    async run({ page, t, press, unlock, openTab }, capture) {
+      await unlock();
+      await openTab('Journal');
+      await press(t('journal.views.calendar'), 'radio');
+      await capture('1-current-month');
+      await page.getByText(t('journal.writeOnDay')).scrollIntoViewIfNeeded();
+      await capture('2-selected-day');
+      await press(t('journal.previous.month'));
+      await capture('3-previous-month');
+      await page
+        .getByRole('button', { name: /1448|١٤٤٨/ })
+        .first()
+        .click();
+      await capture('4-month-picker');
+    },
+  },
+  {
+    name: 'journal-empty',
+    options: { journal: 'empty', now: '2026-12-09T08:00:00+03:00' },
+    isMain: true,
+    async run({ t, press, unlock, openTab }, capture) {
+      await unlock();
+      await openTab('Journal');
+      await capture('1-list');
+      await press(t('journal.views.calendar'), 'radio');
+      await capture('2-calendar');
+    },
+  },
+  {
+    name: 'on-this-day',
+    options: { journal: 'demo' },
+    isMain: true,
+    async run({ page, t, press, unlock }, capture) {
+      await unlock();
+      await page.getByText(t('onThisDay.title')).scrollIntoViewIfNeeded();
+      await capture('1-card');
+      await press(t('onThisDay.title'));
+      await capture('2-hijri');
+      await press(t('common.calendars.gregorian'), 'radio');
+      await capture('3-gregorian');
+      await page.evaluate(() => window.services.clock.setDateTime('2037-07-01T12:00:00+03:00'));
+      await page.getByText(t('onThisDay.emptyTitle')).waitFor();
+      await capture('4-empty');
+    },
+  },
+];

@@ -1,0 +1,35 @@
+import {
+  addMonths,
+  getCalendarDate,
+  getMonthRange,
+  MONTHS_PER_YEAR,
+  type Calendar,
+} from './calendar';
+import { listDays, type DayKey } from './day';
+
+export interface AnniversaryOptions {
+  today: DayKey;
+  calendar: Calendar;
+  hijriOffset: number;
+  /** No day before this one is listed. */
+  earliestDay: DayKey;
+}
+
+/**
+ * Lists the days of earlier `calendar` years that have the month and day of `today`, newest first.
+ * The last day of a month also lists the days that this year lacks: 29 February and Hijri day 30.
+ */
+export function listAnniversaryDays(options: AnniversaryOptions): DayKey[] {
+  const { today, calendar, hijriOffset, earliestDay } = options;
+  const currentMonth = getMonthRange(today, calendar, hijriOffset);
+  const dayIndex = getCalendarDate(today, calendar, hijriOffset).day - 1;
+  const endIndex = today === currentMonth.lastDay ? undefined : dayIndex + 1;
+
+  const anniversaryDays: DayKey[] = [];
+  let month = addMonths(currentMonth, -MONTHS_PER_YEAR, calendar, hijriOffset);
+  while (month.lastDay >= earliestDay) {
+    anniversaryDays.push(...listDays(month).slice(dayIndex, endIndex).reverse());
+    month = addMonths(month, -MONTHS_PER_YEAR, calendar, hijriOffset);
+  }
+  return anniversaryDays.filter((day) => day >= earliestDay);
+}

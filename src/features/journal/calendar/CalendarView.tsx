@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ErrorState } from '@/components/EmptyState';
+import { ScreenScroll } from '@/components/Screen';
+import { listCalendarDays } from '@/db/calendarDays';
+import { getMonthRange } from '@/domain/calendar';
+import type { DayKey, DayRange } from '@/domain/day';
+import { useToday } from '@/hooks/useClock';
+import { useScreenQuery } from '@/hooks/useDatabaseQuery';
+import { useSettings } from '@/hooks/useSettings';
+import { useServices } from '@/services/ServicesContext';
+
+import { MonthGrid } from './MonthGrid';
+import { MonthHeader } from './MonthHeader';
+import { SelectedDay } from './SelectedDay';
+
+/** On a narrower screen, seven cells of 44 points fit only if the card extends into the gutter. */
+const MIN_WIDTH_WITH_GUTTER = 375;
+
+export function CalendarView() {
+  const today = useToday();
+  const { haptics } = useServices();
+  const { width } = useWindowDimensions();
+  const { primaryCalendar, hijriOffset } = useSettings();
+  // Until the user picks a day, the selection follows today across midnight.
+  const [pickedDay, setPickedDay] = useState<DayKey | null>(null);
+  const selectedDay = pickedDay ?? today;
+  const month = getMonthRange(selectedDay, primaryCalendar, hijriOffset);
+  const query = useScreenQuery(['calendarDays', month], (sql) => listCalendarDays(sql, month));
+
+  function selectDay(day: DayKey) {
+    haptics.play('selection');
+    setPickedDay(day);
+  }
+
+  function selectMonth({ firstDay, lastDay }: DayRange) {
+    setPickedDay(lastDay < today ? firstDay : null);
+  }
+
+  return (
+    <ScreenScroll>
+      <Card className={`gap-2 py-3 ${width < MIN_WIDTH_WITH_GUTTER ? '-mx-4 px-px' : 'px-2.5'}`}>
+        <MonthHeader month={month} today={today} onChange={selectMonth} />
+        {query.isError ? (
+          <ErrorState onRetry={query.refetch} />
+        ) : (
+          <MonthGrid
+            month={month}
+            calendarDays={query.data ?? []}
+            today={today}
+            selectedDay={selectedDay}
+            onSelectDay={selectDay}
+          />
+        )}
+      </Card>
+      {!query.isError && <SelectedDay day={selectedDay} />}
+    </ScreenScroll>
+  );
+}

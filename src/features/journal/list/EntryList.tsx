@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ErrorState, LoadingState } from '@/components/EmptyState';
+import type { EntryPage } from '@/db/entryPages';
+import { getMonthRange, type Calendar } from '@/domain/calendar';
+import type { DayRange } from '@/domain/day';
+import type { SearchTerms } from '@/domain/search';
+import { useSettings } from '@/hooks/useSettings';
+
+import type { EntryPagesQuery } from './useEntryPages';
+import { RecordList, type RecordListRow } from '../records/RecordList';
+import { useMonthTitles } from '../useMonthTitles';
+
+function MonthHeading({ month }: { month: DayRange }) {
+  const { title, subtitle } = useMonthTitles(month);
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <AppText role="heading" variant="label" color="textMuted">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSubtle">
+        {subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+function buildRows(pages: EntryPage[], calendar: Calendar, hijriOffset: number): RecordListRow[] {
+  const rows: RecordListRow[] = [];
+  let month: DayRange | undefined;
+  for (const entry of pages.flatMap((page) => page.entries)) {
+    if (!month || entry.moment.day < month.firstDay) {
+      month = getMonthRange(entry.moment.day, calendar, hijriOffset);
+      rows.push({ type: 'heading', id: month.firstDay, content: <MonthHeading month={month} /> });
+    }
+    rows.push({ type: 'entry', ...entry });
+  }
+  return rows;
+}
+
+interface EntryListProps {
+  query: EntryPagesQuery;
+  pages: EntryPage[];
+  searchTerms: SearchTerms;
+}
+
+/** The loaded entries under month headings. Reaching the end loads the next page. */
+export function EntryList({ query, pages, searchTerms }: EntryListProps) {
+  const { primaryCalendar, hijriOffset } = useSettings();
+  const rows = useMemo(
+    () => buildRows(pages, primaryCalendar, hijriOffset),
+    [pages, primaryCalendar, hijriOffset],
+  );
+
+  // By default this call would cancel a reload in progress and keep its outdated pages.
+  const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
+
+  return (
+    <RecordList
+      rows={rows}
+      searchTerms={searchTerms}
+      onEndReached={query.hasNextPage ? loadNextPage : undefined}
+      ListFooterComponent={
+        // The padding lets the last card scroll clear of the floating button.
+        <View className="pb-20">
+          {query.isFetchingNextPage && <LoadingState />}
+          {query.isFetchNextPageError && !query.isFetching && <ErrorState onRetry={loadNextPage} />}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Sheet, SheetBody } from '@/components/Sheet';
+import { useOverlayState } from '@/hooks/useOverlayState';
+
+interface FilterChipProps {
+  title: string;
+  hint: string;
+  selectedLabels: string[];
+  onClear: () => void;
+  /** The options. */
+  children: ReactNode;
+}
+
+/** A chip that summarizes a selection, and the sheet that changes it. */
+export function FilterChip({ title, hint, selectedLabels, onClear, children }: FilterChipProps) {
+  const { t } = useTranslation();
+  const sheet = useOverlayState();
+  const selectedCount = selectedLabels.length;
+  const label =
+    selectedCount > 1
+      ? t('journal.filterWithCount', { label: title, value: selectedCount })
+      : (selectedLabels[0] ?? title);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    sheet.open();
+  }
+
+  return (
+    <>
+      <Chip
+        label={label}
+        endIcon="chevron-down"
+        isSelected={selectedCount > 0}
+        onPress={openSheet}
+      />
+      <Sheet isOpen={sheet.isOpen} onClose={sheet.close}>
+        <SheetBody
+          title={title}
+          footer={
+            <View className="flex-row gap-3">
+              <Button label={t('common.done')} className="flex-1" onPress={sheet.close} />
+              <Button
+                label={t('journal.clearSelection')}
+                variant="secondary"
+                className="flex-1"
+                disabled={selectedCount === 0}
+                onPress={onClear}
+              />
+            </View>
+          }
+        >
+          <AppText color="textMuted">{hint}</AppText>
+          {children}
+        </SheetBody>
+      </Sheet>
+    </>
+  );
+}

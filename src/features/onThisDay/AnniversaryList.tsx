@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { countYearsBetween, type Calendar } from '@/domain/calendar';
+import type { DayKey } from '@/domain/day';
+import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
+import { RecordList, type RecordListRow } from '@/features/journal';
+import { useSettings } from '@/hooks/useSettings';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+function YearHeading({ yearCount, year }: { yearCount: number; year: string }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 pt-1">
+      <AppText role="heading" variant="title" className="shrink">
+        {t('onThisDay.yearsAgo', { count: yearCount })}
+      </AppText>
+      <AppText variant="caption" color="textSubtle">
+        {year}
+      </AppText>
+      <View className="h-px flex-1 bg-border" />
+    </View>
+  );
+}
+
+interface AnniversaryListProps {
+  /** Newest day first. */
+  records: DayRecord[];
+  today: DayKey;
+  calendar: Calendar;
+}
+
+/** Groups `records` by their year in `calendar`. */
+export function AnniversaryList({ records, today, calendar }: AnniversaryListProps) {
+  const { hijriOffset } = useSettings();
+  const { formatDateParts } = useLocale();
+
+  const rows: RecordListRow[] = [];
+  let previousYear: string | undefined;
+  for (const record of records) {
+    const day = getRecordDay(record);
+    const { year } = formatDateParts(day, calendar);
+    if (year !== previousYear) {
+      const yearCount = countYearsBetween(day, today, calendar, hijriOffset);
+      rows.push({
+        type: 'heading',
+        id: year,
+        content: <YearHeading yearCount={yearCount} year={year} />,
+      });
+      previousYear = year;
+    }
+    rows.push(record);
+  }
+
+  return <RecordList rows={rows} dateFormat={{ hasYear: true }} />;
+}

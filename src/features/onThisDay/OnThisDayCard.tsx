@@ -1,0 +1,55 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { LinkCard } from '@/components/LinkCard';
+import { countYearsBetween, getOtherCalendar } from '@/domain/calendar';
+import type { DayKey } from '@/domain/day';
+import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
+import { createSingleLineExcerpt } from '@/domain/text';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useSettings } from '@/hooks/useSettings';
+
+import { useAnniversaryRecords } from './useAnniversaryRecords';
+
+/** The card features the first type that has a match, preferring the user's own words. */
+const FEATURED_TYPES = ['entry', 'gratitudeNote', 'moodLog'] as const;
+
+function describeRecord(record: DayRecord, t: TFunction): string {
+  switch (record.type) {
+    case 'entry':
+      return record.title || record.preview;
+    case 'gratitudeNote':
+      return record.items.find((item) => item !== '') ?? '';
+    case 'moodLog':
+      return record.note ?? t('onThisDay.moodSummary', { mood: t(`common.moods.${record.score}`) });
+  }
+}
+
+/** Appears only when either calendar has a match, and opens on the calendar of the featured record. */
+export function OnThisDayCard({ today }: { today: DayKey }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { primaryCalendar, hijriOffset } = useSettings();
+  const otherCalendar = getOtherCalendar(primaryCalendar);
+  const { data: primaryRecords } = useAnniversaryRecords(today, primaryCalendar);
+  const { data: otherRecords } = useAnniversaryRecords(today, otherCalendar);
+  if (!primaryRecords || !otherRecords) return null;
+
+  const records = [...primaryRecords, ...otherRecords];
+  const [record] = FEATURED_TYPES.flatMap((type) => records.filter((match) => match.type === type));
+  if (!record) return null;
+
+  const calendar = primaryRecords.includes(record) ? primaryCalendar : otherCalendar;
+  const yearCount = countYearsBetween(getRecordDay(record), today, calendar, hijriOffset);
+  return (
+    <LinkCard
+      icon="time"
+      title={t('onThisDay.title')}
+      description={t('onThisDay.summary', {
+        yearsAgo: t('onThisDay.yearsAgo', { count: yearCount }),
+        text: createSingleLineExcerpt(describeRecord(record, t)),
+      })}
+      onPress={() => navigation.navigate('OnThisDay', { calendar })}
+    />
+  );
+}
