@@ -1,1 +1,1 @@
-export const ImportScreen = () => null;
+export { ImportScreen } from './ImportScreen';

@@ -1,0 +1,2 @@
+export { mergeRecords } from './mergeRecords';
+export { planMerge, type ConflictRule, type MergeSummary } from './planMerge';

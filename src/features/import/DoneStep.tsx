@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import type { MergeSummary } from '@/db/merge';
+import { useAppNavigation } from '@/hooks/navigation';
+
+import { Footnote, StepLayout } from './StepLayout';
+import { SummaryCard } from './SummaryCard';
+
+interface DoneStepProps {
+  summary: MergeSummary;
+  hasRestoredPreferences: boolean;
+}
+
+export function DoneStep({ summary, hasRestoredPreferences }: DoneStepProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <StepLayout
+      footer={
+        <Button
+          label={t('importing.done.openJournal')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Journal' })}
+        />
+      }
+    >
+      <EmptyState
+        illustration="book"
+        title={t('importing.done.title')}
+        message={t('importing.done.message')}
+      />
+      <SummaryCard summary={summary} />
+      {hasRestoredPreferences && (
+        <Footnote icon="options-outline" text={t('importing.done.preferences')} />
+      )}
+    </StepLayout>
+  );
+}

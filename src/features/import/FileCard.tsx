@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { DatePair } from '@/components/DatePair';
+import { FeatureRow } from '@/components/FeatureRow';
+import type { DayRange } from '@/domain/day';
+
+import { FORMAT_BADGES } from './formatBadges';
+import type { ImportContent } from './readImportFile';
+
+interface FileCardProps {
+  format: ImportContent['format'];
+  fileName: string;
+  dayRange: DayRange | null;
+}
+
+export function FileCard({ format, fileName, dayRange }: FileCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-3 p-4">
+      <FeatureRow
+        {...FORMAT_BADGES[format]}
+        title={t(`importing.formats.${format}`)}
+        description={fileName}
+      />
+      {dayRange && (
+        <View className="gap-1 border-t border-border pt-3">
+          {(['firstDay', 'lastDay'] as const).map((bound) => (
+            <View key={bound} className="flex-row gap-3">
+              <AppText variant="caption" color="textSubtle" className="min-w-8">
+                {t(`importing.${bound}`)}
+              </AppText>
+              <DatePair day={dayRange[bound]} />
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

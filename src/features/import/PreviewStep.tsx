@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { SettingsGroup, SwitchRow } from '@/components/SettingsRow';
+import { TEXT_LIMITS } from '@/domain/records';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+import { FileCard } from './FileCard';
+import type { ImportChoices } from './importContent';
+import { Footnote, StepLayout } from './StepLayout';
+import { SummaryCard } from './SummaryCard';
+import { UnknownMoodList } from './UnknownMoodList';
+import type { PreviewState } from './useImportFlow';
+
+interface PreviewStepProps extends PreviewState {
+  onChangeChoices: (changes: Partial<ImportChoices>) => void;
+  onConfirm: () => void;
+  onChooseFile: () => void;
+}
+
+function DaylioFootnotes({ untaggedActivities }: { untaggedActivities: string[] }) {
+  const { t } = useTranslation();
+  const { formatList } = useLocale();
+  const activities = formatList(untaggedActivities);
+  return (
+    <>
+      {untaggedActivities.length > 0 && (
+        <Footnote
+          icon="pricetag-outline"
+          text={t('importing.untaggedActivities', { activities, limit: TEXT_LIMITS.tagName })}
+        />
+      )}
+      <Footnote icon="information-circle-outline" text={t('importing.daylioOmissions')} />
+    </>
+  );
+}
+
+function PreferencesSwitch({ preview, choices, onChangeChoices }: PreviewStepProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SettingsGroup>
+        <SwitchRow
+          icon="options"
+          label={t('importing.preferences.label')}
+          description={t('importing.preferences.description')}
+          isOn={choices.restoresPreferences}
+          onChange={(restoresPreferences) => onChangeChoices({ restoresPreferences })}
+        />
+      </SettingsGroup>
+      {choices.restoresPreferences && preview.preferenceChanges.iconId && (
+        <Footnote icon="apps-outline" text={t('importing.preferences.iconChange')} />
+      )}
+    </>
+  );
+}
+
+function NothingNew({ onChooseFile }: { onChooseFile: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <StepLayout
+      footer={
+        <Button label={t('importing.chooseAnother')} icon="folder-open" onPress={onChooseFile} />
+      }
+    >
+      <EmptyState
+        illustration="book"
+        title={t('importing.nothingNew.title')}
+        message={t('importing.nothingNew.message')}
+      />
+    </StepLayout>
+  );
+}
+
+export function PreviewStep(props: PreviewStepProps) {
+  const { t } = useTranslation();
+  const { fileName, content, preview, choices, onChangeChoices } = props;
+  const { summary, dayRange } = preview;
+  const hasPreferenceChanges = Object.keys(preview.preferenceChanges).length > 0;
+  if (!summary.hasChanges && !hasPreferenceChanges) return <NothingNew {...props} />;
+
+  const unknownMoods = content.format === 'daylio' ? content.unknownMoods : [];
+  const unscoredCount = unknownMoods.length - choices.scoresByLabel.size;
+  const canImport = unscoredCount === 0 && (summary.hasChanges || choices.restoresPreferences);
+  const footer = (
+    <>
+      {unscoredCount > 0 && (
+        <AppText variant="caption" color="accent" align="center" aria-live="polite">
+          {t('importing.unknownMoods.remaining', { count: unscoredCount })}
+        </AppText>
+      )}
+      <Button label={t('importing.confirm')} disabled={!canImport} onPress={props.onConfirm} />
+    </>
+  );
+
+  return (
+    <StepLayout footer={footer}>
+      <FileCard format={content.format} fileName={fileName} dayRange={dayRange} />
+      {unknownMoods.length > 0 && (
+        <UnknownMoodList
+          unknownMoods={unknownMoods}
+          scoresByLabel={choices.scoresByLabel}
+          onChange={(scoresByLabel) => onChangeChoices({ scoresByLabel })}
+        />
+      )}
+      <SummaryCard summary={summary} />
+      {hasPreferenceChanges && <PreferencesSwitch {...props} />}
+      {content.format === 'daylio' && <DaylioFootnotes {...content} />}
+      <Button label={t('importing.chooseAnother')} variant="plain" onPress={props.onChooseFile} />
+    </StepLayout>
+  );
+}

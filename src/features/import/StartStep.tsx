@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { EmptyState } from '@/components/EmptyState';
+import { FeatureRow } from '@/components/FeatureRow';
+
+import { FORMAT_BADGES } from './formatBadges';
+import { Footnote, StepLayout } from './StepLayout';
+
+export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <StepLayout
+      footer={
+        <Button label={t('importing.chooseFile')} icon="folder-open" onPress={onChooseFile} />
+      }
+    >
+      <EmptyState
+        illustration="box"
+        title={t('importing.start.title')}
+        message={t('importing.start.message')}
+      />
+      <Card className="gap-4 p-4">
+        <DividedList>
+          {(['maknun', 'daylio'] as const).map((format) => (
+            <FeatureRow
+              key={format}
+              {...FORMAT_BADGES[format]}
+              title={t(`importing.formats.${format}`)}
+              description={t(`importing.start.${format}`)}
+            />
+          ))}
+        </DividedList>
+      </Card>
+      <Footnote icon="shield-checkmark-outline" text={t('importing.start.privacy')} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { ScreenScroll } from '@/components/Screen';
+
+/** Scrolling content above `footer`, which stays in reach. */
+export function StepLayout({ footer, children }: { footer: ReactNode; children: ReactNode }) {
+  return (
+    <>
+      <ScreenScroll>{children}</ScreenScroll>
+      <View className="gap-2 px-5 pb-3 pt-2">{footer}</View>
+    </>
+  );
+}
+
+export function Footnote({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View className="flex-row gap-2 px-1">
+      <View className="pt-0.5">
+        <Icon name={icon} size={16} color="textSubtle" />
+      </View>
+      <AppText variant="caption" color="textSubtle" className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+}

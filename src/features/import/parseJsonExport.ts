@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import { createBatchRunner, type ProgressListener } from '@/domain/batches';
+import {
+  EXPORT_FORMAT,
+  EXPORT_FORMAT_VERSION,
+  exportSignatureSchema,
+  journalExportSchema,
+  type JournalExport,
+  type JournalRecords,
+} from '@/domain/exportFormat';
+
+import { checkRecordIntegrity } from './checkRecordIntegrity';
+import { RefusalError } from './refusal';
+
+const BATCH_SIZE = 2_000;
+const DATE_FIELD = /^(day|entryDate|\w+At)$/;
+
+/** The records are validated afterwards, in batches, so that the screen can show progress. */
+const envelopeSchema = journalExportSchema.extend({
+  tags: z.array(z.unknown()),
+  moodLogs: z.array(z.unknown()),
+  entries: z.array(z.unknown()),
+  gratitudeNotes: z.array(z.unknown()),
+});
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // The SyntaxError is dropped because its message quotes the file.
+    throw new RefusalError({ cause: text.includes(EXPORT_FORMAT) ? 'truncated' : 'wrongFile' });
+  }
+}
+
+function parseEnvelope(json: unknown) {
+  const signature = exportSignatureSchema.safeParse(json).data;
+  if (signature && signature.formatVersion > EXPORT_FORMAT_VERSION) {
+    throw new RefusalError({ cause: 'newerVersion' });
+  }
+  const result = envelopeSchema.safeParse(json);
+  if (result.success) return result.data;
+
+  const field = result.error.issues[0]?.path.join('.') ?? '';
+  throw new RefusalError(
+    field === 'format' || field === '' ? { cause: 'wrongFile' } : { cause: 'invalidField', field },
+  );
+}
+
+function createRecordError(error: z.ZodError, collection: keyof JournalRecords, offset: number) {
+  // A record that is not an object has no field in its path, and so has no id.
+  const [index, fieldName = 'id'] = error.issues[0]?.path ?? [];
+  const field = String(fieldName);
+  return new RefusalError({
+    cause: DATE_FIELD.test(field) ? 'invalidRecordDate' : 'invalidValue',
+    collection,
+    recordNumber: offset + Number(index) + 1,
+    field,
+  });
+}
+
+/** Validates the whole of `text`. Rejects with a `RefusalError` for its first fault. */
+export async function parseJsonExport(
+  text: string,
+  onProgress?: ProgressListener,
+): Promise<JournalExport> {
+  const envelope = parseEnvelope(parseJson(text));
+  const { tags, moodLogs, entries, gratitudeNotes } = envelope;
+  const recordCount = tags.length + moodLogs.length + entries.length + gratitudeNotes.length;
+  const runBatches = createBatchRunner(recordCount, onProgress);
+
+  async function parseRecords<Item>(collection: keyof JournalRecords, schema: z.ZodType<Item[]>) {
+    const records: Item[] = [];
+    await runBatches(envelope[collection], BATCH_SIZE, (batch, startIndex) => {
+      const result = schema.safeParse(batch);
+      if (!result.success) throw createRecordError(result.error, collection, startIndex);
+      records.push(...result.data);
+    });
+    return records;
+  }
+
+  const { shape } = journalExportSchema;
+  const journal = {
+    ...envelope,
+    tags: await parseRecords('tags', shape.tags),
+    moodLogs: await parseRecords('moodLogs', shape.moodLogs),
+    entries: await parseRecords('entries', shape.entries),
+    gratitudeNotes: await parseRecords('gratitudeNotes', shape.gratitudeNotes),
+  };
+  checkRecordIntegrity(journal);
+  return journal;
+}
