@@ -6,6 +6,8 @@ export function createFakeReminders() {
     /** The user's answer to the permission request. */
     requestResult: 'granted' as NotificationPermission,
     scheduledReminder: null as DailyReminder | null,
+    /** While set, `schedule` rejects with it. */
+    scheduleError: null as Error | null,
     systemSettingsOpenCount: 0,
     getPermission: async () => fake.permission,
     async requestPermission() {
@@ -13,6 +15,7 @@ export function createFakeReminders() {
       return fake.permission;
     },
     async schedule(reminder: DailyReminder) {
+      if (fake.scheduleError) throw fake.scheduleError;
       fake.scheduledReminder = reminder;
     },
     async cancel() {

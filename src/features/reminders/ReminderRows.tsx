@@ -8,7 +8,7 @@ import { DateTimePrompt } from '@/components/DateTimePrompt';
 import { DividedList } from '@/components/DividedList';
 import { SettingsRow, SwitchRow } from '@/components/SettingsRow';
 import type { TimeOfDay } from '@/domain/moment';
-import { useAppStatus } from '@/hooks/useAppStatus';
+import { useForegroundCount } from '@/hooks/useForegroundCount';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { NotificationPermission } from '@/services/reminders';
@@ -45,13 +45,13 @@ export function ReminderRows({ time, onChange }: ReminderRowsProps) {
   const { t } = useTranslation();
   const { formatTime } = useLocale();
   const { reminders } = useServices();
-  const isActive = useAppStatus() === 'active';
+  const foregroundCount = useForegroundCount();
   const timePrompt = useOverlayState();
   const [permission, setPermission] = useState<NotificationPermission>();
 
   useEffect(() => {
-    if (isActive) reminders.getPermission().then(setPermission, () => setPermission(undefined));
-  }, [isActive, reminders]);
+    reminders.getPermission().then(setPermission, () => setPermission(undefined));
+  }, [foregroundCount, reminders]);
 
   async function turnOnReminder() {
     setPermission(await reminders.requestPermission().catch(() => 'denied' as const));

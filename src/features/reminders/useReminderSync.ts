@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTaskQueue } from '@/domain/taskQueue';
-import { useAppStatus } from '@/hooks/useAppStatus';
+import { useForegroundCount } from '@/hooks/useForegroundCount';
 import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
 
@@ -16,15 +16,14 @@ export function useReminderSync(): void {
   const { t } = useTranslation();
   const { clock, reminders } = useServices();
   const { reminderTime } = useSettings();
-  const isActive = useAppStatus() === 'active';
+  const foregroundCount = useForegroundCount();
   const [enqueue] = useState(createTaskQueue);
 
   useEffect(() => {
-    if (!isActive) return;
     enqueue(() =>
       reminderTime === null
         ? reminders.cancel()
         : reminders.schedule(createDailyReminder(clock, reminderTime, t)),
     ).catch(() => undefined);
-  }, [clock, enqueue, isActive, reminders, reminderTime, t]);
+  }, [clock, enqueue, foregroundCount, reminders, reminderTime, t]);
 }
