@@ -3,6 +3,7 @@ import { listTimelineItems } from '@/db/timeline';
 
 import { openApp, press } from '../support/app';
 import { readDatabase } from '../support/device';
+import { readWidgetSnapshots } from '../support/widgets';
 
 test('tapping mood 4 and picking Work stores one mood log with that score and tag', async () => {
   const device = await openApp();
@@ -15,4 +16,20 @@ test('tapping mood 4 and picking Work stores one mood log with that score and ta
   expect(await readDatabase(device, (sql) => listTimelineItems(sql, ['2027-02-12']))).toMatchObject(
     [{ type: 'moodLog', score: 4, tagIds: [workTag.id] }],
   );
+});
+
+test('the Home Screen widget then shows mood 4', async () => {
+  const device = await openApp();
+
+  await press('Good');
+  await press('Work', 'checkbox');
+  await press('Done');
+
+  expect(readWidgetSnapshots(device).homeScreen.days[0]).toMatchObject({
+    day: '2027-02-12',
+    hijriDate: '5 Ramadan 1448',
+    gregorianDate: '12 February 2027',
+    streak: 1,
+    todayMood: 4,
+  });
 });

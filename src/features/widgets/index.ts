@@ -1,1 +1,1 @@
-export const useWidgetSync = () => null;
+export { useWidgetSync } from './useWidgetSync';

@@ -1,1 +1,10 @@
-export const widgets = { ar: {}, en: {} };
+export const widgets = {
+  ar: {
+    moodLabel: 'مزاج اليوم: {{mood}}',
+    expiredMessage: 'يظهر تاريخ اليوم بعد فتح التطبيق',
+  },
+  en: {
+    moodLabel: 'Today’s mood: {{mood}}',
+    expiredMessage: 'Open the app to see today’s date',
+  },
+};
