@@ -29,6 +29,7 @@ export function createFakeExportFiles() {
         discard: async () => void files.delete(partialUri),
       };
     },
+    readAssetBase64: async (assetId: number) => btoa(`asset ${assetId}`),
     async printPdf(html: string, fileName: string) {
       files.set(fileName, [html]);
       return fileName;

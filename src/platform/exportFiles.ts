@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a thrown file error into a rejection. */
+import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
@@ -66,6 +67,13 @@ export const exportFiles: ExportFiles = {
       commit: () => moveToExportDirectory(partialFile.uri, fileName),
       discard: async () => deleteIfExists(partialFile),
     };
+  },
+
+  async readAssetBase64(assetId) {
+    // In a release build this copies the file out of the app package and makes no request.
+    const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+    if (localUri === null) throw new Error(`Asset ${assetId} has no localUri after loading.`);
+    return new File(localUri).base64();
   },
 
   async printPdf(html, fileName) {

@@ -10,6 +10,8 @@ export interface ExportFileWriter {
 
 export interface ExportFiles {
   createWriter(fileName: string): Promise<ExportFileWriter>;
+  /** Resolves to the content of a bundled file, such as a font, as base64. */
+  readAssetBase64(assetId: number): Promise<string>;
   /** Renders `html` to an A4 PDF and resolves to its URI. */
   printPdf(html: string, fileName: string): Promise<string>;
   /** Opens the system share sheet. It resolves the same way when the user cancels. */

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -113,6 +114,13 @@ describe('printPdf', () => {
 
     await expect(result).rejects.toThrow('timed out');
   });
+});
+
+test('readAssetBase64 encodes the local copy of a bundled asset', async () => {
+  const localUri = await writeExport('font.ttf', 'font');
+  jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: async () => ({ localUri }) });
+
+  expect(await exportFiles.readAssetBase64(1)).toBe(btoa('font'));
 });
 
 test('share passes the MIME type to the share sheet', async () => {

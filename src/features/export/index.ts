@@ -1,2 +1,2 @@
-export const ExportScreen = () => null;
-export const ExportRow = () => null;
+export { ExportRow } from './ExportRow';
+export { ExportScreen } from './ExportScreen';

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { FeatureRow } from '@/components/FeatureRow';
+import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
+
+import type { ExportFile } from './createExportFile';
+import { FORMAT_ICONS } from './FormatPicker';
+import { useShareFile } from './useShareFile';
+
+/** The share sheet does not report whether the file was saved, so this view never says that it was. */
+export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => void }) {
+  const { t } = useTranslation();
+  const shareFile = useShareFile(file);
+  const footer = (
+    <>
+      <Card>
+        <FeatureRow
+          icon={FORMAT_ICONS[file.format]}
+          title={t(`exporting.formats.${file.format}.title`)}
+          description={file.name}
+        />
+      </Card>
+      <Button label={t('exporting.share')} icon="share-outline" onPress={shareFile} />
+      <Button label={t('common.done')} variant="plain" onPress={onDone} />
+    </>
+  );
+
+  return (
+    <ScreenScrollWithFooter footer={footer}>
+      <EmptyState
+        illustration={file.format === 'pdf' ? 'book' : 'box'}
+        title={t('exporting.readyTitle')}
+        message={t('exporting.readyMessage')}
+      />
+    </ScreenScrollWithFooter>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Database } from '@/db/database';
+import type { DayKey, DayRange } from '@/domain/day';
+import { getCurrentMoment } from '@/services/clock';
+import type { Services } from '@/services/services';
+import { FONT_FILES } from '@/theme/fonts';
+
+import { throwIfCancelled, type ProgressOptions } from './exportProgress';
+import { buildPdfHtml, type PdfHtmlResult } from './pdf/buildPdfHtml';
+import { writeCsvExport } from './writeCsvExport';
+import { writeJsonExport } from './writeJsonExport';
+
+export const FILE_FORMATS = ['json', 'pdf', 'csv'] as const;
+export type FileFormat = (typeof FILE_FORMATS)[number];
+
+export const MIME_TYPES = { json: 'application/json', pdf: 'application/pdf', csv: 'text/csv' };
+
+export interface ExportRequest {
+  format: FileFormat;
+  /** Limits a PDF to these days. */
+  range?: DayRange;
+}
+
+export interface ExportFile {
+  format: FileFormat;
+  name: string;
+  uri: string;
+}
+
+export type ExportResult =
+  { status: 'ready'; file: ExportFile } | Exclude<PdfHtmlResult, { status: 'built' }>;
+
+type ExportServices = Pick<Services, 'clock' | 'deviceLocale' | 'exportFiles'>;
+
+function buildFileName({ format, range }: ExportRequest, today: DayKey): string {
+  return `maknun-${range ? `${range.firstDay}-to-${range.lastDay}` : today}.${format}`;
+}
+
+async function buildHtml(
+  { exportFiles, deviceLocale }: ExportServices,
+  database: Database,
+  options: ProgressOptions & Pick<ExportRequest, 'range'>,
+): Promise<PdfHtmlResult> {
+  const fonts = {
+    naskh: await exportFiles.readAssetBase64(FONT_FILES.naskh),
+    naskhSemibold: await exportFiles.readAssetBase64(FONT_FILES.naskhSemibold),
+    sans: await exportFiles.readAssetBase64(FONT_FILES.sans),
+  };
+  const uses24HourClock = deviceLocale.uses24HourClock();
+  return buildPdfHtml(database, { ...options, fonts, uses24HourClock });
+}
+
+async function writeFile(
+  services: ExportServices,
+  database: Database,
+  request: ExportRequest,
+  options: ProgressOptions,
+): Promise<ExportResult> {
+  const { exportFiles, clock } = services;
+  const { format, range } = request;
+  const now = getCurrentMoment(clock);
+  const name = buildFileName(request, now.day);
+
+  if (format === 'pdf') {
+    const result = await buildHtml(services, database, { ...options, range });
+    if (result.status !== 'built') return result;
+    const uri = await exportFiles.printPdf(result.html, name);
+    return { status: 'ready', file: { format, name, uri } };
+  }
+
+  const writer = await exportFiles.createWriter(name);
+  const uri = await (format === 'json'
+    ? writeJsonExport(database, writer, { ...options, exportedAt: now.timestamp })
+    : writeCsvExport(database, writer, options));
+  return { status: 'ready', file: { format, name, uri } };
+}
+
+/** Replaces earlier exports with a new file. A failed or cancelled export leaves no file. */
+export async function createExportFile(
+  services: ExportServices,
+  database: Database,
+  request: ExportRequest,
+  options: ProgressOptions,
+): Promise<ExportResult> {
+  throwIfCancelled(options.signal);
+  await services.exportFiles.deleteAll();
+  try {
+    const result = await writeFile(services, database, request, options);
+    // PDF rendering cannot be interrupted, so a cancellation takes effect when it ends.
+    throwIfCancelled(options.signal);
+    return result;
+  } catch (error) {
+    await services.exportFiles.deleteAll().catch(() => undefined);
+    throw error;
+  }
+}

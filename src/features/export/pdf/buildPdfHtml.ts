@@ -1,0 +1,91 @@
+import type { Database } from '@/db/database';
+import { listDaySizes, type DaySize, type RecordCounts } from '@/db/exportRecords';
+import { listGratitudeNotes } from '@/db/gratitude';
+import { getSettings } from '@/db/settings';
+import type { DayKey, DayRange } from '@/domain/day';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+import { createProgressReporter, type ProgressOptions } from '../exportProgress';
+import { ALL_DAYS, readRecordPages } from '../readRecordPages';
+import { renderSymbols } from './artwork';
+import { html, type Markup } from './markup';
+import { splitIntoParts, type PdfPart } from './pageBudget';
+import { createPdfContext } from './pdfContext';
+import { renderCover } from './renderCover';
+import { renderDays } from './renderDays';
+import { renderGratitudeNote, renderRecord } from './renderRecords';
+import { renderStylesheet, type PdfFonts } from './stylesheet';
+
+export interface PdfOptions extends ProgressOptions {
+  /** Defaults to the whole journal. */
+  range?: DayRange;
+  fonts: PdfFonts;
+  uses24HourClock: boolean;
+}
+
+export type PdfHtmlResult =
+  | { status: 'built'; html: string }
+  | { status: 'empty' }
+  /** Together, `parts` cover every record of the requested range. */
+  | { status: 'tooLarge'; parts: PdfPart[] };
+
+function sumCounts(daySizes: DaySize[]): RecordCounts {
+  const sumCount = (name: keyof RecordCounts) =>
+    daySizes.reduce((total, size) => total + size[name], 0);
+  return {
+    entryCount: sumCount('entryCount'),
+    moodLogCount: sumCount('moodLogCount'),
+    gratitudeNoteCount: sumCount('gratitudeNoteCount'),
+  };
+}
+
+async function renderDocument(
+  sql: SqlExecutor,
+  range: DayRange,
+  daySizes: DaySize[],
+  options: PdfOptions,
+): Promise<Markup> {
+  const context = createPdfContext(await getSettings(sql), options.uses24HourClock);
+  const counts = sumCounts(daySizes);
+  const reportPage = createProgressReporter(counts.entryCount + counts.moodLogCount, options);
+  const blocksByDay = new Map<DayKey, Markup[]>(daySizes.map(({ day }) => [day, []]));
+
+  await readRecordPages(sql, range, async (records) => {
+    for (const record of records) {
+      blocksByDay.get(record.moment.day)?.push(renderRecord(context, record));
+    }
+    await reportPage(records.length);
+  });
+  for (const note of await listGratitudeNotes(sql, [...blocksByDay.keys()])) {
+    blocksByDay.get(note.day)?.push(renderGratitudeNote(context, note));
+  }
+  // A range that has only gratitude notes has reported no page.
+  options.onProgress?.(1);
+
+  return html`<!doctype html>
+    <html lang="${context.language}" dir="${context.direction}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${context.t('exporting.pdf.title')}</title>
+        ${renderStylesheet(context, options.fonts)}
+      </head>
+      <body>
+        ${renderSymbols(context.colors)} ${renderCover(context, range, counts)}
+        ${renderDays(context, blocksByDay)}
+      </body>
+    </html>`;
+}
+
+/** Builds the printable journal from one snapshot, unless its range is empty or too large. */
+export function buildPdfHtml(database: Database, options: PdfOptions): Promise<PdfHtmlResult> {
+  return database.read<PdfHtmlResult>(async (sql) => {
+    const daySizes = await listDaySizes(sql, options.range ?? ALL_DAYS);
+    const parts = splitIntoParts(daySizes);
+    const [firstPart] = parts;
+    if (!firstPart) return { status: 'empty' };
+    if (parts.length > 1) return { status: 'tooLarge', parts };
+
+    const document = await renderDocument(sql, firstPart, daySizes, options);
+    return { status: 'built', html: document.source };
+  });
+}

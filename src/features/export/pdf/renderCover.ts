@@ -1,0 +1,30 @@
+import type { RecordCounts } from '@/db/exportRecords';
+import type { DayRange } from '@/domain/day';
+
+import { formatRangePair } from '../formatRangePair';
+import { RECORD_COUNT_NAMES } from '../recordCountNames';
+import { renderCoverArtwork } from './artwork';
+import { html, type Markup } from './markup';
+import type { PdfContext } from './pdfContext';
+
+export function renderCover(context: PdfContext, range: DayRange, counts: RecordCounts): Markup {
+  const { t, formatNumber } = context;
+  const [primaryRange, secondaryRange] = formatRangePair(context, range);
+  const totals = RECORD_COUNT_NAMES.filter((name) => counts[name] > 0).map(
+    (name) =>
+      html`<li>
+        <strong>${formatNumber(counts[name])}</strong>
+        <small>${t(`exporting.counts.${name}`)}</small>
+      </li>`,
+  );
+  return html`<header class="cover">
+    ${renderCoverArtwork(context.colors)}
+    <h1>${t('exporting.pdf.title')}</h1>
+    <p><strong>${primaryRange}</strong></p>
+    <p>${secondaryRange}</p>
+    <ul>
+      ${totals}
+    </ul>
+    <footer>${t('common.appName')}</footer>
+  </header>`;
+}

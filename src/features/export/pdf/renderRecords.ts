@@ -1,0 +1,57 @@
+import { getTimeOfDay } from '@/domain/moment';
+import type { GratitudeNote, Tag } from '@/domain/records';
+import { detectTextDirection, isBlank, type Direction } from '@/domain/text';
+
+import type { TaggedRecord } from '../readRecordPages';
+import { renderBadge } from './artwork';
+import { html, type Markup } from './markup';
+import type { PdfContext } from './pdfContext';
+
+/** A record up to this length stays on one page. A longer one would leave a large gap. */
+const MAX_UNBROKEN_LENGTH = 400;
+
+/** Each line takes its own direction. Blank lines become the space above the next line. */
+function renderParagraphs(text: string, documentDirection: Direction): Markup[] {
+  const textDirection = detectTextDirection(text) ?? documentDirection;
+  const lines = text.trim().split(/\r\n?|\n/);
+  return lines.flatMap((line, index) => {
+    if (isBlank(line)) return [];
+    const direction = detectTextDirection(line) ?? textDirection;
+    const className = index > 0 && isBlank(lines[index - 1] ?? '') ? 'spaced' : '';
+    return html`<p dir="${direction}" class="${className}">${line}</p>`;
+  });
+}
+
+function renderTag({ emoji, name }: Tag): Markup {
+  return html`<span class="tag">${emoji} <bdi>${name}</bdi></span>`;
+}
+
+export function renderRecord(context: PdfContext, record: TaggedRecord): Markup {
+  const { t, formatTime, direction } = context;
+  const { moment, moodScore, tags, title, body } = record;
+  const moodLabel = moodScore && html`<span class="label">${t(`common.moods.${moodScore}`)}</span>`;
+  const titleDirection = detectTextDirection(title) ?? direction;
+  return html`<article class="${body.length <= MAX_UNBROKEN_LENGTH ? 'short' : ''}">
+    <div class="details">
+      ${renderBadge(moodScore ? `mood${moodScore}` : 'entry')} ${moodLabel}
+      <span>${formatTime(getTimeOfDay(moment))}</span>
+      ${tags.map(renderTag)}
+    </div>
+    ${title ? html`<h4 dir="${titleDirection}">${title}</h4>` : null}
+    ${renderParagraphs(body, direction)}
+  </article>`;
+}
+
+export function renderGratitudeNote({ t }: PdfContext, note: GratitudeNote): Markup {
+  const items = note.items
+    .filter((item) => !isBlank(item))
+    .map((item) => html`<li><bdi>${item}</bdi></li>`);
+  return html`<article class="short">
+    <div class="details">
+      ${renderBadge('gratitude')} <span class="label">${t('exporting.pdf.gratitude')}</span>
+    </div>
+    <ol>
+      ${items}
+    </ol>
+  </article>`;
+}

@@ -1,0 +1,31 @@
+import { listRecordsAfter, type JournalRecord } from '@/db/exportRecords';
+import { listTags } from '@/db/tags';
+import { MIN_DAY, type DayRange } from '@/domain/day';
+import type { Tag } from '@/domain/records';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+/** It ends after today, because a clock or time zone change can leave records on later days. */
+export const ALL_DAYS: DayRange = { firstDay: MIN_DAY, lastDay: '9999-12-31' };
+
+export interface TaggedRecord extends JournalRecord {
+  tags: Tag[];
+}
+
+/** Passes the entries and standalone mood logs of `range` to `onPage`, oldest first. */
+export async function readRecordPages(
+  sql: SqlExecutor,
+  range: DayRange,
+  onPage: (records: TaggedRecord[]) => Promise<void>,
+): Promise<void> {
+  const tagsById = new Map((await listTags(sql)).map((tag) => [tag.id, tag]));
+  const attachTags = (record: JournalRecord) => ({
+    ...record,
+    tags: record.tagIds.flatMap((tagId) => tagsById.get(tagId) ?? []),
+  });
+
+  let records = await listRecordsAfter(sql, range);
+  while (records.length > 0) {
+    await onPage(records.map(attachTags));
+    records = await listRecordsAfter(sql, range, records.at(-1));
+  }
+}

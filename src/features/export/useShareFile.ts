@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/toast';
+import { useIsLocked } from '@/hooks/JournalContext';
+import { useAppStatus } from '@/hooks/useAppStatus';
+import { useUpdateSettings } from '@/hooks/useSettings';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useServices } from '@/services/ServicesContext';
+
+import { MIME_TYPES, type ExportFile } from './createExportFile';
+
+/** Opens the share sheet for `file` once, and returns the function that opens it again. */
+export function useShareFile(file: ExportFile): () => void {
+  const { t } = useTranslation();
+  const { exportFiles, clock } = useServices();
+  const { mutate: updateSettings } = useUpdateSettings();
+  const isLocked = useIsLocked();
+  // The share sheet would draw above the lock screen and hand the journal to anyone.
+  const canShare = useAppStatus() === 'active' && !isLocked;
+  const hasOpenedRef = useRef(false);
+
+  const shareFile = useSingleFlight(async () => {
+    try {
+      await exportFiles.share(file.uri, MIME_TYPES[file.format]);
+    } catch {
+      showToast({ message: t('exporting.shareError'), isError: true });
+      return;
+    }
+    // Only JSON can be restored, so the other formats must not look like a backup in Settings.
+    if (file.format === 'json') updateSettings({ lastExportedAt: clock.getTimestamp() });
+  });
+
+  const shareFileOnce = useEffectEvent(() => {
+    if (hasOpenedRef.current) return;
+    hasOpenedRef.current = true;
+    shareFile();
+  });
+
+  useEffect(() => {
+    if (canShare) shareFileOnce();
+  }, [canShare]);
+
+  return shareFile;
+}

@@ -1,0 +1,88 @@
+import Papa from 'papaparse';
+
+import type { Database } from '@/db/database';
+import { countRecords } from '@/db/exportRecords';
+import { getSettings } from '@/db/settings';
+import type { DayKey } from '@/domain/day';
+import { convertToHijri } from '@/domain/hijri';
+import { getTimeOfDay } from '@/domain/moment';
+import type { SqlExecutor } from '@/services/databaseFile';
+import type { ExportFileWriter } from '@/services/exportFiles';
+
+import { createProgressReporter, type ProgressOptions } from './exportProgress';
+import { ALL_DAYS, readRecordPages, type TaggedRecord } from './readRecordPages';
+import { writeAtomically } from './writeAtomically';
+
+const COLUMN_NAMES = [
+  'record_type',
+  'date',
+  'hijri_date',
+  'time',
+  'utc_offset_minutes',
+  'mood_score',
+  'tags',
+  'title',
+  'text',
+  'id',
+];
+
+const RECORD_TYPES = { entry: 'entry', moodLog: 'mood' };
+const TAG_SEPARATOR = ' | ';
+const LINE_ENDING = '\r\n';
+
+/** papaparse's default pattern does not match a cell of several lines. */
+const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+
+function formatLines(rows: unknown[][]): string {
+  const lines = Papa.unparse(rows, {
+    newline: LINE_ENDING,
+    quotes: (value) => typeof value === 'string',
+    escapeFormulae: FORMULA_PREFIX,
+  });
+  return lines + LINE_ENDING;
+}
+
+function formatHijriDate(day: DayKey, hijriOffset: number): string {
+  const date = convertToHijri(day, hijriOffset);
+  return [date.year, date.month, date.day].map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+function buildRows(records: TaggedRecord[], hijriOffset: number): unknown[][] {
+  // Intl is slow on a phone, so each day is converted once.
+  const days = [...new Set(records.map((record) => record.moment.day))];
+  const hijriDates = new Map(days.map((day) => [day, formatHijriDate(day, hijriOffset)]));
+  return records.map(({ type, moment, moodScore, tags, title, body, id }) => [
+    RECORD_TYPES[type],
+    moment.day,
+    hijriDates.get(moment.day),
+    getTimeOfDay(moment),
+    moment.utcOffsetMinutes,
+    moodScore,
+    tags.map((tag) => tag.name).join(TAG_SEPARATOR),
+    title,
+    body,
+    id,
+  ]);
+}
+
+async function writeTable(sql: SqlExecutor, writer: ExportFileWriter, options: ProgressOptions) {
+  const { hijriOffset } = await getSettings(sql);
+  const { entryCount, moodLogCount } = await countRecords(sql);
+  const reportPage = createProgressReporter(entryCount + moodLogCount, options);
+
+  // Without the byte order mark, Excel reads Arabic text in a legacy encoding.
+  await writer.append(Papa.BYTE_ORDER_MARK + formatLines([COLUMN_NAMES]));
+  await readRecordPages(sql, ALL_DAYS, async (records) => {
+    await writer.append(formatLines(buildRows(records, hijriOffset)));
+    await reportPage(records.length);
+  });
+}
+
+/** Writes the entries and mood logs from one snapshot, commits the file and resolves to its URI. */
+export function writeCsvExport(
+  database: Database,
+  writer: ExportFileWriter,
+  options: ProgressOptions = {},
+): Promise<string> {
+  return writeAtomically(writer, () => database.read((sql) => writeTable(sql, writer, options)));
+}

@@ -1,0 +1,34 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { saveGratitudeNote } from '@/db/gratitude';
+import { listTags } from '@/db/tags';
+
+import { openExportScreen } from '../features/export/openExportScreen';
+import { press } from '../support/app';
+import { readDatabase } from '../support/device';
+import { addEntry, addMoodLog } from '../support/records';
+
+afterEach(() => onlineManager.setOnline(true));
+
+test('an offline JSON export opens the share sheet with every record', async () => {
+  onlineManager.setOnline(false);
+  const device = await openExportScreen({
+    async seed(transaction) {
+      await addEntry(transaction, { day: '2026-05-01', body: 'يوم جميل', moodScore: 5 });
+      await addEntry(transaction, { body: 'A quiet day', tagNames: ['Work'] });
+      await addMoodLog(transaction, { score: 2, note: 'Tired' });
+      await saveGratitudeNote(transaction, { day: '2027-02-11', items: ['Tea', 'Rain', 'Sleep'] });
+    },
+  });
+
+  await press('Export JSON');
+
+  const { sharedFiles } = device.exportFiles;
+  expect(sharedFiles).toMatchObject([{ mimeType: 'application/json' }]);
+  expect(JSON.parse(sharedFiles[0].text)).toMatchObject({
+    entries: [{ body: 'يوم جميل' }, { body: 'A quiet day' }],
+    moodLogs: [{ score: 5 }, { score: 2, note: 'Tired' }],
+    tags: (await readDatabase(device, listTags)).map(({ id, name }) => ({ id, name })),
+    gratitudeNotes: [{ day: '2027-02-11', items: ['Tea', 'Rain', 'Sleep'] }],
+  });
+});

@@ -1,0 +1,96 @@
+import { createExportFile } from '@/features/export/createExportFile';
+import { ExportCancelledError } from '@/features/export/exportProgress';
+
+import { addDailyEntries } from './addDailyEntries';
+import { createFakeServices } from '../../../dev/fakes';
+import { openTestDatabase } from '../../support/testDatabase';
+
+jest.useRealTimers();
+
+let journal;
+let services;
+beforeEach(async () => {
+  journal = await openTestDatabase();
+  services = createFakeServices();
+  await journal.write((transaction) => addDailyEntries(transaction, 600));
+});
+afterEach(() => journal.database.close());
+
+function exportFile(format, options = {}) {
+  return createExportFile(services, journal.database, { format }, options);
+}
+
+function rejectWriterMethod(methodName) {
+  const { createWriter } = services.exportFiles;
+  services.exportFiles.createWriter = async (fileName) => ({
+    ...(await createWriter(fileName)),
+    [methodName]: () => Promise.reject(new Error('ENOSPC')),
+  });
+}
+
+describe.each(['json', 'csv', 'pdf'])('a %s export', (format) => {
+  test('reports increasing progress that ends at 1', async () => {
+    const fractions = [];
+
+    await exportFile(format, { onProgress: (fraction) => fractions.push(fraction) });
+
+    expect(fractions[0]).toBeLessThan(1);
+    expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  test('lets a timer cancel it after the first page, and leaves no file', async () => {
+    const controller = new AbortController();
+    const onProgress = jest.fn(() => setTimeout(() => controller.abort(), 0));
+
+    const result = exportFile(format, { signal: controller.signal, onProgress });
+
+    await expect(result).rejects.toThrow(ExportCancelledError);
+    expect(onProgress).toHaveBeenCalledTimes(1);
+    expect(services.exportFiles.files.size).toBe(0);
+  });
+});
+
+test.each([
+  ['json', 'append'],
+  ['json', 'commit'],
+  ['csv', 'append'],
+  ['csv', 'commit'],
+])('a %s export whose %s fails leaves no partial file', async (format, methodName) => {
+  rejectWriterMethod(methodName);
+
+  await expect(exportFile(format)).rejects.toThrow('ENOSPC');
+  expect(services.exportFiles.files.size).toBe(0);
+});
+
+test('a failed PDF leaves no print output', async () => {
+  services.exportFiles.printPdf = async () => {
+    services.exportFiles.files.set('Print/output.pdf', []);
+    throw new Error('ENOSPC');
+  };
+
+  await expect(exportFile('pdf')).rejects.toThrow('ENOSPC');
+  expect(services.exportFiles.files.size).toBe(0);
+});
+
+test('an export deletes the file of the previous export', async () => {
+  await exportFile('json');
+
+  const { file } = await exportFile('csv');
+
+  expect([...services.exportFiles.files.keys()]).toEqual([file.uri]);
+});
+
+test('an export over 50 MB reports progress and is written in chunks under 2 MB', async () => {
+  await journal.write((transaction) => addDailyEntries(transaction, 4_300, 'يوم '.repeat(1_700)));
+  const onProgress = jest.fn();
+
+  const { file } = await exportFile('json', { onProgress });
+
+  const byteCounts = services.exportFiles.files
+    .get(file.uri)
+    .map((text) => Buffer.byteLength(text));
+  expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeGreaterThan(50e6);
+  expect(Math.max(...byteCounts)).toBeLessThan(2e6);
+  expect(onProgress.mock.calls.length).toBeGreaterThan(20);
+});

@@ -1,0 +1,245 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { addDailyEntries } from './addDailyEntries';
+import { openExportScreen } from './openExportScreen';
+import { enterPasscode, flushPendingWork, press, setAppStatus, typeText } from '../../support/app';
+import { addEntry } from '../../support/records';
+
+const seed = (transaction) => addEntry(transaction, { body: 'Written today' });
+
+/** Holds each later call of `object[methodName]` until the returned function runs. */
+function deferCalls(object, methodName) {
+  const method = object[methodName];
+  let resolveGate;
+  const gate = new Promise((resolve) => (resolveGate = resolve));
+  object[methodName] = (...methodArguments) => gate.then(() => method(...methodArguments));
+  return async () => {
+    resolveGate();
+    await flushPendingWork();
+  };
+}
+
+async function selectPdfRange(firstDay, lastDay) {
+  await press(/Printable journal/, 'radio');
+  await press('Date range', 'radio');
+  for (const [label, day] of [
+    ['From', firstDay],
+    ['To', lastDay],
+  ]) {
+    await press(new RegExp(`^${label}\\s*\\d`));
+    await typeText(label, day);
+    await press('Done');
+  }
+}
+
+test('the screen says once that the file is not encrypted', async () => {
+  await openExportScreen();
+
+  expect(screen.getAllByText(/isn’t encrypted/)).toHaveLength(1);
+});
+
+test('the file is named after the local day', async () => {
+  const { exportFiles } = await openExportScreen({ now: '2027-02-12T01:00:00+03:00' });
+
+  await press(/Spreadsheet/, 'radio');
+  await press('Export CSV');
+
+  expect(exportFiles.sharedFiles).toMatchObject([
+    { uri: 'maknun-2027-02-12.csv', mimeType: 'text/csv' },
+  ]);
+});
+
+describe('the Settings row', () => {
+  test('shows the date of a JSON export', async () => {
+    await openExportScreen();
+
+    await press('Export JSON');
+    await press('Back');
+
+    expect(screen.getByText(/Last full export: 5 Ramadan 1448/)).toBeOnTheScreen();
+  });
+
+  test('does not count a format that cannot be restored', async () => {
+    await openExportScreen();
+
+    await press(/Spreadsheet/, 'radio');
+    await press('Export CSV');
+    await press('Back');
+
+    expect(screen.getByText(/No full export yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('while an export runs', () => {
+  async function startDeferredExport() {
+    const device = await openExportScreen({ seed });
+    const resumeExport = deferCalls(device.exportFiles, 'createWriter');
+    await press('Export JSON');
+    return { device, exportFiles: device.exportFiles, resumeExport };
+  }
+
+  test('a progress bar is shown', async () => {
+    await startDeferredExport();
+
+    expect(screen.getByRole('progressbar', { name: 'Preparing your file' })).toBeOnTheScreen();
+  });
+
+  test.each(['Cancel', 'Back'])('%s shares nothing and leaves no file', async (buttonName) => {
+    const { exportFiles, resumeExport } = await startDeferredExport();
+
+    await press(buttonName);
+    await resumeExport();
+
+    expect([exportFiles.sharedFiles, exportFiles.files.size]).toEqual([[], 0]);
+  });
+
+  test('a lock delays the share sheet until the app is unlocked', async () => {
+    const { device, exportFiles, resumeExport } = await startDeferredExport();
+    await setAppStatus(device, 'background');
+    await setAppStatus(device, 'active');
+
+    await resumeExport();
+    expect(exportFiles.sharedFiles).toHaveLength(0);
+
+    await enterPasscode();
+    expect(exportFiles.sharedFiles).toHaveLength(1);
+  });
+});
+
+test('a double tap on Export shares one file', async () => {
+  const { exportFiles } = await openExportScreen({ seed });
+  const { onPress } = screen.UNSAFE_getByProps({ label: 'Export JSON' }).props;
+
+  act(() => {
+    onPress();
+    onPress();
+  });
+  await flushPendingWork();
+
+  expect(exportFiles.sharedFiles).toHaveLength(1);
+});
+
+test('unlocking after the share sheet has opened does not open it again', async () => {
+  const device = await openExportScreen();
+  await press('Export JSON');
+
+  await setAppStatus(device, 'background');
+  await setAppStatus(device, 'active');
+  await enterPasscode();
+
+  expect(device.exportFiles.sharedFiles).toHaveLength(1);
+});
+
+describe('on a full disk', () => {
+  async function failExport() {
+    const { exportFiles } = await openExportScreen({ seed });
+    jest.spyOn(exportFiles, 'createWriter').mockRejectedValueOnce(new Error('ENOSPC'));
+    await press('Export JSON');
+    return exportFiles;
+  }
+
+  test('the error names the cause', async () => {
+    await failExport();
+
+    expect(screen.getByText(/Your phone is full/)).toBeOnTheScreen();
+  });
+
+  test('Try again repeats the export', async () => {
+    const exportFiles = await failExport();
+
+    await press('Try again');
+
+    expect(exportFiles.sharedFiles).toHaveLength(1);
+  });
+});
+
+describe('when the share sheet fails', () => {
+  async function failShare() {
+    const { exportFiles } = await openExportScreen();
+    jest.spyOn(exportFiles, 'share').mockRejectedValueOnce(new Error('No activity'));
+    await press('Export JSON');
+    return exportFiles;
+  }
+
+  test('the same file can be shared again', async () => {
+    const exportFiles = await failShare();
+    expect(screen.getByText(/share sheet didn’t open/)).toBeOnTheScreen();
+
+    await press('Save or share');
+
+    expect(exportFiles.sharedFiles).toHaveLength(1);
+  });
+
+  test('no export date is recorded', async () => {
+    await failShare();
+
+    await press('Done');
+
+    expect(screen.getByText('No full export yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a PDF', () => {
+  test('covers the chosen date range', async () => {
+    const { exportFiles } = await openExportScreen({
+      seed: (transaction) => addDailyEntries(transaction, 40),
+    });
+
+    await selectPdfRange('2027-01-10', '2027-01-12');
+    await press('Export PDF');
+
+    const [{ uri, text }] = exportFiles.sharedFiles;
+    expect([uri, text.match(/Entry body/g).length]).toEqual([
+      'maknun-2027-01-10-to-2027-01-12.pdf',
+      3,
+    ]);
+  });
+
+  test('range that would end before it starts becomes that one day', async () => {
+    const { exportFiles } = await openExportScreen({
+      seed: (transaction) => addDailyEntries(transaction, 40),
+    });
+
+    await selectPdfRange('2027-02-01', '2027-01-12');
+    await press('Export PDF');
+
+    expect(exportFiles.sharedFiles[0].uri).toBe('maknun-2027-01-12-to-2027-01-12.pdf');
+  });
+
+  test('of an empty journal says that there is nothing to print', async () => {
+    await openExportScreen();
+
+    await press(/Printable journal/, 'radio');
+    await press('Export PDF');
+
+    expect(screen.getByText('Nothing to print')).toBeOnTheScreen();
+  });
+
+  test('that is too large suggests ranges, and exports the chosen one', async () => {
+    const { exportFiles } = await openExportScreen({
+      seed: (transaction) => addDailyEntries(transaction, 20, 'word '.repeat(10_000)),
+    });
+    await press(/Printable journal/, 'radio');
+    await press('Export PDF');
+
+    await press(/– 12 February 2027/);
+
+    expect(exportFiles.sharedFiles).toMatchObject([
+      { uri: expect.stringMatching(/-to-2027-02-12\.pdf$/) },
+    ]);
+  });
+
+  test('that finishes after Cancel leaves only the file of the next export', async () => {
+    const { exportFiles } = await openExportScreen({ seed });
+    const resumePrinting = deferCalls(exportFiles, 'printPdf');
+    await press(/Printable journal/, 'radio');
+    await press('Export PDF');
+    await press('Cancel');
+    await press(/Full backup/, 'radio');
+    await press('Export JSON');
+
+    await resumePrinting();
+
+    expect([...exportFiles.files.keys()]).toEqual(['maknun-2027-02-12.json']);
+  });
+});

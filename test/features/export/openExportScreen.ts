@@ -1,0 +1,8 @@
+import { openApp, openTab, press, type AppOptions } from '../../support/app';
+
+export async function openExportScreen(options?: AppOptions) {
+  const device = await openApp(options);
+  await openTab('Settings');
+  await press(/An export is your only backup/);
+  return device;
+}
