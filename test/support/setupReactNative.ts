@@ -15,6 +15,9 @@ jest.requireActual('react-native-reanimated').setUpTests();
 
 jest.useFakeTimers();
 
+// React captures a stack for every element, and Jest's limit of 100 frames slows each render.
+Error.stackTraceLimit = 12;
+
 // react-native-modal uses InteractionManager, whose deprecation notice would repeat in every file.
 const { warn } = console;
 console.warn = (...warning) => {

@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { findSettings } from '@/db/settings';
+import { listTags } from '@/db/tags';
+
+import { enterPasscode, launchApp, press, restartApp, typeText } from '../../support/app';
+import { createDevice, readDatabase } from '../../support/device';
+import { pressBackButton, testOnAndroid } from '../../support/platform';
+
+async function startInEnglish(device = createDevice()) {
+  await launchApp(device);
+  await press('English', 'radio');
+  await press('Get started');
+  return device;
+}
+
+async function createPasscode(device = createDevice()) {
+  await startInEnglish(device);
+  await enterPasscode();
+  await enterPasscode();
+  return device;
+}
+
+test('the first launch is right to left', async () => {
+  const device = createDevice();
+
+  await launchApp(device);
+
+  expect(device.deviceLocale.nativeDirection).toBe('rtl');
+});
+
+test('the passcode step says that a forgotten passcode cannot be recovered', async () => {
+  await startInEnglish();
+
+  expect(screen.getByText(/A forgotten passcode can’t be recovered/)).toBeVisible();
+});
+
+test('a confirmation that differs asks for the passcode again', async () => {
+  await startInEnglish();
+
+  await enterPasscode('123456');
+  await enterPasscode('123457');
+
+  expect(screen.getByText('Those didn’t match. Start again')).toBeVisible();
+});
+
+test('the biometric opt-in is stored', async () => {
+  const device = await createPasscode();
+
+  await press('Turn on');
+  await press('Open my journal');
+
+  expect(await readDatabase(device, findSettings)).toMatchObject({
+    biometricsOn: true,
+    language: 'en',
+  });
+});
+
+test('a failed biometric check stays on its step with a message', async () => {
+  const device = await createPasscode();
+  device.biometrics.recognizesUser = false;
+
+  await press('Turn on');
+
+  expect(screen.getByText(/biometric unlock is still off/)).toBeVisible();
+});
+
+test('a device without biometrics skips that step', async () => {
+  const device = createDevice();
+  device.biometrics.enrolledType = null;
+
+  await createPasscode(device);
+
+  expect(screen.getByRole('button', { name: 'Open my journal' })).toBeVisible();
+});
+
+test('the chosen reminder time is scheduled', async () => {
+  const device = await createPasscode();
+  await press('Not now');
+
+  await press('Daily reminder', 'switch');
+  await press(/Reminder time/);
+  await typeText('Reminder time', '07:30');
+  await press('Done');
+  await press('Open my journal');
+
+  expect(device.reminders.scheduledReminder.time).toBe('07:30');
+});
+
+test('ten starter tags are created in the chosen language', async () => {
+  const device = await createPasscode();
+  await press('Not now');
+
+  await press('Open my journal');
+
+  const tags = await readDatabase(device, listTags);
+  expect(tags).toHaveLength(10);
+  expect(tags[0].name).toBe('Work');
+});
+
+test('an interrupted onboarding starts again with nothing stored', async () => {
+  const device = await createPasscode();
+  await press('Not now');
+
+  await restartApp(device);
+
+  expect(screen.getByText('لنبدأ')).toBeVisible();
+  expect(device.secureStorage.items.size).toBe(0);
+});
+
+testOnAndroid('the back button returns to the previous step', async () => {
+  await startInEnglish();
+
+  await pressBackButton();
+
+  expect(screen.getByText('Get started')).toBeVisible();
+});
