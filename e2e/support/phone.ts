@@ -25,7 +25,7 @@ export interface PhoneOptions {
   now?: string;
 }
 
-export type Phone = ReturnType<typeof createPhone>;
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 function createPhone(page: Page, language: Language) {
   const { t } = createI18n(language);
@@ -73,6 +73,18 @@ export async function openPhone(browser: Browser, serverUrl: string, options: Ph
   });
   context.setDefaultTimeout(TIMEOUT_MILLISECONDS);
   const page = await context.newPage();
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+
+  const externalUrls: string[] = [];
+  const recordUrl = (url: string) => {
+    // A blob URL has the origin of the page that created it.
+    const { host } = new URL(url.replace(/^blob:/, ''));
+    if (host !== '' && host !== new URL(serverUrl).host) externalUrls.push(url);
+  };
+  context.on('request', (request) => recordUrl(request.url()));
+  page.on('websocket', (socket) => recordUrl(socket.url()));
+
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
@@ -80,5 +92,5 @@ export async function openPhone(browser: Browser, serverUrl: string, options: Ph
   if (options.journal) parameters.set(options.journal, '');
   if (options.isPremium) parameters.set('premium', '');
   await page.goto(`${serverUrl}/?${parameters}`);
-  return createPhone(page, language);
+  return { ...createPhone(page, language), pageErrors, externalUrls };
 }

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { after, afterEach, before, test } from 'node:test';
+
+import { launchBrowser } from './support/browser';
+import { openPhone } from './support/phone';
+import { startPreviewServer } from './support/server';
+
+let browser;
+let server;
+let phone;
+
+before(async () => {
+  browser = await launchBrowser();
+  server = await startPreviewServer();
+});
+
+after(async () => {
+  await browser?.close();
+  server?.stop();
+});
+
+afterEach(async () => {
+  await phone.close();
+  assert.deepEqual(phone.externalUrls, [], 'The app requested a URL beyond the preview server.');
+  assert.deepEqual(phone.pageErrors, [], 'The app threw an uncaught error.');
+});
+
+async function assertVisible(text) {
+  await phone.page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+test('a new user onboards in Arabic, logs a mood, writes, and finds both after a reload', async () => {
+  phone = await openPhone(browser, server.url);
+  await phone.press('لنبدأ');
+  await phone.enterPasscode('123456');
+  await phone.enterPasscode('123456');
+  await phone.press('ليس الآن');
+  await phone.press('فتح يومياتي');
+
+  await phone.press('جيد');
+  await phone.press('العمل', 'checkbox');
+  await phone.press('تم');
+  await phone.press('اكتب');
+  await phone.fill('نص التدوينة', 'أول سطر في يومياتي');
+  await phone.press('حفظ');
+  await phone.page.getByRole('tablist').waitFor();
+
+  await phone.page.reload();
+  await phone.unlock();
+
+  for (const text of [
+    'أول سطر في يومياتي',
+    'العمل',
+    'يوم واحد على التوالي',
+    '٥ رمضان ١٤٤٨',
+    'الجمعة، ١٢ فبراير ٢٠٢٧',
+  ]) {
+    await assertVisible(text);
+  }
+});
+
+test('a draft survives a reload', async () => {
+  phone = await openPhone(browser, server.url, { journal: 'empty', language: 'en' });
+  await phone.unlock();
+  await phone.press('Write');
+  await phone.fill('Entry text', 'Half a thought');
+  await assertVisible('Draft saved');
+
+  await phone.page.reload();
+  await phone.unlock();
+  await phone.press('Continue your draft');
+
+  const body = phone.page.getByRole('textbox', { name: 'Entry text' });
+  assert.equal(await body.inputValue(), 'Half a thought');
+});
+
+test('switching to English moves score 1 from the right edge to the left edge', async () => {
+  phone = await openPhone(browser, server.url, { journal: 'empty' });
+  const getButtonX = async (name) =>
+    (await phone.page.getByRole('button', { name, exact: true }).boundingBox()).x;
+  await phone.unlock();
+  assert.ok((await getButtonX('سيئ جدًا')) > (await getButtonX('رائع')));
+
+  await phone.openTab('Settings');
+  await phone.press('اللغة');
+  await phone.press('English', 'radio');
+  await phone.press('Today', 'tab');
+
+  assert.ok((await getButtonX('Awful')) < (await getButtonX('Great')));
+});
