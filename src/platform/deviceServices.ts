@@ -1,0 +1,41 @@
+import type { Services } from '@/services/services';
+
+import { createAppIcons } from './appIcons';
+import { appShell } from './appShell';
+import { appState } from './appState';
+import { biometrics } from './biometrics';
+import { clock } from './clock';
+import { cryptography } from './cryptography';
+import { databaseFile } from './databaseFile';
+import { dateTimePicker } from './dateTimePicker';
+import { deviceLocale } from './deviceLocale';
+import { draftStorage } from './draftStorage';
+import { exportFiles } from './exportFiles';
+import { haptics } from './haptics';
+import { importFiles } from './importFiles';
+import { createPurchases } from './purchases';
+import { reminders } from './reminders';
+import { secureStorage } from './secureStorage';
+import { widgetStore } from './widgetStore';
+
+export function createDeviceServices(): Services {
+  return {
+    appIcons: createAppIcons(),
+    appShell,
+    appState,
+    biometrics,
+    clock,
+    cryptography,
+    databaseFile,
+    dateTimePicker,
+    deviceLocale,
+    draftStorage,
+    exportFiles,
+    haptics,
+    importFiles,
+    purchases: createPurchases(secureStorage, clock),
+    reminders,
+    secureStorage,
+    widgetStore,
+  };
+}
