@@ -1,1 +1,1 @@
-export const InsightsScreen = () => null;
+export { InsightsScreen } from './InsightsScreen';
