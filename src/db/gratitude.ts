@@ -1,5 +1,6 @@
 import type { DayKey } from '@/domain/day';
-import type { GratitudeNote } from '@/domain/records';
+import type { GratitudeEdits } from '@/domain/gratitude';
+import type { GratitudeItems, GratitudeNote } from '@/domain/records';
 import { isBlank, sanitizeText } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -30,6 +31,12 @@ export async function listGratitudeNotes(
   }));
 }
 
+/** Resolves to three empty items when `day` has no note. */
+export async function getGratitudeItems(sql: SqlExecutor, day: DayKey): Promise<GratitudeItems> {
+  const [note] = await listGratitudeNotes(sql, [day]);
+  return note?.items ?? ['', '', ''];
+}
+
 /** Replaces the note of `day`. Three blank items remove it, so every stored note is non-empty. */
 export async function saveGratitudeNote(
   transaction: Transaction,
@@ -48,4 +55,13 @@ export async function saveGratitudeNote(
        third_item = excluded.third_item`,
     [day, transaction.createId(), transaction.now.timestamp, ...storedItems],
   );
+}
+
+export async function saveGratitudeEdits(
+  transaction: Transaction,
+  edits: GratitudeEdits,
+): Promise<void> {
+  for (const [day, items] of Object.entries(edits)) {
+    await saveGratitudeNote(transaction, { day, items });
+  }
 }

@@ -1,2 +1,2 @@
-export const GratitudeCard: (props: { today: string }) => null = () => null;
-export const GratitudeScreen = () => null;
+export { GratitudeCard } from './GratitudeCard';
+export { GratitudeScreen } from './GratitudeScreen';

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DatePair } from '@/components/DatePair';
+import { DateTimePrompt } from '@/components/DateTimePrompt';
+import { IconButton } from '@/components/IconButton';
+import { showToast } from '@/components/toast';
+import { Touchable } from '@/components/Touchable';
+import { addDays, MIN_DAY, type DayKey } from '@/domain/day';
+import { useToday } from '@/hooks/useClock';
+import { useOverlayState } from '@/hooks/useOverlayState';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+export function DaySelector({ day, onChange }: { day: DayKey; onChange: (day: DayKey) => void }) {
+  const { t } = useTranslation();
+  const { formatDatePair, formatList } = useLocale();
+  const today = useToday();
+  const prompt = useOverlayState();
+
+  function selectPickedDay(pickedDay: DayKey) {
+    if (pickedDay >= MIN_DAY && pickedDay <= today) onChange(pickedDay);
+    else showToast({ message: t('gratitude.dayOutOfRange'), isError: true });
+  }
+
+  return (
+    <View className="flex-row items-center rounded-card border border-border bg-surface">
+      <IconButton
+        icon="chevron-back"
+        label={t('gratitude.previousDay')}
+        color="textMuted"
+        disabled={day <= MIN_DAY}
+        onPress={() => onChange(addDays(day, -1))}
+      />
+      <Touchable
+        aria-label={t('editor.changeDate', { date: formatList(formatDatePair(day)) })}
+        onPress={prompt.open}
+        className="min-h-11 flex-1 flex-row items-center justify-center py-1"
+      >
+        <DatePair day={day} />
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label={t('gratitude.nextDay')}
+        color="textMuted"
+        disabled={day >= today}
+        onPress={() => onChange(addDays(day, 1))}
+      />
+      <DateTimePrompt
+        prompt={prompt}
+        mode="date"
+        title={t('editor.date')}
+        value={day}
+        maxDay={today}
+        onConfirm={selectPickedDay}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { DraftIndicator } from '@/components/DraftIndicator';
+import { IconBadge } from '@/components/IconBadge';
+import { QueryContent } from '@/components/QueryContent';
+import { StackScreen } from '@/components/Screen';
+import { saveGratitudeEdits } from '@/db/gratitude';
+import type { DayKey } from '@/domain/day';
+import { applyGratitudeEdit, areItemsWithinLimit, type GratitudeEdits } from '@/domain/gratitude';
+import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useDraftAutosave } from '@/hooks/useDraftAutosave';
+import { useEditorCompletion } from '@/hooks/useEditorCompletion';
+
+import { DaySelector } from './DaySelector';
+import { GratitudeFields } from './GratitudeFields';
+import { GRATITUDE_DRAFT_KEY, useGratitudeItemsQuery } from './gratitudeQueries';
+import { OtherEditedDays } from './OtherEditedDays';
+
+/** Keeps the bottom edge of the focused field, with its counter, above the keyboard. */
+const CARET_CLEARANCE = 72;
+
+interface GratitudeEditorProps {
+  initialDay: DayKey;
+  draft: GratitudeEdits;
+}
+
+/** Edits stay while the user moves between days, and Save commits all of them together. */
+export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [day, setDay] = useState(initialDay);
+  const [edits, setEdits] = useState(draft);
+  const savedItemsQuery = useGratitudeItemsQuery(day);
+  const saving = useDatabaseMutation(saveGratitudeEdits);
+  const hasChanges = Object.keys(edits).length > 0;
+  const autosave = useDraftAutosave(GRATITUDE_DRAFT_KEY, () => (hasChanges ? edits : null));
+  const { phase, finishAfter } = useEditorCompletion(autosave);
+
+  return (
+    <StackScreen
+      isEditor
+      title={t('gratitude.title')}
+      action={
+        <Button
+          label={t('common.save')}
+          size="small"
+          disabled={!Object.values(edits).every(areItemsWithinLimit)}
+          onPress={() => finishAfter(() => saving.mutateAsync(edits))}
+        />
+      }
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
+      >
+        <View
+          className="gap-3 px-5 pt-3"
+          style={{ pointerEvents: phase === 'editing' ? 'auto' : 'none' }}
+        >
+          <View className="items-center gap-1">
+            <IconBadge icon="heart" tone="accent" size={60} />
+            <AppText role="heading" variant="title" align="center">
+              {t('gratitude.heading')}
+            </AppText>
+          </View>
+          <DaySelector day={day} onChange={setDay} />
+          <OtherEditedDays edits={edits} selectedDay={day} onSelect={setDay} />
+          <QueryContent query={savedItemsQuery}>
+            {(savedItems) => (
+              <GratitudeFields
+                key={day}
+                day={day}
+                items={edits[day] ?? savedItems}
+                onChange={(items) => setEdits(applyGratitudeEdit(edits, day, items, savedItems))}
+              />
+            )}
+          </QueryContent>
+          <View className="items-center">
+            <DraftIndicator status={autosave.status} />
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+      <DiscardGuard
+        hasChanges={hasChanges}
+        isSaving={phase === 'saving'}
+        isFinished={phase === 'finished'}
+        onDiscard={autosave.clear}
+      />
+    </StackScreen>
+  );
+}
