@@ -45,3 +45,14 @@ export async function updateTag(
     ],
   );
 }
+
+export async function setTagArchived(
+  transaction: Transaction,
+  { id, archived }: Pick<Tag, 'id' | 'archived'>,
+): Promise<void> {
+  await transaction.query('UPDATE tags SET archived = ?, updated_at = ? WHERE id = ?', [
+    Number(archived),
+    transaction.now.timestamp,
+    id,
+  ]);
+}

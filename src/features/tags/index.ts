@@ -1,2 +1,2 @@
 export { TagPicker } from './TagPicker';
-export const TagsScreen = () => null;
+export { TagsScreen } from './TagsScreen';

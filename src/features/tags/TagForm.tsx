@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { SectionLabel } from '@/components/SettingsRow';
+import { SheetBody } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { createTag, updateTag, type TagContent } from '@/db/tags';
+import { TEXT_LIMITS, type Tag } from '@/domain/records';
+import { findTagNameError, type TagNameError } from '@/domain/tags';
+import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useServices } from '@/services/ServicesContext';
+
+import { EmojiPicker } from './EmojiPicker';
+
+interface TagFormProps {
+  /** Null for a new tag. */
+  tag: Tag | null;
+  allTags: Tag[];
+  onSaved: () => void;
+}
+
+export function TagForm({ tag, allTags, onSaved }: TagFormProps) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const [name, setName] = useState(tag?.name ?? '');
+  const [emoji, setEmoji] = useState(tag?.emoji ?? null);
+  const [nameError, setNameError] = useState<TagNameError | null>(null);
+  const saving = useDatabaseMutation(async (transaction, content: TagContent) => {
+    await (tag ? updateTag(transaction, { ...tag, ...content }) : createTag(transaction, content));
+  });
+
+  const saveTag = useSingleFlight(async () => {
+    const otherTags = allTags.filter(({ id }) => id !== tag?.id);
+    const error = findTagNameError(name, otherTags);
+    setNameError(error);
+    if (error) return haptics.play('warning');
+    await saving.mutateAsync({ name, emoji });
+    haptics.play('success');
+    onSaved();
+  });
+
+  function changeName(nextName: string) {
+    setName(nextName);
+    setNameError(null);
+  }
+
+  return (
+    <SheetBody
+      title={t(tag ? 'tags.editTag' : 'tags.newTag')}
+      footer={
+        <>
+          <TextField
+            label={t('tags.name')}
+            value={name}
+            limit={TEXT_LIMITS.tagName}
+            errorMessage={
+              nameError ? t(`tags.errors.${nameError}`, { limit: TEXT_LIMITS.tagName }) : undefined
+            }
+            returnKeyType="done"
+            onChangeText={changeName}
+            onSubmitEditing={() => saveTag()}
+          />
+          <Button label={t(tag ? 'common.save' : 'tags.add')} onPress={saveTag} />
+        </>
+      }
+    >
+      <SectionLabel title={t('tags.emoji')} />
+      <EmojiPicker emoji={emoji} onChange={setEmoji} />
+    </SheetBody>
+  );
+}

@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+
+import { listTags, setTagArchived } from '@/db/tags';
+
+import { openTab, press, typeText } from '../../support/app';
+import { readDatabase } from '../../support/device';
+import { addMoodLog } from '../../support/records';
+import { openInterceptedApp } from '../../support/storageCalls';
+
+const seedTaggedLog = (transaction) => addMoodLog(transaction, { tagNames: ['Work'] });
+
+async function archiveAllTags(transaction) {
+  for (const { id } of await listTags(transaction)) {
+    await setTagArchived(transaction, { id, archived: true });
+  }
+}
+
+async function openTagManager(options) {
+  const app = await openInterceptedApp(options);
+  await openTab('Settings');
+  await press('Tags');
+  return app;
+}
+
+async function returnToToday() {
+  await press('Back');
+  await openTab('Today');
+}
+
+async function addTag(name) {
+  await press('New tag');
+  await typeText('Tag name', name);
+  await press('Add');
+}
+
+async function renameWorkTag(name) {
+  await press('Edit Work');
+  await typeText('Tag name', name);
+  await press('Save');
+}
+
+test('a new tag is stored with its name and emoji', async () => {
+  const { device } = await openTagManager();
+
+  await press('New tag');
+  await typeText('Tag name', '  Evening  walk ');
+  await press('🚶', 'radio');
+  await press('Add');
+
+  expect((await readDatabase(device, listTags)).at(-1)).toMatchObject({
+    name: 'Evening walk',
+    emoji: '🚶',
+  });
+});
+
+test('a renamed tag has its new name on existing records', async () => {
+  await openTagManager({ seed: seedTaggedLog });
+
+  await renameWorkTag('Office');
+  await returnToToday();
+
+  expect(screen.getByText('Office')).toBeOnTheScreen();
+});
+
+test('a tag can be renamed to another spelling of its own name', async () => {
+  await openTagManager();
+
+  await renameWorkTag('WORK');
+
+  expect(screen.getByText('WORK')).toBeOnTheScreen();
+});
+
+test('the emoji of a tag can be removed', async () => {
+  const { device } = await openTagManager();
+
+  await press('Edit Work');
+  await press('No emoji', 'radio');
+  await press('Save');
+
+  expect((await readDatabase(device, listTags))[0]).toMatchObject({ name: 'Work', emoji: null });
+});
+
+test.each([
+  [' ', 'Give the tag a name.'],
+  ['x'.repeat(31), 'A tag name can have up to 30 characters.'],
+  ['family', 'You already have a tag with this name.'],
+])('renaming a tag to "%s" shows "%s"', async (name, message) => {
+  await openTagManager();
+
+  await renameWorkTag(name);
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('adding the name of an archived tag points to the archive', async () => {
+  await openTagManager({ seed: archiveAllTags });
+
+  await addTag('work');
+
+  expect(screen.getByText(/^An archived tag has this name/)).toBeOnTheScreen();
+});
+
+test('a failed save shows an error and keeps the typed name', async () => {
+  const { storageCalls } = await openTagManager();
+  storageCalls.failCalls(/INSERT INTO tags/);
+
+  await addTag('Garden');
+
+  expect(screen.getByText('That wasn’t saved. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Garden')).toBeOnTheScreen();
+});
+
+test('an archived tag leaves the picker', async () => {
+  await openTagManager();
+
+  await press('Archive Work');
+  await returnToToday();
+  await press('Good');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(9);
+  expect(screen.queryByRole('checkbox', { name: 'Work' })).toBeNull();
+});
+
+test('an archived tag stays on its records', async () => {
+  await openTagManager({ seed: seedTaggedLog });
+
+  await press('Archive Work');
+  await returnToToday();
+
+  expect(screen.getByText('Work')).toBeOnTheScreen();
+});
+
+test('a restored tag returns to the picker', async () => {
+  await openTagManager({ seed: archiveAllTags });
+
+  await press('Restore Work');
+  await returnToToday();
+  await press('Good');
+
+  expect(screen.getByRole('checkbox', { name: 'Work' })).toBeOnTheScreen();
+});
+
+test('Undo reverses archiving', async () => {
+  await openTagManager();
+  await press('Archive Work');
+
+  await press('Undo');
+
+  expect(screen.getByRole('button', { name: 'Archive Work' })).toBeOnTheScreen();
+});
+
+test('the empty state appears when no tag is active', async () => {
+  await openTagManager({ seed: archiveAllTags });
+
+  expect(screen.getByText('No tags in use')).toBeOnTheScreen();
+});
