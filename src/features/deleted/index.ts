@@ -1,3 +1,3 @@
+export { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 export { useDeleteRecord } from './useDeleteRecord';
-export const RecentlyDeletedScreen = () => null;
-export const useExpiredRecordPurge = () => null;
+export { useExpiredRecordPurge } from './useExpiredRecordPurge';

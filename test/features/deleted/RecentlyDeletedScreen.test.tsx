@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { softDeleteRecord } from '@/db/deletion';
+
+import {
+  createOnboardedDevice,
+  enterPasscode,
+  launchApp,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+} from '../../support/app';
+import { readDatabase } from '../../support/device';
+import { addEntry, addMoodLog } from '../../support/records';
+import { interceptStorageCalls, openInterceptedApp } from '../../support/storageCalls';
+
+async function seedDeletedEntry(transaction) {
+  const { id } = await addEntry(transaction, { body: 'A walk by the sea', moodScore: 4 });
+  await softDeleteRecord(transaction, { type: 'entry', id });
+}
+
+async function seedDeletedMoodLog(transaction) {
+  const { id } = await addMoodLog(transaction, { score: 2, note: 'Tired' });
+  await softDeleteRecord(transaction, { type: 'moodLog', id });
+}
+
+async function openRecentlyDeleted() {
+  await openTab('Settings');
+  await press('Recently deleted');
+}
+
+async function countStoredRows(device) {
+  const rows = await readDatabase(device, (sql) =>
+    sql.query('SELECT id FROM entries UNION ALL SELECT id FROM mood_logs'),
+  );
+  return rows.length;
+}
+
+test('the empty state appears when nothing is deleted', async () => {
+  await openApp({ seed: addEntry });
+
+  await openRecentlyDeleted();
+
+  expect(screen.getByText('Nothing deleted')).toBeOnTheScreen();
+});
+
+test('a record shows its days left', async () => {
+  const device = await openApp({ seed: seedDeletedEntry });
+  device.clock.sleep(12 * millisecondsInDay);
+
+  await openRecentlyDeleted();
+
+  expect(screen.getByText('18 days left')).toBeOnTheScreen();
+});
+
+test.each([
+  ['entry', seedDeletedEntry, 'A walk by the sea'],
+  ['mood log', seedDeletedMoodLog, 'Tired'],
+])('a restored %s is back on Today and in the streak', async (_type, seed, text) => {
+  await openApp({ seed });
+  await openRecentlyDeleted();
+
+  await press('Restore');
+  await press('Back');
+  await openTab('Today');
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.getByText('1-day streak')).toBeOnTheScreen();
+});
+
+test('Delete now removes an entry and its mood log after a confirmation', async () => {
+  const device = await openApp({ seed: seedDeletedEntry });
+  await openRecentlyDeleted();
+
+  await press('Delete now');
+  await press('Delete for good');
+
+  expect(await countStoredRows(device)).toBe(0);
+});
+
+test('cancelling Delete now keeps the record', async () => {
+  await openApp({ seed: seedDeletedEntry });
+  await openRecentlyDeleted();
+
+  await press('Delete now');
+  await press('Cancel');
+
+  expect(screen.getByText('A walk by the sea')).toBeOnTheScreen();
+});
+
+test('Delete all now empties the list', async () => {
+  await openApp({
+    seed: (transaction) =>
+      seedDeletedEntry(transaction).then(() => seedDeletedMoodLog(transaction)),
+  });
+  await openRecentlyDeleted();
+
+  await press('Delete all now');
+  await press('Delete for good');
+
+  expect(screen.getByText('Nothing deleted')).toBeOnTheScreen();
+});
+
+test('a failed read can be retried', async () => {
+  const { storageCalls } = await openInterceptedApp({ seed: seedDeletedEntry });
+  storageCalls.failCalls(/deletedAt/);
+  await openRecentlyDeleted();
+
+  storageCalls.clearInterceptor();
+  await press('Try again');
+
+  expect(screen.getByText('A walk by the sea')).toBeOnTheScreen();
+});
+
+describe('the purge at launch', () => {
+  async function createDeviceAfterDays(dayCount) {
+    const device = await createOnboardedDevice({ seed: seedDeletedEntry });
+    device.clock.sleep(dayCount * millisecondsInDay);
+    return device;
+  }
+
+  test.each([
+    [29.9, 2],
+    [30, 0],
+  ])('%d days after deleting an entry with a mood leaves %i rows', async (dayCount, rowCount) => {
+    const device = await createDeviceAfterDays(dayCount);
+
+    await launchApp(device);
+
+    expect(await countStoredRows(device)).toBe(rowCount);
+  });
+
+  test('does not block the journal when it fails', async () => {
+    const device = await createDeviceAfterDays(31);
+    interceptStorageCalls(device).failCalls(/DELETE FROM mood_logs/);
+
+    await launchApp(device);
+    await enterPasscode();
+
+    expect(screen.getByText('No entries yet today')).toBeOnTheScreen();
+    expect(screen.queryByText(/wasn’t saved/)).toBeNull();
+  });
+
+  test('runs again at the next launch after a failure', async () => {
+    const device = await createDeviceAfterDays(31);
+    const storageCalls = interceptStorageCalls(device);
+    storageCalls.failCalls(/DELETE FROM mood_logs/);
+    await launchApp(device);
+
+    storageCalls.clearInterceptor();
+    await restartApp(device);
+
+    expect(await countStoredRows(device)).toBe(0);
+  });
+});
