@@ -1,1 +1,1 @@
-export const AboutScreen = () => null;
+export { AboutScreen } from './AboutScreen';

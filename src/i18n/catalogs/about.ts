@@ -1,8 +1,79 @@
 export const about = {
   ar: {
     title: 'عن مكنون',
+    version: 'الإصدار {{version}}',
+    // A period would read as the Arabic-Indic zero.
+    versionSeparator: '٫',
+    promiseTitle: 'وعدنا لك',
+    promises: {
+      offline: {
+        title: 'يومياتك تبقى على جهازك',
+        description: 'لا حساب ولا خادم ولا نسخة سحابية. لا يصلنا شيء مما في يومياتك.',
+      },
+      encrypted: {
+        title: 'مقفلة ومشفّرة',
+        description:
+          'التدوينات والمزاج والمسودات كلها مشفّرة، ولا يُفتح التطبيق إلا برمزك أو ببصمتك.',
+      },
+      noTracking: {
+        title: 'لا إعلانات ولا تتبّع',
+        description: 'لا نجمع عنك أي بيانات. أما الشراء فيتولاه متجر التطبيقات وحده.',
+      },
+      exportable: {
+        title: 'كلماتك ملكك',
+        description: 'التصدير مجاني ومتاح دائمًا. الملف المصدَّر غير مشفّر، فيحسن حفظه في مكان آمن.',
+      },
+      noRecovery: {
+        title: 'لا نسخة لدينا',
+        description: 'إن ضاع الجهاز أو نُسي الرمز، فلا سبيل إلى يومياتك إلا ملف صدّرته من قبل.',
+      },
+    },
+    licenses: 'التراخيص',
+    categories: {
+      fonts: 'الخطوط',
+      icons: 'الأيقونات',
+      encryption: 'التشفير',
+      libraries: 'المكتبات البرمجية',
+    },
+    licenseIntroduction: 'شكرًا لمن أتاحوا هذه الأعمال للجميع. نصوص التراخيص بلغتها الأصلية.',
   },
   en: {
     title: 'About Maknun',
+    version: 'Version {{version}}',
+    versionSeparator: '.',
+    promiseTitle: 'Our promise to you',
+    promises: {
+      offline: {
+        title: 'Your journal stays on your phone',
+        description: 'No account, no server and no cloud copy. Nothing you write ever reaches us.',
+      },
+      encrypted: {
+        title: 'Locked and encrypted',
+        description:
+          'Entries, moods and drafts are encrypted. Only your passcode, face or fingerprint opens the app.',
+      },
+      noTracking: {
+        title: 'No ads, no tracking',
+        description: 'We collect nothing about you. A purchase is handled by your app store alone.',
+      },
+      exportable: {
+        title: 'Your words are yours',
+        description:
+          'Export everything at any time, for free. An exported file isn’t encrypted, so keep it somewhere safe.',
+      },
+      noRecovery: {
+        title: 'We have no spare copy',
+        description:
+          'If you lose your phone or forget your passcode, only a file you exported can bring your journal back.',
+      },
+    },
+    licenses: 'Licences',
+    categories: {
+      fonts: 'Fonts',
+      icons: 'Icons',
+      encryption: 'Encryption',
+      libraries: 'Software libraries',
+    },
+    licenseIntroduction: 'With thanks to the people who share this work freely.',
   },
 };

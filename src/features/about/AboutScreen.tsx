@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { FeatureRow } from '@/components/FeatureRow';
+import type { IconName } from '@/components/Icon';
+import { Mark } from '@/components/Mark';
+import { ScreenScroll, StackScreen } from '@/components/Screen';
+import { SectionLabel, SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { Sheet } from '@/components/Sheet';
+import { useOverlayState } from '@/hooks/useOverlayState';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { localizeDigits } from '@/i18n/numbers';
+import { useServices } from '@/services/ServicesContext';
+
+import { LicenseNotices } from './LicenseNotices';
+import { NOTICE_CATEGORIES, type NoticeCategory } from './notices';
+
+const PROMISES = [
+  { key: 'offline', icon: 'cloud-offline', tone: 'primary' },
+  { key: 'encrypted', icon: 'lock-closed', tone: 'primary' },
+  { key: 'noTracking', icon: 'eye-off', tone: 'primary' },
+  { key: 'exportable', icon: 'share', tone: 'primary' },
+  { key: 'noRecovery', icon: 'key', tone: 'accent' },
+] as const;
+
+const CATEGORY_ICONS: Record<NoticeCategory, IconName> = {
+  fonts: 'text',
+  icons: 'shapes',
+  encryption: 'shield-checkmark',
+  libraries: 'code-slash',
+};
+
+function AppIdentity() {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const { appShell } = useServices();
+  const version = appShell.version.replaceAll('.', t('about.versionSeparator'));
+  return (
+    <View className="items-center">
+      <Mark size={76} />
+      <AppText variant="display" align="center">
+        {t('common.appName')}
+      </AppText>
+      <AppText variant="caption" color="textSubtle" align="center">
+        {t('about.version', { version: localizeDigits(version, language) })}
+      </AppText>
+    </View>
+  );
+}
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  const licenseSheet = useOverlayState<NoticeCategory>();
+  return (
+    <StackScreen title={t('about.title')}>
+      <ScreenScroll>
+        <AppIdentity />
+        <View className="gap-2">
+          <SectionLabel title={t('about.promiseTitle')} />
+          <Card className="gap-4 p-4">
+            {PROMISES.map(({ key, icon, tone }) => (
+              <FeatureRow
+                key={key}
+                icon={icon}
+                tone={tone}
+                title={t(`about.promises.${key}.title`)}
+                description={t(`about.promises.${key}.description`)}
+              />
+            ))}
+          </Card>
+        </View>
+        <SettingsGroup title={t('about.licenses')}>
+          {NOTICE_CATEGORIES.map((category) => (
+            <SettingsRow
+              key={category}
+              icon={CATEGORY_ICONS[category]}
+              label={t(`about.categories.${category}`)}
+              onPress={() => licenseSheet.open(category)}
+            />
+          ))}
+        </SettingsGroup>
+      </ScreenScroll>
+      <Sheet isOpen={licenseSheet.isOpen} onClose={licenseSheet.close}>
+        {licenseSheet.value && <LicenseNotices category={licenseSheet.value} />}
+      </Sheet>
+    </StackScreen>
+  );
+}
