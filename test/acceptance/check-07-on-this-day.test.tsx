@@ -9,5 +9,7 @@ test('the On This Day card lists an entry of the same month and day one year ago
     seed: (transaction) => addEntry(transaction, { day: '2026-02-12', title: 'The new house' }),
   });
 
-  expect(screen.getByRole('button', { name: /On This Day/ })).toHaveTextContent(/1 year ago: The new house/);
+  expect(screen.getByRole('button', { name: /On This Day/ })).toHaveTextContent(
+    /1 year ago: The new house/,
+  );
 });

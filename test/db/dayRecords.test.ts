@@ -42,7 +42,8 @@ test('listDayRecords orders by day, then entry, gratitude note and mood log', as
 });
 
 describe('listCalendarDays', () => {
-  const readDays = () => journal.read((sql) => listCalendarDays(sql, { firstDay: DAY, lastDay: DAY }));
+  const readDays = () =>
+    journal.read((sql) => listCalendarDays(sql, { firstDay: DAY, lastDay: DAY }));
 
   test('averages the scores of a day, counting the mood of an entry once', async () => {
     await addRecord(addEntry, { day: DAY, moodScore: 5 });
@@ -56,7 +57,9 @@ describe('listCalendarDays', () => {
   });
 
   test('omits a deleted record', async () => {
-    const { id } = await journal.write((transaction) => addEntry(transaction, { day: DAY, moodScore: 5 }));
+    const { id } = await journal.write((transaction) =>
+      addEntry(transaction, { day: DAY, moodScore: 5 }),
+    );
     await addRecord(softDeleteRecord, { type: 'entry', id });
     expect(await readDays()).toEqual([]);
   });
@@ -78,10 +81,13 @@ describe('listAnniversaryRecords', () => {
     expect(await readRecords()).toEqual([]);
   });
 
-  test.each([addEntry, addMoodLog, addGratitudeNote])('reaches the earliest record written by %p', async (add) => {
-    await addRecord(add, { day: '2010-02-12' });
-    expect((await readRecords()).map(getRecordDay)).toEqual(['2010-02-12']);
-  });
+  test.each([addEntry, addMoodLog, addGratitudeNote])(
+    'reaches the earliest record written by %p',
+    async (add) => {
+      await addRecord(add, { day: '2010-02-12' });
+      expect((await readRecords()).map(getRecordDay)).toEqual(['2010-02-12']);
+    },
+  );
 
   test('omits the records of today', async () => {
     await addRecord(addEntry, {});

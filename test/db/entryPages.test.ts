@@ -107,7 +107,9 @@ describe('search', () => {
 
   test('previews a match at the end of a long body', async () => {
     await addEntries([{ body: `${'filler '.repeat(5_000)}we made some tea` }]);
-    expect(await listAllEntries({ query: 'tea' })).toMatchObject([{ preview: '…we made some tea' }]);
+    expect(await listAllEntries({ query: 'tea' })).toMatchObject([
+      { preview: '…we made some tea' },
+    ]);
   });
 });
 
@@ -140,7 +142,12 @@ describe('search of several batches', () => {
 
   test('stops when its signal is aborted', async () => {
     const controller = new AbortController();
-    const search = readEntryPage(journal.database, createFilter({ query: 'absent' }), null, controller.signal);
+    const search = readEntryPage(
+      journal.database,
+      createFilter({ query: 'absent' }),
+      null,
+      controller.signal,
+    );
     controller.abort();
     await expect(search).rejects.toThrow('aborted');
   });
@@ -151,8 +158,12 @@ describe('filters', () => {
   let familyId: string;
 
   beforeEach(async () => {
-    workId = await journal.write((transaction) => createTag(transaction, { name: 'Work', emoji: null }));
-    familyId = await journal.write((transaction) => createTag(transaction, { name: 'Family', emoji: null }));
+    workId = await journal.write((transaction) =>
+      createTag(transaction, { name: 'Work', emoji: null }),
+    );
+    familyId = await journal.write((transaction) =>
+      createTag(transaction, { name: 'Family', emoji: null }),
+    );
     await addEntries([
       { title: 'both', time: '15:00', tagNames: ['Work', 'Family'], moodScore: 5, body: 'tea' },
       { title: 'work', time: '14:00', tagNames: ['Work'], moodScore: 2, body: 'tea' },
@@ -163,7 +174,12 @@ describe('filters', () => {
   });
 
   test('lists an entry once when it has any of the tags', async () => {
-    expect(await listTitles({ tagIds: [workId, familyId] })).toEqual(['both', 'work', 'family', 'coffee']);
+    expect(await listTitles({ tagIds: [workId, familyId] })).toEqual([
+      'both',
+      'work',
+      'family',
+      'coffee',
+    ]);
   });
 
   test('lists entries with any of the moods', async () => {
@@ -171,6 +187,8 @@ describe('filters', () => {
   });
 
   test('requires the tag, the mood and the text together', async () => {
-    expect(await listTitles({ tagIds: [workId], moodScores: [4, 5], query: 'tea' })).toEqual(['both']);
+    expect(await listTitles({ tagIds: [workId], moodScores: [4, 5], query: 'tea' })).toEqual([
+      'both',
+    ]);
   });
 });

@@ -13,7 +13,11 @@ function listHijriDays(today, earliestDay, hijriOffset = 0) {
 }
 
 test('lists the same Gregorian date of each earlier year, newest first', () => {
-  expect(listGregorianDays('2027-02-12', '2024-02-12')).toEqual(['2026-02-12', '2025-02-12', '2024-02-12']);
+  expect(listGregorianDays('2027-02-12', '2024-02-12')).toEqual([
+    '2026-02-12',
+    '2025-02-12',
+    '2024-02-12',
+  ]);
 });
 
 test('lists no day before earliestDay', () => {
@@ -61,7 +65,9 @@ test('every day has exactly one anniversary in the following year', () => {
           listAnniversaryDays({ today, calendar, hijriOffset, earliestDay: day }).includes(day),
         );
         const { year, month } = getCalendarDate(day, calendar, hijriOffset);
-        expect(anniversaries.map((today) => getCalendarDate(today, calendar, hijriOffset))).toMatchObject([{ year: year + 1, month }]);
+        expect(
+          anniversaries.map((today) => getCalendarDate(today, calendar, hijriOffset)),
+        ).toMatchObject([{ year: year + 1, month }]);
       },
     ),
     { seed: 1448 },

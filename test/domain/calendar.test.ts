@@ -14,7 +14,10 @@ describe('getMonthRange', () => {
   });
 
   test('starts a Hijri month one day earlier at hijriOffset 1', () => {
-    expect(getMonthRange('2025-03-10', 'hijri', 1)).toEqual({ firstDay: '2025-02-28', lastDay: '2025-03-28' });
+    expect(getMonthRange('2025-03-10', 'hijri', 1)).toEqual({
+      firstDay: '2025-02-28',
+      lastDay: '2025-03-28',
+    });
   });
 });
 
@@ -24,7 +27,10 @@ describe('addMonths', () => {
   });
 
   test('does not drift over a century', () => {
-    expect(addMonths(FEBRUARY_2024, -1201, 'gregorian', 0)).toEqual({ firstDay: '1924-01-01', lastDay: '1924-01-31' });
+    expect(addMonths(FEBRUARY_2024, -1201, 'gregorian', 0)).toEqual({
+      firstDay: '1924-01-01',
+      lastDay: '1924-01-31',
+    });
   });
 });
 
@@ -37,10 +43,13 @@ describe('listMonthWeeks', () => {
     ['Saturday', 6, 0],
     ['Sunday', 0, 6],
     ['Monday', 1, 5],
-  ])('aligns the first day in a week that starts on %s', (_name, firstWeekdayIndex, expectedIndex) => {
-    const [firstWeek] = listMonthWeeks(RAMADAN_1446, firstWeekdayIndex);
-    expect(firstWeek.indexOf('2025-03-01')).toBe(expectedIndex);
-  });
+  ])(
+    'aligns the first day in a week that starts on %s',
+    (_name, firstWeekdayIndex, expectedIndex) => {
+      const [firstWeek] = listMonthWeeks(RAMADAN_1446, firstWeekdayIndex);
+      expect(firstWeek.indexOf('2025-03-01')).toBe(expectedIndex);
+    },
+  );
 
   test('pads the last week to seven cells', () => {
     expect(listMonthWeeks(RAMADAN_1446, 6).at(-1)).toEqual(['2025-03-29', ...Array(6).fill(null)]);

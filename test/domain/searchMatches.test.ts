@@ -34,6 +34,9 @@ describe('splitAtMatches', () => {
 
   test('marks every word of the query', () => {
     const segments = splitAtMatches('Tea and bread', parseSearchQuery('bread tea'));
-    expect(segments.filter(({ isMatch }) => isMatch).map(({ text }) => text)).toEqual(['Tea', 'bread']);
+    expect(segments.filter(({ isMatch }) => isMatch).map(({ text }) => text)).toEqual([
+      'Tea',
+      'bread',
+    ]);
   });
 });

@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
       await capture('2-hijri');
       await press(t('common.calendars.gregorian'), 'radio');
       await capture('3-gregorian');
-      await page.evaluate(() => window.services.clock.setDateTime('2037-07-01T12:00:00+03:00'));
+      await page.evaluate(() => window.services.clock.setDateTime('2020-02-12T12:00:00+03:00'));
       await page.getByText(t('onThisDay.emptyTitle')).waitFor();
       await capture('4-empty');
     },

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ENTRY_PAGE_SIZE } from '@/db/entryPages';
 import { addDays } from '@/domain/day';
@@ -10,10 +10,31 @@ import { openInterceptedApp } from '../../support/storageCalls';
 
 const SEARCH_LABEL = 'Search your journal';
 const PAGE_QUERY = /ORDER BY day DESC, timestamp DESC/;
+const NEXT_PAGE_QUERY = /\(day, timestamp, id\) </;
+const LAST_TITLE = `Entry ${ENTRY_PAGE_SIZE}`;
 
 async function seed(transaction) {
-  await addEntry(transaction, { day: '2027-02-10', title: 'Dinner', body: 'Warm bread.', moodScore: 5, tagNames: ['Family'] });
-  await addEntry(transaction, { day: '2027-02-03', title: 'Meetings', body: 'It was a long day until the tea came.', moodScore: 2, tagNames: ['Work'] });
+  await addEntry(transaction, {
+    day: '2027-02-10',
+    title: 'Dinner',
+    body: 'Warm bread.',
+    moodScore: 5,
+    tagNames: ['Family'],
+  });
+  await addEntry(transaction, {
+    day: '2027-02-03',
+    title: 'Meetings',
+    body: 'It was a long day until the tea came.',
+    moodScore: 2,
+    tagNames: ['Work'],
+  });
+}
+
+/** Rows have no height under Jest, so the list is always at its end. */
+async function seedTwoPages(transaction) {
+  for (let index = 0; index <= ENTRY_PAGE_SIZE; index += 1) {
+    await addEntry(transaction, { day: addDays('2027-02-11', -index), title: `Entry ${index}` });
+  }
 }
 
 async function openJournal(options = {}) {
@@ -25,10 +46,10 @@ function listVisibleTitles() {
   return screen.queryAllByText(/^(Dinner|Meetings)$/).flatMap((element) => element.props.children);
 }
 
-/** Delays every page query until the returned function is called. */
-function delayPageQueries(storageCalls) {
+/** Delays each query that matches `pattern` until the returned function is called. */
+function delayQueries(storageCalls, pattern) {
   const { promise, resolve } = createDeferred();
-  storageCalls.setInterceptor((description) => PAGE_QUERY.test(description) && promise);
+  storageCalls.setInterceptor((description) => pattern.test(description) && promise);
   return resolve;
 }
 
@@ -45,7 +66,9 @@ describe('list', () => {
 
   test('a row shows both calendars', async () => {
     await openJournal();
-    expect(screen.getByRole('button', { name: /Dinner/ })).toHaveTextContent(/3 Ramadan.*Wednesday, 10 February/);
+    expect(screen.getByRole('button', { name: /Dinner/ })).toHaveTextContent(
+      /3 Ramadan.*Wednesday, 10 February/,
+    );
   });
 
   test.each([
@@ -79,24 +102,38 @@ describe('list', () => {
     expect(interceptor).not.toHaveBeenCalledWith(expect.stringMatching(PAGE_QUERY));
   });
 
-  test('scrolling to the end loads the next page', async () => {
-    await openJournal({
-      async seed(transaction) {
-        for (let index = 0; index <= ENTRY_PAGE_SIZE; index += 1) {
-          await addEntry(transaction, { day: addDays('2027-02-11', -index), title: `Entry ${index}` });
-        }
-      },
-    });
+  test('reaching the end of a page loads the next one', async () => {
+    await openJournal({ seed: seedTwoPages });
+    expect(screen.getByText(LAST_TITLE)).toBeOnTheScreen();
+  });
 
-    fireEvent.scroll(screen.getByText('Entry 0'), { nativeEvent: { contentOffset: { x: 0, y: 2_600 } } });
-    await flushPendingWork();
+  test('a page that was loading when the tab lost focus loads on return', async () => {
+    const { storageCalls } = await openInterceptedApp({ seed: seedTwoPages });
+    const resumeQueries = delayQueries(storageCalls, NEXT_PAGE_QUERY);
+    await openTab('Journal');
+    await openTab('Today');
+    resumeQueries();
 
-    expect(screen.getByText(`Entry ${ENTRY_PAGE_SIZE}`)).toBeOnTheScreen();
+    await openTab('Journal');
+
+    expect(screen.getByText(LAST_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a failed next page keeps the loaded entries and offers a retry', async () => {
+    const { storageCalls } = await openInterceptedApp({ seed: seedTwoPages });
+    storageCalls.failCalls(NEXT_PAGE_QUERY);
+    await openTab('Journal');
+    expect(screen.getByText('Entry 0')).toBeOnTheScreen();
+    storageCalls.clearInterceptor();
+
+    await press('Try again');
+
+    expect(screen.getByText(LAST_TITLE)).toBeOnTheScreen();
   });
 
   test('a slow first page shows the loading state', async () => {
     const { storageCalls } = await openInterceptedApp({ seed });
-    delayPageQueries(storageCalls);
+    delayQueries(storageCalls, PAGE_QUERY);
 
     await openTab('Journal');
 
@@ -163,7 +200,7 @@ describe('search and filters', () => {
   test('the result of a slow search never replaces that of a newer one', async () => {
     const { storageCalls } = await openInterceptedApp({ seed });
     await openTab('Journal');
-    const resumeQueries = delayPageQueries(storageCalls);
+    const resumeQueries = delayQueries(storageCalls, PAGE_QUERY);
 
     await typeText(SEARCH_LABEL, 'bread');
     await typeText(SEARCH_LABEL, 'tea');

@@ -11,7 +11,10 @@ const HIJRI_ANNIVERSARY = '2026-02-22';
 const CARD_NAME = /On This Day/;
 
 function openAppWithEntry(day, options = {}) {
-  return openApp({ seed: (transaction) => addEntry(transaction, { day, title: 'Memory' }), ...options });
+  return openApp({
+    seed: (transaction) => addEntry(transaction, { day, title: 'Memory' }),
+    ...options,
+  });
 }
 
 test('the card is absent when neither calendar has a match', async () => {
@@ -50,7 +53,15 @@ test('the screen groups entries, gratitude notes and mood logs by Hijri year', a
   await press(CARD_NAME);
 
   const texts = screen.getAllByText(/^(\d years? ago|\d{4}|Memory|Rain|Tired)$/);
-  expect(texts.map((text) => text.props.children)).toEqual(['1 year ago', '1447', 'Memory', 'Rain', '2 years ago', '1446', 'Tired']);
+  expect(texts.map((text) => text.props.children)).toEqual([
+    '1 year ago',
+    '1447',
+    'Memory',
+    'Rain',
+    '2 years ago',
+    '1446',
+    'Tired',
+  ]);
 });
 
 test('the toggle switches to the other calendar, which can be empty', async () => {

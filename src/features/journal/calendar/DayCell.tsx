@@ -31,7 +31,8 @@ interface CellStyle {
 
 function useCellStyle({ day, today, activity }: DayCellProps): CellStyle {
   const { t } = useTranslation();
-  if (!activity) return { fill: day > today ? 'surface' : 'surfaceMuted', textColor: 'textSubtle' };
+  if (!activity)
+    return { fill: day > today ? 'background' : 'surfaceMuted', textColor: 'textSubtle' };
   if (activity.meanScore === null) {
     return { fill: 'primarySoft', textColor: 'primary', description: t('journal.hasRecords') };
   }
@@ -67,7 +68,8 @@ export function DayCell(props: DayCellProps) {
       aria-checked={isSelected}
       disabled={day > today}
       onPress={onPress}
-      className={`rounded-[17px] border-[1.5px] p-px ${isSelected ? 'border-text' : unselectedBorder}`}
+      style={day > today && { opacity: 0.7 }}
+      className={`rounded-[17px] border-2 p-px ${isSelected ? 'border-text' : unselectedBorder}`}
     >
       <View
         className="min-h-11 items-center justify-center rounded-[14px]"

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -54,19 +54,25 @@ export function EntryList({ query, pages, searchTerms }: EntryListProps) {
     [pages, primaryCalendar, hijriOffset],
   );
 
-  // By default this call would cancel a reload in progress and keep its outdated pages.
-  const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
+  // FlashList reports each end once. Keeping the request as state lets it wait for a reload in
+  // progress, and resume after the screen loses focus.
+  const [requestedPageCount, setRequestedPageCount] = useState(0);
+  const { fetchNextPage, hasNextPage, isEnabled, isFetching, isError } = query;
+  const canFetch = hasNextPage && isEnabled && !isFetching && !isError;
+  useEffect(() => {
+    if (canFetch && pages.length < requestedPageCount) void fetchNextPage({ cancelRefetch: false });
+  }, [canFetch, pages.length, requestedPageCount, fetchNextPage]);
 
   return (
     <RecordList
       rows={rows}
       searchTerms={searchTerms}
-      onEndReached={query.hasNextPage ? loadNextPage : undefined}
+      onEndReached={() => setRequestedPageCount(pages.length + 1)}
       ListFooterComponent={
         // The padding lets the last card scroll clear of the floating button.
         <View className="pb-20">
           {query.isFetchingNextPage && <LoadingState />}
-          {query.isFetchNextPageError && !query.isFetching && <ErrorState onRetry={loadNextPage} />}
+          {query.isFetchNextPageError && !isFetching && <ErrorState onRetry={fetchNextPage} />}
         </View>
       }
     />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState, ErrorState, LoadingState } from '@/components/EmptyState';
@@ -32,13 +33,16 @@ export function EntryResults({ query, onClearFilter }: EntryResultsProps) {
   if (firstPage.entries.length === 0) {
     return (
       <ScreenScroll>
-        <EmptyState
-          illustration="search"
-          title={t('journal.noMatchTitle')}
-          message={t('journal.noMatchMessage')}
-        >
-          <Button label={t('journal.showAll')} variant="secondary" onPress={onClearFilter} />
-        </EmptyState>
+        {/* The wrapper keeps the message at the top, above the keyboard. */}
+        <View className="pt-4">
+          <EmptyState
+            illustration="search"
+            title={t('journal.noMatchTitle')}
+            message={t('journal.noMatchMessage')}
+          >
+            <Button label={t('journal.showAll')} variant="secondary" onPress={onClearFilter} />
+          </EmptyState>
+        </View>
       </ScreenScroll>
     );
   }
