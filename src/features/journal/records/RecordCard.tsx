@@ -92,7 +92,7 @@ function GratitudeNoteContent({ note, date }: { note: GratitudeNote; date: React
       <View role="img" aria-label={t('journal.gratitudeNote')}>
         <IconBadge icon="heart" tone="accent" size={BADGE_SIZE} />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-1.5">
         {date}
         {note.items.map((item, index) =>
           item ? <UserText key={index} variant="preview" text={item} /> : null,
