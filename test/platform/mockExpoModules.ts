@@ -2,6 +2,15 @@ const deviceModules: Record<string, Record<string, jest.Mock>> = {
   DeviceClock: { getUptimeMilliseconds: jest.fn(), getUtcOffsetSeconds: jest.fn() },
   DevicePrivacy: { excludeFromBackup: jest.fn(), hideRecentsThumbnail: jest.fn() },
   HomeWidget: { writeSnapshots: jest.fn(), deleteSnapshots: jest.fn() },
+  StoreBilling: {
+    queryPrice: jest.fn(),
+    queryEntitlement: jest.fn(),
+    launchPurchaseFlow: jest.fn(),
+    acknowledgePurchases: jest.fn(),
+    syncWithAppStore: jest.fn(),
+    hasValidatedNetwork: jest.fn(),
+    addListener: jest.fn(),
+  },
 };
 
 /** A `jest.mock('expo')` factory result in which the Swift and Kotlin of these modules are mocks. */

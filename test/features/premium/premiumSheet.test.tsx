@@ -1,0 +1,261 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getPremiumPurchase } from '@/db/purchases';
+import { listTimelineItems } from '@/db/timeline';
+
+import {
+  advanceTime,
+  enterPasscode,
+  flushPendingWork,
+  openApp,
+  openTab,
+  press,
+  setAppStatus,
+} from '../../support/app';
+import { readDatabase, withDatabase } from '../../support/device';
+import { changeStoreState, getHeadingThemeId } from '../../support/premium';
+import { addEntry } from '../../support/records';
+
+const BUY_LABEL = 'Buy for SAR 29.99';
+const OWNED_TEXT = /It’s all yours/;
+
+async function openSheet(storeScript = {}, appOptions = {}) {
+  const device = await openApp(appOptions);
+  Object.assign(device.purchases, storeScript);
+  await openTab('Settings');
+  await press(/Maknun Premium/);
+  return device;
+}
+
+async function readPurchaseState(device) {
+  return (await readDatabase(device, getPremiumPurchase)).state;
+}
+
+describe('the price', () => {
+  test('comes from the store', async () => {
+    await openSheet({ localizedPrice: '€7.49' });
+
+    expect(screen.getByRole('button', { name: 'Buy for €7.49' })).toBeEnabled();
+  });
+
+  test('has Arabic-Indic digits in Arabic', async () => {
+    await openApp({ settings: { language: 'ar' } });
+
+    await openTab('الإعدادات');
+    await press(/مكنون المميّز/);
+
+    expect(screen.getByRole('button', { name: /SAR ٢٩٫٩٩/ })).toBeEnabled();
+  });
+
+  test('must load before anything can be bought', async () => {
+    await openSheet({ delayMilliseconds: 5_000 });
+
+    expect(screen.getByRole('button', { name: 'Loading the price' })).toBeDisabled();
+  });
+
+  test('can be requested again after a failure', async () => {
+    const device = await openSheet({ isReachable: false });
+    expect(screen.getByText('The store didn’t send the price.')).toBeVisible();
+    device.purchases.isReachable = true;
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
+  });
+});
+
+describe('buying', () => {
+  test('an owned purchase unlocks Premium', async () => {
+    const device = await openSheet();
+
+    await press(BUY_LABEL);
+
+    expect(screen.getByText(OWNED_TEXT)).toBeVisible();
+    expect(await readPurchaseState(device)).toBe('owned');
+  });
+
+  test('a slow store disables the button and shows it as busy', async () => {
+    const device = await openSheet();
+    device.purchases.delayMilliseconds = 5_000;
+
+    await press(BUY_LABEL);
+
+    expect(screen.getByRole('button', { name: BUY_LABEL, busy: true })).toBeDisabled();
+  });
+
+  test('a double tap starts one purchase', async () => {
+    const device = await openSheet();
+    const buy = jest.spyOn(device.purchases, 'buy');
+    const button = screen.getByRole('button', { name: BUY_LABEL });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushPendingWork();
+
+    expect(buy).toHaveBeenCalledTimes(1);
+  });
+
+  test('a purchase that completes after the sheet was closed is recorded', async () => {
+    const device = await openSheet();
+    device.purchases.delayMilliseconds = 5_000;
+    await press(BUY_LABEL);
+
+    await press('Close');
+    await advanceTime(5_000);
+    await flushPendingWork();
+
+    expect(await readPurchaseState(device)).toBe('owned');
+  });
+
+  test.each([
+    ['a cancelled purchase', { nextOutcome: 'cancelled' }, /Purchase cancelled/],
+    ['an unreachable store', { isReachable: false }, /didn’t go through/],
+  ])('%s shows a toast and changes nothing', async (_name, storeScript, expectedMessage) => {
+    const device = await openSheet();
+    Object.assign(device.purchases, storeScript);
+
+    await press(BUY_LABEL);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(await readPurchaseState(device)).toBe('none');
+  });
+
+  test('a purchase that cannot be saved points to Restore', async () => {
+    const device = await openSheet();
+    await withDatabase(device, (database) =>
+      database.transact((sql) =>
+        sql.execute(`CREATE TRIGGER fail_insert BEFORE INSERT ON purchases
+          BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`),
+      ),
+    );
+
+    await press(BUY_LABEL);
+
+    expect(screen.getByText(/Please tap Restore purchase/)).toBeOnTheScreen();
+  });
+});
+
+describe('a pending purchase', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await openSheet({ nextOutcome: 'pending' });
+    await press(BUY_LABEL);
+  });
+
+  test('is explained and keeps Premium locked', async () => {
+    expect(screen.getByText('Waiting for the store')).toBeVisible();
+    expect(await readPurchaseState(device)).toBe('pending');
+  });
+
+  test('unlocks Premium when the store approves it', async () => {
+    await changeStoreState(device, 'owned');
+
+    expect(screen.getByText(OWNED_TEXT)).toBeVisible();
+  });
+
+  test('survives a Restore', async () => {
+    await press('Restore purchase');
+
+    expect(screen.getByText('Waiting for the store')).toBeVisible();
+  });
+
+  test('is no longer shown when the store has not reported it for a day', async () => {
+    device.clock.sleep(millisecondsInDay);
+    await advanceTime(10_000);
+
+    expect(screen.queryByText('Waiting for the store')).toBeNull();
+  });
+});
+
+describe('while the app is locked', () => {
+  test('an approved purchase is recorded', async () => {
+    const device = await openApp();
+    await setAppStatus(device, 'background');
+
+    await changeStoreState(device, 'owned');
+
+    expect(await readPurchaseState(device)).toBe('owned');
+  });
+
+  test('the toast for a result waits for the unlock', async () => {
+    const device = await openSheet({ nextOutcome: 'cancelled' });
+    device.purchases.delayMilliseconds = 2_000;
+    await press(BUY_LABEL);
+    await setAppStatus(device, 'background');
+    await advanceTime(2_000);
+    await setAppStatus(device, 'active');
+    expect(screen.queryByText(/Purchase cancelled/, { includeHiddenElements: true })).toBeNull();
+
+    await enterPasscode();
+
+    expect(screen.getByText(/Purchase cancelled/)).toBeOnTheScreen();
+  });
+});
+
+describe('restoring', () => {
+  test('an earlier purchase unlocks Premium', async () => {
+    const device = await openSheet({ storeState: 'owned' });
+
+    await press('Restore purchase');
+
+    expect(screen.getByText('Your purchase is restored')).toBeOnTheScreen();
+    expect(await readPurchaseState(device)).toBe('owned');
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await openSheet();
+
+    await press('Restore purchase');
+
+    expect(screen.getByText(/no purchase to restore/)).toBeOnTheScreen();
+  });
+
+  test('an unreachable store does not clear Premium', async () => {
+    const device = await openSheet({ isReachable: false }, { isPremium: true });
+
+    await press('Restore purchase');
+
+    expect(screen.getByText(/Restoring didn’t work/)).toBeOnTheScreen();
+    expect(await readPurchaseState(device)).toBe('owned');
+  });
+
+  test('an empty answer clears Premium', async () => {
+    const device = await openSheet({ storeState: 'none' }, { isPremium: true });
+
+    await press('Restore purchase');
+
+    expect(screen.getByText(/no longer on your store account/)).toBeOnTheScreen();
+    expect(await readPurchaseState(device)).toBe('none');
+  });
+});
+
+describe('a refund', () => {
+  test('returns the app to the default theme', async () => {
+    const device = await openApp({ isPremium: true, settings: { themeId: 'rose' } });
+    await openTab('Settings');
+
+    await changeStoreState(device, 'none');
+
+    expect(getHeadingThemeId('Settings')).toBe('oasis');
+  });
+
+  test('keeps the journal', async () => {
+    const device = await openApp({ isPremium: true, seed: addEntry });
+
+    await changeStoreState(device, 'none');
+
+    const items = await readDatabase(device, (sql) => listTimelineItems(sql, ['2027-02-12']));
+    expect(items).toHaveLength(1);
+  });
+});
+
+test('the first frame of Settings shows an owner no offer', async () => {
+  await openApp({ isPremium: true });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(screen.getByText('Unlocked. Thank you!')).toBeOnTheScreen();
+  await flushPendingWork();
+});

@@ -1,0 +1,68 @@
+import { THEME_IDS } from '@/domain/settings';
+import { getColors } from '@/theme/colors';
+
+/** WCAG 2 level AA for normal text. */
+const MIN_CONTRAST_RATIO = 4.5;
+
+const PAGE_BACKGROUNDS = ['background', 'surface', 'surfaceMuted'];
+
+/** For each text colour, the colours that it is drawn on. */
+const BACKGROUNDS_BY_TEXT_COLOR = {
+  text: [...PAGE_BACKGROUNDS, 'primarySoft', 'accentSoft'],
+  textMuted: [...PAGE_BACKGROUNDS, 'primarySoft', 'accentSoft'],
+  textSubtle: PAGE_BACKGROUNDS,
+  primary: [...PAGE_BACKGROUNDS, 'primarySoft'],
+  accent: ['background', 'surface', 'accentSoft'],
+  danger: ['background', 'surface', 'dangerSoft'],
+  onPrimary: ['primary'],
+  onSky: ['skyTop', 'skyBottom', 'duneNear'],
+  onSkyMuted: ['skyTop', 'skyBottom'],
+  moon: ['skyTop'],
+  skyTop: ['onSky'],
+  onMood: ['mood1', 'mood2', 'mood3', 'mood4', 'mood5'],
+};
+
+/** Returns red, green, blue and alpha, each from 0 to 1. */
+function parseColor(hexColor) {
+  const channels = hexColor.padEnd(9, 'F').match(/[0-9a-f]{2}/gi);
+  return channels.map((channel) => parseInt(channel, 16) / 255);
+}
+
+function calculateLuminance(channels) {
+  const [red, green, blue] = channels.map((value) =>
+    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function calculateContrastRatio(textColor, backgroundColor) {
+  const text = parseColor(textColor);
+  const background = parseColor(backgroundColor);
+  const alpha = text[3];
+  const blendedText = text.map((value, index) => value * alpha + background[index] * (1 - alpha));
+  const luminances = [calculateLuminance(blendedText), calculateLuminance(background)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+test.each([
+  ['#000000', 21],
+  ['#767676', 4.54],
+])('%s on white has the published ratio %f', (textColor, expectedRatio) => {
+  expect(calculateContrastRatio(textColor, '#FFFFFF')).toBeCloseTo(expectedRatio);
+});
+
+describe.each(THEME_IDS)('the theme %s', (themeId) => {
+  test.each(['light', 'dark'])('has readable text in %s mode', (colorScheme) => {
+    const colors = getColors(themeId, colorScheme);
+
+    const pairs = Object.entries(BACKGROUNDS_BY_TEXT_COLOR).flatMap(([text, backgrounds]) =>
+      backgrounds.map((background) => ({
+        text,
+        background,
+        ratio: calculateContrastRatio(colors[text], colors[background]),
+      })),
+    );
+
+    expect(pairs.filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO)).toEqual([]);
+  });
+});
