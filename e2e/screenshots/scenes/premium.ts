@@ -20,12 +20,13 @@ export const scenes: Scene[] = [
     async run(phone, capture) {
       const { page, t, press } = phone;
       const buyLabel = t('premium.buy', { price: '' });
+      const waitForText = (text: string) => page.getByText(text).first().waitFor();
       await openSettings(phone);
       await capture('01-banner');
       await scriptStore(phone, { isReachable: false, delayMilliseconds: 3_000 });
       await press(t('premium.title'));
       await capture('02-loading-price');
-      await page.getByText(t('premium.priceUnavailable')).waitFor();
+      await waitForText(t('premium.priceUnavailable'));
       await capture('03-price-unavailable');
       await scriptStore(phone, { isReachable: true, delayMilliseconds: 0 });
       await press(t('common.retry'));
@@ -33,21 +34,26 @@ export const scenes: Scene[] = [
       await scriptStore(phone, { nextOutcome: 'cancelled', delayMilliseconds: 3_000 });
       await press(buyLabel);
       await capture('05-purchasing');
-      await page.getByText(t('premium.results.cancelled')).waitFor();
+      await waitForText(t('premium.results.cancelled'));
       await capture('06-cancelled');
       await scriptStore(phone, { nextOutcome: 'pending', delayMilliseconds: 0 });
       await press(t('premium.restore'));
+      await waitForText(t('premium.results.nothingToRestore'));
       await capture('07-nothing-to-restore');
       await press(buyLabel);
+      await waitForText(t('premium.results.pending'));
       await capture('08-pending');
       await page.evaluate(() => window.services.purchases.changeStoreState('owned'));
+      await waitForText(t('premium.results.unlocked'));
       await capture('09-owned');
       await press(t('premium.restore'));
+      await waitForText(t('premium.results.restored'));
       await capture('10-restored');
       await press(t('common.done'));
       await page.getByRole('alert').last().waitFor({ state: 'hidden' });
       await capture('11-owned-banner');
       await page.evaluate(() => window.services.purchases.changeStoreState('none'));
+      await waitForText(t('premium.results.revoked'));
       await capture('12-refunded');
     },
   },
@@ -76,6 +82,8 @@ export const scenes: Scene[] = [
       await page.evaluate(() => (window.services.appIcons.isFailing = true));
       await press(t('appearance.icons.dune'), 'radio');
       await press(t('appearance.applyIcon'));
+      await page.getByText(t('appearance.iconError')).waitFor();
+      await page.getByRole('switch', { checked: true }).waitFor();
       await capture('6-icon-error');
     },
   },

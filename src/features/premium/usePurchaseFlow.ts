@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getPremiumPurchase, recordPurchaseState } from '@/db/purchases';
@@ -8,7 +9,7 @@ import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useServices } from '@/services/ServicesContext';
 
-import { usePurchaseState } from './usePurchaseState';
+import { PURCHASE_QUERY_KEY, usePurchaseState } from './usePurchaseState';
 import { usePurchaseToast, type PurchaseResult } from './usePurchaseToast';
 
 type StoreRequest = 'buy' | 'restore';
@@ -22,6 +23,7 @@ export interface PurchaseFlow {
 function useCachePurchaseState() {
   const { database } = useJournal();
   const write = useWrite();
+  const queryClient = useQueryClient();
   const [enqueue] = useState(createTaskQueue);
 
   return (state: PurchaseState) =>
@@ -31,6 +33,8 @@ function useCachePurchaseState() {
       // `pending` is written each time, because that postpones its expiry.
       if (state !== previousState || state === 'pending') {
         await write((transaction) => recordPurchaseState(transaction, state));
+        // Otherwise Buy would be enabled again between the write and the reload.
+        await queryClient.refetchQueries({ queryKey: PURCHASE_QUERY_KEY }, { cancelRefetch: false });
       }
       return previousState;
     });

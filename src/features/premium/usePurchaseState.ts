@@ -3,9 +3,11 @@ import { getCurrentPurchaseState, type PurchaseState } from '@/domain/purchase';
 import { useClockValue } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
+export const PURCHASE_QUERY_KEY = ['purchase'];
+
 /** PremiumProvider starts this read under the lock screen, so it is done before a screen is shown. */
 function useCachedPurchase() {
-  return useDatabaseQuery(['purchase'], getPremiumPurchase).data;
+  return useDatabaseQuery(PURCHASE_QUERY_KEY, getPremiumPurchase).data;
 }
 
 export function useIsPremium(): boolean {

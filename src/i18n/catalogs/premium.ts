@@ -26,7 +26,7 @@ export const premium = {
     pendingMessage: 'تُفتح المزايا تلقائيًا عند اكتمال الدفع أو الموافقة عليه.',
     results: {
       unlocked: 'تم تفعيل مكنون المميّز',
-      pending: 'لم يؤكّد المتجر الشراء بعد',
+      pending: 'وصل طلبك إلى المتجر، وهو بانتظار التأكيد.',
       restored: 'تمت استعادة الشراء',
       cancelled: 'أُلغي الشراء، ولم يتغير شيء.',
       purchaseFailed: 'لم يكتمل الشراء. يُرجى التحقق من الاتصال وحساب المتجر.',
@@ -63,7 +63,7 @@ export const premium = {
     pendingMessage: 'Premium unlocks by itself once the payment is completed or approved.',
     results: {
       unlocked: 'Premium is unlocked',
-      pending: 'The store hasn’t confirmed your purchase yet',
+      pending: 'The store has your order and will confirm it later.',
       restored: 'Your purchase is restored',
       cancelled: 'Purchase cancelled. Nothing has changed.',
       purchaseFailed: 'The purchase didn’t go through. Check your connection and store account.',
