@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import type { PurchaseState } from '@/domain/purchase';
 import { THEME_IDS } from '@/domain/settings';
 import { getColors } from '@/theme/colors';
-import { StyleSheet } from 'react-native';
 
 import { flushPendingWork, openTab, press } from './app';
 import type { Device } from './device';

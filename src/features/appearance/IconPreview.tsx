@@ -37,7 +37,7 @@ export function IconPreview({ iconId, onConfirm }: IconPreviewProps) {
         />
       }
     >
-      <View className="overflow-hidden rounded-card">
+      <View className="overflow-hidden rounded-card border border-border">
         <Sky duneHeight={32} />
         <View className="flex-row justify-center gap-5 pt-8">
           <NeighborIcon />

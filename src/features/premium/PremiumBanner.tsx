@@ -18,7 +18,10 @@ export function PremiumBanner() {
   if (state === 'loading') return null;
 
   return (
-    <Touchable onPress={openPremiumSheet} className="overflow-hidden rounded-card">
+    <Touchable
+      onPress={openPremiumSheet}
+      className="overflow-hidden rounded-card border border-border"
+    >
       <Sky duneHeight={22} />
       <View className="flex-row items-center gap-3 px-4 pb-7 pt-4">
         <Mark size={52} isOnSky />

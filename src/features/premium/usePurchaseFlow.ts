@@ -34,7 +34,10 @@ function useCachePurchaseState() {
       if (state !== previousState || state === 'pending') {
         await write((transaction) => recordPurchaseState(transaction, state));
         // Otherwise Buy would be enabled again between the write and the reload.
-        await queryClient.refetchQueries({ queryKey: PURCHASE_QUERY_KEY }, { cancelRefetch: false });
+        await queryClient.refetchQueries(
+          { queryKey: PURCHASE_QUERY_KEY },
+          { cancelRefetch: false },
+        );
       }
       return previousState;
     });

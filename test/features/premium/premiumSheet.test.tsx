@@ -56,7 +56,7 @@ describe('the price', () => {
 
   test('can be requested again after a failure', async () => {
     const device = await openSheet({ isReachable: false });
-    expect(screen.getByText('The store didn’t send the price.')).toBeVisible();
+    expect(screen.getByText('The price didn’t load. Check your connection.')).toBeVisible();
     device.purchases.isReachable = true;
 
     await press('Try again');
