@@ -5,7 +5,12 @@ import { XML } from 'expo/config-plugins';
 
 import { ICON_IDS } from '@/domain/settings';
 
-import { deleteDirectory, listLinkedModules, prebuildProject } from './expoProject';
+import {
+  deleteDirectory,
+  listLinkedModules,
+  LOCAL_MODULE_NAMES,
+  prebuildProject,
+} from './expoProject';
 
 const INTERNET = 'android.permission.INTERNET';
 
@@ -161,6 +166,28 @@ describe('icons and names', () => {
   });
 });
 
+describe('the widget', () => {
+  function readWidgetXml(relativePath) {
+    const { sourceDir } = linkedProjects.find(({ name }) => name === 'home-widget');
+    return readXml(path.join(sourceDir, 'src/main', relativePath));
+  }
+
+  test('has a provider that other apps cannot call', async () => {
+    const document = await readWidgetXml('AndroidManifest.xml');
+    const provider = document.manifest.application[0].receiver.find(
+      (receiver) => receiver['meta-data']?.[0].$['android:name'] === 'android.appwidget.provider',
+    );
+
+    expect(provider.$['android:exported']).toBe('false');
+  });
+
+  test('opts out of the Android 16 lock screen', async () => {
+    const document = await readWidgetXml('res/xml-v36/home_widget_info.xml');
+
+    expect(document['appwidget-provider'].$['android:widgetCategory']).toContain('not_keyguard');
+  });
+});
+
 describe('build', () => {
   test('expo-sqlite is compiled with SQLCipher', () => {
     expect(readGradleProperty('expo.sqlite.useSQLCipher')).toBe('true');
@@ -176,7 +203,7 @@ describe('build', () => {
     expect(application.$['android:supportsRtl']).toBe('true');
   });
 
-  test.each(['device-clock', 'device-privacy'])(
+  test.each(LOCAL_MODULE_NAMES)(
     'the module %s is linked by the name of its Kotlin class',
     (moduleName) => {
       const { sourceDir, modules } = linkedProjects.find(({ name }) => name === moduleName);

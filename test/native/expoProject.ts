@@ -5,6 +5,13 @@ import path from 'node:path';
 
 export const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
+export const LOCAL_MODULE_NAMES = [
+  'device-clock',
+  'device-privacy',
+  'home-widget',
+  'store-billing',
+];
+
 const PREBUILD_INPUTS = [
   'app.config.ts',
   'package.json',

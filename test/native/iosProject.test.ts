@@ -6,8 +6,14 @@ import { IOSConfig } from 'expo/config-plugins';
 
 import { ICON_IDS } from '@/domain/settings';
 
-import { deleteDirectory, listLinkedModules, prebuildProject } from './expoProject';
+import {
+  deleteDirectory,
+  listLinkedModules,
+  LOCAL_MODULE_NAMES,
+  prebuildProject,
+} from './expoProject';
 
+const WIDGET_TARGET_NAME = 'MaknunWidgets';
 const APP_GROUP_ENTITLEMENTS = {
   'com.apple.security.application-groups': ['group.app.maknun.journal'],
 };
@@ -107,6 +113,29 @@ describe('icons and names', () => {
   });
 });
 
+describe('the widget extension', () => {
+  test('is a WidgetKit target inside the app', () => {
+    const settings = getReleaseBuildSettings(WIDGET_TARGET_NAME);
+
+    expect(settings.PRODUCT_BUNDLE_IDENTIFIER).toBe('app.maknun.journal.widgets');
+    expect(readPlist(settings.INFOPLIST_FILE).NSExtension).toEqual({
+      NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
+    });
+  });
+
+  test("shares the app's group", () => {
+    const settings = getReleaseBuildSettings(WIDGET_TARGET_NAME);
+
+    expect(readPlist(settings.CODE_SIGN_ENTITLEMENTS)).toEqual(APP_GROUP_ENTITLEMENTS);
+  });
+
+  test('runs on every iOS version that the app runs on', () => {
+    expect(getReleaseBuildSettings(WIDGET_TARGET_NAME).IPHONEOS_DEPLOYMENT_TARGET).toBe(
+      getReleaseBuildSettings('Maknun').IPHONEOS_DEPLOYMENT_TARGET,
+    );
+  });
+});
+
 describe('build', () => {
   test('expo-sqlite is compiled with SQLCipher', () => {
     expect(JSON.parse(readText('Podfile.properties.json'))['expo.sqlite.useSQLCipher']).toBe(
@@ -121,7 +150,7 @@ describe('build', () => {
     },
   );
 
-  test.each(['device-clock', 'device-privacy'])(
+  test.each(LOCAL_MODULE_NAMES)(
     'the module %s is linked by the name of its Swift class',
     (moduleName) => {
       const { pods, modules } = linkedModules.find(({ packageName }) => packageName === moduleName);
