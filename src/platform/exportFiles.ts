@@ -14,9 +14,9 @@ const EXPORT_DIRECTORY_NAME = 'exports';
 const PRINT_DIRECTORY_NAME = 'Print';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
-/** Android ignores this option and takes its margins from the document's `@page` rule. */
+/** Equal to the document's `@page` rule, from which Android takes its margins. */
 // eslint-disable-next-line no-restricted-syntax -- Paper margins do not mirror.
-const IOS_MARGINS_POINTS = { top: 48, bottom: 48, left: 48, right: 48 };
+const IOS_MARGINS_POINTS = { top: 54, bottom: 60, left: 56, right: 56 };
 const PRINT_TIMEOUT_MILLISECONDS = 180_000;
 
 function prepareExportDirectory(): Directory {
