@@ -26,10 +26,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <OverlayContext value={registerOverlay}>
       <PortalProvider shouldAddRootHost={false}>
-        <View className="flex-1" collapsable={false} aria-hidden={openOverlayCount > 0}>
-          {children}
+        {/* Contains the z-index of react-native-modal, so that toasts draw above a sheet. */}
+        <View className="flex-1" collapsable={false}>
+          <View className="flex-1" collapsable={false} aria-hidden={openOverlayCount > 0}>
+            {children}
+          </View>
+          <PortalHost name="root" />
         </View>
-        <PortalHost name="root" />
       </PortalProvider>
     </OverlayContext>
   );
