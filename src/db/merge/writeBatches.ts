@@ -5,6 +5,7 @@ import type {
   ExportedTag,
 } from '@/domain/exportFormat';
 import { cleanTagName, normalizeTagName } from '@/domain/tags';
+import { isBlank } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { buildEntrySearchText } from '../entries';
@@ -76,7 +77,7 @@ export async function writeMoodLogs(
     Date.parse(moodLog.loggedAt),
     moodLog.utcOffsetMinutes,
     moodLog.score,
-    moodLog.note,
+    isBlank(moodLog.note ?? '') ? null : moodLog.note,
     Date.parse(moodLog.updatedAt),
     parseOptionalInstant(moodLog.deletedAt),
   ]);

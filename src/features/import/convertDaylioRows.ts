@@ -36,6 +36,10 @@ const DEFAULT_SCORES = new Map<string, MoodScore>([
   ['awful', 1],
 ]);
 
+function normalizeLabel(label: string): string {
+  return label.normalize('NFKC').toLowerCase();
+}
+
 function formatUuidV8(bytes: Uint8Array): string {
   return encodeHex(bytes).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12})$/, '$1-$2-8$3-8$4-$5');
 }
@@ -47,8 +51,8 @@ function formatUuidV8(bytes: Uint8Array): string {
 function createRowIdSource(cryptography: Cryptography) {
   const occurrenceCounts = new Map<string, number>();
   return async ({ day, time, moodLabel, activities, title, note }: DaylioRow) => {
-    const activityNames = activities.map((activity) => activity.toLowerCase()).sort();
-    const key = JSON.stringify([day, time, moodLabel.toLowerCase(), activityNames, title, note]);
+    const activityNames = activities.map(normalizeLabel).sort();
+    const key = JSON.stringify([day, time, normalizeLabel(moodLabel), activityNames, title, note]);
     const occurrenceNumber = (occurrenceCounts.get(key) ?? 0) + 1;
     occurrenceCounts.set(key, occurrenceNumber);
     const digest = await cryptography.digestSha256(
@@ -95,7 +99,7 @@ export async function convertDaylioRows(
   const untaggedActivities = new Set<string>();
 
   function resolveScore(label: string, moodLogId: string): MoodScore {
-    const key = label.toLowerCase();
+    const key = normalizeLabel(label);
     const defaultScore = DEFAULT_SCORES.get(key);
     if (defaultScore) return defaultScore;
     const unknownMood = unknownMoods.get(key) ?? { label, moodLogIds: [] };

@@ -14,22 +14,32 @@ import { RefusalError } from './refusal';
 
 export const MAX_FILE_MEGABYTES = 150;
 const BYTES_PER_MEGABYTE = 1_000_000;
+const CHUNK_BYTE_COUNT = 500_000;
 
 /** The content of a file that is valid as a whole. */
 export type ImportContent =
   | { format: 'maknun'; records: JournalRecords; preferences: Preferences }
   | ({ format: 'daylio' } & DaylioConversion);
 
-function decodeText(bytes: Uint8Array): string {
+/** Expo's TextDecoder is JavaScript, so one call for a large file would freeze the screen. */
+async function decodeText(bytes: Uint8Array, onProgress: ProgressListener): Promise<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text: string | null = null;
-  try {
-    text = decoder.decode(bytes, { stream: true });
-    // The flush throws only when the file ends inside a character.
-    return text + decoder.decode();
-  } catch {
-    throw new RefusalError({ cause: text === null ? 'notUtf8' : 'truncated' });
+
+  /** Without `chunk` it flushes, which fails only when the file ends inside a character. */
+  function decodeChunk(chunk?: Uint8Array): string {
+    try {
+      return decoder.decode(chunk, { stream: chunk !== undefined });
+    } catch {
+      throw new RefusalError({ cause: chunk ? 'notUtf8' : 'truncated' });
+    }
   }
+
+  let text = '';
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    await onProgress(offset / bytes.length);
+    text += decodeChunk(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
+  }
+  return text + decodeChunk();
 }
 
 /**
@@ -44,11 +54,13 @@ export async function readImportFile(
   if (file.byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new RefusalError({ cause: 'tooLarge' });
   }
-  const text = decodeText(await file.readBytes());
+  const reportDecoding: ProgressListener = (fraction) => onProgress?.(fraction / 2);
+  const reportParsing: ProgressListener = (fraction) => onProgress?.((1 + fraction) / 2);
+  const text = await decodeText(await file.readBytes(), reportDecoding);
   if (isBlank(text)) throw new RefusalError({ cause: 'empty' });
 
   if (/^\s*\{/.test(text)) {
-    const journal = await parseJsonExport(text, onProgress);
+    const journal = await parseJsonExport(text, reportParsing);
     const { tags, moodLogs, entries, gratitudeNotes, settings } = journal;
     const records = { tags, moodLogs, entries, gratitudeNotes };
     return { format: 'maknun', records, preferences: settings };
@@ -56,5 +68,5 @@ export async function readImportFile(
 
   const rows = parseDaylioCsv(text);
   if (rows.length === 0) throw new RefusalError({ cause: 'empty' });
-  return { format: 'daylio', ...(await convertDaylioRows(rows, services, onProgress)) };
+  return { format: 'daylio', ...(await convertDaylioRows(rows, services, reportParsing)) };
 }

@@ -55,7 +55,7 @@ export const importRefusals = {
       invalidDate: {
         title: 'تاريخ غير صحيح',
         message:
-          'التاريخ في الصف {{rowNumber}} مفقود أو غير صحيح. يلزم تاريخ ميلادي يبدأ بالسنة، مثل \u20662024-03-31\u2069.',
+          'التاريخ في الصف {{rowNumber}} غير صحيح أو غير مقروء. يلزم تاريخ ميلادي بالأرقام يبدأ بالسنة، مثل \u20662024-03-31\u2069.',
       },
       ambiguousDate: {
         title: 'تاريخ يحتمل أكثر من قراءة',
@@ -151,7 +151,7 @@ export const importRefusals = {
       invalidDate: {
         title: 'A date isn’t valid',
         message:
-          'The date in row {{rowNumber}} is missing or impossible. Write it year first, like 2024-03-31.',
+          'The date in row {{rowNumber}} is impossible or can’t be read. Write it in numbers, year first, like 2024-03-31.',
       },
       ambiguousDate: {
         title: 'A date is ambiguous',
