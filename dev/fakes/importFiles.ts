@@ -8,8 +8,15 @@ export function createFakeImportFiles() {
       const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
       fake.nextFile = { name, byteCount: bytes.length, readBytes: async () => bytes };
     },
-    pickFile: async () => fake.nextFile,
-    deleteAll: async () => undefined,
+    /** The names of the copies that the picker has made and `deleteAll` has not removed. */
+    copiedFileNames: [] as string[],
+    async pickFile() {
+      if (fake.nextFile) fake.copiedFileNames.push(fake.nextFile.name);
+      return fake.nextFile;
+    },
+    async deleteAll() {
+      fake.copiedFileNames = [];
+    },
   };
   return fake;
 }

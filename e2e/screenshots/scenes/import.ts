@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Phone } from '../../support/phone';
+import type { Scene } from '../scene';
+
+const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/fixtures');
+const exportText = readFileSync(path.join(FIXTURE_DIRECTORY, 'export-v1.json'), 'utf8');
+const daylioText = readFileSync(path.join(FIXTURE_DIRECTORY, 'daylio.csv'), 'utf8');
+
+function buildLargeExport(): string {
+  const journal = JSON.parse(exportText);
+  const moodLogs = Array.from({ length: 50_000 }, (_, index) => ({
+    ...journal.moodLogs[1],
+    id: `log-${index}`,
+  }));
+  return JSON.stringify({ ...journal, moodLogs: [...journal.moodLogs, ...moodLogs] });
+}
+
+async function chooseFile({ page, press }: Phone, buttonName: string, name: string, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(buttonName);
+  await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'import',
+    options: { journal: 'empty' },
+    isMain: true,
+    async run(phone, capture) {
+      const { page, t, press, unlock, openTab } = phone;
+      const chooseAnother = (name: string, text: string) =>
+        chooseFile(phone, t('importing.chooseAnother'), name, text);
+      const waitForText = (text: string) => page.getByText(text, { exact: true }).waitFor();
+
+      await unlock();
+      await openTab('Settings');
+      await press(t('importing.title'));
+      await capture('1-start');
+
+      const ambiguousText = daylioText.replace('2027-02-10', '10/02/2027');
+      await chooseFile(phone, t('importing.chooseFile'), 'daylio.csv', ambiguousText);
+      await capture('2-refused');
+
+      await chooseAnother('daylio_export_2027_02_11.csv', daylioText);
+      await page
+        .getByRole('radio', { name: t('common.moods.2'), exact: true })
+        .first()
+        .click();
+      await capture('3-daylio-preview');
+      await page
+        .getByRole('radio', { name: t('common.moods.4'), exact: true })
+        .last()
+        .click();
+      await press(t('importing.confirm'));
+      await waitForText(t('importing.done.title'));
+      await capture('4-done');
+
+      await press(t('common.back'));
+      await press(t('importing.title'));
+      await chooseFile(phone, t('importing.chooseFile'), 'daylio.csv', daylioText);
+      await waitForText(t('importing.nothingNew.title'));
+      await capture('5-nothing-new');
+
+      await chooseAnother('maknun-2027-02-11.json', buildLargeExport());
+      await waitForText(t('importing.preferences.label'));
+      await capture('6-backup-preview');
+      await press(t('importing.confirm'));
+      await page.getByRole('progressbar').waitFor();
+      await capture('7-progress');
+    },
+  },
+];

@@ -1,0 +1,184 @@
+import { mergeRecords, planMerge } from '@/db/merge';
+
+import { openMergeDatabase } from './openMergeDatabase';
+import {
+  buildEntry,
+  buildMoodLog,
+  buildRecords,
+  buildTag,
+  LATER,
+} from '../../support/exportedRecords';
+
+const entryWithMood = {
+  entries: [buildEntry({ moodLogId: 'log' })],
+  moodLogs: [buildMoodLog()],
+};
+
+function buildMoodLogs(count: number) {
+  return Array.from({ length: count }, (_, index) => buildMoodLog({ id: `log-${index}` }));
+}
+
+describe('a record that is in both the file and the journal', () => {
+  test('is replaced by a newer edit, tags included', async () => {
+    const tags = [buildTag(), buildTag({ id: 'other', name: 'Family' })];
+    const journal = await openMergeDatabase({ tags, entries: [buildEntry({ tagIds: ['tag'] })] });
+    const newerEntry = buildEntry({ body: 'Edited', tagIds: ['other'], updatedAt: LATER });
+
+    await journal.merge({ tags, entries: [newerEntry] });
+
+    expect((await journal.readRecords()).entries).toEqual([newerEntry]);
+  });
+
+  test('is kept when the file has an older edit', async () => {
+    const storedLog = buildMoodLog({ score: 5, updatedAt: LATER });
+    const journal = await openMergeDatabase({ moodLogs: [storedLog] });
+
+    await journal.merge({ moodLogs: [buildMoodLog()] });
+
+    expect((await journal.readRecords()).moodLogs).toEqual([storedLog]);
+  });
+
+  test('is kept under keepStored, even when the file is newer', async () => {
+    const journal = await openMergeDatabase({ moodLogs: [buildMoodLog()] });
+
+    await journal.merge({ moodLogs: [buildMoodLog({ score: 1, updatedAt: LATER })] }, 'keepStored');
+
+    expect((await journal.readRecords()).moodLogs).toEqual([buildMoodLog()]);
+  });
+
+  test('stays deleted when the file is from before the deletion', async () => {
+    const deletedEntry = buildEntry({ updatedAt: LATER, deletedAt: LATER });
+    const journal = await openMergeDatabase({ entries: [deletedEntry] });
+
+    await journal.merge({ entries: [buildEntry()] });
+
+    expect((await journal.readRecords()).entries).toEqual([deletedEntry]);
+  });
+
+  test('starts its time in Recently deleted now, when the file deleted it months ago', async () => {
+    const journal = await openMergeDatabase(entryWithMood);
+    const deletedEntry = buildEntry({ moodLogId: 'log', updatedAt: LATER, deletedAt: LATER });
+
+    await journal.merge({ ...entryWithMood, entries: [deletedEntry] });
+
+    const { entries, moodLogs } = await journal.readRecords();
+    expect(entries[0]?.deletedAt).toMatch(journal.today);
+    expect(moodLogs[0]?.deletedAt).toBe(entries[0]?.deletedAt);
+  });
+});
+
+describe('the mood log that an entry owns', () => {
+  test('is removed when the newer edit of the entry has no mood', async () => {
+    const journal = await openMergeDatabase(entryWithMood);
+
+    await journal.merge({ entries: [buildEntry({ updatedAt: LATER })] });
+
+    expect((await journal.readRecords()).moodLogs).toEqual([]);
+  });
+
+  test('is replaced when the newer edit of the entry owns another log', async () => {
+    const journal = await openMergeDatabase(entryWithMood);
+    const moodLogs = [buildMoodLog({ id: 'second', score: 5 })];
+
+    await journal.merge({
+      entries: [buildEntry({ moodLogId: 'second', updatedAt: LATER })],
+      moodLogs,
+    });
+
+    expect((await journal.readRecords()).moodLogs).toEqual(moodLogs);
+  });
+
+  test('is not added when its entry loses to the stored edit', async () => {
+    const journal = await openMergeDatabase({ entries: [buildEntry({ updatedAt: LATER })] });
+
+    await journal.merge(entryWithMood);
+
+    expect((await journal.readRecords()).moodLogs).toEqual([]);
+  });
+
+  test('takes the date and tags of its entry', async () => {
+    const journal = await openMergeDatabase({
+      tags: [buildTag()],
+      entries: [buildEntry({ moodLogId: 'log', tagIds: ['tag'] })],
+      moodLogs: [buildMoodLog({ loggedAt: LATER, day: '2026-06-01' })],
+    });
+
+    expect((await journal.readRecords()).moodLogs).toEqual([buildMoodLog({ tagIds: ['tag'] })]);
+  });
+});
+
+test('a replaced entry has only its new search text', async () => {
+  const journal = await openMergeDatabase({ entries: [buildEntry()] });
+
+  await journal.merge({ entries: [buildEntry({ title: 'Eid', body: 'أَحْمَد', updatedAt: LATER })] });
+
+  const rows = await journal.read((sql) => sql.query('SELECT normalized_text FROM entry_search'));
+  expect(rows).toEqual([{ normalized_text: 'eid\nاحمد' }]);
+});
+
+test('a blank mood note is stored as no note', async () => {
+  const journal = await openMergeDatabase({ moodLogs: [buildMoodLog({ note: ' ' })] });
+
+  expect((await journal.readRecords()).moodLogs[0]?.note).toBeNull();
+});
+
+test('the summary counts each record once, and an owned log with its entry', async () => {
+  const journal = await openMergeDatabase({ moodLogs: buildMoodLogs(2) });
+  const records = buildRecords({
+    entries: [buildEntry({ moodLogId: 'log' }), buildEntry({ id: 'deleted', deletedAt: LATER })],
+    moodLogs: [
+      buildMoodLog(),
+      buildMoodLog({ id: 'log-0' }),
+      buildMoodLog({ id: 'log-1', updatedAt: LATER }),
+      buildMoodLog({ id: 'new' }),
+    ],
+  });
+
+  const { summary } = await journal.read((sql) => planMerge(sql, records, 'newerWins'));
+
+  expect(summary).toEqual({
+    addedCounts: { entries: 1, moodLogs: 1, gratitudeNotes: 0, tags: 0 },
+    updatedCount: 1,
+    deletedCount: 1,
+    unchangedCount: 1,
+    hasChanges: true,
+  });
+});
+
+describe('a merge of 5,000 mood logs', () => {
+  const records = buildRecords({ moodLogs: buildMoodLogs(5_000) });
+
+  test('reports progress after each batch', async () => {
+    const journal = await openMergeDatabase();
+    const onProgress = jest.fn();
+
+    await journal.write((transaction) =>
+      mergeRecords(transaction, records, 'newerWins', onProgress),
+    );
+
+    expect(onProgress.mock.calls.flat()).toEqual([0.4, 0.8, 1]);
+  });
+
+  test('runs fewer than 20 statements', async () => {
+    const journal = await openMergeDatabase();
+
+    const statementCount = await journal.write(async (transaction) => {
+      const query = jest.spyOn(transaction, 'query');
+      await mergeRecords(transaction, records, 'newerWins');
+      return query.mock.calls.length;
+    });
+
+    expect(statementCount).toBeLessThan(20);
+  });
+
+  test('stores nothing when the progress listener rejects after a batch', async () => {
+    const journal = await openMergeDatabase();
+    const onProgress = () => Promise.reject(new Error('Cancelled.'));
+
+    await expect(
+      journal.write((transaction) => mergeRecords(transaction, records, 'newerWins', onProgress)),
+    ).rejects.toThrow('Cancelled.');
+
+    expect((await journal.readRecords()).moodLogs).toEqual([]);
+  });
+});

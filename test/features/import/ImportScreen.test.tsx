@@ -1,0 +1,202 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { getSettings } from '@/db/settings';
+
+import { buildDaylioCsv, readFixture } from './files';
+import {
+  enterPasscode,
+  flushPendingWork,
+  openApp,
+  openTab,
+  press,
+  setAppStatus,
+  typeText,
+} from '../../support/app';
+import { readDatabase, withDatabase, type Device } from '../../support/device';
+import { readExportedRecords } from '../../support/exportedRecords';
+
+const exportText = readFixture('export-v1.json').replace('"ar"', '"en"');
+
+async function openImportScreen(): Promise<Device> {
+  const device = await openApp();
+  await openTab('Settings');
+  await press('Import');
+  return device;
+}
+
+async function previewFile(text: string): Promise<Device> {
+  const device = await openImportScreen();
+  device.importFiles.setNextFile('history', text);
+  await press('Choose a file');
+  return device;
+}
+
+async function countMoodLogs(device: Device): Promise<number> {
+  return (await readDatabase(device, readExportedRecords)).moodLogs.length;
+}
+
+test('a cancelled picker leaves the first step', async () => {
+  await openImportScreen();
+
+  await press('Choose a file');
+
+  expect(screen.getByText('Bring your history')).toBeOnTheScreen();
+});
+
+test('the preview shows the counts before anything is stored', async () => {
+  const device = await previewFile(exportText);
+
+  expect(screen.getByLabelText('New entries: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('To Recently deleted: 2')).toBeOnTheScreen();
+  expect(await countMoodLogs(device)).toBe(0);
+});
+
+test('the unencrypted copy of the file is deleted once it is read', async () => {
+  const device = await previewFile(exportText);
+
+  expect(device.importFiles.copiedFileNames).toEqual([]);
+});
+
+test('the preview survives the lock', async () => {
+  const device = await previewFile(exportText);
+
+  await setAppStatus(device, 'background');
+  await setAppStatus(device, 'active');
+  await enterPasscode();
+
+  expect(screen.getByLabelText('New entries: 2')).toBeOnTheScreen();
+});
+
+describe('after an import', () => {
+  test('Today shows the streak and On This Day', async () => {
+    await previewFile(exportText);
+
+    await press('Import');
+    await press('Open journal');
+    await openTab('Today');
+
+    expect(screen.getByText('3-day streak')).toBeOnTheScreen();
+    expect(screen.getByText(/سهرة في بيت الجدّة/)).toBeOnTheScreen();
+  });
+
+  test('search finds an imported entry', async () => {
+    await previewFile(exportText);
+
+    await press('Import');
+    await press('Open journal');
+    await typeText(/Search/, 'احمد');
+
+    expect(screen.getByText(/سهرة في بيت الجدّة/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Tea & rain/)).toBeNull();
+  });
+
+  test('the widgets are written again', async () => {
+    const device = await previewFile(buildDaylioCsv({ full_date: '2027-02-12', time: '08:00' }));
+    const previousFiles = device.widgetStore.files;
+
+    await press('Import');
+
+    expect(device.widgetStore.files).not.toEqual(previousFiles);
+  });
+
+  test('a restored reminder is permitted and scheduled', async () => {
+    const device = await previewFile(exportText);
+
+    await press('Import');
+
+    expect(device.reminders).toMatchObject({
+      permission: 'granted',
+      scheduledReminder: { time: '21:30' },
+    });
+  });
+
+  test('the result is shown in the restored language', async () => {
+    await previewFile(readFixture('export-v1.json'));
+
+    await press('Import');
+
+    expect(screen.getByText('اكتمل الاستيراد')).toBeOnTheScreen();
+  });
+
+  test('the same file has nothing new', async () => {
+    await previewFile(exportText);
+    await press('Import');
+    await press('Back');
+    await press('Import');
+
+    await press('Choose a file');
+
+    expect(screen.getByText('Nothing new here')).toBeOnTheScreen();
+  });
+});
+
+test('the preferences stay when their switch is off', async () => {
+  const device = await previewFile(exportText);
+
+  await press(/Restore preferences/, 'switch');
+  await press('Import');
+
+  expect((await readDatabase(device, getSettings)).hijriOffset).toBe(0);
+});
+
+test('Import waits for a face for each unknown mood', async () => {
+  const device = await previewFile(buildDaylioCsv({ mood: 'calm' }));
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+
+  fireEvent.press(within(screen.getByLabelText('calm')).getByRole('radio', { name: 'Great' }));
+  await press('Import');
+
+  expect((await readDatabase(device, readExportedRecords)).moodLogs).toMatchObject([{ score: 5 }]);
+});
+
+test('the preview names an activity that cannot be a tag', async () => {
+  await previewFile(buildDaylioCsv({ activities: 'a long walk beside the old harbour wall' }));
+
+  expect(screen.getByText(/kept in the note instead: a long walk/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['row', buildDaylioCsv({}, { full_date: '2023-02-29' }), /The date in row 3 is impossible/],
+  ['record', exportText.replace('"score": 2', '"score": 9'), /The score field of mood log 2 /],
+])('a refusal names the cause and the %s', async (_, text, expectedMessage) => {
+  await previewFile(text);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a file that cannot be read gets a message', async () => {
+  const device = await openImportScreen();
+  const readBytes = () => Promise.reject(new Error('The provider is offline.'));
+  device.importFiles.nextFile = { name: 'history', byteCount: 10, readBytes };
+
+  await press('Choose a file');
+
+  expect(screen.getByText('This file didn’t open')).toBeOnTheScreen();
+});
+
+test('Cancel returns to the preview and stores nothing', async () => {
+  const device = await previewFile(exportText);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
+  expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await flushPendingWork();
+
+  expect(screen.getByLabelText('New entries: 2')).toBeOnTheScreen();
+  expect(await countMoodLogs(device)).toBe(0);
+});
+
+test('a write that fails in the last batch shows the error and stores nothing', async () => {
+  const device = await previewFile(exportText);
+  await withDatabase(device, (database) =>
+    database.transact((sql) =>
+      sql.execute(`CREATE TRIGGER fail_insert BEFORE INSERT ON gratitude_notes
+                   BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`),
+    ),
+  );
+
+  await press('Import');
+
+  expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
+  expect(await countMoodLogs(device)).toBe(0);
+});

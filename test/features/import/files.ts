@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { importContent, type ImportChoices } from '@/features/import/importContent';
+import { readImportFile } from '@/features/import/readImportFile';
+
+import type { openTestDatabase } from '../../support/testDatabase';
+
+export type TestDatabase = Awaited<ReturnType<typeof openTestDatabase>>;
+
+export const DAYLIO_HEADER = 'full_date,date,weekday,time,mood,activities,note_title,note';
+
+export function readFixture(name: string): string {
+  return readFileSync(path.join(__dirname, '../../fixtures', name), 'utf8');
+}
+
+/** Returns a Daylio file with one row for each item of `rows`, whose cells are quoted. */
+export function buildDaylioCsv(...rows: Record<string, string>[]): string {
+  const lines = rows.map((row) => {
+    const cells: Record<string, string> = {
+      full_date: '2024-03-31',
+      time: '20:05',
+      mood: 'good',
+      ...row,
+    };
+    return DAYLIO_HEADER.split(',')
+      .map((column) => `"${(cells[column] ?? '').replaceAll('"', '""')}"`)
+      .join(',');
+  });
+  return [DAYLIO_HEADER, ...lines, ''].join('\n');
+}
+
+export function createFile(content: string | Uint8Array) {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { name: 'file', byteCount: bytes.length, readBytes: async () => bytes };
+}
+
+export async function importText(
+  journal: TestDatabase,
+  text: string,
+  choices: Partial<ImportChoices> = {},
+) {
+  const content = await readImportFile(createFile(text), journal.services);
+  const allChoices = { restoresPreferences: true, scoresByLabel: new Map(), ...choices };
+  return journal.write((transaction) => importContent(transaction, content, allChoices));
+}

@@ -1,0 +1,175 @@
+import { getPremiumPurchase, savePurchase } from '@/db/purchases';
+import { getSettings } from '@/db/settings';
+import { PREMIUM_PRODUCT_ID } from '@/domain/purchase';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { readImportFile } from '@/features/import/readImportFile';
+
+import { createFile, DAYLIO_HEADER, importText, readFixture, type TestDatabase } from './files';
+import { buildMoodLog, readExportedRecords } from '../../support/exportedRecords';
+import { openTestDatabase } from '../../support/testDatabase';
+
+const fixtureText = readFixture('export-v1.json');
+const fixture = JSON.parse(fixtureText);
+let journal: TestDatabase;
+
+beforeEach(async () => {
+  journal = await openTestDatabase();
+});
+
+function editFixture(changes: object): string {
+  return JSON.stringify({ ...fixture, ...changes });
+}
+
+function editRecord(collection: string, index: number, changes: object): string {
+  const records = fixture[collection];
+  return editFixture({ [collection]: records.with(index, { ...records[index], ...changes }) });
+}
+
+function readRefusal(content: string | Uint8Array) {
+  return readImportFile(createFile(content), journal.services).catch((error) => error.refusal);
+}
+
+test('every record of the version 1 fixture is restored exactly', async () => {
+  await importText(journal, fixtureText);
+
+  const { tags, moodLogs, entries, gratitudeNotes } = await journal.read(readExportedRecords);
+  moodLogs.sort((first, second) => first.id.localeCompare(second.id));
+  expect({ ...fixture, tags, moodLogs, entries, gratitudeNotes }).toEqual(fixture);
+});
+
+test('a file with a BOM and CRLF is read', async () => {
+  const summary = await importText(journal, `\ufeff${fixtureText.replaceAll('\n', '\r\n')}`);
+
+  expect(summary.addedCounts).toEqual({ entries: 2, moodLogs: 1, gratitudeNotes: 1, tags: 2 });
+});
+
+test('Arabic text survives the chunk boundary of a large file', async () => {
+  const body = 'ض🌙'.repeat(25_000);
+  const entries = Array.from({ length: 4 }, (_, index) => ({
+    ...fixture.entries[1],
+    id: `entry-${index}`,
+    body,
+  }));
+
+  await importText(journal, editFixture({ entries }));
+
+  expect((await journal.read(readExportedRecords)).entries).toEqual(entries);
+});
+
+test('NUL is removed from text', async () => {
+  await importText(journal, editRecord('entries', 0, { body: 'one\0two' }));
+
+  expect((await journal.read(readExportedRecords)).entries[0]?.body).toBe('onetwo');
+});
+
+describe('settings', () => {
+  test('a free user gets the preferences without the Premium theme and icon', async () => {
+    await importText(journal, fixtureText);
+
+    expect(await journal.read(getSettings)).toEqual({
+      ...DEFAULT_SETTINGS,
+      ...fixture.settings,
+      themeId: 'oasis',
+      iconId: 'default',
+    });
+  });
+
+  test('a Premium user also gets the theme and icon', async () => {
+    await journal.write((transaction) =>
+      savePurchase(transaction, { productId: PREMIUM_PRODUCT_ID, state: 'owned', verifiedAt: 1 }),
+    );
+
+    await importText(journal, fixtureText);
+
+    expect(await journal.read(getSettings)).toMatchObject({ themeId: 'night', iconId: 'disguise' });
+  });
+
+  test('lock settings in a file are ignored', async () => {
+    const settings = { ...fixture.settings, biometricsOn: true, autoLockSeconds: 300 };
+
+    await importText(journal, editFixture({ settings }));
+
+    expect(await journal.read(getSettings)).toMatchObject({
+      biometricsOn: false,
+      autoLockSeconds: 0,
+    });
+  });
+
+  test('an owned purchase in a file grants nothing', async () => {
+    await importText(journal, fixtureText);
+
+    expect((await journal.read(getPremiumPurchase)).state).toBe('none');
+  });
+
+  test('nothing is restored when the user declines', async () => {
+    await importText(journal, fixtureText, { restoresPreferences: false });
+
+    expect(await journal.read(getSettings)).toEqual(DEFAULT_SETTINGS);
+  });
+});
+
+describe('a refusal', () => {
+  const fixtureBytes = new TextEncoder().encode(fixtureText);
+
+  test.each([
+    ['an empty file', ' \n', 'empty'],
+    ['a Daylio header without rows', `${DAYLIO_HEADER}\n`, 'empty'],
+    ['the JSON of another app', '{"entries":[]}', 'wrongFile'],
+    ['a JSON array', '[1, 2]', 'wrongFile'],
+    ['a cut between characters', fixtureText.slice(0, 900), 'truncated'],
+    ['a cut inside a letter', fixtureBytes.slice(0, fixtureBytes.indexOf(0xd8) + 1), 'truncated'],
+    ['Windows-1256 text', Uint8Array.of(0xe3, 0xd1, 0xcd, 0xc8, 0xc7), 'notUtf8'],
+    ['UTF-16 text', Uint8Array.of(0xff, 0xfe, 0x7b, 0x00), 'notUtf8'],
+    ['a newer version', '{"format":"maknun-journal","formatVersion":2}', 'newerVersion'],
+  ])('names the cause for %s', async (_, content, cause) => {
+    expect(await readRefusal(content)).toEqual({ cause });
+  });
+
+  test('comes before reading for a file over 150 MB', async () => {
+    const file = { name: 'file', byteCount: 150_000_001, readBytes: jest.fn() };
+
+    await expect(readImportFile(file, journal.services)).rejects.toMatchObject({
+      refusal: { cause: 'tooLarge' },
+    });
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+
+  test('names a missing collection', async () => {
+    expect(await readRefusal(editFixture({ entries: undefined }))).toEqual({
+      cause: 'invalidField',
+      field: 'entries',
+    });
+  });
+
+  test.each([
+    ['moodLogs', 'score', 6, 'invalidValue'],
+    ['moodLogs', 'note', 'a'.repeat(281), 'invalidValue'],
+    ['entries', 'body', ' ', 'invalidValue'],
+    ['tags', 'name', '', 'invalidValue'],
+    ['moodLogs', 'day', '2027-02-30', 'invalidRecordDate'],
+    ['entries', 'writtenAt', '2027-02-09T12:00:00', 'invalidRecordDate'],
+    ['entries', 'entryDate', '2027-02-08', 'invalidRecordDate'],
+    ['entries', 'id', fixture.entries[0].id, 'duplicateValue'],
+    ['entries', 'moodLogId', fixture.entries[0].moodLogId, 'duplicateValue'],
+    ['entries', 'moodLogId', 'absent', 'missingRecord'],
+    ['moodLogs', 'tagIds', ['absent'], 'missingRecord'],
+  ])('names the record for bad %s.%s (case %#)', async (collection, field, value, cause) => {
+    const text = editRecord(collection, 1, { [field]: value });
+
+    expect(await readRefusal(text)).toEqual({ cause, collection, recordNumber: 2, field });
+  });
+
+  test('names a gratitude note with three blank items', async () => {
+    const text = editRecord('gratitudeNotes', 0, { items: ['', ' ', ''] });
+
+    expect(await readRefusal(text)).toMatchObject({ cause: 'invalidValue', field: 'items' });
+  });
+
+  test('numbers a record from the start of its collection, in any batch', async () => {
+    const validLogs = Array.from({ length: 2_500 }, () => buildMoodLog());
+
+    const refusal = await readRefusal(editFixture({ moodLogs: [...validLogs, null] }));
+
+    expect(refusal).toMatchObject({ collection: 'moodLogs', recordNumber: 2_501 });
+  });
+});
