@@ -107,6 +107,18 @@ async function deleteDisownedMoodLogs(sql: SqlExecutor, entries: ExportedEntry[]
   );
 }
 
+/** A log that is new to this journal has the file's `deleted_at`, and its entry can have a later one. */
+async function copyDeletedAtToMoodLogs(sql: SqlExecutor, entries: ExportedEntry[]): Promise<void> {
+  const deletedIds = entries.filter((entry) => entry.deletedAt !== null).map((entry) => entry.id);
+  if (deletedIds.length === 0) return;
+  await sql.query(
+    `UPDATE mood_logs SET deleted_at = entries.deleted_at FROM entries
+     WHERE entries.id IN (SELECT value FROM json_each(?))
+       AND mood_logs.row_id = entries.mood_log_row_id`,
+    [JSON.stringify(deletedIds)],
+  );
+}
+
 async function writeSearchTexts(sql: SqlExecutor, entries: ExportedEntry[]): Promise<void> {
   await sql.query(
     `REPLACE INTO entry_search (entry_row_id, normalized_text)
@@ -146,6 +158,7 @@ export async function writeEntries(
        title = excluded.title, body = excluded.body`,
     [JSON.stringify(rows), transaction.now.timestamp],
   );
+  await copyDeletedAtToMoodLogs(transaction, entries);
   await writeSearchTexts(transaction, entries);
   await writeTagLinks(transaction, 'entries', entries);
 }

@@ -96,6 +96,16 @@ describe('the mood log that an entry owns', () => {
     expect((await journal.readRecords()).moodLogs).toEqual([]);
   });
 
+  test('expires with its entry when the file adds the mood and deletes the entry', async () => {
+    const journal = await openMergeDatabase({ entries: [buildEntry()] });
+    const deletedEntry = buildEntry({ moodLogId: 'log', updatedAt: LATER, deletedAt: LATER });
+
+    await journal.merge({ ...entryWithMood, entries: [deletedEntry] });
+
+    const { entries, moodLogs } = await journal.readRecords();
+    expect(moodLogs).toMatchObject([{ deletedAt: entries[0]?.deletedAt }]);
+  });
+
   test('takes the date and tags of its entry', async () => {
     const journal = await openMergeDatabase({
       tags: [buildTag()],
