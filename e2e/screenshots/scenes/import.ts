@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
       await waitForText(t('importing.preferences.label'));
       await capture('6-backup-preview');
       await press(t('importing.confirm'));
-      await page.getByRole('progressbar').waitFor();
+      await page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
       await capture('7-progress');
     },
   },

@@ -29,7 +29,7 @@ export function FileCard({ format, fileName, dayRange }: FileCardProps) {
         <View className="gap-1 border-t border-border pt-3">
           {(['firstDay', 'lastDay'] as const).map((bound) => (
             <View key={bound} className="flex-row gap-3">
-              <AppText variant="caption" color="textSubtle" className="min-w-8">
+              <AppText variant="caption" color="textSubtle" className="min-w-9">
                 {t(`importing.${bound}`)}
               </AppText>
               <DatePair day={dayRange[bound]} />

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/ProgressBar';
-
-import { StepLayout } from './StepLayout';
+import { ScreenScroll } from '@/components/Screen';
 
 interface ProgressStepProps {
   step: 'reading' | 'merging';
@@ -13,18 +12,18 @@ interface ProgressStepProps {
   onCancel: () => void;
 }
 
+/** Cancel is not in a footer, where the second tap of a double tap on Import would land. */
 export function ProgressStep({ step, fraction, onCancel }: ProgressStepProps) {
   const { t } = useTranslation();
   const title = t(`importing.${step}.title`);
   return (
-    <StepLayout
-      footer={<Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />}
-    >
+    <ScreenScroll>
       <EmptyState illustration="box" title={title} message={t(`importing.${step}.message`)}>
-        <View className="w-60">
+        <View className="w-60 pb-5 pt-2">
           <ProgressBar label={title} fraction={fraction} />
         </View>
+        <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
       </EmptyState>
-    </StepLayout>
+    </ScreenScroll>
   );
 }

@@ -27,7 +27,7 @@ export function UnknownMoodList({ unknownMoods, scoresByLabel, onChange }: Unkno
             aria-label={label}
             className="flex-row flex-wrap items-center justify-between gap-1 py-3"
           >
-            <View className="min-w-24 flex-1">
+            <View className="min-w-20 flex-1">
               <AppText variant="headline">{label}</AppText>
               <AppText variant="caption" color="textSubtle">
                 {t('importing.unknownMoods.useCount', { count: moodLogIds.length })}

@@ -50,8 +50,8 @@ export const importing = {
     daylioOmissions: 'لا يشمل الاستيراد من Daylio المقاييس والصور والتسجيلات الصوتية.',
     preferences: {
       label: 'استعادة التفضيلات',
-      description: 'مثل اللغة والتقويم والتذكير. يبقى القفل كما هو.',
-      iconChange: 'ستتغير أيقونة التطبيق أيضًا، وقد يُغلق التطبيق بعد اكتمال الاستيراد.',
+      description: 'اللغة والتقويم والتذكير، دون القفل.',
+      iconChange: 'ستتغير أيقونة التطبيق عند فتحه في المرة القادمة، وقد يُغلق حينها.',
     },
     nothingNew: { title: 'لا جديد في هذا الملف', message: 'كل ما فيه موجود لديك من قبل.' },
     done: {
@@ -105,7 +105,7 @@ export const importing = {
     preferences: {
       label: 'Restore preferences',
       description: 'Such as language, calendar and reminder. Your lock stays as it is.',
-      iconChange: 'The app icon will change too, which may close the app once the import is done.',
+      iconChange: 'The icon changes the next time you open the app, which may close it once.',
     },
     nothingNew: { title: 'Nothing new here', message: 'You already have everything in this file.' },
     done: {
