@@ -19,7 +19,12 @@ export function SessionProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     void session.start();
-    return services.appState.subscribe(session.handleAppStatus);
+    const unsubscribe = services.appState.subscribe(session.handleAppStatus);
+    // Android mounts the app again in the same process when it recreates the activity.
+    return () => {
+      unsubscribe();
+      void session.closeJournal();
+    };
   }, [services, session]);
 
   return <SessionContext value={session}>{children}</SessionContext>;

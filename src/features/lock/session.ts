@@ -95,12 +95,16 @@ export function createSession(services: Services) {
     if (appStatus === 'active') backgroundUptimeMilliseconds = null;
   }
 
-  /** Deleting the database is the commit point. `start` then erases everything else. */
-  async function eraseAllData(): Promise<void> {
+  async function closeJournal(): Promise<void> {
     const state = store.getState();
     setState({ status: 'loading' });
+    if ('journal' in state) await state.journal.database.close();
+  }
+
+  /** Deleting the database is the commit point. `start` then erases everything else. */
+  async function eraseAllData(): Promise<void> {
     try {
-      if ('journal' in state) await state.journal.database.close();
+      await closeJournal();
       await databaseFile.delete();
     } catch {
       setState({ status: 'storageError', failure: 'resetFailed' });
@@ -115,6 +119,7 @@ export function createSession(services: Services) {
     start,
     completeOnboarding,
     handleAppStatus,
+    closeJournal,
     eraseAllData,
     unlockWithPasscode: (passcode: string) =>
       unlockAfter(() => passcodeGuard.verifyPasscode(passcode)),
