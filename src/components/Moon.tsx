@@ -14,14 +14,14 @@ function buildLitPath(illuminatedFraction: number): string {
 
 export function Moon({ hijriDayOfMonth, size }: { hijriDayOfMonth: number; size: number }) {
   const { colors } = useTheme();
-  const { illuminatedFraction, isWaxing } = getMoonPhase(hijriDayOfMonth);
+  const { illuminatedFraction, rotationDegrees } = getMoonPhase(hijriDayOfMonth);
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
       <G fill={colors.moon}>
         <Circle r={50} opacity={0.06} />
         <Circle r={36} opacity={0.09} />
         <Circle r={RADIUS} opacity={0.12} />
-        <Path d={buildLitPath(illuminatedFraction)} transform={`rotate(${isWaxing ? 20 : 160})`} />
+        <Path d={buildLitPath(illuminatedFraction)} transform={`rotate(${rotationDegrees})`} />
       </G>
       <G fill={colors.onSky} opacity={0.5}>
         <Circle cx={-44} cy={-42} r={1} />

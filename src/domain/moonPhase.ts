@@ -3,10 +3,14 @@ const SYNODIC_MONTH_DAYS = 29.53;
 /** Keeps a thin crescent visible on the first and last days of the month. */
 const MIN_ILLUMINATED_FRACTION = 0.1;
 
+const WAXING_ROTATION_DEGREES = 20;
+const WANING_ROTATION_DEGREES = 160;
+
 export interface MoonPhase {
   /** 0 is a new moon and 1 is a full moon. */
   illuminatedFraction: number;
-  isWaxing: boolean;
+  /** The clockwise rotation of a moon that is drawn lit on its right side. */
+  rotationDegrees: number;
 }
 
 export function getMoonPhase(hijriDayOfMonth: number): MoonPhase {
@@ -14,6 +18,6 @@ export function getMoonPhase(hijriDayOfMonth: number): MoonPhase {
   const illuminatedFraction = (1 - Math.cos(2 * Math.PI * cycleFraction)) / 2;
   return {
     illuminatedFraction: Math.max(illuminatedFraction, MIN_ILLUMINATED_FRACTION),
-    isWaxing: cycleFraction < 0.5,
+    rotationDegrees: cycleFraction < 0.5 ? WAXING_ROTATION_DEGREES : WANING_ROTATION_DEGREES,
   };
 }

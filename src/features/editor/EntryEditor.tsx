@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
@@ -13,8 +13,7 @@ import type { Entry } from '@/domain/records';
 import { useDeleteRecord } from '@/features/deleted';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useServices } from '@/services/ServicesContext';
+import { useEditorCompletion } from '@/hooks/useEditorCompletion';
 
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { EntryMomentField } from './EntryMomentField';
@@ -36,10 +35,8 @@ interface EntryEditorProps {
 /** The content is in a store that each field subscribes to, so a keystroke renders only its field. */
 export function EntryEditor({ title, draftKey, initialEntry, savedEntry }: EntryEditorProps) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const [store] = useState(() => createStore<Entry>(() => initialEntry));
-  const [phase, setPhase] = useState<'editing' | 'saving' | 'finished'>('editing');
   const hasChanges = useStore(store, (entry) => hasEntryChanges(entry, savedEntry));
   const canSave = useStore(store, canSaveEntry);
   const saving = useDatabaseMutation(saveEntry);
@@ -48,22 +45,7 @@ export function EntryEditor({ title, draftKey, initialEntry, savedEntry }: Entry
   const autosave = useDraftAutosave(draftKey, () =>
     hasEntryChanges(store.getState(), savedEntry) ? store.getState() : null,
   );
-
-  const finishAfter = useSingleFlight(async (write: () => Promise<void>) => {
-    if (phase !== 'editing') return;
-    Keyboard.dismiss();
-    setPhase('saving');
-    try {
-      await write();
-    } catch {
-      // The mutation has shown the error, and the content is still in the store.
-      setPhase('editing');
-      return;
-    }
-    await autosave.clear();
-    haptics.play('success');
-    setPhase('finished');
-  });
+  const { phase, finishAfter } = useEditorCompletion(autosave);
 
   return (
     <StackScreen

@@ -18,8 +18,6 @@ import type {
   Palette,
 } from './snapshotFormat';
 
-const MOON_ROTATION_DEGREES = { waxing: 20, waning: 160 };
-
 export interface SnapshotInput {
   today: DayKey;
   timestamp: number;
@@ -41,9 +39,7 @@ function buildHomeScreenDay(
 ): HomeScreenDay {
   const [title, subtitle] = formatter.formatDatePair(day, { hasWeekday: true });
   const [shortTitle, shortSubtitle] = formatter.formatDatePair(day, { hasYear: false });
-  const { illuminatedFraction, isWaxing } = getMoonPhase(
-    convertToHijri(day, settings.hijriOffset).day,
-  );
+  const moon = getMoonPhase(convertToHijri(day, settings.hijriOffset).day);
   return {
     day,
     hijriDate: formatter.formatDate(day, 'hijri'),
@@ -51,10 +47,7 @@ function buildHomeScreenDay(
     streak,
     todayMood: mood,
     moodLabel: mood && t('widgets.moodLabel', { mood: t(`common.moods.${mood}`) }),
-    moon: {
-      illuminatedFraction,
-      rotationDegrees: MOON_ROTATION_DEGREES[isWaxing ? 'waxing' : 'waning'],
-    },
+    moon,
     small: {
       title: shortTitle,
       subtitle: shortSubtitle,
