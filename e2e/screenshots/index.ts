@@ -14,6 +14,7 @@ import { startPreviewServer } from '../support/server';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const ANIMATION_MILLISECONDS = 700;
+const CONCURRENT_PHONE_COUNT = 3;
 
 type Variant = PhoneOptions & { name: string };
 
@@ -72,14 +73,21 @@ async function captureScreenshots() {
   const { values: filters } = parseArgs({
     options: { scene: { type: 'string', default: '' }, variant: { type: 'string', default: '' } },
   });
-  const scenes = (await loadScenes()).filter(({ name }) => name.match(filters.scene));
+  const pendingJobs = (await loadScenes())
+    .flatMap((scene) => listVariants(scene).map((variant) => ({ scene, variant })))
+    .filter(
+      ({ scene, variant }) =>
+        scene.name.match(filters.scene) && variant.name.match(filters.variant),
+    );
   const browser = await launchBrowser();
   const server = await startPreviewServer();
   try {
-    for (const scene of scenes) {
-      const variants = listVariants(scene).filter(({ name }) => name.match(filters.variant));
-      for (const variant of variants) await captureScene(browser, server.url, scene, variant);
-    }
+    const runPendingJobs = async () => {
+      for (let job = pendingJobs.shift(); job; job = pendingJobs.shift()) {
+        await captureScene(browser, server.url, job.scene, job.variant);
+      }
+    };
+    await Promise.all(Array.from({ length: CONCURRENT_PHONE_COUNT }, runPendingJobs));
   } finally {
     await browser.close();
     server.stop();
