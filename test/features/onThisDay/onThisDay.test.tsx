@@ -90,3 +90,15 @@ test('an entry opens in the editor', async () => {
 
   expect(screen.getByDisplayValue('Memory')).toBeOnTheScreen();
 });
+
+test('a gratitude note opens in the gratitude editor of its day', async () => {
+  await openApp({
+    seed: (transaction) =>
+      saveGratitudeNote(transaction, { day: HIJRI_ANNIVERSARY, items: ['Rain', '', ''] }),
+  });
+  await press(CARD_NAME);
+
+  await press('Rain');
+
+  expect(screen.getByDisplayValue('Rain')).toBeOnTheScreen();
+});
