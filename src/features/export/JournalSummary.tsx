@@ -6,6 +6,7 @@ import { Sky } from '@/components/Sky';
 import { countRecords } from '@/db/exportRecords';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { RECORD_COUNT_NAMES } from './recordCountNames';
 import { useLastExportText } from './useLastExportText';
@@ -18,7 +19,7 @@ export function JournalSummary() {
   const lastExportText = useLastExportText();
 
   return (
-    <View className="overflow-hidden rounded-card">
+    <View className="overflow-hidden rounded-card border border-border">
       <Sky duneHeight={18} />
       <View className="gap-2 px-4 pb-7 pt-4">
         <View>
@@ -32,10 +33,20 @@ export function JournalSummary() {
         <View className="flex-row gap-2">
           {RECORD_COUNT_NAMES.map((name) => (
             <View key={name} accessible className="flex-1 rounded-field bg-skyShade px-1 py-2">
-              <AppText variant="headline" color="moon" align="center">
+              <AppText
+                variant="headline"
+                color="moon"
+                align="center"
+                maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+              >
                 {counts ? formatNumber(counts[name]) : '–'}
               </AppText>
-              <AppText variant="caption" color="onSky" align="center">
+              <AppText
+                variant="caption"
+                color="onSky"
+                align="center"
+                maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+              >
                 {t(`exporting.counts.${name}`)}
               </AppText>
             </View>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -40,11 +41,13 @@ export function PdfPartsView({ parts, onSelect, onBack }: PdfPartsViewProps) {
     <ScreenScrollWithFooter
       footer={<Button label={t('exporting.changeOptions')} variant="plain" onPress={onBack} />}
     >
-      <EmptyState
-        illustration="book"
-        title={t('exporting.tooLargeTitle')}
-        message={t('exporting.tooLargeMessage', { limit: MAX_PAGE_COUNT })}
-      />
+      <View>
+        <EmptyState
+          illustration="book"
+          title={t('exporting.tooLargeTitle')}
+          message={t('exporting.tooLargeMessage', { limit: MAX_PAGE_COUNT })}
+        />
+      </View>
       <SettingsGroup>
         {parts.map((part) => {
           const [primaryRange, secondaryRange] = formatRangePair(locale, part);

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { DatePair } from '@/components/DatePair';
 import { DateTimePrompt } from '@/components/DateTimePrompt';
 import { Icon } from '@/components/Icon';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -23,19 +22,25 @@ interface DayFieldProps {
 function DayField({ label, day, onChange }: DayFieldProps) {
   const today = useToday();
   const { formatDatePair, formatList } = useLocale();
+  const [primaryDate, secondaryDate] = formatDatePair(day);
   const prompt = useOverlayState();
   return (
     <>
       <Touchable
-        aria-label={`${label} ${formatList(formatDatePair(day))}`}
+        aria-label={`${label} ${formatList([primaryDate, secondaryDate])}`}
         onPress={prompt.open}
-        className="min-h-12 flex-row items-center gap-2 rounded-field border border-border px-3 py-1"
+        className="min-h-12 flex-row items-center gap-3 rounded-field border border-border px-3 py-1.5"
       >
         <AppText variant="label" color="textMuted" className="min-w-9">
           {label}
         </AppText>
         <View className="flex-1">
-          <DatePair day={day} />
+          <AppText variant="label" color="primary">
+            {primaryDate}
+          </AppText>
+          <AppText variant="caption" color="textSubtle">
+            {secondaryDate}
+          </AppText>
         </View>
         <Icon name="calendar-outline" size={16} />
       </Touchable>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -16,13 +17,6 @@ export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => vo
   const shareFile = useShareFile(file);
   const footer = (
     <>
-      <Card>
-        <FeatureRow
-          icon={FORMAT_ICONS[file.format]}
-          title={t(`exporting.formats.${file.format}.title`)}
-          description={file.name}
-        />
-      </Card>
       <Button label={t('exporting.share')} icon="share-outline" onPress={shareFile} />
       <Button label={t('common.done')} variant="plain" onPress={onDone} />
     </>
@@ -34,7 +28,18 @@ export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => vo
         illustration={file.format === 'pdf' ? 'book' : 'box'}
         title={t('exporting.readyTitle')}
         message={t('exporting.readyMessage')}
-      />
+      >
+        <View className="w-[280px]">
+          {' '}
+          <Card>
+            <FeatureRow
+              icon={FORMAT_ICONS[file.format]}
+              title={t(`exporting.formats.${file.format}.title`)}
+              description={file.name}
+            />
+          </Card>
+        </View>
+      </EmptyState>
     </ScreenScrollWithFooter>
   );
 }

@@ -1,3 +1,6 @@
+/** Each step costs a render and a timer, which can wait for a whole frame on a phone. */
+const PROGRESS_STEP_COUNT = 50;
+
 export interface ProgressOptions {
   /** Aborting it rejects the export with an `ExportCancelledError`. */
   signal?: AbortSignal;
@@ -18,12 +21,18 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
 /** Returns the function to await after each page of records. */
 export function createProgressReporter(totalCount: number, options: ProgressOptions) {
   let completedCount = 0;
+  let reportedStep = -1;
 
   return async function reportPage(recordCount: number): Promise<void> {
     completedCount += recordCount;
-    options.onProgress?.(completedCount / totalCount);
-    // File writes are synchronous, so a timer lets React render and Cancel run between pages.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    const fraction = completedCount / totalCount;
+    const step = Math.floor(fraction * PROGRESS_STEP_COUNT);
+    if (step > reportedStep) {
+      reportedStep = step;
+      options.onProgress?.(fraction);
+      // File writes are synchronous, so a timer lets React render and Cancel run.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
     throwIfCancelled(options.signal);
   };
 }

@@ -1,8 +1,10 @@
 import type { DayRange } from '@/domain/day';
 import type { Formatter } from '@/i18n/formatter';
 
-function joinEnds(firstText: string, lastText: string): string {
-  return firstText === lastText ? firstText : `${firstText} – ${lastText}`;
+/** No-break spaces inside each date make a long range wrap at its dash. */
+function joinEnds(firstDate: string, lastDate: string): string {
+  const dates = firstDate === lastDate ? [firstDate] : [firstDate, lastDate];
+  return dates.map((date) => date.replaceAll(' ', '\u00a0')).join(' – ');
 }
 
 /** Returns `range` in the primary calendar, then in the other one. */

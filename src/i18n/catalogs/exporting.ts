@@ -48,7 +48,7 @@ export const exporting = {
       csv: { title: 'Spreadsheet (CSV)', description: 'Entries and moods, one per row' },
     },
     range: { all: 'Everything', custom: 'Date range', firstDay: 'From', lastDay: 'To' },
-    notEncrypted: 'The file isn’t encrypted. Anyone with it can read it.',
+    notEncrypted: 'The file isn’t encrypted, so keep it private.',
     start: 'Export {{format}}',
     runningTitle: 'Preparing your file',
     runningMessage: 'It all happens on your phone, offline.',
@@ -63,7 +63,7 @@ export const exporting = {
     diskFullMessage: 'Your phone is full, so no file was kept. Free some space and try again.',
     changeOptions: 'Change options',
     emptyTitle: 'Nothing to print',
-    emptyMessage: 'There are no entries, moods or gratitude notes in these dates.',
+    emptyMessage: 'There are no entries, moods or gratitude notes for these dates.',
     tooLargeTitle: 'Too long for one PDF',
     tooLargeMessage:
       'One PDF holds about {{limit}} pages. These date ranges cover it all, one file each.',
