@@ -50,6 +50,7 @@ const CREATE_SCHEMA = `
     tag_row_id INTEGER NOT NULL REFERENCES tags,
     PRIMARY KEY (mood_log_row_id, tag_row_id)
   ) STRICT, WITHOUT ROWID;
+  CREATE INDEX mood_log_tags_by_tag ON mood_log_tags (tag_row_id);
 
   CREATE TABLE entries (
     row_id INTEGER PRIMARY KEY,
@@ -86,6 +87,13 @@ const CREATE_SCHEMA = `
     third_item TEXT NOT NULL CHECK (length(third_item) <= 200)
   ) STRICT;
 
+  CREATE TABLE active_days (
+    day TEXT PRIMARY KEY,
+    record_count INTEGER NOT NULL,
+    mood_log_count INTEGER NOT NULL,
+    score_sum INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+
   CREATE TABLE streak_cache (
     row_id INTEGER PRIMARY KEY CHECK (row_id = 1),
     calculated_on_day TEXT NOT NULL,
@@ -95,8 +103,39 @@ const CREATE_SCHEMA = `
   ) STRICT;
 `;
 
+/** Builds the triggers that keep `active_days` equal to the totals of the live rows of `table`. */
+function buildActiveDayTriggers(table: 'mood_logs' | 'entries' | 'gratitude_notes'): string {
+  function buildUpsert(row: 'old' | 'new'): string {
+    const sign = row === 'new' ? 1 : -1;
+    const moodColumns = table === 'mood_logs' ? `${sign}, ${sign} * ${row}.score` : '0, 0';
+    const isLive = table === 'gratitude_notes' ? 'true' : `${row}.deleted_at IS NULL`;
+    return `INSERT INTO active_days SELECT ${row}.day, ${sign}, ${moodColumns} WHERE ${isLive}
+      ON CONFLICT DO UPDATE SET record_count = record_count + excluded.record_count,
+        mood_log_count = mood_log_count + excluded.mood_log_count,
+        score_sum = score_sum + excluded.score_sum;`;
+  }
+
+  const addNewRow = buildUpsert('new');
+  const subtractOldRow = `${buildUpsert('old')}
+    DELETE FROM active_days WHERE day = old.day AND record_count = 0;`;
+  return `
+    CREATE TRIGGER ${table}_after_insert AFTER INSERT ON ${table} BEGIN ${addNewRow} END;
+    CREATE TRIGGER ${table}_after_delete AFTER DELETE ON ${table} BEGIN ${subtractOldRow} END;
+    CREATE TRIGGER ${table}_after_update AFTER UPDATE ON ${table}
+      BEGIN ${addNewRow} ${subtractOldRow} END;
+  `;
+}
+
+// `active_days` has one row for each day with a record, so that the streak, the calendar and the
+// trend read days and not records. REPLACE fires no delete trigger: write these tables with upserts.
+const CREATE_TRIGGERS = [
+  buildActiveDayTriggers('mood_logs'),
+  buildActiveDayTriggers('entries'),
+  buildActiveDayTriggers('gratitude_notes'),
+].join('');
+
 /**
  * The script at index N upgrades `user_version` N to N + 1. A released script is never edited:
  * a schema change is a new script at the end.
  */
-export const MIGRATIONS: readonly string[] = [CREATE_SCHEMA];
+export const MIGRATIONS: readonly string[] = [CREATE_SCHEMA + CREATE_TRIGGERS];

@@ -8,15 +8,13 @@ export interface StreakSummary extends Streak {
 
 /** Lists the days in `range` that have an entry, a mood log or a gratitude note, ascending. */
 export async function listActiveDays(sql: SqlExecutor, range: DayRange): Promise<DayKey[]> {
-  const bounds = [range.firstDay, range.lastDay];
-  const rows = await sql.query<{ day: DayKey }>(
-    `SELECT day FROM mood_logs WHERE deleted_at IS NULL AND day BETWEEN ? AND ?
-     UNION SELECT day FROM entries WHERE deleted_at IS NULL AND day BETWEEN ? AND ?
-     UNION SELECT day FROM gratitude_notes WHERE day BETWEEN ? AND ?
-     ORDER BY day`,
-    [...bounds, ...bounds, ...bounds],
+  // One JSON value crosses the native boundary much faster than a row for each day.
+  const [row] = await sql.query<{ daysJson: string }>(
+    `SELECT json_group_array(day) AS daysJson
+     FROM (SELECT day FROM active_days WHERE day BETWEEN ? AND ? ORDER BY day)`,
+    [range.firstDay, range.lastDay],
   );
-  return rows.map((row) => row.day);
+  return JSON.parse(row?.daysJson ?? '[]') as DayKey[];
 }
 
 async function calculateStreakSummary(sql: SqlExecutor, today: DayKey): Promise<StreakSummary> {
