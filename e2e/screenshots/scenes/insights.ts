@@ -21,6 +21,7 @@ export const scenes: Scene[] = [
       await press(t('insights.periods.quarter'), 'radio');
       await capture('3-quarter');
       await press(t('insights.periods.year'), 'radio');
+      await page.getByText(t('insights.trend.resolutions.7')).waitFor();
       await capture('4-year');
       await press(t('insights.periods.allTime'), 'radio');
       await page.getByText(t('insights.trend.resolutions.30')).waitFor();

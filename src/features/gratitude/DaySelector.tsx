@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DatePair } from '@/components/DatePair';
+import { AppText } from '@/components/AppText';
 import { DateTimePrompt } from '@/components/DateTimePrompt';
 import { IconButton } from '@/components/IconButton';
 import { showToast } from '@/components/toast';
@@ -16,6 +16,7 @@ export function DaySelector({ day, onChange }: { day: DayKey; onChange: (day: Da
   const { formatDatePair, formatList } = useLocale();
   const today = useToday();
   const prompt = useOverlayState();
+  const dates = formatDatePair(day, { hasWeekday: true });
 
   function selectPickedDay(pickedDay: DayKey) {
     if (pickedDay >= MIN_DAY && pickedDay <= today) onChange(pickedDay);
@@ -32,11 +33,16 @@ export function DaySelector({ day, onChange }: { day: DayKey; onChange: (day: Da
         onPress={() => onChange(addDays(day, -1))}
       />
       <Touchable
-        aria-label={t('editor.changeDate', { date: formatList(formatDatePair(day)) })}
+        aria-label={t('editor.changeDate', { date: formatList(dates) })}
         onPress={prompt.open}
-        className="min-h-11 flex-1 flex-row items-center justify-center py-1"
+        className="min-h-11 flex-1 justify-center py-1.5"
       >
-        <DatePair day={day} />
+        <AppText variant="label" font="sansSemibold" color="primary" align="center">
+          {dates[0]}
+        </AppText>
+        <AppText variant="caption" color="textSubtle" align="center">
+          {dates[1]}
+        </AppText>
       </Touchable>
       <IconButton
         icon="chevron-forward"

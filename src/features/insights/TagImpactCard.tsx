@@ -27,7 +27,7 @@ function TagImpactList({ tagImpacts }: { tagImpacts: TagImpact[] }) {
   // A scale of at least one score point keeps small differences looking small.
   const maxImpact = Math.max(1, ...tagImpacts.map(({ impact }) => Math.abs(impact)));
   return (
-    <View>
+    <View className="gap-2.5 pt-1">
       {tagImpacts.map((tagImpact) => (
         <TagImpactRow key={tagImpact.id} tagImpact={tagImpact} maxImpact={maxImpact} />
       ))}

@@ -14,7 +14,7 @@ const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 const MAX_BAR_LENGTH = 48;
 const BAR_THICKNESS = 10;
-const ROW_HEIGHT = 54;
+const ROW_HEIGHT = 24;
 
 /** `ratio` is -1 to 1. A positive bar points to the end edge, as higher scores do elsewhere. */
 function ImpactBar({ ratio }: { ratio: number }) {
@@ -64,22 +64,19 @@ export function TagImpactRow({ tagImpact, maxImpact }: TagImpactRowProps) {
       accessible
       role="img"
       aria-label={formatList([name, t(`insights.impact.spokenValues.${sign}`, { value }), counts])}
-      className="flex-row items-center gap-2"
     >
-      <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          {emoji ? <AppText variant="label">{emoji}</AppText> : null}
-          <AppText variant="label" numberOfLines={1} className="shrink">
-            {name}
-          </AppText>
-        </View>
-        <AppText variant="caption" color="textSubtle">
-          {counts}
+      <View className="flex-row items-center gap-1.5">
+        {emoji ? <AppText variant="label">{emoji}</AppText> : null}
+        <AppText variant="label" className="flex-1">
+          {name}
+        </AppText>
+        <ImpactBar ratio={impact / maxImpact} />
+        <AppText variant="label" font="sansSemibold" align="end" className="min-w-9">
+          {t(`insights.impact.values.${sign}`, { value })}
         </AppText>
       </View>
-      <ImpactBar ratio={impact / maxImpact} />
-      <AppText variant="label" font="sansSemibold" align="end" className="min-w-9">
-        {t(`insights.impact.values.${sign}`, { value })}
+      <AppText variant="caption" color="textSubtle">
+        {counts}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -22,6 +22,9 @@ const TIME_AXIS_LABELS = [
   { position: 1, align: 'end' },
 ] as const;
 
+/** A narrower window has no room for the middle label. */
+const MIN_WIDTH_FOR_MIDDLE_LABEL = 375;
+
 /** A face of twice the plot's inset is centered on its grid line. */
 function ScoreAxis() {
   return (
@@ -34,9 +37,11 @@ function ScoreAxis() {
 }
 
 function TimeAxis({ formatLabel }: { formatLabel: (position: number) => string }) {
+  const hasMiddleLabel = useWindowDimensions().width >= MIN_WIDTH_FOR_MIDDLE_LABEL;
+  const labels = TIME_AXIS_LABELS.filter(({ align }) => hasMiddleLabel || align !== 'center');
   return (
     <View aria-hidden className="flex-row gap-1">
-      {TIME_AXIS_LABELS.map(({ position, align }) => (
+      {labels.map(({ position, align }) => (
         <AppText
           key={position}
           variant="caption"

@@ -18,10 +18,12 @@ export function TrendTooltip({ point, dates }: TrendTooltipProps) {
   return (
     <View className="absolute end-2 start-2 top-2.5 flex-row" style={{ pointerEvents: 'none' }}>
       <View style={{ flexGrow: point.position }} />
-      <View className="shrink flex-row items-center gap-2 rounded-field bg-surfaceMuted px-3 py-1.5">
-        <MoodFace score={roundMoodScore(point.meanScore)} size={26} />
-        <AppText variant="title">{formatNumber(point.meanScore, 1)}</AppText>
-        <View className="shrink ps-1">
+      <View className="shrink flex-row items-center gap-2 rounded-field bg-surfaceMuted px-3 py-1">
+        <View className="items-center pt-0.5">
+          <MoodFace score={roundMoodScore(point.meanScore)} size={18} />
+          <AppText variant="headline">{formatNumber(point.meanScore, 1)}</AppText>
+        </View>
+        <View className="shrink">
           <AppText variant="caption" font="sansSemibold" color="primary">
             {dates[0]}
           </AppText>
