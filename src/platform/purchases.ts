@@ -29,6 +29,11 @@ function queryEntitlement(): Promise<EntitlementStatus> {
   return applyTimeout(StoreBilling.queryEntitlement(PREMIUM_PRODUCT_ID));
 }
 
+/** The next query retries a failure. */
+function acknowledgePurchases(): void {
+  StoreBilling.acknowledgePurchases(PREMIUM_PRODUCT_ID).catch(() => undefined);
+}
+
 /** `storage` must not be the draft storage, whose keys are all read as drafts. */
 export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchases {
   /** Incremented by each request, so that a slow automatic query cannot overwrite a newer result. */
@@ -36,10 +41,10 @@ export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchas
 
   /**
    * The store reports a non-consumable at every query, so acknowledging it before the app has saved
-   * it loses nothing. The next query also retries a failure here.
+   * it loses nothing.
    */
   function confirmOwnership(): void {
-    StoreBilling.acknowledgePurchases(PREMIUM_PRODUCT_ID).catch(() => undefined);
+    acknowledgePurchases();
     storage.removeItem(ABSENT_DAYS_KEY).catch(() => undefined);
   }
 
@@ -63,6 +68,8 @@ export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchas
       case 'pending':
         return 'pending';
       case 'revoked':
+        // StoreKit redelivers an unfinished refund, and can return it in place of a new purchase.
+        acknowledgePurchases();
         return 'none';
       case 'absent':
         return recordAbsence();

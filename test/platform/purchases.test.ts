@@ -210,6 +210,14 @@ describe('onChange', () => {
     expect(await subscribeToChanges()).toEqual(expectedStates);
   });
 
+  test('finishes a revoked transaction', async () => {
+    StoreBilling.queryEntitlement.mockResolvedValue('revoked');
+
+    await subscribeToChanges();
+
+    expect(StoreBilling.acknowledgePurchases).toHaveBeenCalledWith('maknun_premium');
+  });
+
   test('reports nothing on a store error', async () => {
     StoreBilling.queryEntitlement.mockRejectedValue(storeError);
 
