@@ -106,8 +106,12 @@ const config: ExpoConfig = {
     ],
     [
       'expo-build-properties',
-      // Gradle resolves this path from android/app. notifee's core library is published only here.
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        // An app built with the iOS 27 SDK does not launch without the UIScene life cycle.
+        ios: { enableSceneSupport: true },
+        // Gradle resolves this path from android/app. notifee's core library is published only here.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+      },
     ],
     ['./plugins/withDisguiseLabel', { defaultLabel: englishStrings.android.disguise_name }],
     [
@@ -123,6 +127,7 @@ const config: ExpoConfig = {
     './plugins/withAndroidResources',
     './plugins/withBackupRules',
     './plugins/withDebugInternetPermission',
+    './plugins/withKnownRegions',
   ],
 };
 

@@ -101,6 +101,12 @@ describe('icons and names', () => {
     expect(strings).toMatch(faceIdPattern);
   });
 
+  test('the Xcode project lists both languages', () => {
+    const { firstProject } = IOSConfig.XcodeUtils.getPbxproj(projectRoot).getFirstProject();
+
+    expect(firstProject.knownRegions).toEqual(expect.arrayContaining(['ar', 'en']));
+  });
+
   test('every alternate icon is compiled into the app', () => {
     const iconNames =
       getReleaseBuildSettings('Maknun').ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES;
@@ -137,6 +143,14 @@ describe('the widget extension', () => {
 });
 
 describe('build', () => {
+  test('the app adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+      expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+    ]);
+  });
+
   test('expo-sqlite is compiled with SQLCipher', () => {
     expect(JSON.parse(readText('Podfile.properties.json'))['expo.sqlite.useSQLCipher']).toBe(
       'true',
