@@ -1,10 +1,10 @@
 import type { Entry } from '@/domain/records';
-import { normalizeSearchText } from '@/domain/search';
 import { sanitizeText } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { saveMoodLog } from './moodLogs';
 import { ENTRY_COLUMNS, parseRow, type Row } from './rows';
+import { buildEntrySearchText } from './searchText';
 import { replaceTagLinks } from './tagLinks';
 import type { Transaction } from './write';
 
@@ -15,10 +15,6 @@ export async function findEntry(sql: SqlExecutor, id: string): Promise<Entry | n
     [id],
   );
   return row ? parseRow(row) : null;
-}
-
-export function buildEntrySearchText({ title, body }: Pick<Entry, 'title' | 'body'>): string {
-  return normalizeSearchText(`${title}\n${body}`);
 }
 
 /** Creates, updates or removes the mood log that `entry` owns, and resolves to its id. */
@@ -66,7 +62,7 @@ export async function saveEntry(transaction: Transaction, entry: Entry): Promise
     ],
   );
   await transaction.query(
-    `REPLACE INTO entry_search (entry_row_id, normalized_text)
+    `REPLACE INTO entry_search (entry_row_id, encoded_text)
      SELECT row_id, ? FROM entries WHERE id = ?`,
     [buildEntrySearchText({ title, body }), id],
   );

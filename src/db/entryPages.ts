@@ -6,6 +6,7 @@ import type { SqlExecutor, SqlValue } from '@/services/databaseFile';
 
 import type { Database } from './database';
 import { ENTRY_COLUMNS, ENTRY_SUMMARY_COLUMNS, parseRow, type EntrySummaryRow } from './rows';
+import { encodeSearchText } from './searchText';
 
 export const ENTRY_PAGE_SIZE = 30;
 
@@ -72,13 +73,11 @@ function buildMoodCondition(moodScores: MoodScore[]): Condition {
 }
 
 function buildSearchCondition(searchTerms: SearchTerms): Condition {
-  const groups = searchTerms.map((group) =>
-    group.map(() => `normalized_text LIKE ? ESCAPE '\\'`).join(' OR '),
-  );
+  const groups = searchTerms.map((group) => group.map(() => 'instr(encoded_text, ?)').join(' OR '));
   return {
     expression: `EXISTS (SELECT 1 FROM entry_search WHERE entry_row_id = entries.row_id
       AND (${groups.join(') AND (')}))`,
-    parameters: searchTerms.flat().map((term) => `%${term.replace(/[%_\\]/g, '\\$&')}%`),
+    parameters: searchTerms.flat().map(encodeSearchText),
   };
 }
 

@@ -75,7 +75,7 @@ const CREATE_SCHEMA = `
 
   CREATE TABLE entry_search (
     entry_row_id INTEGER PRIMARY KEY REFERENCES entries ON DELETE CASCADE,
-    normalized_text TEXT NOT NULL
+    encoded_text TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE gratitude_notes (

@@ -84,6 +84,7 @@ describe('search', () => {
     ['50%', 'saved 50% today'],
     ['a_b', 'a_b'],
     ['a\\b', 'a\\b'],
+    ['غيظ', 'كظمت الغيظ'],
   ])('finds %s in %s, and shows the text as written', async (query, body) => {
     await addEntries([{ body }]);
     expect(await listAllEntries({ query })).toMatchObject([{ preview: body }]);

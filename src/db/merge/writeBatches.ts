@@ -8,7 +8,7 @@ import { cleanTagName, normalizeTagName } from '@/domain/tags';
 import { isBlank } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { buildEntrySearchText } from '../entries';
+import { buildEntrySearchText } from '../searchText';
 import type { Transaction } from '../write';
 
 // Each statement takes a whole batch as one JSON array, because a statement is an asynchronous
@@ -121,7 +121,7 @@ async function copyDeletedAtToMoodLogs(sql: SqlExecutor, entries: ExportedEntry[
 
 async function writeSearchTexts(sql: SqlExecutor, entries: ExportedEntry[]): Promise<void> {
   await sql.query(
-    `REPLACE INTO entry_search (entry_row_id, normalized_text)
+    `REPLACE INTO entry_search (entry_row_id, encoded_text)
      SELECT (SELECT row_id FROM entries WHERE id = value ->> 0), value ->> 1 FROM json_each(?)`,
     [JSON.stringify(entries.map((entry) => [entry.id, buildEntrySearchText(entry)]))],
   );

@@ -1,4 +1,5 @@
 import { mergeRecords, planMerge } from '@/db/merge';
+import { encodeSearchText } from '@/db/searchText';
 
 import { openMergeDatabase } from './openMergeDatabase';
 import {
@@ -122,8 +123,8 @@ test('a replaced entry has only its new search text', async () => {
 
   await journal.merge({ entries: [buildEntry({ title: 'Eid', body: 'أَحْمَد', updatedAt: LATER })] });
 
-  const rows = await journal.read((sql) => sql.query('SELECT normalized_text FROM entry_search'));
-  expect(rows).toEqual([{ normalized_text: 'eid\nاحمد' }]);
+  const rows = await journal.read((sql) => sql.query('SELECT encoded_text FROM entry_search'));
+  expect(rows).toEqual([{ encoded_text: encodeSearchText('eid\nاحمد') }]);
 });
 
 test('a blank mood note is stored as no note', async () => {
