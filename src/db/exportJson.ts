@@ -22,7 +22,8 @@ export interface JsonPage {
 
 /** The SQL equivalent of `formatInstant`. A null column gives null. */
 function buildInstantExpression(column: string): string {
-  return `strftime('%Y-%m-%dT%H:%M:%fZ', ${column} / 1000.0, 'unixepoch')`;
+  // strftime takes twice as long.
+  return `replace(datetime(${column} / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z'`;
 }
 
 function buildObjectExpression<Exported>(fields: Record<keyof Exported, string>): string {
@@ -114,5 +115,7 @@ export async function readJsonPage(
      HAVING count(*) > 0`,
     [afterKey, pageSize],
   );
+  // An export reads each row once, and would otherwise fill the page cache with the journal.
+  await sql.execute('PRAGMA shrink_memory');
   return page ?? null;
 }

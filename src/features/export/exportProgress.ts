@@ -1,5 +1,8 @@
-/** Each step costs a render and a timer, which can wait for a whole frame on a phone. */
+/** Each step costs a render. */
 const PROGRESS_STEP_COUNT = 50;
+
+/** A timer can wait for a whole frame on a phone, which is longer than a page takes. */
+const YIELD_INTERVAL_MILLISECONDS = 100;
 
 export interface ProgressOptions {
   /** Aborting it rejects the export with an `ExportCancelledError`. */
@@ -22,6 +25,7 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
 export function createProgressReporter(totalCount: number, options: ProgressOptions) {
   let completedCount = 0;
   let reportedStep = -1;
+  let nextYieldTime = 0;
 
   return async function reportPage(recordCount: number): Promise<void> {
     completedCount += recordCount;
@@ -30,8 +34,11 @@ export function createProgressReporter(totalCount: number, options: ProgressOpti
     if (step > reportedStep) {
       reportedStep = step;
       options.onProgress?.(fraction);
+    }
+    if (performance.now() >= nextYieldTime) {
       // File writes are synchronous, so a timer lets React render and Cancel run.
       await new Promise((resolve) => setTimeout(resolve, 0));
+      nextYieldTime = performance.now() + YIELD_INTERVAL_MILLISECONDS;
     }
     throwIfCancelled(options.signal);
   };
