@@ -6,12 +6,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 import { listDayRecords } from './dayRecords';
 
 async function findEarliestActiveDay(sql: SqlExecutor): Promise<DayKey | null> {
-  const [row] = await sql.query<{ day: DayKey | null }>(
-    `SELECT min(day) AS day FROM (
-       SELECT min(day) AS day FROM entries WHERE deleted_at IS NULL
-       UNION ALL SELECT min(day) FROM mood_logs WHERE deleted_at IS NULL
-       UNION ALL SELECT min(day) FROM gratitude_notes)`,
-  );
+  const [row] = await sql.query<{ day: DayKey | null }>('SELECT min(day) AS day FROM active_days');
   return row?.day ?? null;
 }
 

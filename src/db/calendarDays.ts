@@ -10,11 +10,8 @@ export interface CalendarDay {
 /** Lists the days in `range` that have a record, ascending. */
 export function listCalendarDays(sql: SqlExecutor, range: DayRange): Promise<CalendarDay[]> {
   return sql.query<CalendarDay>(
-    `SELECT day, avg(score) AS meanScore FROM (
-       SELECT day, score FROM mood_logs WHERE deleted_at IS NULL
-       UNION ALL SELECT day, NULL FROM entries WHERE deleted_at IS NULL
-       UNION ALL SELECT day, NULL FROM gratitude_notes)
-     WHERE day BETWEEN ? AND ? GROUP BY day ORDER BY day`,
+    `SELECT day, CAST(score_sum AS REAL) / nullif(mood_log_count, 0) AS meanScore
+     FROM active_days WHERE day BETWEEN ? AND ? ORDER BY day`,
     [range.firstDay, range.lastDay],
   );
 }

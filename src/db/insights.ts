@@ -44,9 +44,8 @@ function listTrendPoints(sql: SqlExecutor, axis: TrendAxis): Promise<TrendPoint[
   // Means are in tenths, so that rounding to 1 decimal place is exact.
   return sql.query<TrendPoint>(
     `SELECT ? - CAST((julianday(?) - julianday(day)) / ? AS INTEGER) AS bucketIndex,
-       round(avg(daily_mean_tenths)) / 10 AS meanScore
-     FROM (SELECT day, round(10.0 * sum(score) / count(*)) AS daily_mean_tenths
-           FROM mood_logs WHERE ${IS_IN_RANGE} GROUP BY day)
+       round(avg(round(10.0 * score_sum / mood_log_count))) / 10 AS meanScore
+     FROM active_days WHERE mood_log_count > 0 AND day BETWEEN ? AND ?
      GROUP BY bucketIndex ORDER BY bucketIndex`,
     [bucketCount - 1, range.lastDay, bucketDayCount, range.firstDay, range.lastDay],
   );
@@ -91,7 +90,8 @@ export async function listTagImpacts(
     [range.firstDay, range.lastDay],
   );
   const [total] = await sql.query<ScoreTotal>(
-    `SELECT count(*) AS logCount, sum(score) AS scoreSum FROM mood_logs WHERE ${IS_IN_RANGE}`,
+    `SELECT total(mood_log_count) AS logCount, total(score_sum) AS scoreSum
+     FROM active_days WHERE day BETWEEN ? AND ?`,
     [range.firstDay, range.lastDay],
   );
   return total ? calculateTagImpacts(tagTotals, total) : [];

@@ -101,6 +101,10 @@ const CREATE_SCHEMA = `
     longest_length INTEGER NOT NULL,
     last_active_day TEXT
   ) STRICT;
+  CREATE TRIGGER active_days_after_insert AFTER INSERT ON active_days
+    BEGIN DELETE FROM streak_cache; END;
+  CREATE TRIGGER active_days_after_delete AFTER DELETE ON active_days
+    BEGIN DELETE FROM streak_cache; END;
 `;
 
 /** Builds the triggers that keep `active_days` equal to the totals of the live rows of `table`. */

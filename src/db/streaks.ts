@@ -22,7 +22,18 @@ async function calculateStreakSummary(sql: SqlExecutor, today: DayKey): Promise<
   return { ...calculateStreak(activeDays, today), lastActiveDay: activeDays.at(-1) ?? null };
 }
 
+/** A trigger empties the cache whenever a day becomes active or inactive. */
+async function findCachedSummary(sql: SqlExecutor, today: DayKey): Promise<StreakSummary | null> {
+  const [cachedSummary] = await sql.query<StreakSummary>(
+    `SELECT current_length AS current, longest_length AS longest, last_active_day AS lastActiveDay
+     FROM streak_cache WHERE calculated_on_day = ?`,
+    [today],
+  );
+  return cachedSummary ?? null;
+}
+
 export async function refreshStreakCache(sql: SqlExecutor, today: DayKey): Promise<void> {
+  if (await findCachedSummary(sql, today)) return;
   const { current, longest, lastActiveDay } = await calculateStreakSummary(sql, today);
   await sql.query(
     `REPLACE INTO streak_cache
@@ -33,10 +44,5 @@ export async function refreshStreakCache(sql: SqlExecutor, today: DayKey): Promi
 }
 
 export async function getStreakSummary(sql: SqlExecutor, today: DayKey): Promise<StreakSummary> {
-  const [cachedSummary] = await sql.query<StreakSummary>(
-    `SELECT current_length AS current, longest_length AS longest, last_active_day AS lastActiveDay
-     FROM streak_cache WHERE calculated_on_day = ?`,
-    [today],
-  );
-  return cachedSummary ?? calculateStreakSummary(sql, today);
+  return (await findCachedSummary(sql, today)) ?? calculateStreakSummary(sql, today);
 }

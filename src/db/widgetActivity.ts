@@ -1,7 +1,8 @@
-import { addDays, type DayKey, type DayRange } from '@/domain/day';
+import type { DayKey, DayRange } from '@/domain/day';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { getStreakSummary, listActiveDays, type StreakSummary } from './streaks';
+import { listCalendarDays } from './calendarDays';
+import { getStreakSummary, type StreakSummary } from './streaks';
 
 /** All that the widgets learn from the journal. It has no text column. */
 export interface WidgetActivity {
@@ -14,15 +15,14 @@ export interface WidgetActivity {
 
 export async function getWidgetActivity(
   sql: SqlExecutor,
-  { firstDay, lastDay }: DayRange,
+  range: DayRange,
 ): Promise<WidgetActivity> {
+  const calendarDays = await listCalendarDays(sql, range);
   return {
-    streak: await getStreakSummary(sql, firstDay),
-    laterActiveDays: await listActiveDays(sql, { firstDay: addDays(firstDay, 1), lastDay }),
-    dailyMoods: await sql.query(
-      `SELECT day, avg(score) AS meanScore FROM mood_logs
-       WHERE deleted_at IS NULL AND day BETWEEN ? AND ? GROUP BY day`,
-      [firstDay, lastDay],
+    streak: await getStreakSummary(sql, range.firstDay),
+    laterActiveDays: calendarDays.map(({ day }) => day).filter((day) => day > range.firstDay),
+    dailyMoods: calendarDays.flatMap(({ day, meanScore }) =>
+      meanScore === null ? [] : { day, meanScore },
     ),
   };
 }

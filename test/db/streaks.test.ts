@@ -1,6 +1,6 @@
 import { restoreRecord, softDeleteRecord } from '@/db/deletion';
 import { saveGratitudeNote } from '@/db/gratitude';
-import { logMood } from '@/db/moodLogs';
+import { logMood, saveMoodLog } from '@/db/moodLogs';
 import { getStreakSummary } from '@/db/streaks';
 
 import { addEntry, addMoodLog } from '../support/records';
@@ -91,4 +91,14 @@ test('a day without 00:00 does not break the streak in Cairo', async () => {
   }
 
   expect((await getStreak('2025-04-26')).current).toBe(3);
+});
+
+test('moving the only record of a day to an active day shortens the run', async () => {
+  const { write, getStreak, moodLogs } = await openWithMoodLogs(['2027-02-11', TODAY]);
+
+  await write((transaction) =>
+    saveMoodLog(transaction, { ...moodLogs[0], moment: moodLogs[1].moment }),
+  );
+
+  expect((await getStreak()).current).toBe(1);
 });
