@@ -1,4 +1,6 @@
-import { countDaysBetween, type DayKey } from './day';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { countDaysBetween, getUtcMidnight, type DayKey } from './day';
 
 export interface Streak {
   current: number;
@@ -15,13 +17,15 @@ export function calculateStreak(activeDays: DayKey[], today: DayKey): Streak {
   let longest = 0;
   let runLength = 0;
   let previousDay: DayKey | null = null;
+  let previousMidnight = -Infinity;
 
   for (const day of activeDays) {
     if (day > today) break;
-    const isConsecutive = previousDay !== null && countDaysBetween(previousDay, day) === 1;
-    runLength = isConsecutive ? runLength + 1 : 1;
+    const midnight = getUtcMidnight(day);
+    runLength = midnight - previousMidnight === millisecondsInDay ? runLength + 1 : 1;
     longest = Math.max(longest, runLength);
     previousDay = day;
+    previousMidnight = midnight;
   }
 
   const current = previousDay !== null && isStreakCurrent(previousDay, today) ? runLength : 0;
