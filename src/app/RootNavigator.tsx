@@ -49,7 +49,12 @@ function Screens() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen
+        name="EntryEditor"
+        component={EntryEditorScreen}
+        // Otherwise a second tap on another entry would change the parameters of the open editor.
+        getId={({ params }) => params.entryId ?? 'new'}
+      />
       <Stack.Screen name="Gratitude" component={GratitudeScreen} />
       <Stack.Screen name="OnThisDay" component={OnThisDayScreen} />
       <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />

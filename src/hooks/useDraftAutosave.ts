@@ -51,7 +51,7 @@ export function useDraftAutosave(key: string, getDraft: () => object | null): Dr
 
   async function clear() {
     isClearedRef.current = true;
-    // A draft that outlives its save is harmless: it holds the saved content and is offered again.
+    // The save has committed, so this must not fail it. A remaining draft is only offered again.
     await drafts.remove(key).catch(() => undefined);
   }
 

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/Screen';
+import { showToast } from '@/components/toast';
 import { findEntry } from '@/db/entries';
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay } from '@/domain/moment';
@@ -47,12 +48,19 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>) {
     async queryFn() {
       const draft = await loadEntryDraft(drafts, draftKey);
       if (entryId === undefined) {
-        return { savedEntry: null, initialEntry: draft ?? createBlankEntry(services, day) };
+        // A kill just after a save leaves its draft. A new id keeps that from replacing the entry.
+        const blankEntry = createBlankEntry(services, day);
+        return { savedEntry: null, initialEntry: { ...(draft ?? blankEntry), id: blankEntry.id } };
       }
       const savedEntry = await database.read((sql) => findEntry(sql, entryId));
       return { savedEntry, initialEntry: draft ?? savedEntry };
     },
   });
+
+  const openedDay = query.data?.initialEntry?.moment.day;
+  useEffect(() => {
+    if (day && openedDay && openedDay !== day) showToast({ message: t('editor.draftOpened') });
+  }, [day, openedDay, t]);
 
   const title = t(entryId === undefined ? 'editor.newEntry' : 'editor.entry');
   if (query.data?.initialEntry) {

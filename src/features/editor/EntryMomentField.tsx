@@ -8,7 +8,7 @@ import { DateTimePrompt } from '@/components/DateTimePrompt';
 import { Icon } from '@/components/Icon';
 import { showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
-import type { DayKey } from '@/domain/day';
+import { MIN_DAY, type DayKey } from '@/domain/day';
 import { getTimeOfDay, type TimeOfDay } from '@/domain/moment';
 import type { Entry } from '@/domain/records';
 import { useToday } from '@/hooks/useClock';
@@ -34,6 +34,7 @@ export function EntryMomentField({ store }: { store: StoreApi<Entry> }) {
   function changeDay(day: DayKey) {
     const now = getCurrentMoment(clock);
     if (day > now.day) return refuseFutureMoment();
+    if (day < MIN_DAY) return showToast({ message: t('editor.tooEarly'), isError: true });
     // Moving an evening entry to this morning's date keeps it out of the future.
     const nextMoment = resolveLocalTime(clock, day, time);
     store.setState({ moment: nextMoment.timestamp > now.timestamp ? now : nextMoment });

@@ -7,6 +7,7 @@ import {
   enterPasscode,
   flushPendingWork,
   openApp,
+  openTab,
   press,
   restartApp,
   setAppStatus,
@@ -55,6 +56,18 @@ describe('saving', () => {
     const row = screen.getByRole('button', { name: 'Evening' });
     expect(row).toHaveTextContent(/A long walk.*Family.*7:40 PM/);
     expect(within(row).getByLabelText('Great')).toBeVisible();
+  });
+
+  test('a tag name that is typed but not added is kept by Done', async () => {
+    await openApp();
+    await press('Write');
+    await press('Tags');
+    await press('New tag');
+    await typeText('Tag name', 'Swim');
+
+    await press('Done');
+
+    expect(screen.getByRole('button', { name: 'Swim' })).toBeVisible();
   });
 
   test('updates an existing entry in place', async () => {
@@ -154,6 +167,16 @@ describe('date and time', () => {
     expect(screen.getByText('7:40 PM')).toBeVisible();
   });
 
+  test('a date that an export could not restore is refused', async () => {
+    await openApp();
+    await press('Write');
+
+    await pickValue(/Change date/, 'Date', '1899-12-31');
+
+    expect(screen.getByText('The earliest date is 1 January 1900.')).toBeOnTheScreen();
+    expect(screen.getByText('12 February 2027')).toBeVisible();
+  });
+
   test('a dismissed picker applies nothing', async () => {
     await openApp();
     await press('Write');
@@ -206,6 +229,34 @@ describe('drafts', () => {
 
     expect(device.draftStorage.items.size).toBe(0);
     expect(screen.queryByText('Continue your draft')).toBeNull();
+  });
+
+  test('a draft that outlived its save cannot replace the saved entry', async () => {
+    const { device, storageCalls } = await openInterceptedApp();
+    await startEntry('First');
+    await advanceTime(5_000);
+    storageCalls.failCalls(/draftStorage.removeItem/);
+    await press('Save');
+
+    await startEntry('Second');
+    await press('Save');
+
+    const previews = (await listStoredItems(device)).map((item) => item.preview);
+    expect(previews.sort()).toEqual(['First', 'Second']);
+  });
+
+  test('writing on a day says so when it opens the draft of another day', async () => {
+    const device = await openApp();
+    await startEntry('Unfinished');
+    await advanceTime(5_000);
+    device.clock.sleep(2 * 86_400_000);
+    await restartAndUnlock(device);
+    await openTab('Journal');
+    await press('Calendar', 'radio');
+
+    await press('Write on this day');
+
+    expect(screen.getByText(/This is your draft from another day/)).toBeOnTheScreen();
   });
 
   test('a failed draft write is shown, and retried', async () => {
