@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { classifyStorageError } from '@/domain/storageFailure';
+import { useIsLocked } from '@/hooks/JournalContext';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -23,6 +24,11 @@ interface ToastOptions {
 
 function Toast({ message, isError = false, action }: ToastOptions) {
   const { colors } = useTheme();
+  const isLocked = useIsLocked();
+
+  function announceMessage() {
+    if (!isLocked) AccessibilityInfo.announceForAccessibility(message);
+  }
 
   function runAction() {
     dismissToasts();
@@ -32,7 +38,7 @@ function Toast({ message, isError = false, action }: ToastOptions) {
   return (
     <View
       role="alert"
-      onLayout={() => AccessibilityInfo.announceForAccessibility(message)}
+      onLayout={announceMessage}
       className="mx-4 min-h-14 flex-row items-center gap-3 rounded-button border border-border bg-surface px-3 py-1.5"
       style={{ boxShadow: `0 8px 24px ${colors.skyShade}` }}
     >

@@ -21,6 +21,7 @@ export function useShareFile(file: ExportFile): () => void {
   const hasOpenedRef = useRef(false);
 
   const shareFile = useSingleFlight(async () => {
+    if (!canShare) return;
     try {
       await exportFiles.share(file.uri, MIME_TYPES[file.format]);
     } catch {

@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Mark } from '@/components/Mark';
 import { dismissToasts } from '@/components/toast';
@@ -10,6 +10,13 @@ import { useSettings } from '@/hooks/useSettings';
 
 import { LockScreen } from './LockScreen';
 import { useSession } from './SessionProvider';
+
+const HIDDEN_STYLE: ViewStyle = {
+  opacity: 0,
+  pointerEvents: 'none',
+  // A hardware keyboard can focus a transparent view on Android. On iOS, `none` destroys the views.
+  display: Platform.OS === 'android' ? 'none' : 'flex',
+};
 
 /** Stays mounted and is not animated, so it is drawn before the system takes its snapshot. */
 function AppSwitcherCover({ isVisible }: { isVisible: boolean }) {
@@ -48,7 +55,7 @@ export function LockGate({ children }: { children: ReactNode }) {
       <View
         aria-hidden={isLocked}
         collapsable={false}
-        style={{ flex: 1, opacity: isLocked ? 0 : 1, pointerEvents: isLocked ? 'none' : 'auto' }}
+        style={[{ flex: 1 }, isLocked && HIDDEN_STYLE]}
       >
         {children}
       </View>

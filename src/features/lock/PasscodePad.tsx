@@ -41,14 +41,13 @@ export function PasscodePad(props: PasscodePadProps) {
   async function appendDigit(digit: number) {
     if (isSubmitting) return;
     const nextPasscode = `${passcode}${digit}`;
-    haptics.play('selection');
     setPasscode(nextPasscode);
-    if (nextPasscode.length < PASSCODE_LENGTH) return;
+    if (nextPasscode.length < PASSCODE_LENGTH) return haptics.play('selection');
 
     const isAccepted = await onSubmit(nextPasscode);
     setPasscode('');
+    haptics.play(isAccepted ? 'success' : 'warning');
     if (isAccepted) return;
-    haptics.play('warning');
     const steps = SHAKE_OFFSETS.map((offset) =>
       withTiming(offset, { duration: SHAKE_STEP_MILLISECONDS }),
     );

@@ -18,7 +18,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const [session] = useState(() => createSession(services));
 
   useEffect(() => {
-    void session.start();
+    void session.startSession();
     const unsubscribe = services.appState.subscribe(session.handleAppStatus);
     // Android mounts the app again in the same process when it recreates the activity.
     return () => {

@@ -38,7 +38,11 @@ function StorageError({
           title={t(`storage.${failure}.title`)}
           message={t(`storage.${failure}.message`)}
         >
-          <Button label={t('common.retry')} icon="refresh" onPress={() => void session.start()} />
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            onPress={() => void session.startSession()}
+          />
           {!RECOVERABLE_FAILURES.includes(failure) && (
             <Button label={t('lock.reset.title')} variant="plain" onPress={resetSheet.open} />
           )}

@@ -18,7 +18,6 @@ const lockoutRecordSchema: ZodType<LockoutRecord> = z.object({
   startUptimeMilliseconds: z.number(),
 });
 
-export type EncryptionKeys = z.infer<typeof encryptionKeysSchema>;
 export type PasscodeRecord = z.infer<typeof passcodeRecordSchema>;
 
 function createSecret<Value>(storage: KeyValueStorage, key: string, schema: ZodType<Value>) {

@@ -44,7 +44,7 @@ export function createSession(services: Services) {
     if ('journal' in state) setState({ status, journal: state.journal });
   }
 
-  async function start(): Promise<void> {
+  async function startSession(): Promise<void> {
     setState({ status: 'loading' });
     try {
       await deleteTemporaryFiles(services);
@@ -101,7 +101,7 @@ export function createSession(services: Services) {
     if ('journal' in state) await state.journal.database.close();
   }
 
-  /** Deleting the database is the commit point. `start` then erases everything else. */
+  /** Deleting the database is the commit point. `startSession` then erases everything else. */
   async function eraseAllData(): Promise<void> {
     try {
       await closeJournal();
@@ -110,13 +110,13 @@ export function createSession(services: Services) {
       setState({ status: 'storageError', failure: 'resetFailed' });
       return;
     }
-    await start();
+    await startSession();
   }
 
   return {
     store,
     passcodeGuard,
-    start,
+    startSession,
     completeOnboarding,
     handleAppStatus,
     closeJournal,

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 
 import {
   createOnboardedDevice,
@@ -237,6 +237,18 @@ describe('while locked', () => {
     await setAppStatus(device, 'background');
 
     expect(dismissSpy).toHaveBeenCalled();
+  });
+
+  testOnAndroid('a hardware keyboard cannot focus the content', async () => {
+    await launchApp(await createOnboardedDevice());
+
+    const ancestors = [];
+    const tab = screen.getByRole('tab', { name: 'Today', includeHiddenElements: true });
+    for (let node = tab; node; node = node.parent) ancestors.push(node);
+
+    expect(ancestors.map((node) => StyleSheet.flatten(node.props.style)?.display)).toContain(
+      'none',
+    );
   });
 
   testOnAndroid('the back button leaves the app and does not reach the hidden screen', async () => {
