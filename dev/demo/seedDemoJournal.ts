@@ -4,7 +4,7 @@ import { saveMoodLog } from '@/db/moodLogs';
 import { listTags } from '@/db/tags';
 import type { Transaction } from '@/db/write';
 import { addDays } from '@/domain/day';
-import { createMomentAt } from '@/domain/moment';
+import { createMomentAt, type Moment, type TimeOfDay } from '@/domain/moment';
 import { roundMoodScore } from '@/domain/records';
 import type { Language } from '@/domain/settings';
 
@@ -23,53 +23,53 @@ function getCyclicItem<Item>(items: Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
+function createPastMoment({ now }: Transaction, dayOffset: number, time: TimeOfDay): Moment {
+  const moment = createMomentAt(addDays(now.day, -dayOffset), time, now.utcOffsetMinutes);
+  return moment.timestamp < now.timestamp ? moment : now;
+}
+
+async function seedMoodLogs(transaction: Transaction, tagIds: string[], dayOffset: number) {
+  const isRecentPastDay = dayOffset > 0 && dayOffset < DENSE_DAY_COUNT;
+  const times = isRecentPastDay ? ['08:10', '13:15', '21:30'] : ['13:15'];
+  const dayScore = 3.6 + Math.sin(dayOffset / 2.6 + 1) * 0.6 + Math.sin(dayOffset / 40) * 0.4;
+
+  for (const [timeIndex, time] of times.entries()) {
+    const tagIndex = dayOffset + Math.floor(dayOffset / 6) + timeIndex * 3;
+    await saveMoodLog(transaction, {
+      id: transaction.createId(),
+      moment: createPastMoment(transaction, dayOffset, time),
+      score: roundMoodScore(dayScore + getCyclicItem(TAG_EFFECTS, tagIndex)),
+      tagIds: [getCyclicItem(tagIds, tagIndex)],
+      note: null,
+    });
+  }
+}
+
 /** Writes three years of records that end today: daily for the last months, then weekly. */
 export async function seedDemoJournal(transaction: Transaction, language: Language): Promise<void> {
-  const tags = await listTags(transaction);
-  const getTagId = (tagIndex: number) => getCyclicItem(tags, tagIndex).id;
+  const tagIds = (await listTags(transaction)).map((tag) => tag.id);
 
   for (let dayOffset = DAY_COUNT; dayOffset >= 0; dayOffset -= 1) {
     const isAnniversary = ANNIVERSARY_DAY_OFFSETS.includes(dayOffset);
-    const isActive = dayOffset < DENSE_DAY_COUNT ? dayOffset % 19 !== 12 : dayOffset % 6 === 0;
+    const isRecent = dayOffset < DENSE_DAY_COUNT;
+    const isActive = isRecent ? dayOffset % 19 !== 12 : dayOffset % 6 === 0;
     if (!isActive && !isAnniversary) continue;
 
-    const day = addDays(transaction.now.day, -dayOffset);
-    const getMoment = (time: string) => {
-      const moment = createMomentAt(day, time, transaction.now.utcOffsetMinutes);
-      return moment.timestamp < transaction.now.timestamp ? moment : transaction.now;
-    };
-
-    const tagIndex = dayOffset + Math.floor(dayOffset / 6);
-    await saveMoodLog(transaction, {
-      id: transaction.createId(),
-      moment: getMoment('13:15'),
-      score: roundMoodScore(
-        3.7 + Math.sin(dayOffset / 3 + 1) * 0.7 + getCyclicItem(TAG_EFFECTS, tagIndex),
-      ),
-      tagIds: [getTagId(tagIndex)],
-      note: null,
-    });
-    if (
-      isAnniversary ||
-      (dayOffset < DENSE_DAY_COUNT ? dayOffset % 2 === 0 : dayOffset % 24 === 0)
-    ) {
-      const { tagIndexes, ...content } = getCyclicItem(
-        DEMO_ENTRIES[language],
-        Math.floor(dayOffset / 2),
-      );
-      const tagIds = tagIndexes.map(getTagId);
+    await seedMoodLogs(transaction, tagIds, dayOffset);
+    const moment = createPastMoment(transaction, dayOffset, '19:40');
+    if (isAnniversary || dayOffset % (isRecent ? 2 : 24) === 0) {
+      const entryIndex = Math.floor(dayOffset / 2);
+      const { tagIndexes, ...content } = getCyclicItem(DEMO_ENTRIES[language], entryIndex);
       await saveEntry(transaction, {
-        id: transaction.createId(),
-        moment: getMoment('19:40'),
-        tagIds,
         ...content,
+        id: transaction.createId(),
+        moment,
+        tagIds: tagIndexes.map((tagIndex) => getCyclicItem(tagIds, tagIndex)),
       });
     }
     if (dayOffset % 5 === 0) {
-      await saveGratitudeNote(transaction, {
-        day,
-        items: getCyclicItem(DEMO_GRATITUDE[language], dayOffset),
-      });
+      const items = getCyclicItem(DEMO_GRATITUDE[language], dayOffset);
+      await saveGratitudeNote(transaction, { day: moment.day, items });
     }
   }
 }

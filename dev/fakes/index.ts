@@ -13,15 +13,14 @@ import { createFakePurchases } from './purchases';
 import { createFakeReminders } from './reminders';
 import { createMemoryStorage } from './storage';
 import { createFakeWidgetStore } from './widgetStore';
-
-export type FakeServices = ReturnType<typeof createFakeServices>;
+import { version } from '../../package.json';
 
 /** Every service except the database file and cryptography, which are real on each host. */
 export function createFakeServices() {
   return {
     appIcons: createFakeAppIcons(),
     appShell: {
-      version: '0.0.0',
+      version,
       hideSplashScreen: () => undefined,
       protectAppSwitcher: async () => undefined,
     },

@@ -47,3 +47,8 @@ textarea {
   border-radius: 8px;
   background: white;
 }
+
+/* Expo's reload badge would appear in screenshots. */
+.__expo_fast_refresh {
+  display: none !important;
+}
