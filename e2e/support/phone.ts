@@ -8,7 +8,7 @@ import { localizeDigits } from '@/i18n/numbers';
 const DEFAULT_NOW = '2027-02-12T21:41:00+03:00';
 const TIMEOUT_MILLISECONDS = 90_000;
 
-export const PHONE_SIZES = {
+const PHONE_SIZES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },

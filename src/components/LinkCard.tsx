@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconBadge, type Tone } from './IconBadge';
+import { UserText } from './UserText';
 
 interface LinkCardProps {
   icon: IconName;
@@ -22,9 +23,7 @@ export function LinkCard({ icon, tone, title, description, detail, onPress }: Li
       <IconBadge icon={icon} tone={tone} />
       <View className="flex-1">
         <AppText variant="headline">{title}</AppText>
-        <AppText variant="caption" color="textSubtle" numberOfLines={1}>
-          {description}
-        </AppText>
+        <UserText variant="caption" color="textSubtle" numberOfLines={1} text={description} />
       </View>
       {detail ? (
         <AppText variant="caption" color="textSubtle">

@@ -6,7 +6,7 @@ import { useServices } from '@/services/ServicesContext';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { DividedList } from './DividedList';
-import { Icon } from './Icon';
+import { RadioIndicator } from './RadioIndicator';
 import { Sheet, SheetBody } from './Sheet';
 import { Touchable } from './Touchable';
 
@@ -60,11 +60,7 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
                       </AppText>
                     ) : null}
                   </View>
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={24}
-                    color={isSelected ? 'primary' : 'textSubtle'}
-                  />
+                  <RadioIndicator isSelected={isSelected} />
                 </Touchable>
               );
             })}

@@ -9,7 +9,7 @@ import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   title: string;
   /** A control at the end edge of the header. */
   action?: ReactNode;
@@ -17,7 +17,7 @@ interface ScreenProps {
 }
 
 /** A tab's screen, under a large title. */
-export function TabScreen({ title, action, children }: ScreenProps) {
+export function TabScreen({ title, action, children }: ScreenLayoutProps) {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
@@ -43,7 +43,7 @@ export function StackScreen({
   action,
   isEditor = false,
   children,
-}: ScreenProps & { isEditor?: boolean }) {
+}: ScreenLayoutProps & { isEditor?: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();

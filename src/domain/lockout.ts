@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
-export const FIRST_LOCKOUT_ATTEMPT_COUNT = 5;
+const FIRST_LOCKOUT_ATTEMPT_COUNT = 5;
 const FIRST_LOCKOUT_SECONDS = 30;
 const MAX_LOCKOUT_SECONDS = 15 * 60;
 

@@ -15,7 +15,7 @@ const DEFINITE_ARTICLE = /^[اٱ]ل(?=..)/;
 /** Without its article this word would be له, which matches unrelated text. */
 const NAME_OF_GOD = 'الله';
 
-export function convertToAsciiDigits(text: string): string {
+function convertToAsciiDigits(text: string): string {
   // The Arabic-Indic (U+0660) and Eastern Arabic-Indic (U+06F0) blocks both start at a multiple of 16.
   return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }

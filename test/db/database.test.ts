@@ -5,9 +5,9 @@ import { MIGRATIONS } from '@/db/migrations';
 import { createTag, listTags } from '@/db/tags';
 import { classifyStorageError } from '@/domain/storageFailure';
 
+import { addEntry } from '../support/records';
 import { createSqlCipherFile } from '../support/sqlCipherFile';
 import { createTemporaryPath } from '../support/temporaryFiles';
-import { addEntry } from '../support/records';
 import { openTestDatabase, TEST_KEY_HEX } from '../support/testDatabase';
 
 async function createDatabaseFile(statements = '') {

@@ -18,7 +18,7 @@ export async function flushPendingWork(): Promise<void> {
 }
 
 /** Resolves `promise`, which may wait for fake timers. */
-export async function resolveWithTimers<Result>(promise: Promise<Result>): Promise<Result> {
+async function resolveWithTimers<Result>(promise: Promise<Result>): Promise<Result> {
   let isSettled = false;
   const result = promise.finally(() => (isSettled = true));
   result.catch(() => undefined);

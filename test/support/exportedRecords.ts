@@ -8,7 +8,7 @@ import type {
 } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-export const EARLIER = '2026-05-01T09:00:00.000Z';
+const EARLIER = '2026-05-01T09:00:00.000Z';
 export const LATER = '2026-06-01T09:00:00.000Z';
 const DAY = '2026-05-01';
 const COMMON_FIELDS = { utcOffsetMinutes: 180, tagIds: [], updatedAt: EARLIER, deletedAt: null };

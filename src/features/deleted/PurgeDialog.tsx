@@ -9,7 +9,7 @@ export type PurgeTarget = RecordReference | { type: 'all' };
 
 export function PurgeDialog({ dialog }: { dialog: OverlayState<PurgeTarget> }) {
   const { t } = useTranslation();
-  const purging = useDatabaseMutation((transaction, target: PurgeTarget) =>
+  const purgeMutation = useDatabaseMutation((transaction, target: PurgeTarget) =>
     target.type === 'all' ? purgeAllDeletedRecords(transaction) : purgeRecord(transaction, target),
   );
   const target = dialog.value;
@@ -26,7 +26,7 @@ export function PurgeDialog({ dialog }: { dialog: OverlayState<PurgeTarget> }) {
       isDestructive
       onConfirm={() => {
         dialog.close();
-        purging.mutate(target);
+        purgeMutation.mutate(target);
       }}
     />
   );

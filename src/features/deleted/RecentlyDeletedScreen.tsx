@@ -25,11 +25,11 @@ interface DeletedRecordListProps {
 
 function DeletedRecordList({ records, onPurge }: DeletedRecordListProps) {
   const { t } = useTranslation();
-  const restoration = useDatabaseMutation(restoreRecord);
+  const restoreMutation = useDatabaseMutation(restoreRecord);
   const explanation = t('deleted.explanation', { dayCount: RETENTION_DAY_COUNT });
 
-  const restore = useSingleFlight(async (record: DeletedRecord) => {
-    await restoration.mutateAsync(record);
+  const restoreDeletedRecord = useSingleFlight(async (record: DeletedRecord) => {
+    await restoreMutation.mutateAsync(record);
     showToast({ message: t(`deleted.restoredToast.${record.type}`) });
   });
 
@@ -49,7 +49,7 @@ function DeletedRecordList({ records, onPurge }: DeletedRecordListProps) {
       renderItem={({ item }) => (
         <DeletedRecordCard
           record={item}
-          onRestore={() => restore(item)}
+          onRestore={() => restoreDeletedRecord(item)}
           onPurge={() => onPurge(item)}
         />
       )}

@@ -7,14 +7,14 @@ import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 /** Returns the function that moves a record to Recently deleted and offers Undo in a toast. */
 export function useDeleteRecord(): (record: RecordReference) => Promise<void> {
   const { t } = useTranslation();
-  const deletion = useDatabaseMutation(softDeleteRecord);
-  const restoration = useDatabaseMutation(restoreRecord);
+  const deleteMutation = useDatabaseMutation(softDeleteRecord);
+  const restoreMutation = useDatabaseMutation(restoreRecord);
 
   return async (record) => {
-    await deletion.mutateAsync(record);
+    await deleteMutation.mutateAsync(record);
     showToast({
       message: t(`deleted.toast.${record.type}`),
-      action: { label: t('common.undo'), onPress: () => restoration.mutate(record) },
+      action: { label: t('common.undo'), onPress: () => restoreMutation.mutate(record) },
     });
   };
 }

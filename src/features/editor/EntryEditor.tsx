@@ -39,7 +39,7 @@ export function EntryEditor({ title, draftKey, initialEntry, savedEntry }: Entry
   const [store] = useState(() => createStore<Entry>(() => initialEntry));
   const hasChanges = useStore(store, (entry) => hasEntryChanges(entry, savedEntry));
   const canSave = useStore(store, canSaveEntry);
-  const saving = useDatabaseMutation(saveEntry);
+  const saveMutation = useDatabaseMutation(saveEntry);
   const deleteRecord = useDeleteRecord();
 
   const autosave = useDraftAutosave(draftKey, () =>
@@ -62,7 +62,7 @@ export function EntryEditor({ title, draftKey, initialEntry, savedEntry }: Entry
             label={t('common.save')}
             size="small"
             disabled={!canSave}
-            onPress={() => finishAfter(() => saving.mutateAsync(store.getState()))}
+            onPress={() => finishAfter(() => saveMutation.mutateAsync(store.getState()))}
           />
         </>
       }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,9 +10,10 @@ import { DraftIndicator } from '@/components/DraftIndicator';
 import { Sheet, SheetBody } from '@/components/Sheet';
 import type { Entry } from '@/domain/records';
 import { MoodSelector } from '@/features/mood';
-import { TagPicker } from '@/features/tags';
+import { TagPicker, type TagPickerHandle } from '@/features/tags';
 import type { DraftStatus } from '@/hooks/useDraftAutosave';
 import { useOverlayState } from '@/hooks/useOverlayState';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTagsById } from '@/hooks/useTags';
 
 import { BodyCounter } from './EntryTextFields';
@@ -28,6 +30,12 @@ export function EntryToolbar({ store, draftStatus }: EntryToolbarProps) {
   const tagIds = useStore(store, (entry) => entry.tagIds);
   const tags = useTagsById(tagIds);
   const tagSheet = useOverlayState();
+  const tagPickerRef = useRef<TagPickerHandle>(null);
+
+  const closeTagSheet = useSingleFlight(async () => {
+    await tagPickerRef.current?.submitNewTag();
+    tagSheet.close();
+  });
 
   return (
     <View
@@ -61,12 +69,13 @@ export function EntryToolbar({ store, draftStatus }: EntryToolbarProps) {
           />
         ))}
       </ScrollView>
-      <Sheet isOpen={tagSheet.isOpen} onClose={tagSheet.close}>
+      <Sheet isOpen={tagSheet.isOpen} onClose={closeTagSheet}>
         <SheetBody
           title={t('tags.title')}
-          footer={<Button label={t('common.done')} onPress={tagSheet.close} />}
+          footer={<Button label={t('common.done')} onPress={closeTagSheet} />}
         >
           <TagPicker
+            ref={tagPickerRef}
             tagIds={tagIds}
             onChange={(nextTagIds) => store.setState({ tagIds: nextTagIds })}
           />

@@ -13,27 +13,35 @@ import { useExport } from './useExport';
 
 function ExportContent() {
   const [request, setRequest] = useState<ExportRequest>({ format: 'json' });
-  const { state, start, reset } = useExport();
+  const { state, startExport, resetExport } = useExport();
 
   switch (state.status) {
     case 'idle':
-      return <ExportForm request={request} onChange={setRequest} onSubmit={() => start(request)} />;
+      return (
+        <ExportForm request={request} onChange={setRequest} onSubmit={() => startExport(request)} />
+      );
     case 'running':
-      return <ProgressView format={request.format} fraction={state.fraction} onCancel={reset} />;
+      return (
+        <ProgressView format={request.format} fraction={state.fraction} onCancel={resetExport} />
+      );
     case 'ready':
-      return <ReadyView file={state.file} onDone={reset} />;
+      return <ReadyView file={state.file} onDone={resetExport} />;
     case 'failed':
       return (
-        <FailureView error={state.error} onRetry={() => start(state.request)} onBack={reset} />
+        <FailureView
+          error={state.error}
+          onRetry={() => startExport(state.request)}
+          onBack={resetExport}
+        />
       );
     case 'empty':
-      return <EmptyRangeView onBack={reset} />;
+      return <EmptyRangeView onBack={resetExport} />;
     case 'tooLarge':
       return (
         <PdfPartsView
           parts={state.parts}
-          onSelect={(range) => start({ format: 'pdf', range })}
-          onBack={reset}
+          onSelect={(range) => startExport({ format: 'pdf', range })}
+          onBack={resetExport}
         />
       );
   }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FeatureRow } from '@/components/FeatureRow';
-import { Icon, type IconName } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
+import { RadioIndicator } from '@/components/RadioIndicator';
 import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/services/ServicesContext';
 
@@ -54,11 +55,7 @@ export function FormatPicker({ format: selectedFormat, onChange, pdfOptions }: F
                   description={t(`exporting.formats.${format}.description`)}
                 />
               </View>
-              <Icon
-                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={isSelected ? 'primary' : 'textSubtle'}
-              />
+              <RadioIndicator isSelected={isSelected} />
             </Touchable>
             {isSelected && format === 'pdf' && <View className="px-4 pb-4">{pdfOptions}</View>}
           </View>

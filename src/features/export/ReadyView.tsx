@@ -30,7 +30,6 @@ export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => vo
         message={t('exporting.readyMessage')}
       >
         <View className="w-[280px]">
-          {' '}
           <Card>
             <FeatureRow
               icon={FORMAT_ICONS[file.format]}

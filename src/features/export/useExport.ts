@@ -17,7 +17,7 @@ interface ExportTask {
   signal: AbortSignal;
 }
 
-/** Runs one export at a time. `reset` and unmounting cancel a running export. */
+/** Runs one export at a time. `resetExport` and unmounting cancel a running export. */
 export function useExport() {
   const services = useServices();
   const { database } = useJournal();
@@ -41,17 +41,17 @@ export function useExport() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function start(request: ExportRequest): void {
+  function startExport(request: ExportRequest): void {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     setState({ status: 'running', fraction: 0 });
     enqueueExport({ request, signal: controllerRef.current.signal });
   }
 
-  function reset(): void {
+  function resetExport(): void {
     controllerRef.current?.abort();
     setState({ status: 'idle' });
   }
 
-  return { state, start, reset };
+  return { state, startExport, resetExport };
 }

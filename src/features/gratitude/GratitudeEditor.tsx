@@ -38,7 +38,7 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
   const [day, setDay] = useState(initialDay);
   const [edits, setEdits] = useState(draft);
   const savedItemsQuery = useGratitudeItemsQuery(day);
-  const saving = useDatabaseMutation(saveGratitudeEdits);
+  const saveMutation = useDatabaseMutation(saveGratitudeEdits);
   const hasChanges = Object.keys(edits).length > 0;
   const autosave = useDraftAutosave(GRATITUDE_DRAFT_KEY, () => (hasChanges ? edits : null));
   const { phase, finishAfter } = useEditorCompletion(autosave);
@@ -52,7 +52,7 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
           label={t('common.save')}
           size="small"
           disabled={!Object.values(edits).every(areItemsWithinLimit)}
-          onPress={() => finishAfter(() => saving.mutateAsync(edits))}
+          onPress={() => finishAfter(() => saveMutation.mutateAsync(edits))}
         />
       }
     >

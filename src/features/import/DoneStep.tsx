@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
 import type { MergeSummary } from '@/db/merge';
 import { useAppNavigation } from '@/hooks/navigation';
 
-import { Footnote, StepLayout } from './StepLayout';
+import { Footnote } from './Footnote';
 import { SummaryCard } from './SummaryCard';
 
 interface DoneStepProps {
@@ -17,7 +18,7 @@ export function DoneStep({ summary, hasRestoredPreferences }: DoneStepProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <StepLayout
+    <ScreenScrollWithFooter
       footer={
         <Button
           label={t('importing.done.openJournal')}
@@ -34,6 +35,6 @@ export function DoneStep({ summary, hasRestoredPreferences }: DoneStepProps) {
       {hasRestoredPreferences && (
         <Footnote icon="options-outline" text={t('importing.done.preferences')} />
       )}
-    </StepLayout>
+    </ScreenScrollWithFooter>
   );
 }

@@ -11,7 +11,7 @@ import { StartStep } from './StartStep';
 import { useImportFlow } from './useImportFlow';
 
 function CurrentStep() {
-  const { state, chooseFile, changeChoices, confirmImport, cancel } = useImportFlow();
+  const { state, chooseFile, changeChoices, confirmImport, cancelImport } = useImportFlow();
 
   // Leaving would roll the merge back without a word, so only Cancel stops it.
   usePreventRemove(state.step === 'merging', () => undefined);
@@ -21,7 +21,7 @@ function CurrentStep() {
       return <StartStep onChooseFile={chooseFile} />;
     case 'reading':
     case 'merging':
-      return <ProgressStep {...state} onCancel={cancel} />;
+      return <ProgressStep {...state} onCancel={cancelImport} />;
     case 'refused':
       return <RefusalStep refusal={state.refusal} onChooseFile={chooseFile} />;
     case 'preview':

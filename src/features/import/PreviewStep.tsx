@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
 import { SettingsGroup, SwitchRow } from '@/components/SettingsRow';
 import { TEXT_LIMITS } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { FileCard } from './FileCard';
+import { Footnote } from './Footnote';
 import type { ImportChoices } from './importContent';
-import { Footnote, StepLayout } from './StepLayout';
 import { SummaryCard } from './SummaryCard';
 import { UnknownMoodList } from './UnknownMoodList';
 import type { PreviewState } from './useImportFlow';
@@ -60,7 +61,7 @@ function PreferencesSwitch({ preview, choices, onChangeChoices }: PreviewStepPro
 function NothingNew({ onChooseFile }: { onChooseFile: () => void }) {
   const { t } = useTranslation();
   return (
-    <StepLayout
+    <ScreenScrollWithFooter
       footer={
         <Button label={t('importing.chooseAnother')} icon="folder-open" onPress={onChooseFile} />
       }
@@ -70,7 +71,7 @@ function NothingNew({ onChooseFile }: { onChooseFile: () => void }) {
         title={t('importing.nothingNew.title')}
         message={t('importing.nothingNew.message')}
       />
-    </StepLayout>
+    </ScreenScrollWithFooter>
   );
 }
 
@@ -96,7 +97,7 @@ export function PreviewStep(props: PreviewStepProps) {
   );
 
   return (
-    <StepLayout footer={footer}>
+    <ScreenScrollWithFooter footer={footer}>
       <FileCard format={content.format} fileName={fileName} dayRange={dayRange} />
       {unknownMoods.length > 0 && (
         <UnknownMoodList
@@ -109,6 +110,6 @@ export function PreviewStep(props: PreviewStepProps) {
       {hasPreferenceChanges && <PreferencesSwitch {...props} />}
       {content.format === 'daylio' && <DaylioFootnotes {...content} />}
       <Button label={t('importing.chooseAnother')} variant="plain" onPress={props.onChooseFile} />
-    </StepLayout>
+    </ScreenScrollWithFooter>
   );
 }

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
 import { TEXT_LIMITS } from '@/domain/records';
 
 import { MAX_FILE_MEGABYTES } from './readImportFile';
 import type { Refusal } from './refusal';
-import { StepLayout } from './StepLayout';
 
 function describeRefusal(refusal: Refusal, t: TFunction) {
   const values = {
@@ -37,7 +37,7 @@ interface RefusalStepProps {
 export function RefusalStep({ refusal, onChooseFile }: RefusalStepProps) {
   const { t } = useTranslation();
   return (
-    <StepLayout
+    <ScreenScrollWithFooter
       footer={
         <>
           <AppText variant="caption" color="textSubtle" align="center">
@@ -50,6 +50,6 @@ export function RefusalStep({ refusal, onChooseFile }: RefusalStepProps) {
       <View role="alert" className="grow">
         <EmptyState illustration="warning" {...describeRefusal(refusal, t)} />
       </View>
-    </StepLayout>
+    </ScreenScrollWithFooter>
   );
 }

@@ -5,14 +5,15 @@ import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
 import { FeatureRow } from '@/components/FeatureRow';
+import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
 
+import { Footnote } from './Footnote';
 import { FORMAT_BADGES } from './formatBadges';
-import { Footnote, StepLayout } from './StepLayout';
 
 export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
   const { t } = useTranslation();
   return (
-    <StepLayout
+    <ScreenScrollWithFooter
       footer={
         <Button label={t('importing.chooseFile')} icon="folder-open" onPress={onChooseFile} />
       }
@@ -35,6 +36,6 @@ export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
         </DividedList>
       </Card>
       <Footnote icon="shield-checkmark-outline" text={t('importing.start.privacy')} />
-    </StepLayout>
+    </ScreenScrollWithFooter>
   );
 }

@@ -47,7 +47,7 @@ export function useImportFlow() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  /** Returns a listener that shows progress, and rejects after `cancel`. */
+  /** Returns a listener that shows progress, and rejects after `cancelImport`. */
   function createProgressListener(step: 'reading' | 'merging'): ProgressListener {
     const controller = new AbortController();
     controllerRef.current = controller;
@@ -112,6 +112,6 @@ export function useImportFlow() {
     );
   }
 
-  const cancel = () => controllerRef.current?.abort();
-  return { state, chooseFile, changeChoices, confirmImport, cancel };
+  const cancelImport = () => controllerRef.current?.abort();
+  return { state, chooseFile, changeChoices, confirmImport, cancelImport };
 }

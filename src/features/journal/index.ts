@@ -1,2 +1,3 @@
 export { JournalScreen } from './JournalScreen';
 export { RecordList, type RecordListRow } from './records/RecordList';
+export { useRecordOpener } from './records/useRecordOpener';

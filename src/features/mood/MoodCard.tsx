@@ -57,12 +57,12 @@ function MoodButton({ score, onPress }: { score: MoodScore; onPress: () => void 
 export function MoodCard() {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const logging = useDatabaseMutation(logMood);
+  const logMutation = useDatabaseMutation(logMood);
   const sheet = useOverlayState<MoodLog>();
 
   const logScore = useSingleFlight(async (score: MoodScore) => {
     if (sheet.isOpen) return;
-    sheet.open(await logging.mutateAsync(score));
+    sheet.open(await logMutation.mutateAsync(score));
     haptics.play('success');
   });
 

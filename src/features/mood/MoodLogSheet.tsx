@@ -15,7 +15,7 @@ import { getTimeOfDay } from '@/domain/moment';
 import { TEXT_LIMITS, type MoodLog } from '@/domain/records';
 import { countCharacters } from '@/domain/text';
 import { useDeleteRecord } from '@/features/deleted';
-import { TagPicker } from '@/features/tags';
+import { TagPicker, type TagPickerHandle } from '@/features/tags';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import type { OverlayState } from '@/hooks/useOverlayState';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -58,8 +58,9 @@ interface MoodLogFormProps {
 function MoodLogForm({ ref, savedLog, isNew, onClose }: MoodLogFormProps) {
   const { t } = useTranslation();
   const [moodLog, setMoodLog] = useState(savedLog);
-  const saving = useDatabaseMutation(saveMoodLog);
-  const purging = useDatabaseMutation(purgeRecord);
+  const tagPickerRef = useRef<TagPickerHandle>(null);
+  const saveMutation = useDatabaseMutation(saveMoodLog);
+  const purgeMutation = useDatabaseMutation(purgeRecord);
   const deleteRecord = useDeleteRecord();
 
   const hasChanges = moodLog !== savedLog;
@@ -73,8 +74,12 @@ function MoodLogForm({ ref, savedLog, isNew, onClose }: MoodLogFormProps) {
   });
 
   function saveAndClose() {
-    if (!hasChanges) onClose();
-    else if (!isNoteTooLong) closeAfter(() => saving.mutateAsync(moodLog));
+    if (isNoteTooLong) return;
+    closeAfter(async () => {
+      const tagIds = (await tagPickerRef.current?.submitNewTag()) ?? moodLog.tagIds;
+      if (hasChanges || tagIds !== moodLog.tagIds)
+        await saveMutation.mutateAsync({ ...moodLog, tagIds });
+    });
   }
 
   useImperativeHandle(ref, () => ({ saveAndClose }));
@@ -103,6 +108,14 @@ function MoodLogForm({ ref, savedLog, isNew, onClose }: MoodLogFormProps) {
                 label={t('mood.skip')}
                 variant="secondary"
                 className="flex-1"
+                onPress={saveAndClose}
+              />
+            )}
+            {(isNoteTooLong || saveMutation.isError) && (
+              <Button
+                label={t('common.discard')}
+                variant="danger"
+                className="flex-1"
                 onPress={onClose}
               />
             )}
@@ -117,7 +130,7 @@ function MoodLogForm({ ref, savedLog, isNew, onClose }: MoodLogFormProps) {
             label={t('common.undo')}
             variant="plain"
             size="small"
-            onPress={() => closeAfter(() => purging.mutateAsync(record))}
+            onPress={() => closeAfter(() => purgeMutation.mutateAsync(record))}
           />
         ) : (
           <IconButton
@@ -136,6 +149,7 @@ function MoodLogForm({ ref, savedLog, isNew, onClose }: MoodLogFormProps) {
       )}
       <AppText variant="headline">{t('mood.tagsQuestion')}</AppText>
       <TagPicker
+        ref={tagPickerRef}
         tagIds={moodLog.tagIds}
         onChange={(tagIds) => setMoodLog({ ...moodLog, tagIds })}
       />

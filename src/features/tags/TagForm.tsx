@@ -27,7 +27,7 @@ export function TagForm({ tag, allTags, onSaved }: TagFormProps) {
   const [name, setName] = useState(tag?.name ?? '');
   const [emoji, setEmoji] = useState(tag?.emoji ?? null);
   const [nameError, setNameError] = useState<TagNameError | null>(null);
-  const saving = useDatabaseMutation(async (transaction, content: TagContent) => {
+  const saveMutation = useDatabaseMutation(async (transaction, content: TagContent) => {
     await (tag ? updateTag(transaction, { ...tag, ...content }) : createTag(transaction, content));
   });
 
@@ -36,7 +36,7 @@ export function TagForm({ tag, allTags, onSaved }: TagFormProps) {
     const error = findTagNameError(name, otherTags);
     setNameError(error);
     if (error) return haptics.play('warning');
-    await saving.mutateAsync({ name, emoji });
+    await saveMutation.mutateAsync({ name, emoji });
     haptics.play('success');
     onSaved();
   });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,12 +9,12 @@ import { TextField } from '@/components/TextField';
 import { createTag, listTags, updateTag } from '@/db/tags';
 import type { Transaction } from '@/db/write';
 import { TEXT_LIMITS } from '@/domain/records';
-import { findTagByName, isValidTagName } from '@/domain/tags';
-import { toggleItem } from '@/domain/toggleItem';
+import { findTagByName, isValidTagName, normalizeTagName } from '@/domain/tags';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTagsQuery } from '@/hooks/useTags';
-import { useServices } from '@/services/ServicesContext';
+
+import { TagChips } from './TagChips';
 
 /** Resolves to the id of the tag called `name`, which it creates or restores as needed. */
 async function ensureTag(transaction: Transaction, name: string): Promise<string> {
@@ -24,81 +24,76 @@ async function ensureTag(transaction: Transaction, name: string): Promise<string
   return tag.id;
 }
 
-function NewTagField({ onAdded }: { onAdded: (tagId: string) => void }) {
-  const { t } = useTranslation();
-  const [name, setName] = useState('');
-  const mutation = useDatabaseMutation(ensureTag);
-  const isValid = isValidTagName(name);
-
-  const addTag = useSingleFlight(async () => {
-    if (isValid) onAdded(await mutation.mutateAsync(name));
-  });
-
-  return (
-    <View className="flex-row items-start gap-2">
-      <View className="flex-1">
-        <TextField
-          autoFocus
-          label={t('tags.name')}
-          value={name}
-          limit={TEXT_LIMITS.tagName}
-          returnKeyType="done"
-          onChangeText={setName}
-          onSubmitEditing={() => addTag()}
-        />
-      </View>
-      <Button label={t('tags.add')} variant="secondary" disabled={!isValid} onPress={addTag} />
-    </View>
-  );
+export interface TagPickerHandle {
+  /**
+   * Adds a name that is typed but not yet added, and resolves to the selected ids. It rejects when
+   * the name is too long or its write fails; both are already shown to the user.
+   */
+  submitNewTag(): Promise<string[]>;
 }
 
 interface TagPickerProps {
+  ref: Ref<TagPickerHandle>;
   tagIds: string[];
   onChange: (tagIds: string[]) => void;
 }
 
 /** Offers the active tags, and the archived ones that the record already had. */
-export function TagPicker({ tagIds, onChange }: TagPickerProps) {
+export function TagPicker({ ref, tagIds, onChange }: TagPickerProps) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const tagsQuery = useTagsQuery();
+  const tagMutation = useDatabaseMutation(ensureTag);
   const [initialTagIds] = useState(tagIds);
-  const [isAdding, setIsAdding] = useState(false);
+  const [newName, setNewName] = useState<string | null>(null);
 
-  function toggleTag(tagId: string) {
-    haptics.play('selection');
-    onChange(toggleItem(tagIds, tagId));
+  async function submitNewTag(): Promise<string[]> {
+    if (newName === null || normalizeTagName(newName) === '') return tagIds;
+    if (!isValidTagName(newName)) throw new Error('newName is longer than TEXT_LIMITS.tagName.');
+    const nextTagIds = [...new Set([...tagIds, await tagMutation.mutateAsync(newName)])];
+    setNewName(null);
+    onChange(nextTagIds);
+    return nextTagIds;
   }
 
-  function selectAddedTag(tagId: string) {
-    setIsAdding(false);
-    if (!tagIds.includes(tagId)) onChange([...tagIds, tagId]);
-  }
+  const addTag = useSingleFlight(submitNewTag);
+  useImperativeHandle(ref, () => ({ submitNewTag }));
 
   return (
-    <QueryContent query={tagsQuery}>
-      {(tags) => (
-        <View className="gap-3">
-          <View className="flex-row flex-wrap gap-2">
-            {tags
-              .filter((tag) => !tag.archived || initialTagIds.includes(tag.id))
-              .map((tag) => (
-                <Chip
-                  key={tag.id}
-                  role="checkbox"
-                  label={tag.name}
-                  emoji={tag.emoji}
-                  isSelected={tagIds.includes(tag.id)}
-                  onPress={() => toggleTag(tag.id)}
-                />
-              ))}
-            {!isAdding && (
-              <Chip label={t('tags.newTag')} icon="add" onPress={() => setIsAdding(true)} />
+    <View className="gap-3">
+      <QueryContent query={tagsQuery}>
+        {(tags) => (
+          <TagChips
+            tags={tags.filter((tag) => !tag.archived || initialTagIds.includes(tag.id))}
+            selectedIds={tagIds}
+            onChange={onChange}
+          >
+            {newName === null && (
+              <Chip label={t('tags.newTag')} icon="add" onPress={() => setNewName('')} />
             )}
+          </TagChips>
+        )}
+      </QueryContent>
+      {newName !== null && (
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1">
+            <TextField
+              autoFocus
+              label={t('tags.name')}
+              value={newName}
+              limit={TEXT_LIMITS.tagName}
+              returnKeyType="done"
+              onChangeText={setNewName}
+              onSubmitEditing={() => addTag()}
+            />
           </View>
-          {isAdding && <NewTagField onAdded={selectAddedTag} />}
+          <Button
+            label={t('tags.add')}
+            variant="secondary"
+            disabled={!isValidTagName(newName)}
+            onPress={addTag}
+          />
         </View>
       )}
-    </QueryContent>
+    </View>
   );
 }

@@ -20,15 +20,15 @@ import { TagRow } from './TagRow';
 
 function TagGroups({ tags, onEdit }: { tags: Tag[]; onEdit: (tag: Tag) => void }) {
   const { t } = useTranslation();
-  const archiving = useDatabaseMutation(setTagArchived);
+  const archiveMutation = useDatabaseMutation(setTagArchived);
   const activeTags = tags.filter((tag) => !tag.archived);
   const archivedTags = tags.filter((tag) => tag.archived);
 
   const toggleArchived = useSingleFlight(async (tag: Tag) => {
-    await archiving.mutateAsync({ id: tag.id, archived: !tag.archived });
+    await archiveMutation.mutateAsync({ id: tag.id, archived: !tag.archived });
     showToast({
       message: t(tag.archived ? 'tags.restoredToast' : 'tags.archivedToast', { name: tag.name }),
-      action: { label: t('common.undo'), onPress: () => archiving.mutate(tag) },
+      action: { label: t('common.undo'), onPress: () => archiveMutation.mutate(tag) },
     });
   });
 

@@ -1,2 +1,3 @@
-export { TagPicker } from './TagPicker';
+export { TagChips } from './TagChips';
+export { TagPicker, type TagPickerHandle } from './TagPicker';
 export { TagsScreen } from './TagsScreen';

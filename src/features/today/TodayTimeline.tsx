@@ -9,18 +9,17 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { listTimelineItems } from '@/db/timeline';
 import type { DayKey } from '@/domain/day';
-import type { MoodLog, TimelineItem } from '@/domain/records';
+import { useRecordOpener } from '@/features/journal';
 import { MoodLogSheet } from '@/features/mood';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useOverlayState } from '@/hooks/useOverlayState';
 
 import { TimelineRow } from './TimelineRow';
 
 export function TodayTimeline({ today }: { today: DayKey }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const moodLogSheet = useOverlayState<MoodLog>();
+  const { openRecord, moodLogSheet } = useRecordOpener();
   const query = useDatabaseQuery(['todayTimeline', today], (sql) =>
     listTimelineItems(sql, [today]),
   );
@@ -30,11 +29,6 @@ export function TodayTimeline({ today }: { today: DayKey }) {
     icon: 'create-outline',
     onPress: () => navigation.navigate('EntryEditor', {}),
   } as const;
-
-  function openItem(item: TimelineItem) {
-    if (item.type === 'entry') navigation.navigate('EntryEditor', { entryId: item.id });
-    else moodLogSheet.open(item);
-  }
 
   return (
     <>
@@ -61,7 +55,7 @@ export function TodayTimeline({ today }: { today: DayKey }) {
               <Card className="px-4">
                 <DividedList>
                   {items.map((item) => (
-                    <TimelineRow key={item.id} item={item} onPress={() => openItem(item)} />
+                    <TimelineRow key={item.id} item={item} onPress={() => openRecord(item)} />
                   ))}
                 </DividedList>
               </Card>

@@ -101,6 +101,18 @@ describe('logging a mood', () => {
     expect(screen.getByDisplayValue('Slept well')).toBeVisible();
   });
 
+  test('after a failed save, Discard closes the sheet', async () => {
+    const { storageCalls } = await openInterceptedApp();
+    await press('Good');
+    await press('Work', 'checkbox');
+    storageCalls.failCalls(/COMMIT/);
+    await press('Done');
+
+    await press('Discard');
+
+    expect(screen.getByText('Your day')).toBeVisible();
+  });
+
   testOnAndroid('the back button closes the sheet', async () => {
     await openApp();
     await press('Good');
@@ -134,6 +146,17 @@ describe('tags in the sheet', () => {
 
     expect(screen.getAllByRole('checkbox', { name: /work/i, checked: true })).toHaveLength(1);
     expect(screen.getAllByRole('checkbox')).toHaveLength(10);
+  });
+
+  test('a name that is typed but not added is kept by Done', async () => {
+    await openApp();
+    await press('Good');
+    await press('New tag');
+    await typeText('Tag name', 'Swim');
+
+    await press('Done');
+
+    expect(screen.getByText('Swim')).toBeVisible();
   });
 
   test('an archived tag is not offered', async () => {

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
+import { RecordCard } from '@/components/RecordCard';
 import { listDayRecords } from '@/db/dayRecords';
 import type { DayKey } from '@/domain/day';
 import { MoodLogSheet } from '@/features/mood';
@@ -12,7 +13,6 @@ import { useAppNavigation } from '@/hooks/navigation';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-import { RecordCard } from '../records/RecordCard';
 import { useRecordOpener } from '../records/useRecordOpener';
 
 /** The records of `day`, and a button that writes an entry on it. */

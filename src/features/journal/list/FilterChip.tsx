@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -27,18 +27,13 @@ export function FilterChip({ title, hint, selectedLabels, onClear, children }: F
       ? t('journal.filterWithCount', { label: title, value: selectedCount })
       : (selectedLabels[0] ?? title);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    sheet.open();
-  }
-
   return (
     <>
       <Chip
         label={label}
         endIcon="chevron-down"
         isSelected={selectedCount > 0}
-        onPress={openSheet}
+        onPress={sheet.open}
       />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close}>
         <SheetBody

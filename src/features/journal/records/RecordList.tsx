@@ -2,19 +2,19 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RecordCard } from '@/components/RecordCard';
 import type { DayRecord } from '@/domain/dayRecords';
 import type { SearchTerms } from '@/domain/search';
 import { MoodLogSheet } from '@/features/mood';
 import type { DateFormat } from '@/i18n/formatter';
 
-import { RecordCard } from './RecordCard';
 import { useRecordOpener } from './useRecordOpener';
 
 export type RecordListRow = DayRecord | { type: 'heading'; id: string; content: ReactNode };
 
 interface RecordListProps extends Pick<
   FlashListProps<RecordListRow>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
+  'ListFooterComponent' | 'onEndReached'
 > {
   rows: RecordListRow[];
   dateFormat?: DateFormat;

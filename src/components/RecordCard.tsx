@@ -2,13 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { DatePair } from '@/components/DatePair';
-import { IconBadge } from '@/components/IconBadge';
-import { MoodFace } from '@/components/MoodFace';
-import { TagPills } from '@/components/TagPills';
-import { UserText } from '@/components/UserText';
 import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
 import { getTimeOfDay } from '@/domain/moment';
 import type { EntrySummary, GratitudeNote, MoodLog } from '@/domain/records';
@@ -17,7 +10,14 @@ import { createSingleLineExcerpt } from '@/domain/text';
 import type { DateFormat } from '@/i18n/formatter';
 import { useLocale } from '@/i18n/LocaleProvider';
 
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { DatePair } from './DatePair';
 import { HighlightedText } from './HighlightedText';
+import { IconBadge } from './IconBadge';
+import { MoodFace } from './MoodFace';
+import { TagPills } from './TagPills';
+import { UserText } from './UserText';
 
 const BADGE_SIZE = 36;
 
@@ -102,29 +102,32 @@ function GratitudeNoteContent({ note, date }: { note: GratitudeNote; date: React
   );
 }
 
-interface RecordCardProps {
+interface RecordContentProps {
   record: DayRecord;
   /** Defaults to a weekday and no year, for a card below a heading that names its month. */
   dateFormat?: DateFormat;
   /** Highlighted in the title and preview of an entry. */
   searchTerms?: SearchTerms;
-  onPress: () => void;
 }
 
-export function RecordCard({
+export function RecordContent({
   record,
   dateFormat = { hasYear: false, hasWeekday: true },
   searchTerms = [],
-  onPress,
-}: RecordCardProps) {
+}: RecordContentProps) {
   const date = <DatePair day={getRecordDay(record)} {...dateFormat} />;
+  if (record.type === 'moodLog') return <MoodLogContent moodLog={record} date={date} />;
+  if (record.type === 'gratitudeNote') return <GratitudeNoteContent note={record} date={date} />;
+  return <EntryContent entry={record} date={date} searchTerms={searchTerms} />;
+}
+
+export function RecordCard({
+  onPress,
+  ...contentProps
+}: RecordContentProps & { onPress: () => void }) {
   return (
     <Card className="px-4 py-3.5" onPress={onPress}>
-      {record.type === 'entry' && (
-        <EntryContent entry={record} date={date} searchTerms={searchTerms} />
-      )}
-      {record.type === 'moodLog' && <MoodLogContent moodLog={record} date={date} />}
-      {record.type === 'gratitudeNote' && <GratitudeNoteContent note={record} date={date} />}
+      <RecordContent {...contentProps} />
     </Card>
   );
 }

@@ -1,19 +1,7 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
-import { ScreenScroll } from '@/components/Screen';
-
-/** Scrolling content above `footer`, which stays in reach. */
-export function StepLayout({ footer, children }: { footer: ReactNode; children: ReactNode }) {
-  return (
-    <>
-      <ScreenScroll>{children}</ScreenScroll>
-      <View className="gap-2 px-5 pb-3 pt-2">{footer}</View>
-    </>
-  );
-}
 
 export function Footnote({ icon, text }: { icon: IconName; text: string }) {
   return (

@@ -1,10 +1,11 @@
 import { Text } from 'react-native';
 
-import type { AppTextProps } from '@/components/AppText';
-import { UserText } from '@/components/UserText';
 import type { SearchTerms } from '@/domain/search';
 import { splitAtMatches } from '@/domain/searchMatches';
 import { useTheme } from '@/theme/ThemeProvider';
+
+import type { AppTextProps } from './AppText';
+import { UserText } from './UserText';
 
 interface HighlightedTextProps extends AppTextProps {
   text: string;
