@@ -23,6 +23,7 @@ export function createFakeServices() {
       version,
       hideSplashScreen: () => undefined,
       protectAppSwitcher: async () => undefined,
+      dismissSystemSheets: async () => undefined,
     },
     appState: createFakeAppState(),
     biometrics: createFakeBiometrics(),

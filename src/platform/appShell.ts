@@ -15,4 +15,9 @@ export const appShell: AppShell = {
     // iOS takes its snapshot after `inactive`, when the app draws its own cover.
     if (Platform.OS === 'android') await DevicePrivacy.hideRecentsThumbnail();
   },
+
+  async dismissSystemSheets() {
+    // On Android they are activities of other apps, and opening one is what locks this app.
+    if (Platform.OS === 'ios') await DevicePrivacy.dismissSystemSheets();
+  },
 };

@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { ExportFiles } from '@/services/exportFiles';
 
+import { applyTimeout } from './applyTimeout';
 import { deleteIfExists } from './deleteIfExists';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
@@ -33,19 +34,8 @@ async function moveToExportDirectory(sourceUri: string, fileName: string): Promi
 
 /** expo-print never settles when its web view crashes, so the call has a timeout. */
 function renderPdf(html: string): Promise<{ uri: string }> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`PDF rendering timed out after ${PRINT_TIMEOUT_MILLISECONDS} ms.`)),
-      PRINT_TIMEOUT_MILLISECONDS,
-    );
-    printToFileAsync({
-      html,
-      ...A4_SIZE_POINTS,
-      margins: IOS_MARGINS_POINTS,
-    })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  const printTask = printToFileAsync({ html, ...A4_SIZE_POINTS, margins: IOS_MARGINS_POINTS });
+  return applyTimeout(printTask, 'PDF rendering', PRINT_TIMEOUT_MILLISECONDS);
 }
 
 function appendText(file: File, text: string): void {

@@ -5,6 +5,7 @@ import { getCurrentMoment, type Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { PurchaseOutcome, Purchases } from '@/services/purchases';
 
+import { applyTimeout } from './applyTimeout';
 import { appState } from './appState';
 import { StoreBilling, type EntitlementStatus } from '../../modules/store-billing';
 
@@ -15,18 +16,12 @@ const ABSENT_DAYS_KEY = 'purchaseAbsentDays';
 const ABSENT_DAY_LIMIT = 3;
 
 /** For queries only. A call that waits for the user has no timeout. */
-function applyTimeout<Result>(query: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`The store did not answer within ${QUERY_TIMEOUT_MILLISECONDS} ms.`)),
-      QUERY_TIMEOUT_MILLISECONDS,
-    );
-    query.finally(() => clearTimeout(timeoutId)).then(resolve, reject);
-  });
+function awaitQuery<Result>(query: Promise<Result>): Promise<Result> {
+  return applyTimeout(query, 'The store query', QUERY_TIMEOUT_MILLISECONDS);
 }
 
 function queryEntitlement(): Promise<EntitlementStatus> {
-  return applyTimeout(StoreBilling.queryEntitlement(PREMIUM_PRODUCT_ID));
+  return awaitQuery(StoreBilling.queryEntitlement(PREMIUM_PRODUCT_ID));
 }
 
 /** The next query retries a failure. */
@@ -34,7 +29,6 @@ function acknowledgePurchases(): void {
   StoreBilling.acknowledgePurchases(PREMIUM_PRODUCT_ID).catch(() => undefined);
 }
 
-/** `storage` must not be the draft storage, whose keys are all read as drafts. */
 export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchases {
   /** Incremented by each request, so that a slow automatic query cannot overwrite a newer result. */
   let latestRequestId = 0;
@@ -111,7 +105,7 @@ export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchas
     restore,
 
     async getProduct() {
-      const localizedPrice = await applyTimeout(StoreBilling.queryPrice(PREMIUM_PRODUCT_ID));
+      const localizedPrice = await awaitQuery(StoreBilling.queryPrice(PREMIUM_PRODUCT_ID));
       return { productId: PREMIUM_PRODUCT_ID, localizedPrice };
     },
 

@@ -4,4 +4,6 @@ export interface AppShell {
   hideSplashScreen(): void;
   /** Hides the Android recents thumbnail. Screenshots stay allowed. */
   protectAppSwitcher(): Promise<void>;
+  /** Cancels an open share sheet or file picker, which would stay above the lock screen. */
+  dismissSystemSheets(): Promise<void>;
 }

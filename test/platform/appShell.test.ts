@@ -25,3 +25,9 @@ test('hides the recents thumbnail on Android only', async () => {
   const expectedCallCount = Platform.OS === 'android' ? 1 : 0;
   expect(DevicePrivacy.hideRecentsThumbnail).toHaveBeenCalledTimes(expectedCallCount);
 });
+
+test('dismisses system sheets on iOS only', async () => {
+  await appShell.dismissSystemSheets();
+
+  expect(DevicePrivacy.dismissSystemSheets).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});

@@ -1,6 +1,10 @@
 const deviceModules: Record<string, Record<string, jest.Mock>> = {
   DeviceClock: { getUptimeMilliseconds: jest.fn(), getUtcOffsetSeconds: jest.fn() },
-  DevicePrivacy: { excludeFromBackup: jest.fn(), hideRecentsThumbnail: jest.fn() },
+  DevicePrivacy: {
+    excludeFromBackup: jest.fn(),
+    dismissSystemSheets: jest.fn(),
+    hideRecentsThumbnail: jest.fn(),
+  },
   HomeWidget: { writeSnapshots: jest.fn(), deleteSnapshots: jest.fn() },
   StoreBilling: {
     queryPrice: jest.fn(),

@@ -83,7 +83,7 @@ describe('getProduct', () => {
     const result = purchases.getProduct().catch((error) => error.message);
     await jest.advanceTimersByTimeAsync(20_000);
 
-    expect(await result).toMatch('did not answer');
+    expect(await result).toMatch('timed out');
   });
 });
 
