@@ -30,7 +30,7 @@ export function Dialog(props: DialogProps) {
     <Overlay placement="center" isOpen={isOpen} onClose={onClose}>
       <View
         role="alertdialog"
-        className="m-6 w-11/12 max-w-sm shrink self-center rounded-sheet bg-surface"
+        className="m-6 w-11/12 max-w-sm shrink self-center rounded-sheet border border-border bg-surface"
       >
         <ScrollView contentContainerClassName="gap-2 p-6" alwaysBounceVertical={false}>
           <View className="items-center">

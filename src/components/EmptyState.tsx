@@ -20,7 +20,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
   return (
     <View className="grow items-center justify-center gap-1 px-4 py-3">
       <Illustration name={illustration} />
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" align="center" className="pt-1.5">
         {title}
       </AppText>
       <AppText color="textSubtle" align="center" className="max-w-xs">

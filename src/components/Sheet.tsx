@@ -29,7 +29,7 @@ function SheetFrame({ onClose, children }: Omit<OverlayProps, 'isOpen'>) {
     <Animated.View style={[{ flexShrink: 1, marginTop: insets.top + 12 }, dragStyle]}>
       <View
         role="dialog"
-        className="w-full max-w-xl shrink self-center rounded-t-sheet bg-background"
+        className="w-full max-w-xl shrink self-center rounded-t-sheet border-t border-border bg-background"
         style={{ paddingBottom: Math.max(insets.bottom, 16) }}
       >
         <GestureDetector gesture={dragGesture}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { CharacterCounter } from './CharacterCounter';
 
@@ -19,11 +19,7 @@ export function TextField({ limit, errorMessage, ...inputProps }: TextFieldProps
         }`}
         {...inputProps}
       />
-      {errorMessage ? (
-        <AppText role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <AlertText variant="caption">{errorMessage}</AlertText> : null}
       {limit !== undefined && <CharacterCounter text={inputProps.value} limit={limit} />}
     </View>
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { classifyStorageError } from '@/domain/storageFailure';
-import { useIsLocked } from '@/hooks/JournalContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -24,11 +24,7 @@ interface ToastOptions {
 
 function Toast({ message, isError = false, action }: ToastOptions) {
   const { colors } = useTheme();
-  const isLocked = useIsLocked();
-
-  function announceMessage() {
-    if (!isLocked) AccessibilityInfo.announceForAccessibility(message);
-  }
+  useAnnouncement(message);
 
   function runAction() {
     dismissToasts();
@@ -38,7 +34,6 @@ function Toast({ message, isError = false, action }: ToastOptions) {
   return (
     <View
       role="alert"
-      onLayout={announceMessage}
       className="mx-4 min-h-14 flex-row items-center gap-3 rounded-button border border-border bg-surface px-3 py-1.5"
       style={{ boxShadow: `0 8px 24px ${colors.skyShade}` }}
     >

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Below this window height, the full-size keypad and mark do not fit without scrolling. */
+/** Below this window height, full-size artwork and keys do not fit without scrolling. */
 const MIN_REGULAR_HEIGHT = 760;
 
 export function useIsCompactHeight(): boolean {

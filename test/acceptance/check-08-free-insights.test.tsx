@@ -15,7 +15,7 @@ test('a free user sees the trend and the distribution, and the upsell for tag im
 
   await openTab('Insights');
 
-  expect(screen.getByRole('slider', { name: /^Mood trend/ })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: /^Mood trend/ })).toBeOnTheScreen();
   expect(
     screen.getByLabelText(
       'Awful: 1 time, Low: 1 time, Okay: 0 times, Good: 3 times, Great: 1 time',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AlertText } from '@/components/AlertText';
 import { Button } from '@/components/Button';
 import { ScreenScroll, StackScreen } from '@/components/Screen';
 import { saveAppearance } from '@/db/purchases';
@@ -22,9 +22,9 @@ function ThemePreviewBar({ themeId, onApply }: { themeId: ThemeId; onApply: () =
   const openPremiumSheet = useOpenPremiumSheet();
   return (
     <View className="gap-2 border-t border-border px-5 py-3">
-      <AppText aria-live="polite" variant="label" color="textMuted" align="center">
+      <AlertText color="textMuted" align="center">
         {t('appearance.previewing', { name: t(`appearance.themes.${themeId}`) })}
-      </AppText>
+      </AlertText>
       {isPremium ? (
         <Button label={t('appearance.applyTheme')} onPress={onApply} />
       ) : (

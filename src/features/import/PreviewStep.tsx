@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
+import { AlertText } from '@/components/AlertText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
@@ -88,9 +88,9 @@ export function PreviewStep(props: PreviewStepProps) {
   const footer = (
     <>
       {unscoredCount > 0 && (
-        <AppText variant="caption" color="accent" align="center" aria-live="polite">
+        <AlertText variant="caption" color="accent" align="center">
           {t('importing.unknownMoods.remaining', { count: unscoredCount })}
-        </AppText>
+        </AlertText>
       )}
       <Button label={t('importing.confirm')} disabled={!canImport} onPress={props.onConfirm} />
     </>

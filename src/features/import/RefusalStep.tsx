@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
 import { TEXT_LIMITS } from '@/domain/records';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { MAX_FILE_MEGABYTES } from './readImportFile';
 import type { Refusal } from './refusal';
@@ -36,6 +37,8 @@ interface RefusalStepProps {
 
 export function RefusalStep({ refusal, onChooseFile }: RefusalStepProps) {
   const { t } = useTranslation();
+  const description = describeRefusal(refusal, t);
+  useAnnouncement(description.message);
   return (
     <ScreenScrollWithFooter
       footer={
@@ -48,7 +51,7 @@ export function RefusalStep({ refusal, onChooseFile }: RefusalStepProps) {
       }
     >
       <View role="alert" className="grow">
-        <EmptyState illustration="warning" {...describeRefusal(refusal, t)} />
+        <EmptyState illustration="warning" {...description} />
       </View>
     </ScreenScrollWithFooter>
   );

@@ -75,7 +75,8 @@ export function TrendPlot(props: TrendPlotProps) {
     <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives the Adjustable trait to this prop only, not to `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={spokenSummary}
         aria-valuetext={spokenSelection}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
-
-import { useIsCompactHeight } from './useIsCompactHeight';
 
 const DIGIT_ROWS = [
   [1, 2, 3],

@@ -4,9 +4,10 @@ import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-nati
 
 import { Mark } from '@/components/Mark';
 import { dismissToasts } from '@/components/toast';
-import { useIsLocked } from '@/hooks/JournalContext';
+import { IsLockedContext, useIsLocked } from '@/hooks/JournalContext';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import { useSettings } from '@/hooks/useSettings';
+import { useServices } from '@/services/ServicesContext';
 
 import { LockScreen } from './LockScreen';
 import { useSession } from './SessionProvider';
@@ -37,6 +38,7 @@ function AppSwitcherCover({ isVisible }: { isVisible: boolean }) {
 
 /** Keeps `children` mounted under the lock screen, so an open editor resumes with its state. */
 export function LockGate({ children }: { children: ReactNode }) {
+  const { appShell } = useServices();
   const session = useSession();
   const isLocked = useIsLocked();
   const isActive = useAppStatus() === 'active';
@@ -48,7 +50,8 @@ export function LockGate({ children }: { children: ReactNode }) {
     if (!isLocked) return;
     Keyboard.dismiss();
     dismissToasts();
-  }, [isLocked]);
+    appShell.dismissSystemSheets().catch(() => undefined);
+  }, [appShell, isLocked]);
 
   return (
     <>
@@ -62,7 +65,10 @@ export function LockGate({ children }: { children: ReactNode }) {
       <AppSwitcherCover isVisible={!isActive && !isLocked} />
       {isLocked && (
         <View className="absolute inset-0">
-          <LockScreen />
+          {/* The lock screen itself is never hidden. */}
+          <IsLockedContext value={false}>
+            <LockScreen />
+          </IsLockedContext>
         </View>
       )}
     </>

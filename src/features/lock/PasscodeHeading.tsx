@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Mark } from '@/components/Mark';
-
-import { useIsCompactHeight } from './useIsCompactHeight';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 export function PasscodeHeading({ title }: { title: string }) {
   const isCompact = useIsCompactHeight();

@@ -9,11 +9,12 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useServices } from '@/services/ServicesContext';
 
 import { Keypad, type IconKey } from './Keypad';
 import { PASSCODE_LENGTH } from './passcodeHash';
-import { useIsCompactHeight } from './useIsCompactHeight';
 
 const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
 const SHAKE_STEP_MILLISECONDS = 60;
@@ -37,6 +38,8 @@ export function PasscodePad(props: PasscodePadProps) {
   const shakeOffset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
   const isSubmitting = passcode.length === PASSCODE_LENGTH;
+  // A disabled pad shows a countdown, which would be spoken every second.
+  useAnnouncement(disabled ? t('lock.keypadDisabled') : (errorMessage ?? prompt));
 
   async function appendDigit(digit: number) {
     if (isSubmitting) return;
@@ -61,7 +64,6 @@ export function PasscodePad(props: PasscodePadProps) {
   return (
     <View className="items-center gap-3">
       <AppText
-        aria-live="polite"
         align="center"
         font={errorMessage ? 'sansSemibold' : 'sans'}
         color={errorMessage ? 'moon' : 'onSkyMuted'}

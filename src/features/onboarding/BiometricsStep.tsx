@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
+import { AlertText } from '@/components/AlertText';
 import { Button } from '@/components/Button';
 import { FeatureRow } from '@/components/FeatureRow';
 import { useBiometricPrompt, type BiometricMethod } from '@/features/lock';
@@ -56,11 +56,7 @@ export function BiometricsStep({ method, progress, onBack, onNext }: BiometricsS
         title={t('onboarding.biometrics.sharedTitle')}
         description={t('onboarding.biometrics.sharedDescription')}
       />
-      {hasFailed && (
-        <AppText role="alert" variant="label" color="danger">
-          {t('lock.biometricsNotEnabled')}
-        </AppText>
-      )}
+      {hasFailed && <AlertText>{t('lock.biometricsNotEnabled')}</AlertText>}
     </StepLayout>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertText } from '@/components/AlertText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -42,11 +43,7 @@ export function ReminderStep({ progress, onBack, onFinish }: ReminderStepProps) 
       onBack={isSaving ? undefined : onBack}
       actions={
         <>
-          {errorMessage ? (
-            <AppText role="alert" variant="label" color="danger" align="center">
-              {errorMessage}
-            </AppText>
-          ) : null}
+          {errorMessage ? <AlertText align="center">{errorMessage}</AlertText> : null}
           <Button label={t('onboarding.finish')} isBusy={isSaving} onPress={finishOnboarding} />
         </>
       }

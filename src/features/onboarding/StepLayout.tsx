@@ -9,6 +9,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Mark } from '@/components/Mark';
 import { Sky } from '@/components/Sky';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 export interface StepProgress {
   stepIndex: number;
@@ -49,30 +50,43 @@ export function StepLayout(props: StepLayoutProps) {
   const { icon, title, subtitle, progress, onBack, actions, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactHeight();
+  const artworkSize = isCompact ? 56 : 96;
+  const duneHeight = isCompact ? 44 : 100;
   return (
     <View className="flex-1 bg-background">
       <StatusBar style="light" />
       <ScrollView contentContainerClassName="grow" bounces={false}>
         <View
-          className="grow items-center justify-center gap-1 px-6 pb-24"
-          style={{ paddingTop: insets.top + 24 }}
+          className="grow items-center justify-center gap-1 px-6"
+          style={{ paddingTop: insets.top + 16, paddingBottom: duneHeight }}
         >
-          <Sky duneHeight={100} hasStars hasForeground />
+          <Sky duneHeight={duneHeight} hasStars hasForeground />
           {icon ? (
-            <View className="h-24 w-24 items-center justify-center rounded-card bg-skyControl">
-              <Icon name={icon} size={48} color="moon" />
+            <View
+              className="items-center justify-center bg-skyControl"
+              style={{ width: artworkSize, height: artworkSize, borderRadius: artworkSize / 4 }}
+            >
+              <Icon name={icon} size={artworkSize / 2} color="moon" />
             </View>
           ) : (
-            <Mark size={96} isOnSky />
+            <Mark size={artworkSize} isOnSky />
           )}
-          <AppText role="heading" variant="display" color="onSky" align="center">
+          <AppText
+            role="heading"
+            variant={isCompact ? 'title' : 'display'}
+            color="onSky"
+            align="center"
+          >
             {title}
           </AppText>
           <AppText color="onSky" align="center">
             {subtitle}
           </AppText>
         </View>
-        <View className="min-h-52 gap-4 px-6 py-6">{children}</View>
+        <View className={`px-6 ${isCompact ? 'gap-3 py-3' : 'min-h-52 gap-4 py-6'}`}>
+          {children}
+        </View>
       </ScrollView>
       <View className="gap-3 px-6 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
         {actions}

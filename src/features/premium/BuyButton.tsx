@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AlertText } from '@/components/AlertText';
 import { Button } from '@/components/Button';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
@@ -15,9 +15,7 @@ function PriceError({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      <AppText role="alert" variant="label" color="danger" align="center">
-        {t('premium.priceUnavailable')}
-      </AppText>
+      <AlertText align="center">{t('premium.priceUnavailable')}</AlertText>
       <Button label={t('common.retry')} variant="secondary" icon="refresh" onPress={onRetry} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AlertText } from '@/components/AlertText';
 import { Button } from '@/components/Button';
 import { DateTimePrompt } from '@/components/DateTimePrompt';
 import { DividedList } from '@/components/DividedList';
@@ -21,9 +21,9 @@ function PermissionNotice() {
   const { reminders } = useServices();
   return (
     <View className="my-3 items-center rounded-field bg-accentSoft px-3 pt-3">
-      <AppText role="alert" variant="label" color="accent" align="center">
+      <AlertText color="accent" align="center">
         {t('reminders.permissionDenied')}
-      </AppText>
+      </AlertText>
       <Button
         label={t('reminders.openSystemSettings')}
         variant="plain"

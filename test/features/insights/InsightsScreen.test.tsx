@@ -30,7 +30,7 @@ async function openInsights(options) {
 }
 
 async function touchTrend(testId, events) {
-  fireEvent(screen.getByRole('slider'), 'layout', {
+  fireEvent(screen.getByRole('adjustable'), 'layout', {
     nativeEvent: { layout: { width: PLOT_WIDTH } },
   });
   await flushPendingWork();
@@ -72,7 +72,7 @@ describe('the trend', () => {
   test('has a spoken summary', async () => {
     await openInsights({ seed: seedThreeLogs });
 
-    expect(screen.getByRole('slider')).toHaveAccessibleName(
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       /^Mood trend, 6 Sha.ban – 5 Ramadan 1448\. Average 3\.7 out of 5, lowest 2\.0, highest 4\.5\.$/,
     );
   });
@@ -134,10 +134,10 @@ describe('the trend', () => {
     await openInsights({ seed: seedThreeLogs });
     const decrement = { nativeEvent: { actionName: 'decrement' } };
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', decrement);
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', decrement);
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', decrement);
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', decrement);
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: /14 January 2027, 2\.0, Low$/,
     });
   });

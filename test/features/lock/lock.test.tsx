@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
+
+import { showToast } from '@/components/toast';
 
 import {
   createOnboardedDevice,
@@ -45,6 +47,15 @@ describe('passcode', () => {
 
     expect(screen.getByText('Wrong passcode')).toBeVisible();
     expect(queryToday()).toBeNull();
+  });
+
+  test('a screen reader speaks the error', async () => {
+    await launchApp(await createOnboardedDevice());
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await enterPasscode('654321');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Wrong passcode');
   });
 
   test('backspace removes the last digit', async () => {
@@ -228,6 +239,24 @@ describe('while locked', () => {
     await leaveAndReturn(device);
 
     expect(screen.queryByLabelText('Date', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('an open share sheet or file picker is dismissed', async () => {
+    const device = await openApp();
+    const dismissSpy = jest.spyOn(device.appShell, 'dismissSystemSheets');
+
+    await setAppStatus(device, 'background');
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('a screen reader speaks no toast', async () => {
+    await launchApp(await createOnboardedDevice());
+
+    act(() => showToast({ message: 'Hidden message' }));
+    await flushPendingWork();
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Hidden message');
   });
 
   test('the keyboard is dismissed', async () => {
