@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { after, afterEach, before, test } from 'node:test';
 
 import { launchBrowser } from './support/browser';
@@ -87,4 +88,29 @@ test('switching to English moves score 1 from the right edge to the left edge', 
   await phone.press('Today', 'tab');
 
   assert.ok((await getButtonX('Awful')) < (await getButtonX('Great')));
+});
+
+test('a JSON export of the demo journal restores on a new phone', async () => {
+  phone = await openPhone(browser, server.url, { journal: 'demo', language: 'en' });
+  await phone.unlock();
+  await phone.openTab('Settings');
+  await phone.press('Export');
+  const download = phone.page.waitForEvent('download');
+  await phone.press('Export JSON');
+  const buffer = await readFile(await (await download).path());
+
+  await phone.page.evaluate(() => localStorage.clear());
+  await phone.page.goto(phone.page.url().replace('demo=', 'empty='));
+  await phone.unlock();
+  await phone.openTab('Settings');
+  await phone.press('Import');
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.press('Choose a file');
+  await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await assertVisible('New entries');
+  await phone.press('Import');
+  await phone.press(phone.t('importing.done.openJournal'));
+  await phone.openTab('Today');
+
+  await assertVisible('12-day streak');
 });

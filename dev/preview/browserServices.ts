@@ -25,12 +25,23 @@ function createBrowserStorage(prefix: string): DraftStorage {
   };
 }
 
-/** The browser build of SQLite has no encryption and no way to ask whether a file exists. */
+/**
+ * The browser build of SQLite has no encryption and no way to ask whether a file exists. While the
+ * localStorage item `queryErrorMessage` is set, every query fails with it, which shows error states.
+ */
 const databaseFile: DatabaseFile = {
   exists: async () => localStorage.getItem(DATABASE_NAME) !== null,
   async open() {
     localStorage.setItem(DATABASE_NAME, 'created');
-    return createSqliteConnection(await openDatabaseAsync(DATABASE_NAME));
+    const connection = createSqliteConnection(await openDatabaseAsync(DATABASE_NAME));
+    return {
+      ...connection,
+      async query(statement, parameters) {
+        const errorMessage = localStorage.getItem('queryErrorMessage');
+        if (errorMessage !== null) throw new Error(errorMessage);
+        return connection.query(statement, parameters);
+      },
+    };
   },
   async delete() {
     localStorage.removeItem(DATABASE_NAME);
