@@ -4,18 +4,29 @@ import type { DayRecord } from '@/domain/dayRecords';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { listDayRecords } from './dayRecords';
+import { findNewestEntry } from './timeline';
 
-async function findEarliestActiveDay(sql: SqlExecutor): Promise<DayKey | null> {
+type RecordOptions = Omit<AnniversaryOptions, 'earliestDay'>;
+
+async function listCandidateDays(sql: SqlExecutor, options: RecordOptions): Promise<DayKey[]> {
   const [row] = await sql.query<{ day: DayKey | null }>('SELECT min(day) AS day FROM active_days');
-  return row?.day ?? null;
+  return row?.day ? listAnniversaryDays({ ...options, earliestDay: row.day }) : [];
 }
 
 /** Lists the records of On This Day, newest day first. */
 export async function listAnniversaryRecords(
   sql: SqlExecutor,
-  options: Omit<AnniversaryOptions, 'earliestDay'>,
+  options: RecordOptions,
 ): Promise<DayRecord[]> {
-  const earliestDay = await findEarliestActiveDay(sql);
-  if (earliestDay === null) return [];
-  return listDayRecords(sql, listAnniversaryDays({ ...options, earliestDay }));
+  return listDayRecords(sql, await listCandidateDays(sql, options));
+}
+
+/** Lists the records that the Today card chooses from: the newest entry alone when one exists. */
+export async function listFeaturedRecords(
+  sql: SqlExecutor,
+  options: RecordOptions,
+): Promise<DayRecord[]> {
+  const days = await listCandidateDays(sql, options);
+  const entry = await findNewestEntry(sql, days);
+  return entry ? [entry] : listDayRecords(sql, days);
 }

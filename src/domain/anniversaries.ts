@@ -5,7 +5,7 @@ import {
   MONTHS_PER_YEAR,
   type Calendar,
 } from './calendar';
-import { listDays, type DayKey } from './day';
+import { addDays, listDays, type DayKey } from './day';
 
 export interface AnniversaryOptions {
   today: DayKey;
@@ -23,12 +23,15 @@ export function listAnniversaryDays(options: AnniversaryOptions): DayKey[] {
   const { today, calendar, hijriOffset, earliestDay } = options;
   const currentMonth = getMonthRange(today, calendar, hijriOffset);
   const dayIndex = getCalendarDate(today, calendar, hijriOffset).day - 1;
-  const endIndex = today === currentMonth.lastDay ? undefined : dayIndex + 1;
 
   const anniversaryDays: DayKey[] = [];
   let month = addMonths(currentMonth, -MONTHS_PER_YEAR, calendar, hijriOffset);
   while (month.lastDay >= earliestDay) {
-    anniversaryDays.push(...listDays(month).slice(dayIndex, endIndex).reverse());
+    const firstDay = addDays(month.firstDay, dayIndex);
+    if (firstDay <= month.lastDay) {
+      const lastDay = today === currentMonth.lastDay ? month.lastDay : firstDay;
+      anniversaryDays.push(...listDays({ firstDay, lastDay }).reverse());
+    }
     month = addMonths(month, -MONTHS_PER_YEAR, calendar, hijriOffset);
   }
   return anniversaryDays.filter((day) => day >= earliestDay);

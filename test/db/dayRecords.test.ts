@@ -1,4 +1,4 @@
-import { listAnniversaryRecords } from '@/db/anniversaries';
+import { listAnniversaryRecords, listFeaturedRecords } from '@/db/anniversaries';
 import { listCalendarDays } from '@/db/calendarDays';
 import { listDayRecords } from '@/db/dayRecords';
 import { softDeleteRecord } from '@/db/deletion';
@@ -93,4 +93,14 @@ describe('listAnniversaryRecords', () => {
     await addRecord(addEntry, {});
     expect(await readRecords()).toEqual([]);
   });
+});
+
+test('listFeaturedRecords lists only the newest entry when several records match', async () => {
+  await addRecord(addEntry, { day: '2024-02-12', time: '23:00' });
+  await addRecord(addEntry, { day: '2025-02-12', time: '08:00' });
+  const { id } = await addRecord(addEntry, { day: '2025-02-12', time: '09:00' });
+  await addRecord(addMoodLog, { day: DAY });
+  const options = { today: journal.today, calendar: 'gregorian', hijriOffset: 0 };
+
+  expect(await journal.read((sql) => listFeaturedRecords(sql, options))).toMatchObject([{ id }]);
 });

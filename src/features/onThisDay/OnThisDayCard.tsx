@@ -9,7 +9,7 @@ import { createSingleLineExcerpt } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/useSettings';
 
-import { useAnniversaryRecords } from './useAnniversaryRecords';
+import { useFeaturedRecords } from './useAnniversaryRecords';
 
 /** The card features the first type that has a match, preferring the user's own words. */
 const FEATURED_TYPES = ['entry', 'gratitudeNote', 'moodLog'] as const;
@@ -31,8 +31,8 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
   const navigation = useAppNavigation();
   const { primaryCalendar, hijriOffset } = useSettings();
   const otherCalendar = getOtherCalendar(primaryCalendar);
-  const { data: primaryRecords } = useAnniversaryRecords(today, primaryCalendar);
-  const { data: otherRecords } = useAnniversaryRecords(today, otherCalendar);
+  const { data: primaryRecords } = useFeaturedRecords(today, primaryCalendar);
+  const { data: otherRecords } = useFeaturedRecords(today, otherCalendar);
   if (!primaryRecords || !otherRecords) return null;
 
   const records = [...primaryRecords, ...otherRecords];

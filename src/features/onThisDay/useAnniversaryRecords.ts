@@ -1,4 +1,4 @@
-import { listAnniversaryRecords } from '@/db/anniversaries';
+import { listAnniversaryRecords, listFeaturedRecords } from '@/db/anniversaries';
 import type { Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
@@ -9,4 +9,9 @@ export function useAnniversaryRecords(today: DayKey, calendar: Calendar) {
   return useScreenQuery(['anniversaryRecords', options], (sql) =>
     listAnniversaryRecords(sql, options),
   );
+}
+
+export function useFeaturedRecords(today: DayKey, calendar: Calendar) {
+  const options = { today, calendar, hijriOffset: useSettings().hijriOffset };
+  return useScreenQuery(['featuredRecords', options], (sql) => listFeaturedRecords(sql, options));
 }
