@@ -20,7 +20,10 @@ export function createFakeExportFiles() {
       const chunks: string[] = [];
       files.set(partialUri, chunks);
       return {
-        append: async (text) => void chunks.push(text),
+        append: async (content) =>
+          void chunks.push(
+            typeof content === 'string' ? content : new TextDecoder().decode(content),
+          ),
         async commit() {
           files.delete(partialUri);
           files.set(fileName, chunks);

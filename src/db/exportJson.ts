@@ -13,8 +13,8 @@ import { buildTagIdsExpression } from './tagLinks';
 export type CollectionName = Exclude<keyof JournalExport, keyof ExportHeader>;
 
 export interface JsonPage {
-  /** JSON objects, separated by a comma and a line break. */
-  json: string;
+  /** JSON objects, separated by a comma and a line break, as UTF-8. */
+  json: Uint8Array;
   recordCount: number;
   /** The `afterKey` of the next page. */
   lastKey: number;
@@ -31,7 +31,7 @@ function buildObjectExpression<Exported>(fields: Record<keyof Exported, string>)
   return `json_object(${pairs.join(', ')})`;
 }
 
-// SQLite serializes the records, so a page crosses the native boundary as one string.
+// SQLite serializes the records, so a page crosses the native boundary as one value.
 const COLLECTIONS = {
   tags: {
     table: 'tags',
@@ -108,7 +108,8 @@ export async function readJsonPage(
 ): Promise<JsonPage | null> {
   const { table, pageSize, objectExpression } = COLLECTIONS[collectionName];
   const [page] = await sql.query<JsonPage>(
-    `SELECT group_concat(record, ',' || char(10)) AS json, count(*) AS recordCount,
+    `SELECT CAST(group_concat(record, ',' || char(10)) AS BLOB) AS json,
+       count(*) AS recordCount,
        max(key) AS lastKey
      FROM (SELECT rowid AS key, ${objectExpression} AS record FROM ${table}
            WHERE rowid > ? ORDER BY rowid LIMIT ?)

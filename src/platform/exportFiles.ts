@@ -38,11 +38,11 @@ function renderPdf(html: string): Promise<{ uri: string }> {
   return applyTimeout(printTask, 'PDF rendering', PRINT_TIMEOUT_MILLISECONDS);
 }
 
-function appendText(file: File, text: string): void {
+function appendContent(file: File, content: string | Uint8Array): void {
   // On a full iOS disk a handle throws, whereas File.write raises an Objective-C exception.
   const handle = file.open(FileMode.Append);
   try {
-    handle.writeBytes(new TextEncoder().encode(text));
+    handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
   } finally {
     handle.close();
   }
@@ -53,7 +53,7 @@ export const exportFiles: ExportFiles = {
     const partialFile = new File(prepareExportDirectory(), `${randomUUID()}.partial`);
     partialFile.create();
     return {
-      append: async (text) => appendText(partialFile, text),
+      append: async (content) => appendContent(partialFile, content),
       commit: () => moveToExportDirectory(partialFile.uri, fileName),
       discard: async () => deleteIfExists(partialFile),
     };

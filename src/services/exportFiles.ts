@@ -1,7 +1,7 @@
 /** A partial file. It has its final name only after `commit`. */
 export interface ExportFileWriter {
-  /** Appends `text` as UTF-8. */
-  append(text: string): Promise<void>;
+  /** Appends text as UTF-8. Bytes must be whole UTF-8 characters. */
+  append(content: string | Uint8Array): Promise<void>;
   /** Closes the file, moves it to its final name and resolves to its URI. */
   commit(): Promise<string>;
   /** Closes and deletes the partial file. */
