@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search';
 
-/** The 28 letters without the rare ظ and غ. A change here needs a migration of `entry_search`. */
+/** The alphabet without the rare ظ and غ. A change here needs a migration of `entry_search`. */
 const ENCODED_LETTERS = 'ابتثجحخدذرزسشصضطعفقكلمنهوي';
 
 const ASCII_BY_LETTER = new Map(

@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '@/services/databaseFile';
 
-const LINK_TABLES = {
+export const LINK_TABLES = {
   entries: { linkTable: 'entry_tags', ownerColumn: 'entry_row_id' },
   mood_logs: { linkTable: 'mood_log_tags', ownerColumn: 'mood_log_row_id' },
 } as const;
 
-type TaggedTable = keyof typeof LINK_TABLES;
+export type TaggedTable = keyof typeof LINK_TABLES;
 
 /** Returns a SQL expression for the tag ids of the current row of `table`, as a JSON array. */
 export function buildTagIdsExpression(table: TaggedTable): string {

@@ -45,11 +45,6 @@ export function parseDayKey(day: DayKey): CalendarDate {
   };
 }
 
-/** A `month` or `day` past its range carries into the next year or month, as in `Date.UTC`. */
-export function createDayKey({ year, month, day }: CalendarDate): DayKey {
-  return getUtcDay(Date.UTC(year, month - 1, day));
-}
-
 export function addDays(day: DayKey, dayCount: number): DayKey {
   return getUtcDay(addDaysToDate(new UTCDateMini(getUtcMidnight(day)), dayCount).getTime());
 }

@@ -1,5 +1,6 @@
-import { getCalendarDate, getOtherCalendar, type Calendar } from '@/domain/calendar';
-import { getWeekdayIndex, type DayKey } from '@/domain/day';
+import { getOtherCalendar, type Calendar } from '@/domain/calendar';
+import { getWeekdayIndex, parseDayKey, type CalendarDate, type DayKey } from '@/domain/day';
+import { convertToHijri } from '@/domain/hijri';
 import { parseTimeOfDay, type TimeOfDay } from '@/domain/moment';
 import type { Settings } from '@/domain/settings';
 
@@ -25,9 +26,17 @@ export type Formatter = ReturnType<typeof createFormatter>;
 export function createFormatter(options: FormatterOptions) {
   const { language, primaryCalendar, hijriOffset, uses24HourClock } = options;
   const names = DATE_NAMES[language];
+  const hijriDates = new Map<DayKey, CalendarDate>();
+
+  /** Each conversion is a native call on a phone, and lists and widgets repeat their days. */
+  function getHijriDate(day: DayKey): CalendarDate {
+    const date = hijriDates.get(day) ?? convertToHijri(day, hijriOffset);
+    hijriDates.set(day, date);
+    return date;
+  }
 
   function formatDateParts(day: DayKey, calendar: Calendar) {
-    const date = getCalendarDate(day, calendar, hijriOffset);
+    const date = calendar === 'hijri' ? getHijriDate(day) : parseDayKey(day);
     return {
       dayOfMonth: localizeDigits(String(date.day), language),
       month: names.months[calendar][date.month - 1] ?? '',
@@ -73,6 +82,7 @@ export function createFormatter(options: FormatterOptions) {
   return {
     formatNumber: (value: number, fractionDigitCount?: number) =>
       formatNumber(value, language, fractionDigitCount),
+    getHijriDate,
     formatList,
     formatDateParts,
     formatWeekday,

@@ -9,6 +9,7 @@ import { isBlank } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { buildEntrySearchText } from '../searchText';
+import { LINK_TABLES, type TaggedTable } from '../tagLinks';
 import type { Transaction } from '../write';
 
 // Each statement takes a whole batch as one JSON array, because a statement is an asynchronous
@@ -24,18 +25,18 @@ function parseOptionalInstant(instant: string | null): number | null {
 
 async function writeTagLinks(
   sql: SqlExecutor,
-  table: 'entries' | 'mood_logs',
+  table: TaggedTable,
   records: { id: string; tagIds: string[] }[],
 ): Promise<void> {
-  const prefix = table === 'entries' ? 'entry' : 'mood_log';
+  const { linkTable, ownerColumn } = LINK_TABLES[table];
   await sql.query(
-    `DELETE FROM ${prefix}_tags WHERE ${prefix}_row_id IN
+    `DELETE FROM ${linkTable} WHERE ${ownerColumn} IN
        (SELECT row_id FROM ${table} WHERE id IN (SELECT value FROM json_each(?)))`,
     [JSON.stringify(records.map((record) => record.id))],
   );
   const links = records.flatMap(({ id, tagIds }) => [...new Set(tagIds)].map((tag) => [id, tag]));
   await sql.query(
-    `INSERT INTO ${prefix}_tags (${prefix}_row_id, tag_row_id)
+    `INSERT INTO ${linkTable} (${ownerColumn}, tag_row_id)
      SELECT (SELECT row_id FROM ${table} WHERE id = value ->> 0),
        (SELECT row_id FROM tags WHERE id = value ->> 1)
      FROM json_each(?)`,

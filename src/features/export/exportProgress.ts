@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+
 /** Each step costs a render. */
 const PROGRESS_STEP_COUNT = 50;
 
@@ -37,7 +39,7 @@ export function createProgressReporter(totalCount: number, options: ProgressOpti
     }
     if (performance.now() >= nextYieldTime) {
       // File writes are synchronous, so a timer lets React render and Cancel run.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       nextYieldTime = performance.now() + YIELD_INTERVAL_MILLISECONDS;
     }
     throwIfCancelled(options.signal);

@@ -1,3 +1,4 @@
+import { MONTHS_PER_YEAR } from '@/domain/calendar';
 import { isValidDayKey, MIN_DAY, type DayKey } from '@/domain/day';
 import type { TimeOfDay } from '@/domain/moment';
 import { normalizeSearchText } from '@/domain/search';
@@ -9,7 +10,6 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | 'unknown';
 /** Three numbers, and the midnight that a spreadsheet can append. */
 const DATE_PATTERN = /^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})(?:[ t]0?0:00(?::00)?)?$/;
 const TIME_PATTERN = /^(\D*)(\d{1,2})[:.]([0-5]\d)(?::[0-5]\d)?(\D*)$/;
-const MONTHS_PER_YEAR = 12;
 
 // As `normalizeSearchText` leaves them, without dots and spaces.
 const BEFORE_NOON_MARKERS = ['am', 'ص', 'صباحا'];

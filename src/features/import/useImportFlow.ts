@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { showSaveErrorToast } from '@/components/toast';
 import type { MergeSummary } from '@/db/merge';
 import type { ProgressListener } from '@/domain/batches';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { useJournal } from '@/hooks/JournalContext';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -54,7 +55,7 @@ export function useImportFlow() {
     return async (fraction) => {
       setState({ step, fraction });
       // Validation is synchronous, so only a timer lets the screen render between batches.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       if (controller.signal.aborted) throw new ImportCancelledError();
     };
   }

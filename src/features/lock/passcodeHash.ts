@@ -1,4 +1,5 @@
 import { encodeHex } from '@/domain/hex';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import type { Cryptography } from '@/services/cryptography';
 
 import type { PasscodeRecord } from './secrets';
@@ -17,7 +18,7 @@ async function hashPasscode(
   let bytes = new TextEncoder().encode(`${saltHex}:${passcode}`);
   for (let iteration = 0; iteration < iterationCount; iteration += 1) {
     // The native digest is synchronous, so only a timer lets the keypad render between batches.
-    if (iteration % ITERATIONS_PER_BATCH === 0) await new Promise((resolve) => setTimeout(resolve));
+    if (iteration % ITERATIONS_PER_BATCH === 0) await yieldToEventLoop();
     bytes = await cryptography.digestSha256(bytes);
   }
   return encodeHex(bytes);

@@ -5,10 +5,8 @@ import { AppText } from '@/components/AppText';
 import { Moon } from '@/components/Moon';
 import { Sky } from '@/components/Sky';
 import type { DayKey } from '@/domain/day';
-import { convertToHijri } from '@/domain/hijri';
 import { getTimeOfDay, type Moment } from '@/domain/moment';
 import { useClockValue } from '@/hooks/useClock';
-import { useSettings } from '@/hooks/useSettings';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { FIXED_CONTROL_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
 
@@ -27,8 +25,7 @@ function getGreetingKey(now: Moment) {
 
 export function TodayHeader({ today }: { today: DayKey }) {
   const { t } = useTranslation();
-  const { formatDatePair, language } = useLocale();
-  const { hijriOffset } = useSettings();
+  const { formatDatePair, getHijriDate, language } = useLocale();
   const { width } = useWindowDimensions();
   const greetingKey = useClockValue(getGreetingKey);
   const [primaryDate, secondaryDate] = formatDatePair(today, { hasWeekday: true });
@@ -58,7 +55,7 @@ export function TodayHeader({ today }: { today: DayKey }) {
           </AppText>
           <AppText color="onSkyMuted">{secondaryDate}</AppText>
         </View>
-        <Moon hijriDayOfMonth={convertToHijri(today, hijriOffset).day} size={moonSize} />
+        <Moon hijriDayOfMonth={getHijriDate(today).day} size={moonSize} />
       </View>
       <StreakPill today={today} />
     </View>

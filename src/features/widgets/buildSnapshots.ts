@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import type { WidgetActivity } from '@/db/widgetActivity';
 import type { DayKey } from '@/domain/day';
-import { convertToHijri } from '@/domain/hijri';
 import { getMoonPhase } from '@/domain/moonPhase';
 import { MOOD_SCORES } from '@/domain/records';
 import { getLayoutDirection, type Settings } from '@/domain/settings';
@@ -22,7 +21,7 @@ export interface SnapshotInput {
   today: DayKey;
   timestamp: number;
   activity: WidgetActivity;
-  settings: Pick<Settings, 'language' | 'hijriOffset' | 'themeId'>;
+  settings: Pick<Settings, 'language' | 'themeId'>;
   formatter: Formatter;
   t: TFunction;
 }
@@ -35,11 +34,11 @@ function buildPalette(colors: Colors): Palette {
 
 function buildHomeScreenDay(
   { day, streak, mood }: DayStatus,
-  { settings, formatter, t }: SnapshotInput,
+  { formatter, t }: SnapshotInput,
 ): HomeScreenDay {
   const [title, subtitle] = formatter.formatDatePair(day, { hasWeekday: true });
   const [shortTitle, shortSubtitle] = formatter.formatDatePair(day, { hasYear: false });
-  const moon = getMoonPhase(convertToHijri(day, settings.hijriOffset).day);
+  const moon = getMoonPhase(formatter.getHijriDate(day).day);
   return {
     day,
     hijriDate: formatter.formatDate(day, 'hijri'),
