@@ -154,7 +154,14 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['react', 'react-*', 'expo', 'expo-*'], message: 'This layer runs in plain Node.' }] },
+        {
+          patterns: [
+            {
+              group: ['react', 'react-*', 'expo', 'expo-*'],
+              message: 'This layer runs in plain Node.',
+            },
+          ],
+        },
       ],
     },
   },

@@ -22,12 +22,7 @@ export function TabScreen({ title, action, children }: ScreenLayoutProps) {
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="flex-row items-center gap-3 px-5 pb-1 pt-2">
-        <AppText
-          role="heading"
-          variant="display"
-          className="flex-1"
-          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-        >
+        <AppText role="heading" variant="display" className="flex-1">
           {title}
         </AppText>
         {action}

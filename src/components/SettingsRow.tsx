@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
+import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -44,7 +45,14 @@ export function SettingsRow({
     <Touchable onPress={onPress} className={ROW_CLASS_NAME}>
       <RowLabel {...rowProps} />
       {value ? (
-        <AppText variant="label" font="sans" color="textSubtle" align="end" className="max-w-[40%]">
+        <AppText
+          variant="label"
+          font="sans"
+          color="textSubtle"
+          align="end"
+          className="max-w-[40%]"
+          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+        >
           {value}
         </AppText>
       ) : null}

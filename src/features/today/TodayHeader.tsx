@@ -8,7 +8,7 @@ import type { DayKey } from '@/domain/day';
 import { getTimeOfDay, type Moment } from '@/domain/moment';
 import { useClockValue } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { FIXED_CONTROL_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
+import { TEXT_STYLES } from '@/theme/typography';
 
 import { StreakPill } from './StreakPill';
 
@@ -44,13 +44,7 @@ export function TodayHeader({ today }: { today: DayKey }) {
           <AppText variant="label" color="onSkyMuted">
             {t(`today.greetings.${greetingKey}`)}
           </AppText>
-          <AppText
-            role="heading"
-            variant="display"
-            color="onSky"
-            style={{ fontSize }}
-            maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-          >
+          <AppText role="heading" variant="display" color="onSky" style={{ fontSize }}>
             {primaryDate}
           </AppText>
           <AppText color="onSkyMuted">{secondaryDate}</AppText>
