@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
       await press(t('onboarding.starterTags.work'));
       await capture('1-mood-log');
       await press(t('tags.newTag'));
-      await fill(t('mood.note'), `${t('onboarding.tagline')} `.repeat(17));
+      await fill(t('mood.note'), `${t('onboarding.tagline')} `.repeat(20));
       await capture('2-note-too-long');
       await press(t('common.discard'));
       await press(t('common.write'));

@@ -60,19 +60,7 @@ export function TagPicker({ ref, tagIds, onChange }: TagPickerProps) {
 
   return (
     <View className="gap-3">
-      <QueryContent query={tagsQuery}>
-        {(tags) => (
-          <TagChips
-            tags={tags.filter((tag) => !tag.archived || initialTagIds.includes(tag.id))}
-            selectedIds={tagIds}
-            onChange={onChange}
-          >
-            {newName === null && (
-              <Chip label={t('tags.newTag')} icon="add" onPress={() => setNewName('')} />
-            )}
-          </TagChips>
-        )}
-      </QueryContent>
+      {/* Above the chips, where the keyboard cannot push it out of the sheet. */}
       {newName !== null && (
         <View className="flex-row items-start gap-2">
           <View className="flex-1">
@@ -94,6 +82,19 @@ export function TagPicker({ ref, tagIds, onChange }: TagPickerProps) {
           />
         </View>
       )}
+      <QueryContent query={tagsQuery}>
+        {(tags) => (
+          <TagChips
+            tags={tags.filter((tag) => !tag.archived || initialTagIds.includes(tag.id))}
+            selectedIds={tagIds}
+            onChange={onChange}
+          >
+            {newName === null && (
+              <Chip label={t('tags.newTag')} icon="add" onPress={() => setNewName('')} />
+            )}
+          </TagChips>
+        )}
+      </QueryContent>
     </View>
   );
 }
