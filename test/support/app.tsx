@@ -39,6 +39,11 @@ export async function typeText(label: string | RegExp, text: string): Promise<vo
   await flushPendingWork();
 }
 
+export async function startEntry(body: string): Promise<void> {
+  await press('Write');
+  await typeText('Entry text', body);
+}
+
 export function openTab(name: string): Promise<void> {
   return press(name, 'tab');
 }

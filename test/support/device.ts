@@ -1,4 +1,5 @@
 import { openDatabase, type Database } from '@/db/database';
+import { listTimelineItems } from '@/db/timeline';
 import { createSecrets } from '@/features/lock/secrets';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -51,4 +52,8 @@ export async function withDatabase<Result>(
 
 export function readDatabase<Result>(device: Device, task: (sql: SqlExecutor) => Promise<Result>) {
   return withDatabase(device, (database) => database.read(task));
+}
+
+export function listStoredItems(device: Device, day = DEFAULT_NOW.slice(0, 10)) {
+  return readDatabase(device, (sql) => listTimelineItems(sql, [day]));
 }

@@ -90,6 +90,22 @@ describe('after an import', () => {
     expect(screen.queryByText(/Tea & rain/)).toBeNull();
   });
 
+  test('charts that were already loaded show the imported moods', async () => {
+    const rows = ['10', '11', '12'].map((day) => ({ full_date: `2027-02-${day}`, time: '08:00' }));
+    const device = await openApp();
+    device.importFiles.setNextFile('daylio.csv', buildDaylioCsv(...rows));
+    await openTab('Insights');
+    await openTab('Settings');
+    await press('Import');
+    await press('Choose a file');
+
+    await press('Import');
+    await press('Open journal');
+    await openTab('Insights');
+
+    expect(screen.getByText('Mood trend')).toBeOnTheScreen();
+  });
+
   test('the widgets are written again', async () => {
     const device = await previewFile(buildDaylioCsv({ full_date: '2027-02-12', time: '08:00' }));
     const previousFiles = device.widgetStore.files;

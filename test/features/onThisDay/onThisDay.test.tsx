@@ -4,6 +4,7 @@ import { saveGratitudeNote } from '@/db/gratitude';
 
 import { openApp, press } from '../../support/app';
 import { addEntry, addMoodLog } from '../../support/records';
+import { openInterceptedApp } from '../../support/storageCalls';
 
 // Today is 12 February 2027, 5 Ramadan 1448.
 const GREGORIAN_ANNIVERSARY = '2026-02-12';
@@ -101,4 +102,17 @@ test('a gratitude note opens in the gratitude editor of its day', async () => {
   await press('Rain');
 
   expect(screen.getByDisplayValue('Rain')).toBeOnTheScreen();
+});
+
+test('a failed read shows a retry that loads the records', async () => {
+  const { storageCalls } = await openInterceptedApp({
+    seed: (transaction) => addEntry(transaction, { day: HIJRI_ANNIVERSARY }),
+  });
+  storageCalls.failCalls(/connection.query/);
+  await press(CARD_NAME);
+  storageCalls.clearInterceptor();
+
+  await press('Try again');
+
+  expect(screen.getByText('Entry body')).toBeOnTheScreen();
 });

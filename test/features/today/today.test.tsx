@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listTags, updateTag } from '@/db/tags';
-import { listTimelineItems } from '@/db/timeline';
 
 import {
   advanceTime,
@@ -11,14 +10,10 @@ import {
   setAppStatus,
   typeText,
 } from '../../support/app';
-import { readDatabase } from '../../support/device';
+import { listStoredItems, readDatabase } from '../../support/device';
 import { pressBackButton, testOnAndroid } from '../../support/platform';
 import { addEntry, addMoodLog } from '../../support/records';
 import { openInterceptedApp } from '../../support/storageCalls';
-
-function listStoredItems(device, day = '2027-02-12') {
-  return readDatabase(device, (sql) => listTimelineItems(sql, [day]));
-}
 
 describe('logging a mood', () => {
   test('the tap itself commits the log, with one haptic', async () => {
