@@ -114,3 +114,17 @@ test('a JSON export of the demo journal restores on a new phone', async () => {
 
   await assertVisible('12-day streak');
 });
+
+test('a wide window frames the app at phone size and loads the demo journal', async () => {
+  phone = await openPhone(browser, server.url);
+  await phone.page.setViewportSize({ width: 1280, height: 900 });
+  await phone.page.goto(server.url);
+  const frame = phone.page.frameLocator('iframe');
+  await frame.getByText('لنبدأ').waitFor();
+
+  await phone.press('English demo journal');
+  for (const digit of '123456')
+    await frame.getByRole('button', { name: digit, exact: true }).click();
+
+  await frame.getByRole('button', { name: 'Dinner at Grandma’s' }).first().waitFor();
+});
