@@ -9,7 +9,7 @@ import { addEntry } from '../../support/records';
 import { openInterceptedApp } from '../../support/storageCalls';
 
 const SEARCH_LABEL = 'Search your journal';
-const PAGE_QUERY = /ORDER BY day DESC, timestamp DESC/;
+const PAGE_QUERY = /ORDER BY day DESC, timestamp DESC, id DESC/;
 const NEXT_PAGE_QUERY = /\(day, timestamp, id\) </;
 const LAST_TITLE = `Entry ${ENTRY_PAGE_SIZE}`;
 
