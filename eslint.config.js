@@ -7,18 +7,20 @@ const prettierConfig = require('eslint-config-prettier/flat');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
-/** For each directory of src/, the other directories that it may import. */
+/** For each directory of src/, the other directories that it may import besides `lib`. */
 const ALLOWED_IMPORTS = {
+  lib: [],
   domain: [],
   services: ['domain'],
   platform: ['services', 'domain'],
   theme: ['services', 'domain'],
   i18n: ['services', 'domain'],
   db: ['services', 'domain'],
-  hooks: ['db', 'theme', 'i18n', 'services', 'domain'],
+  session: ['db', 'services', 'domain'],
+  hooks: ['session', 'db', 'theme', 'i18n', 'services', 'domain'],
   components: ['hooks', 'theme', 'i18n', 'services', 'domain'],
-  features: ['components', 'hooks', 'db', 'theme', 'i18n', 'services', 'domain'],
-  app: ['features', 'components', 'hooks', 'db', 'theme', 'i18n', 'services', 'domain'],
+  features: ['components', 'hooks', 'session', 'db', 'theme', 'i18n', 'services', 'domain'],
+  app: ['features', 'components', 'hooks', 'session', 'db', 'theme', 'i18n', 'services', 'domain'],
 };
 
 const featureNames = readdirSync(path.join(__dirname, 'src/features'));
@@ -28,8 +30,8 @@ const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
     from: './src',
-    except: [layer, ...allowedLayers].map((directory) => `./${directory}`),
-    message: `src/${layer} may import only: ${allowedLayers.join(', ') || 'itself'}.`,
+    except: [...new Set([layer, 'lib', ...allowedLayers])].map((directory) => `./${directory}`),
+    message: `src/${layer} may import only: ${[...allowedLayers, 'lib'].join(', ')}.`,
   })),
   ...featureNames.map((featureName) => ({
     target: [
@@ -150,7 +152,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{domain,db}/**'],
+    files: ['src/{lib,domain,db}/**'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -12,7 +12,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 /** Tests in these directories import nothing from React Native, so they run once. */
-const NODE_TEST_DIRECTORIES = '/test/(config|db|domain|i18n|theme)/';
+const NODE_TEST_DIRECTORIES = '/test/(db|domain|i18n|lib|theme)/';
 
 const sharedConfig = {
   roots: ['<rootDir>/test'],

@@ -32,18 +32,18 @@ async function assertVisible(text) {
 
 test('a new user onboards in Arabic, logs a mood, writes, and finds both after a reload', async () => {
   phone = await openPhone(browser, server.url);
-  await phone.press('لنبدأ');
+  await phone.pressControl('لنبدأ');
   await phone.enterPasscode('123456');
   await phone.enterPasscode('123456');
-  await phone.press('ليس الآن');
-  await phone.press('فتح يومياتي');
+  await phone.pressControl('ليس الآن');
+  await phone.pressControl('فتح يومياتي');
 
-  await phone.press('جيد');
-  await phone.press('العمل', 'checkbox');
-  await phone.press('تم');
-  await phone.press('اكتب');
+  await phone.pressControl('جيد');
+  await phone.pressControl('العمل', 'checkbox');
+  await phone.pressControl('تم');
+  await phone.pressControl('اكتب');
   await phone.fill('نص التدوينة', 'أول سطر في يومياتي');
-  await phone.press('حفظ');
+  await phone.pressControl('حفظ');
   await phone.page.getByRole('tablist').waitFor();
 
   await phone.page.reload();
@@ -63,13 +63,13 @@ test('a new user onboards in Arabic, logs a mood, writes, and finds both after a
 test('a draft survives a reload', async () => {
   phone = await openPhone(browser, server.url, { journal: 'empty', language: 'en' });
   await phone.unlock();
-  await phone.press('Write');
+  await phone.pressControl('Write');
   await phone.fill('Entry text', 'Half a thought');
   await assertVisible('Draft saved');
 
   await phone.page.reload();
   await phone.unlock();
-  await phone.press('Continue your draft');
+  await phone.pressControl('Continue your draft');
 
   const body = phone.page.getByRole('textbox', { name: 'Entry text' });
   assert.equal(await body.inputValue(), 'Half a thought');
@@ -83,9 +83,9 @@ test('switching to English moves score 1 from the right edge to the left edge', 
   assert.ok((await getButtonX('سيئ جدًا')) > (await getButtonX('رائع')));
 
   await phone.openTab('Settings');
-  await phone.press('اللغة');
-  await phone.press('English', 'radio');
-  await phone.press('Today', 'tab');
+  await phone.pressControl('اللغة');
+  await phone.pressControl('English', 'radio');
+  await phone.pressControl('Today', 'tab');
 
   assert.ok((await getButtonX('Awful')) < (await getButtonX('Great')));
 });
@@ -94,22 +94,22 @@ test('a JSON export of the demo journal restores on a new phone', async () => {
   phone = await openPhone(browser, server.url, { journal: 'demo', language: 'en' });
   await phone.unlock();
   await phone.openTab('Settings');
-  await phone.press('Export');
+  await phone.pressControl('Export');
   const download = phone.page.waitForEvent('download');
-  await phone.press('Export JSON');
+  await phone.pressControl('Export JSON');
   const buffer = await readFile(await (await download).path());
 
   await phone.page.evaluate(() => localStorage.clear());
   await phone.page.goto(phone.page.url().replace('demo=', 'empty='));
   await phone.unlock();
   await phone.openTab('Settings');
-  await phone.press('Import');
+  await phone.pressControl('Import');
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.press('Choose a file');
+  await phone.pressControl('Choose a file');
   await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
   await assertVisible('New entries');
-  await phone.press('Import');
-  await phone.press(phone.t('importing.done.openJournal'));
+  await phone.pressControl('Import');
+  await phone.pressControl(phone.t('importing.done.openJournal'));
   await phone.openTab('Today');
 
   await assertVisible('12-day streak');
@@ -122,7 +122,7 @@ test('a wide window frames the app at phone size and loads the demo journal', as
   const frame = phone.page.frameLocator('iframe');
   await frame.getByText('لنبدأ').waitFor();
 
-  await phone.press('English demo journal');
+  await phone.pressControl('English demo journal');
   for (const digit of '123456')
     await frame.getByRole('button', { name: digit, exact: true }).click();
 

@@ -1,4 +1,4 @@
-import { TextField } from '@/components/TextField';
+import { TextField } from '@/components/controls/TextField';
 import { isValidDayKey } from '@/domain/day';
 import type { DateTimePicker, DateTimePickerProps } from '@/services/dateTimePicker';
 import { useState } from 'react';

@@ -1,3 +1,5 @@
+import { createErrorLog } from '@/platform/errorLog';
+import type { ReportError } from '@/services/errorLog';
 import type { Services } from '@/services/services';
 
 import { createFakeAppIcons } from './appIcons';
@@ -15,8 +17,13 @@ import { createMemoryStorage } from './storage';
 import { createFakeWidgetStore } from './widgetStore';
 import { version } from '../../package.json';
 
-/** Every service except the database file and cryptography, which are real on each host. */
-export function createFakeServices() {
+/**
+ * Every service except the database file and cryptography, which are real on each host. `onError`
+ * also receives each reported error.
+ */
+export function createFakeServices(onError: ReportError) {
+  const clock = createFakeClock();
+  const { errorLog, reportError } = createErrorLog(createMemoryStorage(), clock);
   return {
     appIcons: createFakeAppIcons(),
     appShell: {
@@ -27,15 +34,20 @@ export function createFakeServices() {
     },
     appState: createFakeAppState(),
     biometrics: createFakeBiometrics(),
-    clock: createFakeClock(),
+    clock,
     dateTimePicker: createFakeDateTimePicker(),
     deviceLocale: createFakeDeviceLocale(),
     draftStorage: createMemoryStorage(),
+    errorLog,
     exportFiles: createFakeExportFiles(),
     haptics: createFakeHaptics(),
     importFiles: createFakeImportFiles(),
     purchases: createFakePurchases(),
     reminders: createFakeReminders(),
+    reportError(error: unknown, operation: string) {
+      onError(error, operation);
+      reportError(error, operation);
+    },
     secureStorage: createMemoryStorage(),
     widgetStore: createFakeWidgetStore(),
   } satisfies Omit<Services, 'databaseFile' | 'cryptography'>;

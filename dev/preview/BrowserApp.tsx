@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { createBrowserServices, type BrowserServices } from './browserServices';
-import { seedDemoJournal } from '../demo/seedDemoJournal';
+import { insertDemoRecords } from '../demo/insertDemoRecords';
 import { installJournal } from '../installJournal';
 
 declare global {
@@ -31,7 +31,7 @@ async function applyUrlParameters(services: BrowserServices): Promise<void> {
   await installJournal(services, {
     settings: { language, themeId },
     isPremium: parameters.has('premium'),
-    seed: async (transaction) => parameters.has('demo') && seedDemoJournal(transaction, language),
+    seed: async (transaction) => parameters.has('demo') && insertDemoRecords(transaction, language),
   });
 }
 

@@ -75,7 +75,7 @@ function pickBrowserFile(): Promise<PickedFile | null> {
 export type BrowserServices = ReturnType<typeof createBrowserServices>;
 
 export function createBrowserServices() {
-  const fakes = createFakeServices();
+  const fakes = createFakeServices((error, operation) => console.warn(operation, error));
   return {
     ...fakes,
     cryptography,

@@ -32,7 +32,7 @@ function createPhone(page: Page, language: Language) {
   type Role = Parameters<Page['getByRole']>[0];
 
   /** `name` matches a whole accessible name, or else a part of one. */
-  async function press(name: string, role: Role = 'button') {
+  async function pressControl(name: string, role: Role = 'button') {
     const partialMatch = page.getByRole(role, { name });
     await partialMatch.first().waitFor();
     const exactMatch = page.getByRole(role, { name, exact: true });
@@ -41,18 +41,18 @@ function createPhone(page: Page, language: Language) {
 
   async function enterPasscode(passcode: string) {
     await page.getByRole('status', { name: t('lock.progress', { value: 0, limit: 6 }) }).waitFor();
-    for (const digit of localizeDigits(passcode, language)) await press(digit);
+    for (const digit of localizeDigits(passcode, language)) await pressControl(digit);
   }
 
   return {
     page,
     t,
     language,
-    press,
+    pressControl,
     enterPasscode,
     fill: (name: string, text: string) => page.getByRole('textbox', { name }).fill(text),
     openTab: (name: 'Today' | 'Journal' | 'Insights' | 'Settings') =>
-      press(t(`common.tabs.${name}`), 'tab'),
+      pressControl(t(`common.tabs.${name}`), 'tab'),
     async unlock() {
       await enterPasscode('123456');
       await page.getByRole('tablist').waitFor();

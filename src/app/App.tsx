@@ -6,17 +6,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { SessionProvider, StorageErrorScreen, useSessionState } from '@/features/lock';
+import { StorageErrorScreen } from '@/features/lock';
 import { Onboarding } from '@/features/onboarding';
 import type { Services } from '@/services/services';
 import { ServicesContext, useServices } from '@/services/ServicesContext';
+import { SessionProvider, useSessionState } from '@/session/SessionProvider';
 import { FONT_FILES } from '@/theme/fonts';
 
 import { JournalApp } from './JournalApp';
 import { LoadingScreen } from './LoadingScreen';
 
 function SessionRoot() {
-  const { appShell } = useServices();
+  const { appShell, reportError } = useServices();
   const state = useSessionState();
   // A font that fails to load falls back to the system font; it must not block the journal.
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -27,8 +28,14 @@ function SessionRoot() {
   }, [appShell, isLoading]);
 
   useEffect(() => {
-    appShell.protectAppSwitcher().catch(() => undefined);
-  }, [appShell]);
+    appShell
+      .protectAppSwitcher()
+      .catch((error: unknown) => reportError(error, 'protectAppSwitcher'));
+  }, [appShell, reportError]);
+
+  useEffect(() => {
+    if (fontError) reportError(fontError, 'loadFonts');
+  }, [fontError, reportError]);
 
   if (isLoading) return <LoadingScreen />;
   if (state.status === 'onboarding') return <Onboarding />;

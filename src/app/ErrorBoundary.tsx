@@ -1,8 +1,9 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/status/EmptyState';
+import type { ReportError } from '@/services/errorLog';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
@@ -17,12 +18,21 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
   );
 }
 
+interface ErrorBoundaryProps {
+  reportError: ReportError;
+  children: ReactNode;
+}
+
 /** An open editor stores its draft as it unmounts, so a render error loses no text. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.reportError(error, 'render');
   }
 
   override render() {

@@ -1,15 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { AppFrame } from '@/components/AppFrame';
-import { ToastHost } from '@/components/toast';
+import { AppFrame } from '@/components/layout/AppFrame';
+import { ToastHost } from '@/components/overlays/toast';
 import { useAppIconSync } from '@/features/appearance';
 import { useExpiredRecordPurge } from '@/features/deleted';
 import { LockGate } from '@/features/lock';
 import { useReminderSync } from '@/features/reminders';
 import { useWidgetSync } from '@/features/widgets';
-import { IsLockedContext, JournalContext, type Journal } from '@/hooks/JournalContext';
+import { IsLockedContext, JournalContext } from '@/hooks/JournalContext';
 import { useSettings } from '@/hooks/useSettings';
+import { useServices } from '@/services/ServicesContext';
+import type { JournalStorage } from '@/session/journalStorage';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { createQueryClient } from './queryClient';
@@ -25,11 +27,12 @@ function BackgroundTasks() {
 }
 
 function JournalFrame() {
+  const { reportError } = useServices();
   return (
     <AppFrame settings={useSettings()}>
       <BackgroundTasks />
       <LockGate>
-        <ErrorBoundary>
+        <ErrorBoundary reportError={reportError}>
           <RootNavigator />
         </ErrorBoundary>
         <ToastHost />
@@ -38,8 +41,9 @@ function JournalFrame() {
   );
 }
 
-export function JournalApp({ journal, isLocked }: { journal: Journal; isLocked: boolean }) {
-  const [queryClient] = useState(createQueryClient);
+export function JournalApp({ journal, isLocked }: { journal: JournalStorage; isLocked: boolean }) {
+  const { reportError } = useServices();
+  const [queryClient] = useState(() => createQueryClient(reportError));
   return (
     <JournalContext value={journal}>
       <IsLockedContext value={isLocked}>

@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
-import { OverlayHost } from '@/components/OverlayHost';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { AboutScreen } from '@/features/about';
 import { AppearanceScreen } from '@/features/appearance';
 import { RecentlyDeletedScreen } from '@/features/deleted';

@@ -2,9 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/artwork/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { AppText } from '@/components/text/AppText';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 const TABS = [

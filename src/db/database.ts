@@ -1,4 +1,4 @@
-import { createTaskQueue } from '@/domain/taskQueue';
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { DatabaseFile, SqlConnection, SqlExecutor } from '@/services/databaseFile';
 
 import { MIGRATIONS } from './migrations';

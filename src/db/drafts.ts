@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 
-import { createTaskQueue } from '@/domain/taskQueue';
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { Services } from '@/services/services';
 
 /** Unsaved editor content, stored as AES-GCM ciphertext. Calls take effect in call order. */

@@ -8,7 +8,7 @@ import { buildTagIdsExpression } from './tagLinks';
 const PAGE_SIZE = 250;
 
 /** An entry, or a mood log that no entry owns. A log has no title, and its note is `body`. */
-export interface JournalRecord extends Entry {
+export interface PrintableRecord extends Entry {
   type: 'entry' | 'moodLog';
 }
 
@@ -30,11 +30,11 @@ export async function listRecordsAfter(
   sql: SqlExecutor,
   range: DayRange,
   lastRecord?: Pick<MoodLog, 'id' | 'moment'>,
-): Promise<JournalRecord[]> {
+): Promise<PrintableRecord[]> {
   const { day = range.firstDay, timestamp = Number.MIN_SAFE_INTEGER } = lastRecord?.moment ?? {};
   const condition = 'deleted_at IS NULL AND (day, timestamp, id) > (?, ?, ?) AND day <= ?';
   const bounds = [day, timestamp, lastRecord?.id ?? '', range.lastDay];
-  const rows = await sql.query<Row<JournalRecord>>(
+  const rows = await sql.query<Row<PrintableRecord>>(
     `SELECT 'entry' AS type, ${ENTRY_COLUMNS}, body FROM entries WHERE ${condition}
      UNION ALL
      SELECT 'moodLog', id, day, timestamp, utc_offset_minutes,

@@ -127,4 +127,4 @@ export type ExportedGratitudeNote = z.infer<typeof gratitudeNoteSchema>;
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type ExportHeader = z.infer<typeof exportHeaderSchema>;
 export type JournalExport = z.infer<typeof journalExportSchema>;
-export type JournalRecords = Omit<JournalExport, keyof ExportHeader>;
+export type ExportedRecords = Omit<JournalExport, keyof ExportHeader>;

@@ -1,18 +1,9 @@
 import { createContext, use } from 'react';
 
-import type { Database } from '@/db/database';
-import type { DraftStore } from '@/db/drafts';
-import type { Settings } from '@/domain/settings';
 import { createRequiredContext } from '@/services/requiredContext';
+import type { JournalStorage } from '@/session/journalStorage';
 
-/** The opened storage. It stays open while the app is locked. */
-export interface Journal {
-  database: Database;
-  drafts: DraftStore;
-  initialSettings: Settings;
-}
-
-export const [JournalContext, useJournal] = createRequiredContext<Journal>('JournalContext');
+export const [JournalContext, useJournal] = createRequiredContext<JournalStorage>('JournalContext');
 
 export const IsLockedContext = createContext(false);
 

@@ -1,21 +1,22 @@
 import { useRef } from 'react';
 
+import { useServices } from '@/services/ServicesContext';
+
 /**
  * Returns a handler that ignores calls while an earlier call of `task` is pending, so a double tap
- * acts once. `task` must report its own failure: a rejection only ends the pending state.
+ * acts once. A rejection is passed to `reportError`; `task` tells the user itself.
  */
 export function useSingleFlight<Arguments extends unknown[]>(
   task: (...taskArguments: Arguments) => Promise<unknown>,
 ): (...taskArguments: Arguments) => void {
+  const { reportError } = useServices();
   const isPendingRef = useRef(false);
-
-  function endPendingState() {
-    isPendingRef.current = false;
-  }
 
   return (...taskArguments) => {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
-    task(...taskArguments).then(endPendingState, endPendingState);
+    void task(...taskArguments)
+      .catch((error: unknown) => reportError(error, 'userAction'))
+      .finally(() => (isPendingRef.current = false));
   };
 }

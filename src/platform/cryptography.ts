@@ -9,7 +9,7 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
-import { encodeHex } from '@/domain/hex';
+import { encodeHex } from '@/lib/hex';
 import type { Cryptography } from '@/services/cryptography';
 
 function decodeBase64(base64: string): Uint8Array {

@@ -10,6 +10,7 @@ import { databaseFile } from './databaseFile';
 import { dateTimePicker } from './dateTimePicker';
 import { deviceLocale } from './deviceLocale';
 import { draftStorage } from './draftStorage';
+import { createErrorLog } from './errorLog';
 import { exportFiles } from './exportFiles';
 import { haptics } from './haptics';
 import { importFiles } from './importFiles';
@@ -19,6 +20,7 @@ import { secureStorage } from './secureStorage';
 import { widgetStore } from './widgetStore';
 
 export function createDeviceServices(): Services {
+  const { errorLog, reportError } = createErrorLog(draftStorage, clock);
   return {
     appIcons: createAppIcons(),
     appShell,
@@ -30,11 +32,13 @@ export function createDeviceServices(): Services {
     dateTimePicker,
     deviceLocale,
     draftStorage,
+    errorLog,
     exportFiles,
     haptics,
     importFiles,
     purchases: createPurchases(secureStorage, clock),
     reminders,
+    reportError,
     secureStorage,
     widgetStore,
   };

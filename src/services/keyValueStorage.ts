@@ -5,7 +5,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** Unencrypted storage. Callers store only ciphertext in it. */
+/** Unencrypted storage. Callers store the user's text in it only as ciphertext. */
 export interface DraftStorage extends KeyValueStorage {
   listKeys(): Promise<readonly string[]>;
   clear(): Promise<void>;

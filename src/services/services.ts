@@ -7,6 +7,7 @@ import type { Cryptography } from './cryptography';
 import type { DatabaseFile } from './databaseFile';
 import type { DateTimePicker } from './dateTimePicker';
 import type { DeviceLocale } from './deviceLocale';
+import type { ErrorLog, ReportError } from './errorLog';
 import type { ExportFiles } from './exportFiles';
 import type { Haptics } from './haptics';
 import type { ImportFiles } from './importFiles';
@@ -27,11 +28,13 @@ export interface Services {
   dateTimePicker: DateTimePicker;
   deviceLocale: DeviceLocale;
   draftStorage: DraftStorage;
+  errorLog: ErrorLog;
   exportFiles: ExportFiles;
   haptics: Haptics;
   importFiles: ImportFiles;
   purchases: Purchases;
   reminders: Reminders;
+  reportError: ReportError;
   secureStorage: KeyValueStorage;
   widgetStore: WidgetStore;
 }

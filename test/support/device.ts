@@ -1,9 +1,10 @@
 import { openDatabase, type Database } from '@/db/database';
 import { listTimelineItems } from '@/db/timeline';
-import { createSecrets } from '@/features/lock/secrets';
 import type { SqlExecutor } from '@/services/databaseFile';
+import { createSecrets } from '@/session/secrets';
 
 import { nodeCryptography } from './nodeCryptography';
+import { recordReportedError } from './reportedErrors';
 import { createSqlCipherFile } from './sqlCipherFile';
 import { createTemporaryPath } from './temporaryFiles';
 import { createFakeServices } from '../../dev/fakes';
@@ -22,7 +23,7 @@ export type Device = ReturnType<typeof createDevice>;
 export function createDevice({ now = DEFAULT_NOW, timeZone = 'Asia/Riyadh' }: DeviceOptions = {}) {
   const databasePath = createTemporaryPath('journal.db');
   const device = {
-    ...createFakeServices(),
+    ...createFakeServices(recordReportedError),
     cryptography: { ...nodeCryptography },
     databaseFile: createSqlCipherFile(databasePath),
     databasePath,

@@ -4,7 +4,7 @@ import type {
   ExportedGratitudeNote,
   ExportedMoodLog,
   ExportedTag,
-  JournalRecords,
+  ExportedRecords,
 } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -33,12 +33,12 @@ export function buildNote(fields: Partial<ExportedGratitudeNote> = {}): Exported
   return { id: 'note', day: DAY, items: ['Tea', '', ''], updatedAt: EARLIER, ...fields };
 }
 
-export function buildRecords(records: Partial<JournalRecords> = {}): JournalRecords {
+export function buildRecords(records: Partial<ExportedRecords> = {}): ExportedRecords {
   return { tags: [], moodLogs: [], entries: [], gratitudeNotes: [], ...records };
 }
 
 /** Reads every stored record in its exported form, in insertion order. */
-export async function readExportedRecords(sql: SqlExecutor): Promise<JournalRecords> {
+export async function readExportedRecords(sql: SqlExecutor): Promise<ExportedRecords> {
   const records = buildRecords();
   for (const name of COLLECTION_NAMES) {
     let page = await readJsonPage(sql, name);

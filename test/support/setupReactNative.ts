@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { act } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 
+import { assertNoReportedErrors } from './reportedErrors';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -26,3 +28,5 @@ console.warn = (...warning) => {
 
 // sonner-native keeps its toasts in a module-level store.
 afterEach(() => act(() => void toast.dismiss()));
+
+afterEach(assertNoReportedErrors);

@@ -5,14 +5,14 @@ export const scenes: Scene[] = [
     name: 'about',
     options: { journal: 'empty' },
     isMain: true,
-    async run({ page, t, press, unlock, openTab }, capture) {
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
       await unlock();
       await openTab('Settings');
-      await press(t('about.title'));
+      await pressControl(t('about.title'));
       await capture('1-promise');
       await page.getByText(t('about.categories.libraries')).scrollIntoViewIfNeeded();
       await capture('2-licenses');
-      await press(t('about.categories.fonts'));
+      await pressControl(t('about.categories.fonts'));
       await capture('3-font-license');
     },
   },

@@ -5,19 +5,19 @@ export const scenes: Scene[] = [
     name: 'onboarding',
     options: {},
     isMain: true,
-    async run({ page, t, language, press, enterPasscode }, capture) {
-      await press(t(`common.languages.${language}`), 'radio');
+    async run({ page, t, language, pressControl, enterPasscode }, capture) {
+      await pressControl(t(`common.languages.${language}`), 'radio');
       await capture('1-welcome');
-      await press(t('onboarding.start'));
+      await pressControl(t('onboarding.start'));
       await capture('2-passcode');
       await enterPasscode('123456');
       await enterPasscode('123456');
       await capture('3-biometrics');
-      await press(t('onboarding.biometrics.enable'));
+      await pressControl(t('onboarding.biometrics.enable'));
       await page.evaluate(() => (window.services.reminders.requestResult = 'denied'));
-      await press(t('reminders.title'), 'switch');
+      await pressControl(t('reminders.title'), 'switch');
       await capture('4-reminder-denied');
-      await press(t('onboarding.finish'));
+      await pressControl(t('onboarding.finish'));
       await page.getByText(t('today.emptyTitle')).waitFor();
       await capture('5-empty-today');
       await page.evaluate(() => window.services.appState.setStatus('inactive'));
@@ -30,27 +30,27 @@ export const scenes: Scene[] = [
     name: 'today',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ page, t, press, fill, unlock, openTab }, capture) {
+    async run({ page, t, pressControl, fill, unlock, openTab }, capture) {
       await page.getByText(t('lock.enterPasscode')).waitFor();
       await capture('1-lock');
       await unlock();
       await capture('2-records');
-      await press(t('common.moods.4'));
+      await pressControl(t('common.moods.4'));
       await capture('3-tag-sheet');
-      await press(t('mood.skip'));
-      await press(t('onboarding.starterTags.family'));
+      await pressControl(t('mood.skip'));
+      await pressControl(t('onboarding.starterTags.family'));
       await capture('4-entry');
-      await press(t('editor.deleteEntry'));
+      await pressControl(t('editor.deleteEntry'));
       await capture('5-delete-dialog');
-      await press(t('common.delete'));
+      await pressControl(t('common.delete'));
       await capture('6-undo-toast');
-      await press(t('common.undo'));
-      await press(t('common.write'));
+      await pressControl(t('common.undo'));
+      await pressControl(t('common.write'));
       await capture('7-new-entry');
       await fill(t('editor.title'), t('onboarding.tagline').repeat(9));
-      await press(t('common.close'));
+      await pressControl(t('common.close'));
       await capture('8-discard-dialog');
-      await press(t('common.discard'));
+      await pressControl(t('common.discard'));
       await openTab('Settings');
       await capture('9-settings');
     },
@@ -58,17 +58,17 @@ export const scenes: Scene[] = [
   {
     name: 'editing',
     options: { journal: 'demo' },
-    async run({ page, t, press, fill, unlock }, capture) {
+    async run({ page, t, pressControl, fill, unlock }, capture) {
       await unlock();
-      await press(t('onboarding.starterTags.work'));
+      await pressControl(t('onboarding.starterTags.work'));
       await capture('1-mood-log');
-      await press(t('tags.newTag'));
+      await pressControl(t('tags.newTag'));
       await fill(t('mood.note'), `${t('onboarding.tagline')} `.repeat(20));
       await capture('2-note-too-long');
-      await press(t('common.discard'));
-      await press(t('common.write'));
+      await pressControl(t('common.discard'));
+      await pressControl(t('common.write'));
       await fill(t('editor.body'), t('today.emptyMessage'));
-      await press(t('tags.title'));
+      await pressControl(t('tags.title'));
       await capture('3-entry-tags');
       await page.getByText(t('common.draft.saved')).waitFor();
       await page.reload();
@@ -80,28 +80,28 @@ export const scenes: Scene[] = [
     name: 'settings',
     options: { journal: 'empty', now: '2026-12-09T08:00:00+03:00' },
     isMain: true,
-    async run({ page, t, press, unlock, openTab }, capture) {
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
       await unlock();
       await capture('1-longest-date');
       await openTab('Settings');
-      await press(t('settings.hijriOffset'));
+      await pressControl(t('settings.hijriOffset'));
       await capture('2-hijri-offset');
-      await press(t('common.close'));
+      await pressControl(t('common.close'));
       await page.getByText(t('about.title')).scrollIntoViewIfNeeded();
       await capture('3-end');
-      await press(t('lock.changePasscode'));
+      await pressControl(t('lock.changePasscode'));
       await capture('4-change-passcode');
     },
   },
   {
     name: 'lock',
     options: { journal: 'empty' },
-    async run({ t, press, enterPasscode }, capture) {
+    async run({ t, pressControl, enterPasscode }, capture) {
       await enterPasscode('000000');
       await capture('1-wrong-passcode');
       for (let attempt = 0; attempt < 4; attempt += 1) await enterPasscode('000000');
       await capture('2-lockout');
-      await press(t('lock.forgotPasscode'));
+      await pressControl(t('lock.forgotPasscode'));
       await capture('3-reset');
     },
   },

@@ -5,23 +5,23 @@ export const scenes: Scene[] = [
     name: 'deleted',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ page, t, press, unlock, openTab }, capture) {
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
       await unlock();
-      await press(t('onboarding.starterTags.family'));
-      await press(t('editor.deleteEntry'));
-      await press(t('common.delete'));
+      await pressControl(t('onboarding.starterTags.family'));
+      await pressControl(t('editor.deleteEntry'));
+      await pressControl(t('common.delete'));
       await page.getByText(t('deleted.toast.entry')).waitFor();
-      await press(t('onboarding.starterTags.work'));
-      await press(t('common.delete'));
+      await pressControl(t('onboarding.starterTags.work'));
+      await pressControl(t('common.delete'));
       await page.getByText(t('deleted.toast.moodLog')).waitFor({ state: 'visible' });
       await page.getByText(t('deleted.toast.moodLog')).waitFor({ state: 'hidden' });
       await openTab('Settings');
-      await press(t('deleted.title'));
+      await pressControl(t('deleted.title'));
       await page.getByText(t('deleted.deleteAll')).waitFor();
       await capture('1-list');
-      await press(t('deleted.deleteAll'));
+      await pressControl(t('deleted.deleteAll'));
       await capture('2-confirmation');
-      await press(t('deleted.purge'));
+      await pressControl(t('deleted.purge'));
       await page.getByText(t('deleted.emptyTitle')).waitFor();
       await capture('3-empty');
     },

@@ -11,9 +11,9 @@ function failQueries({ page }: Phone, message: string) {
   return page.evaluate((text) => localStorage.setItem('queryErrorMessage', text), message);
 }
 
-async function reloadInLanguage({ page, press, t, language }: Phone) {
+async function reloadInLanguage({ page, pressControl, t, language }: Phone) {
   await page.reload();
-  await press(t(`common.languages.${language}`), 'radio');
+  await pressControl(t(`common.languages.${language}`), 'radio');
 }
 
 export const scenes: Scene[] = [
@@ -21,20 +21,20 @@ export const scenes: Scene[] = [
     name: 'load-errors',
     options: { journal: 'empty' },
     async run(phone, capture) {
-      const { t, press, unlock, openTab } = phone;
+      const { t, pressControl, unlock, openTab } = phone;
       await unlock();
       await failQueries(phone, ERROR_MESSAGES.diskFull);
       await openTab('Journal');
       await capture('1-journal');
-      await press(t('journal.views.calendar'), 'radio');
+      await pressControl(t('journal.views.calendar'), 'radio');
       await capture('2-calendar');
       await openTab('Insights');
       await capture('3-insights');
       await openTab('Today');
-      await press(t('common.moods.4'));
+      await pressControl(t('common.moods.4'));
       await capture('4-save');
       await openTab('Settings');
-      await press(t('deleted.title'));
+      await pressControl(t('deleted.title'));
       await capture('5-recently-deleted');
     },
   },

@@ -1,14 +1,14 @@
 import type { Phone } from '../../support/phone';
 import type { Scene } from '../scene';
 
-async function openExportScreen({ t, press, unlock, openTab }: Phone) {
+async function openExportScreen({ t, pressControl, unlock, openTab }: Phone) {
   await unlock();
   await openTab('Settings');
-  await press(t('exporting.onlyBackup'));
+  await pressControl(t('exporting.onlyBackup'));
 }
 
-function startExport({ t, press }: Phone, format: 'JSON' | 'PDF') {
-  return press(t('exporting.start', { format }));
+function startExport({ t, pressControl }: Phone, format: 'JSON' | 'PDF') {
+  return pressControl(t('exporting.start', { format }));
 }
 
 /** Makes the ninth append of each later export never finish, or reject with `errorMessage`. */
@@ -46,27 +46,27 @@ export const scenes: Scene[] = [
     options: { journal: 'demo' },
     isMain: true,
     async run(phone, capture) {
-      const { page, t, press } = phone;
+      const { page, t, pressControl } = phone;
       await openExportScreen(phone);
       await capture('1-form');
       await startExport(phone, 'JSON');
       await page.getByText(t('exporting.readyTitle')).waitFor();
       await capture('2-ready');
-      await press(t('common.done'));
+      await pressControl(t('common.done'));
 
       await interruptWrites(phone, 'ENOSPC');
       await startExport(phone, 'JSON');
       await page.getByText(t('exporting.failedTitle')).waitFor();
       await capture('3-disk-full');
       await interruptWrites(phone);
-      await press(t('common.retry'));
+      await pressControl(t('common.retry'));
       await capture('4-progress');
-      await press(t('common.cancel'));
+      await pressControl(t('common.cancel'));
 
-      await press(t('exporting.formats.pdf.title'), 'radio');
-      await press(t('exporting.range.custom'), 'radio');
+      await pressControl(t('exporting.formats.pdf.title'), 'radio');
+      await pressControl(t('exporting.range.custom'), 'radio');
       await capture('5-pdf-range');
-      await press(t('common.back'));
+      await pressControl(t('common.back'));
       await capture('6-settings-row');
     },
   },
@@ -74,33 +74,33 @@ export const scenes: Scene[] = [
     name: 'export-pdf',
     options: { journal: 'empty' },
     async run(phone, capture) {
-      const { page, t, press } = phone;
+      const { page, t, pressControl } = phone;
       await openExportScreen(phone);
-      await press(t('exporting.formats.pdf.title'), 'radio');
+      await pressControl(t('exporting.formats.pdf.title'), 'radio');
       await startExport(phone, 'PDF');
       await page.getByText(t('exporting.emptyTitle')).waitFor();
       await capture('1-empty');
-      await press(t('common.back'));
+      await pressControl(t('common.back'));
 
-      await press(t('importing.title'));
+      await pressControl(t('importing.title'));
       const fileChooser = page.waitForEvent('filechooser');
-      await press(t('importing.chooseFile'));
+      await pressControl(t('importing.chooseFile'));
       const file = { name: 'daylio.csv', mimeType: 'text/csv', buffer: buildLargeImportFile() };
       await (await fileChooser).setFiles(file);
       await page.getByText(t('importing.counts.entries')).waitFor();
-      await press(t('importing.confirm'));
+      await pressControl(t('importing.confirm'));
       await page.getByText(t('importing.done.title')).waitFor();
-      await press(t('common.back'));
+      await pressControl(t('common.back'));
 
-      await press(t('exporting.onlyBackup'));
-      await press(t('exporting.formats.pdf.title'), 'radio');
+      await pressControl(t('exporting.onlyBackup'));
+      await pressControl(t('exporting.formats.pdf.title'), 'radio');
       await startExport(phone, 'PDF');
       await page.getByText(t('exporting.tooLargeTitle')).waitFor();
       await capture('2-too-large');
       await page.evaluate(() => {
         window.services.exportFiles.printPdf = () => new Promise(() => undefined);
       });
-      await press('–');
+      await pressControl('–');
       await page.getByText(t('exporting.renderingPages')).waitFor();
       await capture('3-rendering');
     },

@@ -5,31 +5,31 @@ export const scenes: Scene[] = [
     name: 'gratitude',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ page, t, press, fill, unlock, openTab }, capture) {
+    async run({ page, t, pressControl, fill, unlock, openTab }, capture) {
       await unlock();
       await page.getByText(t('gratitude.cardTitle')).scrollIntoViewIfNeeded();
       await capture('1-card');
-      await press(t('gratitude.cardTitle'));
+      await pressControl(t('gratitude.cardTitle'));
       await fill(t('gratitude.items.2'), '');
       await capture('2-editor');
       await fill(t('gratitude.items.0'), `${t('gratitude.invitation')} `.repeat(8));
       await capture('3-too-long');
-      await press(t('gratitude.previousDay'));
+      await pressControl(t('gratitude.previousDay'));
       await capture('4-earlier-day');
-      await press(t('common.close'));
-      await press(t('common.discard'));
+      await pressControl(t('common.close'));
+      await pressControl(t('common.discard'));
       await openTab('Settings');
-      await press(t('settings.faithPrompts'), 'switch');
+      await pressControl(t('settings.faithPrompts'), 'switch');
       await openTab('Today');
-      await press(t('gratitude.cardTitle'));
-      await press(t('gratitude.previousDay'));
+      await pressControl(t('gratitude.cardTitle'));
+      await pressControl(t('gratitude.previousDay'));
       await page.getByRole('textbox').first().waitFor();
       await capture('5-faith-prompts');
-      await press(t('common.close'));
+      await pressControl(t('common.close'));
       await page.evaluate(() => {
         window.services.draftStorage.getItem = () => Promise.reject(new Error('Injected failure.'));
       });
-      await press(t('gratitude.cardTitle'));
+      await pressControl(t('gratitude.cardTitle'));
       await page.getByText(t('common.loadErrorTitle')).waitFor();
       await capture('6-load-error');
     },

@@ -17,9 +17,14 @@ function buildLargeExport(): string {
   return JSON.stringify({ ...journal, moodLogs: [...journal.moodLogs, ...moodLogs] });
 }
 
-async function chooseFile({ page, press }: Phone, buttonName: string, name: string, text: string) {
+async function chooseFile(
+  { page, pressControl }: Phone,
+  buttonName: string,
+  name: string,
+  text: string,
+) {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(buttonName);
+  await pressControl(buttonName);
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
@@ -29,14 +34,14 @@ export const scenes: Scene[] = [
     options: { journal: 'empty' },
     isMain: true,
     async run(phone, capture) {
-      const { page, t, press, unlock, openTab } = phone;
+      const { page, t, pressControl, unlock, openTab } = phone;
       const chooseAnother = (name: string, text: string) =>
         chooseFile(phone, t('importing.chooseAnother'), name, text);
       const waitForText = (text: string) => page.getByText(text, { exact: true }).waitFor();
 
       await unlock();
       await openTab('Settings');
-      await press(t('importing.title'));
+      await pressControl(t('importing.title'));
       await capture('1-start');
 
       const ambiguousText = daylioText.replace('2027-02-10', '10/02/2027');
@@ -53,12 +58,12 @@ export const scenes: Scene[] = [
         .getByRole('radio', { name: t('common.moods.4'), exact: true })
         .last()
         .click();
-      await press(t('importing.confirm'));
+      await pressControl(t('importing.confirm'));
       await waitForText(t('importing.done.title'));
       await capture('4-done');
 
-      await press(t('common.back'));
-      await press(t('importing.title'));
+      await pressControl(t('common.back'));
+      await pressControl(t('importing.title'));
       await chooseFile(phone, t('importing.chooseFile'), 'daylio.csv', daylioText);
       await waitForText(t('importing.nothingNew.title'));
       await capture('5-nothing-new');
@@ -66,7 +71,7 @@ export const scenes: Scene[] = [
       await chooseAnother('maknun-2027-02-11.json', buildLargeExport());
       await waitForText(t('importing.preferences.label'));
       await capture('6-backup-preview');
-      await press(t('importing.confirm'));
+      await pressControl(t('importing.confirm'));
       await page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
       await capture('7-progress');
     },

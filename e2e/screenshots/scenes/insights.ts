@@ -11,25 +11,25 @@ export const scenes: Scene[] = [
     options: { journal: 'demo', isPremium: true },
     isMain: true,
     async run(phone, capture) {
-      const { page, t, press, unlock, openTab } = phone;
+      const { page, t, pressControl, unlock, openTab } = phone;
       await unlock();
       await openTab('Insights');
       await page.getByText(t('onboarding.starterTags.work')).last().waitFor();
       await capture('1-month');
       await touchTrend(phone, 60);
       await capture('2-selected-day');
-      await press(t('insights.periods.quarter'), 'radio');
+      await pressControl(t('insights.periods.quarter'), 'radio');
       await capture('3-quarter');
-      await press(t('insights.periods.year'), 'radio');
+      await pressControl(t('insights.periods.year'), 'radio');
       await page.getByText(t('insights.trend.resolutions.7')).waitFor();
       await capture('4-year');
-      await press(t('insights.periods.allTime'), 'radio');
+      await pressControl(t('insights.periods.allTime'), 'radio');
       await page.getByText(t('insights.trend.resolutions.30')).waitFor();
       await touchTrend(phone, 120);
       await capture('5-all-time');
       await page.getByText(t('insights.streaks.longest')).scrollIntoViewIfNeeded();
       await capture('6-tag-impact');
-      await press(t('insights.periods.week'), 'radio');
+      await pressControl(t('insights.periods.week'), 'radio');
       await capture('7-no-tag-impact');
     },
   },
@@ -37,18 +37,18 @@ export const scenes: Scene[] = [
     name: 'insights-free',
     options: { journal: 'empty' },
     isMain: true,
-    async run({ t, press, unlock, openTab }, capture) {
+    async run({ t, pressControl, unlock, openTab }, capture) {
       await unlock();
       await openTab('Insights');
       await capture('1-empty');
-      await press(t('insights.logMood'));
+      await pressControl(t('insights.logMood'));
       for (const score of [4, 5, 4] as const) {
-        await press(t(`common.moods.${score}`));
-        await press(t('mood.skip'));
+        await pressControl(t(`common.moods.${score}`));
+        await pressControl(t('mood.skip'));
       }
       await openTab('Insights');
       await capture('2-one-point');
-      await press(t('insights.periods.year'), 'radio');
+      await pressControl(t('insights.periods.year'), 'radio');
       await capture('3-locked-period');
     },
   },

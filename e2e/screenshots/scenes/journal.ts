@@ -7,20 +7,20 @@ export const scenes: Scene[] = [
     name: 'journal',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ t, language, press, fill, unlock, openTab }, capture) {
+    async run({ t, language, pressControl, fill, unlock, openTab }, capture) {
       await unlock();
       await openTab('Journal');
       await capture('1-list');
       await fill(t('journal.search'), SEARCH_WORDS[language]);
       await capture('2-search');
-      await press(t('mood.label'));
-      await press(t('common.moods.4'), 'checkbox');
-      await press(t('common.moods.5'), 'checkbox');
+      await pressControl(t('mood.label'));
+      await pressControl(t('common.moods.4'), 'checkbox');
+      await pressControl(t('common.moods.5'), 'checkbox');
       await capture('3-mood-filter');
-      await press(t('common.done'));
+      await pressControl(t('common.done'));
       await capture('4-no-match');
-      await press(t('tags.title'));
-      await press(t('onboarding.starterTags.family'), 'checkbox');
+      await pressControl(t('tags.title'));
+      await pressControl(t('onboarding.starterTags.family'), 'checkbox');
       await capture('5-tag-filter');
     },
   },
@@ -28,14 +28,14 @@ export const scenes: Scene[] = [
     name: 'calendar',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ page, t, press, unlock, openTab }, capture) {
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
       await unlock();
       await openTab('Journal');
-      await press(t('journal.views.calendar'), 'radio');
+      await pressControl(t('journal.views.calendar'), 'radio');
       await capture('1-current-month');
       await page.getByText(t('journal.writeOnDay')).scrollIntoViewIfNeeded();
       await capture('2-selected-day');
-      await press(t('journal.previous.month'));
+      await pressControl(t('journal.previous.month'));
       await capture('3-previous-month');
       await page
         .getByRole('button', { name: /1448|١٤٤٨/ })
@@ -48,11 +48,11 @@ export const scenes: Scene[] = [
     name: 'journal-empty',
     options: { journal: 'empty', now: '2026-12-09T08:00:00+03:00' },
     isMain: true,
-    async run({ t, press, unlock, openTab }, capture) {
+    async run({ t, pressControl, unlock, openTab }, capture) {
       await unlock();
       await openTab('Journal');
       await capture('1-list');
-      await press(t('journal.views.calendar'), 'radio');
+      await pressControl(t('journal.views.calendar'), 'radio');
       await capture('2-calendar');
     },
   },
@@ -60,13 +60,13 @@ export const scenes: Scene[] = [
     name: 'on-this-day',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ page, t, press, unlock }, capture) {
+    async run({ page, t, pressControl, unlock }, capture) {
       await unlock();
       await page.getByText(t('onThisDay.title')).scrollIntoViewIfNeeded();
       await capture('1-card');
-      await press(t('onThisDay.title'));
+      await pressControl(t('onThisDay.title'));
       await capture('2-hijri');
-      await press(t('common.calendars.gregorian'), 'radio');
+      await pressControl(t('common.calendars.gregorian'), 'radio');
       await capture('3-gregorian');
       await page.evaluate(() => window.services.clock.setDateTime('2020-02-12T12:00:00+03:00'));
       await page.getByText(t('onThisDay.emptyTitle')).waitFor();

@@ -18,38 +18,38 @@ export const scenes: Scene[] = [
     options: { journal: 'empty' },
     isMain: true,
     async run(phone, capture) {
-      const { page, t, press } = phone;
+      const { page, t, pressControl } = phone;
       const buyLabel = t('premium.buy', { price: '' });
       const waitForText = (text: string) => page.getByText(text).first().waitFor();
       await openSettings(phone);
       await capture('01-banner');
       await scriptStore(phone, { isReachable: false, delayMilliseconds: 3_000 });
-      await press(t('premium.title'));
+      await pressControl(t('premium.title'));
       await capture('02-loading-price');
       await waitForText(t('premium.priceUnavailable'));
       await capture('03-price-unavailable');
       await scriptStore(phone, { isReachable: true, delayMilliseconds: 0 });
-      await press(t('common.retry'));
+      await pressControl(t('common.retry'));
       await capture('04-ready');
       await scriptStore(phone, { nextOutcome: 'cancelled', delayMilliseconds: 3_000 });
-      await press(buyLabel);
+      await pressControl(buyLabel);
       await capture('05-purchasing');
       await waitForText(t('premium.results.cancelled'));
       await capture('06-cancelled');
       await scriptStore(phone, { nextOutcome: 'pending', delayMilliseconds: 0 });
-      await press(t('premium.restore'));
+      await pressControl(t('premium.restore'));
       await waitForText(t('premium.results.nothingToRestore'));
       await capture('07-nothing-to-restore');
-      await press(buyLabel);
+      await pressControl(buyLabel);
       await waitForText(t('premium.results.pending'));
       await capture('08-pending');
       await page.evaluate(() => window.services.purchases.changeStoreState('owned'));
       await waitForText(t('premium.results.unlocked'));
       await capture('09-owned');
-      await press(t('premium.restore'));
+      await pressControl(t('premium.restore'));
       await waitForText(t('premium.results.restored'));
       await capture('10-restored');
-      await press(t('common.done'));
+      await pressControl(t('common.done'));
       await page.getByRole('alert').last().waitFor({ state: 'hidden' });
       await capture('11-owned-banner');
       await page.evaluate(() => window.services.purchases.changeStoreState('none'));
@@ -62,26 +62,26 @@ export const scenes: Scene[] = [
     options: { journal: 'empty' },
     isMain: true,
     async run(phone, capture) {
-      const { page, t, press } = phone;
+      const { page, t, pressControl } = phone;
       await openSettings(phone);
-      await press(t('appearance.title'));
+      await pressControl(t('appearance.title'));
       await capture('1-free');
-      await press(t('appearance.themes.night'), 'radio');
+      await pressControl(t('appearance.themes.night'), 'radio');
       await capture('2-theme-preview');
-      await press(t('appearance.icons.rose'), 'radio');
+      await pressControl(t('appearance.icons.rose'), 'radio');
       await capture('3-icon-preview');
-      await press(t('appearance.unlock'));
-      await press(t('premium.buy', { price: '' }));
-      await press(t('common.done'));
-      await press(t('appearance.applyTheme'));
-      await press(t('appearance.icons.disguise'), 'switch');
+      await pressControl(t('appearance.unlock'));
+      await pressControl(t('premium.buy', { price: '' }));
+      await pressControl(t('common.done'));
+      await pressControl(t('appearance.applyTheme'));
+      await pressControl(t('appearance.icons.disguise'), 'switch');
       await capture('4-disguise-preview');
-      await press(t('appearance.applyIcon'));
-      await press(t('appearance.previewSchemes.dark'), 'radio');
+      await pressControl(t('appearance.applyIcon'));
+      await pressControl(t('appearance.previewSchemes.dark'), 'radio');
       await capture('5-owned');
       await page.evaluate(() => (window.services.appIcons.isFailing = true));
-      await press(t('appearance.icons.dune'), 'radio');
-      await press(t('appearance.applyIcon'));
+      await pressControl(t('appearance.icons.dune'), 'radio');
+      await pressControl(t('appearance.applyIcon'));
       await page.getByText(t('appearance.iconError')).waitFor();
       await page.getByRole('switch', { checked: true }).waitFor();
       await capture('6-icon-error');

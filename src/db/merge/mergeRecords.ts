@@ -1,5 +1,5 @@
-import { createBatchRunner, type ProgressListener } from '@/domain/batches';
-import type { JournalRecords } from '@/domain/exportFormat';
+import type { ExportedRecords } from '@/domain/exportFormat';
+import { createBatchRunner, type ProgressListener } from '@/lib/batches';
 
 import { planMerge, type ConflictRule, type MergeSummary } from './planMerge';
 import { writeEntries, writeGratitudeNotes, writeMoodLogs, writeTags } from './writeBatches';
@@ -11,7 +11,7 @@ const ENTRY_BATCH_SIZE = 250;
 /** `records` must be valid: ids are unique, and every reference names a record of `records`. */
 export async function mergeRecords(
   transaction: Transaction,
-  records: JournalRecords,
+  records: ExportedRecords,
   conflictRule: ConflictRule,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {

@@ -1,4 +1,4 @@
-import type { ExportedEntry, ExportedMoodLog, JournalRecords } from '@/domain/exportFormat';
+import type { ExportedEntry, ExportedMoodLog, ExportedRecords } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { planGratitude } from './planGratitude';
@@ -10,7 +10,7 @@ export type ConflictRule = 'newerWins' | 'keepStored';
 
 /** An entry and the mood log that it owns count once, as an entry. */
 export interface MergeSummary {
-  addedCounts: Record<keyof JournalRecords, number>;
+  addedCounts: Record<keyof ExportedRecords, number>;
   updatedCount: number;
   /** Records that the merge puts in Recently deleted. */
   deletedCount: number;
@@ -21,7 +21,7 @@ export interface MergeSummary {
 
 export interface MergePlan {
   /** The records to insert or replace. Their `tagIds` name tags that the merge leaves stored. */
-  changes: JournalRecords;
+  changes: ExportedRecords;
   summary: MergeSummary;
 }
 
@@ -61,7 +61,7 @@ function listOwnedMoodLogs(entries: ExportedEntry[], moodLogs: ExportedMoodLog[]
 /** Decides what a merge of `records` changes, and writes nothing. */
 export async function planMerge(
   sql: SqlExecutor,
-  records: JournalRecords,
+  records: ExportedRecords,
   conflictRule: ConflictRule,
 ): Promise<MergePlan> {
   const canReplace = conflictRule === 'newerWins';
@@ -83,7 +83,7 @@ export async function planMerge(
     ...record,
     tagIds: record.tagIds.map((id) => tags.replacementIds.get(id) ?? id),
   });
-  const changes: JournalRecords = {
+  const changes: ExportedRecords = {
     tags: [...tags.updatedTags, ...tags.addedTags],
     moodLogs: [...moodLogs.changedRecords, ...ownedLogs].map(replaceTagIds),
     entries: entries.changedRecords.map(replaceTagIds),

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { FeatureRow } from '@/components/FeatureRow';
-import type { IconName } from '@/components/Icon';
-import { Mark } from '@/components/Mark';
-import { ScreenScroll, StackScreen } from '@/components/Screen';
-import { SectionLabel, SettingsGroup, SettingsRow } from '@/components/SettingsRow';
-import { Sheet } from '@/components/Sheet';
+import type { IconName } from '@/components/artwork/Icon';
+import { Mark } from '@/components/artwork/Mark';
+import { Card } from '@/components/layout/Card';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { ScreenScroll, StackScreen } from '@/components/layout/Screen';
+import { SectionLabel, SettingsGroup, SettingsRow } from '@/components/layout/SettingsRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { localizeDigits } from '@/i18n/numbers';
@@ -17,7 +17,7 @@ import { useServices } from '@/services/ServicesContext';
 import { LicenseNotices } from './LicenseNotices';
 import { NOTICE_CATEGORIES, type NoticeCategory } from './notices';
 
-const PROMISES = [
+const PRIVACY_FEATURES = [
   { key: 'offline', icon: 'cloud-offline', tone: 'primary' },
   { key: 'encrypted', icon: 'lock-closed', tone: 'primary' },
   { key: 'noTracking', icon: 'eye-off', tone: 'primary' },
@@ -58,15 +58,15 @@ export function AboutScreen() {
       <ScreenScroll>
         <AppIdentity />
         <View className="gap-2">
-          <SectionLabel title={t('about.promiseTitle')} />
+          <SectionLabel title={t('about.privacyTitle')} />
           <Card className="gap-4 p-4">
-            {PROMISES.map(({ key, icon, tone }) => (
+            {PRIVACY_FEATURES.map(({ key, icon, tone }) => (
               <FeatureRow
                 key={key}
                 icon={icon}
                 tone={tone}
-                title={t(`about.promises.${key}.title`)}
-                description={t(`about.promises.${key}.description`)}
+                title={t(`about.privacyFeatures.${key}.title`)}
+                description={t(`about.privacyFeatures.${key}.description`)}
               />
             ))}
           </Card>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { SheetBody } from '@/components/Sheet';
-import { UserText } from '@/components/UserText';
+import { Card } from '@/components/layout/Card';
+import { SheetBody } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
+import { UserText } from '@/components/text/UserText';
 
 import licenseTexts from './licenseTexts.json';
 import { NOTICES, type LicenseId, type Notice, type NoticeCategory } from './notices';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AlertText } from '@/components/AlertText';
-import { Button } from '@/components/Button';
-import { ScreenScroll, StackScreen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll, StackScreen } from '@/components/layout/Screen';
+import { AlertText } from '@/components/text/AlertText';
 import { saveAppearance } from '@/db/purchases';
 import type { ThemeId } from '@/domain/settings';
 import { useIsPremium, useOpenPremiumSheet } from '@/features/premium';

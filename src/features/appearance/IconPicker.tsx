@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { SectionLabel } from '@/components/SettingsRow';
-import { Sheet } from '@/components/Sheet';
-import { SwitchIndicator } from '@/components/SwitchIndicator';
-import { Touchable } from '@/components/Touchable';
+import { SwitchIndicator } from '@/components/controls/SwitchIndicator';
+import { Touchable } from '@/components/controls/Touchable';
+import { Card } from '@/components/layout/Card';
+import { SectionLabel } from '@/components/layout/SettingsRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 import { DEFAULT_SETTINGS, ICON_IDS, type IconId } from '@/domain/settings';
 import { useIsPremium, useOpenPremiumSheet } from '@/features/premium';
 import { useOverlayState } from '@/hooks/useOverlayState';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { SheetBody } from '@/components/Sheet';
-import { Sky } from '@/components/Sky';
+import { Sky } from '@/components/artwork/Sky';
+import { Button } from '@/components/controls/Button';
+import { SheetBody } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 import type { IconId } from '@/domain/settings';
 import { useIsPremium } from '@/features/premium';
 

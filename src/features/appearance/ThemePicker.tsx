@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { MoodFace } from '@/components/MoodFace';
-import { Moon } from '@/components/Moon';
-import { SegmentedControl, type Segment } from '@/components/SegmentedControl';
-import { SectionLabel } from '@/components/SettingsRow';
-import { Sky } from '@/components/Sky';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { Moon } from '@/components/artwork/Moon';
+import { Sky } from '@/components/artwork/Sky';
+import { SegmentedControl, type Segment } from '@/components/controls/SegmentedControl';
+import { SectionLabel } from '@/components/layout/SettingsRow';
+import { AppText } from '@/components/text/AppText';
 import { MOOD_SCORES } from '@/domain/records';
 import { DEFAULT_SETTINGS, THEME_IDS, type ThemeId } from '@/domain/settings';
 import type { ColorScheme } from '@/theme/colors';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/overlays/toast';
 import { saveAppearance } from '@/db/purchases';
 import { getSettings } from '@/db/settings';
 import type { IconId } from '@/domain/settings';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
-import { RecordContent } from '@/components/RecordCard';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { Card } from '@/components/layout/Card';
+import { RecordContent } from '@/components/records/RecordCard';
+import { AppText } from '@/components/text/AppText';
 import type { DeletedRecord } from '@/db/deletion';
 import { countRetentionDaysLeft } from '@/domain/retention';
 import { useClockValue } from '@/hooks/useClock';

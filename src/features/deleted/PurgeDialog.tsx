@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/overlays/Dialog';
 import { purgeAllDeletedRecords, purgeRecord, type RecordReference } from '@/db/deletion';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import type { OverlayState } from '@/hooks/useOverlayState';

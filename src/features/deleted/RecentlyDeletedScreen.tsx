@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
-import { StackScreen } from '@/components/Screen';
-import { dismissToasts, showToast } from '@/components/toast';
+import { Button } from '@/components/controls/Button';
+import { StackScreen } from '@/components/layout/Screen';
+import { dismissToasts, showToast } from '@/components/overlays/toast';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
+import { AppText } from '@/components/text/AppText';
 import { listDeletedRecords, restoreRecord, type DeletedRecord } from '@/db/deletion';
 import { getRetentionCutoff, RETENTION_DAY_COUNT } from '@/domain/retention';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';

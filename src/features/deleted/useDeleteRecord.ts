@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/overlays/toast';
 import { restoreRecord, softDeleteRecord, type RecordReference } from '@/db/deletion';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 

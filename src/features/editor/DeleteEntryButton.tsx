@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/Dialog';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
+import { Dialog } from '@/components/overlays/Dialog';
 import { useOverlayState } from '@/hooks/useOverlayState';
 
 export function DeleteEntryButton({ onDelete }: { onDelete: () => void }) {

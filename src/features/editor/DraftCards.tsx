@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/LinkCard';
+import { LinkCard } from '@/components/layout/LinkCard';
 import { createSingleLineExcerpt } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useLocale } from '@/i18n/LocaleProvider';

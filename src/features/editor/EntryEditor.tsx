@@ -5,9 +5,9 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { DiscardGuard } from '@/components/DiscardGuard';
-import { StackScreen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { StackScreen } from '@/components/layout/Screen';
+import { DiscardGuard } from '@/components/overlays/DiscardGuard';
 import { saveEntry } from '@/db/entries';
 import type { Entry } from '@/domain/records';
 import { useDeleteRecord } from '@/features/deleted';

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
-import { StackScreen } from '@/components/Screen';
-import { showToast } from '@/components/toast';
+import { StackScreen } from '@/components/layout/Screen';
+import { showToast } from '@/components/overlays/toast';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
 import { findEntry } from '@/db/entries';
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay } from '@/domain/moment';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 
-import { AppText } from '@/components/AppText';
-import { DatePair, InlineDivider } from '@/components/DatePair';
-import { DateTimePrompt } from '@/components/DateTimePrompt';
-import { Icon } from '@/components/Icon';
-import { showToast } from '@/components/toast';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/artwork/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { DateTimePrompt } from '@/components/overlays/DateTimePrompt';
+import { showToast } from '@/components/overlays/toast';
+import { AppText } from '@/components/text/AppText';
+import { DatePair, InlineDivider } from '@/components/text/DatePair';
 import { MIN_DAY, type DayKey } from '@/domain/day';
 import { getTimeOfDay, type TimeOfDay } from '@/domain/moment';
 import type { Entry } from '@/domain/records';

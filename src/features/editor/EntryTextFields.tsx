@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 
-import { AppTextInput } from '@/components/AppTextInput';
-import { CharacterCounter } from '@/components/CharacterCounter';
+import { AppTextInput } from '@/components/controls/AppTextInput';
+import { CharacterCounter } from '@/components/text/CharacterCounter';
 import { TEXT_LIMITS, type Entry } from '@/domain/records';
 import { useIsLocked } from '@/hooks/JournalContext';
 

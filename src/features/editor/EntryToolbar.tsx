@@ -4,10 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore, type StoreApi } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { DraftIndicator } from '@/components/DraftIndicator';
-import { Sheet, SheetBody } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { Sheet, SheetBody } from '@/components/overlays/Sheet';
+import { DraftIndicator } from '@/components/status/DraftIndicator';
 import type { Entry } from '@/domain/records';
 import { MoodSelector } from '@/features/mood';
 import { TagPicker, type TagPickerHandle } from '@/features/tags';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
+import { Icon } from '@/components/artwork/Icon';
+import { Button } from '@/components/controls/Button';
+import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
+import { AppText } from '@/components/text/AppText';
 
 import type { ExportRequest } from './createExportFile';
 import { FormatPicker } from './FormatPicker';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsRow } from '@/components/layout/SettingsRow';
 import { useAppNavigation } from '@/hooks/navigation';
 
 import { useLastExportText } from './useLastExportText';

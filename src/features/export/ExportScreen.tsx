@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '@/components/Screen';
+import { StackScreen } from '@/components/layout/Screen';
 
 import type { ExportRequest } from './createExportFile';
 import { ExportForm } from './ExportForm';

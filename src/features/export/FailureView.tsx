@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenScroll } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/status/EmptyState';
 import { classifyStorageError } from '@/domain/storageFailure';
 
 interface FailureViewProps {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FeatureRow } from '@/components/FeatureRow';
-import type { IconName } from '@/components/Icon';
-import { RadioIndicator } from '@/components/RadioIndicator';
-import { Touchable } from '@/components/Touchable';
+import type { IconName } from '@/components/artwork/Icon';
+import { RadioIndicator } from '@/components/controls/RadioIndicator';
+import { Touchable } from '@/components/controls/Touchable';
+import { FeatureRow } from '@/components/layout/FeatureRow';
 import { useServices } from '@/services/ServicesContext';
 
 import { FILE_FORMATS, type FileFormat } from './createExportFile';

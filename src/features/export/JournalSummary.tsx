@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Sky } from '@/components/Sky';
+import { Sky } from '@/components/artwork/Sky';
+import { AppText } from '@/components/text/AppText';
 import { countRecords } from '@/db/exportRecords';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenScroll } from '@/components/Screen';
-import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
-import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
+import { SettingsGroup, SettingsRow } from '@/components/layout/SettingsRow';
+import { EmptyState } from '@/components/status/EmptyState';
 import type { DayRange } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 

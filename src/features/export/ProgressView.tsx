@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ProgressBar } from '@/components/ProgressBar';
-import { ScreenScroll } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/status/EmptyState';
+import { ProgressBar } from '@/components/status/ProgressBar';
+import { AppText } from '@/components/text/AppText';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import type { FileFormat } from './createExportFile';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { DateTimePrompt } from '@/components/DateTimePrompt';
-import { Icon } from '@/components/Icon';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/artwork/Icon';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Touchable } from '@/components/controls/Touchable';
+import { DateTimePrompt } from '@/components/overlays/DateTimePrompt';
+import { AppText } from '@/components/text/AppText';
 import { getMonthRange } from '@/domain/calendar';
 import type { DayKey, DayRange } from '@/domain/day';
 import { useToday } from '@/hooks/useClock';

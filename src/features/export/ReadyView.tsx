@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { FeatureRow } from '@/components/FeatureRow';
-import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
+import { EmptyState } from '@/components/status/EmptyState';
 
 import type { ExportFile } from './createExportFile';
 import { FORMAT_ICONS } from './FormatPicker';

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 
 /** Each step costs a render. */
 const PROGRESS_STEP_COUNT = 50;

@@ -1,4 +1,4 @@
-import { listRecordsAfter, type JournalRecord } from '@/db/exportRecords';
+import { listRecordsAfter, type PrintableRecord } from '@/db/exportRecords';
 import { listTags } from '@/db/tags';
 import { MIN_DAY, type DayRange } from '@/domain/day';
 import type { Tag } from '@/domain/records';
@@ -7,7 +7,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 /** It ends after today, because a clock or time zone change can leave records on later days. */
 export const ALL_DAYS: DayRange = { firstDay: MIN_DAY, lastDay: '9999-12-31' };
 
-export interface TaggedRecord extends JournalRecord {
+export interface TaggedRecord extends PrintableRecord {
   tags: Tag[];
 }
 
@@ -18,7 +18,7 @@ export async function readRecordPages(
   onPage: (records: TaggedRecord[]) => Promise<void>,
 ): Promise<void> {
   const tagsById = new Map((await listTags(sql)).map((tag) => [tag.id, tag]));
-  const attachTags = (record: JournalRecord) => ({
+  const attachTags = (record: PrintableRecord) => ({
     ...record,
     tags: record.tagIds.flatMap((tagId) => tagsById.get(tagId) ?? []),
   });

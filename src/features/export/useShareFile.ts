@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/overlays/toast';
 import { useIsLocked } from '@/hooks/JournalContext';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import { useUpdateSettings } from '@/hooks/useSettings';

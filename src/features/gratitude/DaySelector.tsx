@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { DateTimePrompt } from '@/components/DateTimePrompt';
-import { IconButton } from '@/components/IconButton';
-import { showToast } from '@/components/toast';
-import { Touchable } from '@/components/Touchable';
+import { IconButton } from '@/components/controls/IconButton';
+import { Touchable } from '@/components/controls/Touchable';
+import { DateTimePrompt } from '@/components/overlays/DateTimePrompt';
+import { showToast } from '@/components/overlays/toast';
+import { AppText } from '@/components/text/AppText';
 import { addDays, MIN_DAY, type DayKey } from '@/domain/day';
 import { useToday } from '@/hooks/useClock';
 import { useOverlayState } from '@/hooks/useOverlayState';

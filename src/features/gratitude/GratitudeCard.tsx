@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/LinkCard';
+import { LinkCard } from '@/components/layout/LinkCard';
 import type { DayKey } from '@/domain/day';
 import { GRATITUDE_ITEM_INDEXES } from '@/domain/gratitude';
 import { createSingleLineExcerpt } from '@/domain/text';

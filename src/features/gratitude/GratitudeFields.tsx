@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { AppTextInput, type AppTextInputProps } from '@/components/AppTextInput';
-import { CharacterCounter } from '@/components/CharacterCounter';
+import { AppTextInput, type AppTextInputProps } from '@/components/controls/AppTextInput';
+import { AppText } from '@/components/text/AppText';
+import { CharacterCounter } from '@/components/text/CharacterCounter';
 import type { DayKey } from '@/domain/day';
 import { GRATITUDE_ITEM_INDEXES, selectPrompt, type GratitudeItemIndex } from '@/domain/gratitude';
 import { TEXT_LIMITS, type GratitudeItems } from '@/domain/records';

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/components/QueryContent';
-import { StackScreen } from '@/components/Screen';
+import { StackScreen } from '@/components/layout/Screen';
+import { QueryContent } from '@/components/status/QueryContent';
 import { useJournal } from '@/hooks/JournalContext';
 import type { ScreenProps } from '@/hooks/navigation';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/controls/Chip';
 import type { DayKey } from '@/domain/day';
 import { areItemsWithinLimit, type GratitudeEdits } from '@/domain/gratitude';
 import { useLocale } from '@/i18n/LocaleProvider';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
+import { Button } from '@/components/controls/Button';
+import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
+import { EmptyState } from '@/components/status/EmptyState';
 import type { MergeSummary } from '@/db/merge';
 import { useAppNavigation } from '@/hooks/navigation';
 

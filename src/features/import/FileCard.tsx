@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { DatePair } from '@/components/DatePair';
-import { FeatureRow } from '@/components/FeatureRow';
+import { Card } from '@/components/layout/Card';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { AppText } from '@/components/text/AppText';
+import { DatePair } from '@/components/text/DatePair';
 import type { DayRange } from '@/domain/day';
 
 import { FORMAT_BADGES } from './formatBadges';

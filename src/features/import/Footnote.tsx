@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/artwork/Icon';
+import { AppText } from '@/components/text/AppText';
 
 export function Footnote({ icon, text }: { icon: IconName; text: string }) {
   return (

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '@/components/Screen';
+import { StackScreen } from '@/components/layout/Screen';
 
 import { DoneStep } from './DoneStep';
 import { PreviewStep } from './PreviewStep';

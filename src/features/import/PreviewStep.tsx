@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { AlertText } from '@/components/AlertText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
-import { SettingsGroup, SwitchRow } from '@/components/SettingsRow';
+import { Button } from '@/components/controls/Button';
+import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
+import { SettingsGroup, SwitchRow } from '@/components/layout/SettingsRow';
+import { EmptyState } from '@/components/status/EmptyState';
+import { AlertText } from '@/components/text/AlertText';
 import { TEXT_LIMITS } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
 

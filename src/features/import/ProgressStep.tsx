@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ProgressBar } from '@/components/ProgressBar';
-import { ScreenScroll } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/status/EmptyState';
+import { ProgressBar } from '@/components/status/ProgressBar';
 
 interface ProgressStepProps {
   step: 'reading' | 'merging';

@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
+import { Button } from '@/components/controls/Button';
+import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
+import { EmptyState } from '@/components/status/EmptyState';
+import { AppText } from '@/components/text/AppText';
 import { TEXT_LIMITS } from '@/domain/records';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
-import { EmptyState } from '@/components/EmptyState';
-import { FeatureRow } from '@/components/FeatureRow';
-import { ScreenScrollWithFooter } from '@/components/ScreenScrollWithFooter';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/layout/DividedList';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
+import { EmptyState } from '@/components/status/EmptyState';
 
 import { Footnote } from './Footnote';
 import { FORMAT_BADGES } from './formatBadges';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
-import { IconBadge } from '@/components/IconBadge';
+import { IconBadge } from '@/components/artwork/IconBadge';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/layout/DividedList';
+import { AppText } from '@/components/text/AppText';
 import type { MergeSummary } from '@/db/merge';
 import { useLocale } from '@/i18n/LocaleProvider';
 

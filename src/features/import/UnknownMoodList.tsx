@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { SettingsGroup } from '@/components/SettingsRow';
+import { SettingsGroup } from '@/components/layout/SettingsRow';
+import { AppText } from '@/components/text/AppText';
 import type { MoodScore } from '@/domain/records';
 import { MoodSelector } from '@/features/mood';
 

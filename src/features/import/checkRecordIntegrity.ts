@@ -1,5 +1,5 @@
 import type { DayKey } from '@/domain/day';
-import type { JournalRecords } from '@/domain/exportFormat';
+import type { ExportedRecords } from '@/domain/exportFormat';
 import { createMoment } from '@/domain/moment';
 
 import { RefusalError, type RecordCause } from './refusal';
@@ -20,12 +20,12 @@ function isLocalDay(day: DayKey, instant: string, utcOffsetMinutes: number): boo
 }
 
 /** Checks the rules that span fields or records. Throws a `RefusalError` for the first fault. */
-export function checkRecordIntegrity(records: JournalRecords): void {
-  function checkEach<Collection extends keyof JournalRecords>(
+export function checkRecordIntegrity(records: ExportedRecords): void {
+  function checkEach<Collection extends keyof ExportedRecords>(
     collection: Collection,
     field: string,
     cause: RecordCause,
-    isValid: (record: JournalRecords[Collection][number]) => boolean,
+    isValid: (record: ExportedRecords[Collection][number]) => boolean,
   ) {
     const index = records[collection].findIndex((record) => !isValid(record));
     if (index >= 0) throw new RefusalError({ cause, collection, recordNumber: index + 1, field });

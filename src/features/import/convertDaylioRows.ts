@@ -1,8 +1,8 @@
-import { createBatchRunner, type ProgressListener } from '@/domain/batches';
-import { formatInstant, type ExportedTag, type JournalRecords } from '@/domain/exportFormat';
-import { encodeHex } from '@/domain/hex';
+import { formatInstant, type ExportedTag, type ExportedRecords } from '@/domain/exportFormat';
 import type { MoodScore } from '@/domain/records';
 import { cleanTagName, normalizeTagName } from '@/domain/tags';
+import { createBatchRunner, type ProgressListener } from '@/lib/batches';
+import { encodeHex } from '@/lib/hex';
 import { resolveLocalTime } from '@/services/clock';
 import type { Cryptography } from '@/services/cryptography';
 import type { Services } from '@/services/services';
@@ -20,7 +20,7 @@ export interface UnknownMood {
 
 export interface DaylioConversion {
   /** The logs of `unknownMoods` have a provisional score until `applyMoodScores` replaces it. */
-  records: JournalRecords;
+  records: ExportedRecords;
   unknownMoods: UnknownMood[];
   /** Activities that cannot be a tag name, and are kept in the text of their rows. */
   untaggedActivities: string[];
@@ -94,7 +94,7 @@ export async function convertDaylioRows(
 ): Promise<DaylioConversion> {
   const deriveRowIds = createRowIdSource(services.cryptography);
   const { listTags, resolveTagId } = createTagCollector(services);
-  const records: JournalRecords = { tags: [], moodLogs: [], entries: [], gratitudeNotes: [] };
+  const records: ExportedRecords = { tags: [], moodLogs: [], entries: [], gratitudeNotes: [] };
   const unknownMoods = new Map<string, UnknownMood>();
   const untaggedActivities = new Set<string>();
 
@@ -152,7 +152,7 @@ export async function convertDaylioRows(
 export function applyMoodScores(
   { records, unknownMoods }: DaylioConversion,
   scoresByLabel: ReadonlyMap<string, MoodScore>,
-): JournalRecords {
+): ExportedRecords {
   const scoresById = new Map<string, MoodScore>();
   for (const [index, { label, moodLogIds }] of unknownMoods.entries()) {
     const score = scoresByLabel.get(label);

@@ -2,10 +2,10 @@ import { mergeRecords, planMerge, type MergeSummary } from '@/db/merge';
 import { getPremiumPurchase } from '@/db/purchases';
 import { getSettings, updateSettings } from '@/db/settings';
 import type { Transaction } from '@/db/write';
-import type { ProgressListener } from '@/domain/batches';
 import type { DayRange } from '@/domain/day';
-import { preferencesSchema, type JournalRecords, type Preferences } from '@/domain/exportFormat';
+import { preferencesSchema, type ExportedRecords, type Preferences } from '@/domain/exportFormat';
 import type { MoodScore } from '@/domain/records';
+import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { applyMoodScores } from './convertDaylioRows';
@@ -44,7 +44,7 @@ async function readPreferenceChanges(
   return Object.fromEntries(changedNames.map((name) => [name, content.preferences[name]]));
 }
 
-function findDayRange({ entries, moodLogs, gratitudeNotes }: JournalRecords): DayRange | null {
+function findDayRange({ entries, moodLogs, gratitudeNotes }: ExportedRecords): DayRange | null {
   const days = new Set([
     ...entries.map((entry) => entry.entryDate),
     ...moodLogs.map((moodLog) => moodLog.day),

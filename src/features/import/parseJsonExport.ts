@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { createBatchRunner, type ProgressListener } from '@/domain/batches';
 import {
   EXPORT_FORMAT,
   EXPORT_FORMAT_VERSION,
   exportSignatureSchema,
   journalExportSchema,
   type JournalExport,
-  type JournalRecords,
+  type ExportedRecords,
 } from '@/domain/exportFormat';
+import { createBatchRunner, type ProgressListener } from '@/lib/batches';
 
 import { checkRecordIntegrity } from './checkRecordIntegrity';
 import { RefusalError } from './refusal';
@@ -47,7 +47,7 @@ function parseEnvelope(json: unknown) {
   );
 }
 
-function createRecordError(error: z.ZodError, collection: keyof JournalRecords, offset: number) {
+function createRecordError(error: z.ZodError, collection: keyof ExportedRecords, offset: number) {
   // A record that is not an object has no field in its path, and so has no id.
   const [index, fieldName = 'id'] = error.issues[0]?.path ?? [];
   const field = String(fieldName);
@@ -69,7 +69,7 @@ export async function parseJsonExport(
   const recordCount = tags.length + moodLogs.length + entries.length + gratitudeNotes.length;
   const runBatches = createBatchRunner(recordCount, onProgress);
 
-  async function parseRecords<Item>(collection: keyof JournalRecords, schema: z.ZodType<Item[]>) {
+  async function parseRecords<Item>(collection: keyof ExportedRecords, schema: z.ZodType<Item[]>) {
     const records: Item[] = [];
     await runBatches(envelope[collection], BATCH_SIZE, (batch, startIndex) => {
       const result = schema.safeParse(batch);

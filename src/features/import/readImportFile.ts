@@ -1,6 +1,6 @@
-import type { ProgressListener } from '@/domain/batches';
-import type { JournalRecords, Preferences } from '@/domain/exportFormat';
+import type { ExportedRecords, Preferences } from '@/domain/exportFormat';
 import { isBlank } from '@/domain/text';
+import type { ProgressListener } from '@/lib/batches';
 import type { PickedFile } from '@/services/importFiles';
 
 import {
@@ -18,7 +18,7 @@ const CHUNK_BYTE_COUNT = 500_000;
 
 /** The content of a file that is valid as a whole. */
 export type ImportContent =
-  | { format: 'maknun'; records: JournalRecords; preferences: Preferences }
+  | { format: 'maknun'; records: ExportedRecords; preferences: Preferences }
   | ({ format: 'daylio' } & DaylioConversion);
 
 /** Expo's TextDecoder is JavaScript, so one call for a large file would freeze the screen. */

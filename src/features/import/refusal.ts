@@ -1,4 +1,4 @@
-import type { JournalRecords } from '@/domain/exportFormat';
+import type { ExportedRecords } from '@/domain/exportFormat';
 
 type FileCause =
   | 'tooLarge'
@@ -20,7 +20,7 @@ export type Refusal =
   | { cause: FileCause }
   | { cause: 'missingColumn' | 'duplicateColumn' | 'invalidField'; field: string }
   | { cause: RowCause; rowNumber: number }
-  | { cause: RecordCause; collection: keyof JournalRecords; recordNumber: number; field: string };
+  | { cause: RecordCause; collection: keyof ExportedRecords; recordNumber: number; field: string };
 
 export class RefusalError extends Error {
   constructor(readonly refusal: Refusal) {

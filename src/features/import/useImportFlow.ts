@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { showSaveErrorToast } from '@/components/toast';
+import { showSaveErrorToast } from '@/components/overlays/toast';
 import type { MergeSummary } from '@/db/merge';
-import type { ProgressListener } from '@/domain/batches';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { useJournal } from '@/hooks/JournalContext';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import type { ProgressListener } from '@/lib/batches';
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import { useServices } from '@/services/ServicesContext';
 
 import {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/text/AppText';
 
 export function CardHeading({ title, caption }: { title: string; caption: string }) {
   return (

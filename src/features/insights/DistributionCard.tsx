@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { MoodFace } from '@/components/MoodFace';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { Card } from '@/components/layout/Card';
+import { AppText } from '@/components/text/AppText';
 import type { ScoreCounts } from '@/domain/insights';
 import { MOOD_SCORES, type MoodScore } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ScreenScroll, TabScreen } from '@/components/Screen';
-import { SegmentedControl, type Segment } from '@/components/SegmentedControl';
+import { SegmentedControl, type Segment } from '@/components/controls/SegmentedControl';
+import { ScreenScroll, TabScreen } from '@/components/layout/Screen';
 import { INSIGHT_PERIODS, isPremiumPeriod, type InsightPeriod } from '@/domain/insights';
 import { useIsPremium } from '@/features/premium';
 

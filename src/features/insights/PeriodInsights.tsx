@@ -1,10 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
 import { getMoodSummary } from '@/db/insights';
 import { MIN_CHART_LOG_COUNT, sumScoreCounts, type InsightPeriod } from '@/domain/insights';
 import { useIsPremium } from '@/features/premium';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { FeatureRow } from '@/components/FeatureRow';
-import { QueryContent } from '@/components/QueryContent';
+import { Card } from '@/components/layout/Card';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { QueryContent } from '@/components/status/QueryContent';
 import { useStreakQuery } from '@/hooks/useStreak';
 
 const STREAKS = [

@@ -2,9 +2,9 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
+import { Card } from '@/components/layout/Card';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
 import { listTagImpacts } from '@/db/insights';
 import { MIN_TAG_LOG_COUNT, type InsightPeriod, type TagImpact } from '@/domain/insights';
 import { useToday } from '@/hooks/useClock';

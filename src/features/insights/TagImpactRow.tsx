@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/text/AppText';
 import type { TagImpact } from '@/domain/insights';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';

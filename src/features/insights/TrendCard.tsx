@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { MoodFace } from '@/components/MoodFace';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { Card } from '@/components/layout/Card';
+import { AppText } from '@/components/text/AppText';
 import type { MoodSummary } from '@/domain/insights';
 import { MOOD_SCORES } from '@/domain/records';
 import { useServices } from '@/services/ServicesContext';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { MoodFace } from '@/components/MoodFace';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { AppText } from '@/components/text/AppText';
 import { roundMoodScore } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
 

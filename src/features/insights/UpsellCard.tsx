@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { FeatureRow } from '@/components/FeatureRow';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { FeatureRow } from '@/components/layout/FeatureRow';
 import { useOpenPremiumSheet } from '@/features/premium';
 
 /** Replaces the data of a Premium `feature` for a free user. */

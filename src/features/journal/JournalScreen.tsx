@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { TabScreen } from '@/components/layout/Screen';
 
 import { CalendarView } from './calendar/CalendarView';
 import { ListView } from './list/ListView';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/overlays/toast';
 import { useIsLocked } from '@/hooks/JournalContext';
 import type { ScreenProps } from '@/hooks/navigation';
+import { useSession } from '@/session/SessionProvider';
 
 import { CurrentPasscodeStep } from './CurrentPasscodeStep';
 import { PasscodeCreation } from './PasscodeCreation';
-import { useSession } from './SessionProvider';
 
 export function ChangePasscodeScreen({ navigation }: ScreenProps<'ChangePasscode'>) {
   const { t } = useTranslation();

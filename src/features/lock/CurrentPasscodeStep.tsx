@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '@/hooks/navigation';
+import { useSession } from '@/session/SessionProvider';
 
 import { PasscodeCheck } from './PasscodeCheck';
 import { PasscodeHeading } from './PasscodeHeading';
-import { useSession } from './SessionProvider';
 import { SkyScreen } from './SkyScreen';
 
 interface CurrentPasscodeStepProps {

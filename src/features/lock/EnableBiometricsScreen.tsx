@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/overlays/toast';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';

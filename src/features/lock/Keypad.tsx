@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { Icon, type IconName } from '@/components/artwork/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { AppText } from '@/components/text/AppText';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';

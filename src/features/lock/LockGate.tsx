@@ -2,15 +2,15 @@ import { BlurView } from 'expo-blur';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Mark } from '@/components/Mark';
-import { dismissToasts } from '@/components/toast';
+import { Mark } from '@/components/artwork/Mark';
+import { dismissToasts } from '@/components/overlays/toast';
 import { IsLockedContext, useIsLocked } from '@/hooks/JournalContext';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
+import { useSession } from '@/session/SessionProvider';
 
 import { LockScreen } from './LockScreen';
-import { useSession } from './SessionProvider';
 
 const HIDDEN_STYLE: ViewStyle = {
   opacity: 0,

@@ -2,18 +2,18 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { OverlayHost } from '@/components/OverlayHost';
+import { Button } from '@/components/controls/Button';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSettings } from '@/hooks/useSettings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useSession } from '@/session/SessionProvider';
 
 import { PasscodeCheck } from './PasscodeCheck';
 import { PasscodeHeading } from './PasscodeHeading';
 import { ResetSheet } from './ResetSheet';
-import { useSession } from './SessionProvider';
 import { SkyScreen } from './SkyScreen';
 import { useBiometricMethod, useBiometricPrompt } from './useBiometricMethod';
 

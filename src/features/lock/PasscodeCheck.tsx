@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/i18n/LocaleProvider';
 import { localizeDigits } from '@/i18n/numbers';
+import { useSession } from '@/session/SessionProvider';
 
 import type { IconKey } from './Keypad';
 import { PasscodePad } from './PasscodePad';
-import { useSession } from './SessionProvider';
 
 interface PasscodeCheckProps {
   prompt: string;

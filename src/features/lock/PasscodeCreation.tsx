@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/text/AppText';
 
 import { PasscodeHeading } from './PasscodeHeading';
 import { PasscodePad } from './PasscodePad';

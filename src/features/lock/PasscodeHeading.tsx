@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Mark } from '@/components/Mark';
+import { Mark } from '@/components/artwork/Mark';
+import { AppText } from '@/components/text/AppText';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 export function PasscodeHeading({ title }: { title: string }) {

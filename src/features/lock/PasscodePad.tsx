@@ -8,13 +8,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/text/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useServices } from '@/services/ServicesContext';
+import { PASSCODE_LENGTH } from '@/session/passcodeHash';
 
 import { Keypad, type IconKey } from './Keypad';
-import { PASSCODE_LENGTH } from './passcodeHash';
 
 const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
 const SHAKE_STEP_MILLISECONDS = 60;

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { FeatureRow } from '@/components/FeatureRow';
-import { Sheet, SheetBody } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/controls/Button';
+import { TextField } from '@/components/controls/TextField';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { Sheet, SheetBody } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 import { normalizeSearchText } from '@/domain/search';
 import type { OverlayState } from '@/hooks/useOverlayState';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-
-import { useSession } from './SessionProvider';
+import { useSession } from '@/session/SessionProvider';
 
 interface ResetSheetProps {
   sheet: OverlayState;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/IconButton';
-import { Sky } from '@/components/Sky';
+import { Sky } from '@/components/artwork/Sky';
+import { IconButton } from '@/components/controls/IconButton';
 
 /** The full-screen sky behind every keypad. */
 export function SkyScreen({ onBack, children }: { onBack?: () => void; children: ReactNode }) {

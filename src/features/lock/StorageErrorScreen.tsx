@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AppFrame } from '@/components/AppFrame';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { LanguageControl } from '@/components/LanguageControl';
-import { OverlayHost } from '@/components/OverlayHost';
-import { ScreenScroll } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { LanguageControl } from '@/components/controls/LanguageControl';
+import { AppFrame } from '@/components/layout/AppFrame';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { EmptyState } from '@/components/status/EmptyState';
 import { DEFAULT_SETTINGS, type Language } from '@/domain/settings';
 import { useOverlayState } from '@/hooks/useOverlayState';
+import type { SessionState } from '@/session/session';
+import { useSession } from '@/session/SessionProvider';
 
 import { ResetSheet } from './ResetSheet';
-import type { SessionState } from './session';
-import { useSession } from './SessionProvider';
 
 type Failure = Extract<SessionState, { status: 'storageError' }>['failure'];
 

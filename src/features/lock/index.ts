@@ -2,6 +2,5 @@ export { ChangePasscodeScreen } from './ChangePasscodeScreen';
 export { EnableBiometricsScreen } from './EnableBiometricsScreen';
 export { LockGate } from './LockGate';
 export { PasscodeCreation } from './PasscodeCreation';
-export { SessionProvider, useSession, useSessionState } from './SessionProvider';
 export { StorageErrorScreen } from './StorageErrorScreen';
 export { useBiometricMethod, useBiometricPrompt, type BiometricMethod } from './useBiometricMethod';

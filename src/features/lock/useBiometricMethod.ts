@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/artwork/Icon';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import type { BiometricPrompt, BiometricType } from '@/services/biometrics';
 import { useServices } from '@/services/ServicesContext';

@@ -8,10 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { MoodFace } from '@/components/MoodFace';
-import { Touchable } from '@/components/Touchable';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { Touchable } from '@/components/controls/Touchable';
+import { Card } from '@/components/layout/Card';
+import { AppText } from '@/components/text/AppText';
 import { logMood } from '@/db/moodLogs';
 import { MOOD_SCORES, type MoodLog, type MoodScore } from '@/domain/records';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';

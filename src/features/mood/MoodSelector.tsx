@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MoodFace } from '@/components/MoodFace';
-import { Touchable } from '@/components/Touchable';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { Touchable } from '@/components/controls/Touchable';
 import { MOOD_SCORES, type MoodScore } from '@/domain/records';
 import { useServices } from '@/services/ServicesContext';
 

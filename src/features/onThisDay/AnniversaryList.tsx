@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/text/AppText';
 import { countYearsBetween, type Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { getRecordDay, type DayRecord } from '@/domain/dayRecords';

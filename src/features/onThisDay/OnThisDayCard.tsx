@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/LinkCard';
+import { LinkCard } from '@/components/layout/LinkCard';
 import { countYearsBetween, getOtherCalendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { getRecordDay, type DayRecord } from '@/domain/dayRecords';

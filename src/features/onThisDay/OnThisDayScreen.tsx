@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
-import { ScreenScroll, StackScreen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Button } from '@/components/controls/Button';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { ScreenScroll, StackScreen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
 import { getOtherCalendar } from '@/domain/calendar';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useClock';

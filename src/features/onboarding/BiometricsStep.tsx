@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlertText } from '@/components/AlertText';
-import { Button } from '@/components/Button';
-import { FeatureRow } from '@/components/FeatureRow';
+import { Button } from '@/components/controls/Button';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { AlertText } from '@/components/text/AlertText';
 import { useBiometricPrompt, type BiometricMethod } from '@/features/lock';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useServices } from '@/services/ServicesContext';

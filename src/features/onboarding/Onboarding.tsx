@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppFrame } from '@/components/AppFrame';
-import { OverlayHost } from '@/components/OverlayHost';
+import { AppFrame } from '@/components/layout/AppFrame';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { PasscodeCreation, useBiometricMethod, useSession } from '@/features/lock';
+import { PasscodeCreation, useBiometricMethod } from '@/features/lock';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useSession } from '@/session/SessionProvider';
 
 import { BiometricsStep } from './BiometricsStep';
 import { ReminderStep } from './ReminderStep';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlertText } from '@/components/AlertText';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { getSaveErrorKey } from '@/components/toast';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { getSaveErrorKey } from '@/components/overlays/toast';
+import { AlertText } from '@/components/text/AlertText';
+import { AppText } from '@/components/text/AppText';
 import type { TimeOfDay } from '@/domain/moment';
 import { ReminderRows } from '@/features/reminders';
 import { useSingleFlight } from '@/hooks/useSingleFlight';

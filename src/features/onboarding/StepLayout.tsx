@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { Mark } from '@/components/Mark';
-import { Sky } from '@/components/Sky';
+import { Icon, type IconName } from '@/components/artwork/Icon';
+import { Mark } from '@/components/artwork/Mark';
+import { Sky } from '@/components/artwork/Sky';
+import { IconButton } from '@/components/controls/IconButton';
+import { AppText } from '@/components/text/AppText';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 export interface StepProgress {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { FeatureRow } from '@/components/FeatureRow';
-import { LanguageControl } from '@/components/LanguageControl';
+import { Button } from '@/components/controls/Button';
+import { LanguageControl } from '@/components/controls/LanguageControl';
+import { FeatureRow } from '@/components/layout/FeatureRow';
 import type { Language } from '@/domain/settings';
 
 import { StepLayout, type StepProgress } from './StepLayout';
 
-const PROMISES = [
+const PRIVACY_FEATURES = [
   ['locked', 'lock-closed'],
   ['offline', 'cloud-offline'],
   ['calendars', 'moon'],
@@ -33,7 +33,7 @@ export function WelcomeStep({ progress, onChangeLanguage, onNext }: WelcomeStepP
         </>
       }
     >
-      {PROMISES.map(([key, icon]) => (
+      {PRIVACY_FEATURES.map(([key, icon]) => (
         <FeatureRow
           key={key}
           icon={icon}

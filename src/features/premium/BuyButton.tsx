@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AlertText } from '@/components/AlertText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { AlertText } from '@/components/text/AlertText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 

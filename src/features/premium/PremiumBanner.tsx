@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Mark } from '@/components/Mark';
-import { Sky } from '@/components/Sky';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/artwork/Icon';
+import { Mark } from '@/components/artwork/Mark';
+import { Sky } from '@/components/artwork/Sky';
+import { Touchable } from '@/components/controls/Touchable';
+import { AppText } from '@/components/text/AppText';
 
 import { useOpenPremiumSheet } from './PremiumProvider';
 import { usePurchaseState } from './usePurchaseState';

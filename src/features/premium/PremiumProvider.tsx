@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { Sheet } from '@/components/Sheet';
+import { Sheet } from '@/components/overlays/Sheet';
 import { createRequiredContext } from '@/services/requiredContext';
 
 import { PremiumSheetBody } from './PremiumSheetBody';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { FeatureRow } from '@/components/FeatureRow';
-import { Mark } from '@/components/Mark';
-import { SheetBody } from '@/components/Sheet';
+import { Mark } from '@/components/artwork/Mark';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { FeatureRow } from '@/components/layout/FeatureRow';
+import { SheetBody } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 
 import { BuyButton } from './BuyButton';
 import type { PurchaseFlow } from './usePurchaseFlow';

@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getPremiumPurchase, recordPurchaseState } from '@/db/purchases';
 import { PREMIUM_PRODUCT_ID, type PurchaseState } from '@/domain/purchase';
-import { createTaskQueue } from '@/domain/taskQueue';
 import { useJournal } from '@/hooks/JournalContext';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { createTaskQueue } from '@/lib/taskQueue';
 import { useServices } from '@/services/ServicesContext';
 
 import { PURCHASE_QUERY_KEY, usePurchaseState } from './usePurchaseState';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/overlays/toast';
 import { useIsLocked } from '@/hooks/JournalContext';
 
 const IS_ERROR_BY_RESULT = {

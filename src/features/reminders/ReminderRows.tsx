@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AlertText } from '@/components/AlertText';
-import { Button } from '@/components/Button';
-import { DateTimePrompt } from '@/components/DateTimePrompt';
-import { DividedList } from '@/components/DividedList';
-import { SettingsRow, SwitchRow } from '@/components/SettingsRow';
+import { Button } from '@/components/controls/Button';
+import { DividedList } from '@/components/layout/DividedList';
+import { SettingsRow, SwitchRow } from '@/components/layout/SettingsRow';
+import { DateTimePrompt } from '@/components/overlays/DateTimePrompt';
+import { AlertText } from '@/components/text/AlertText';
 import type { TimeOfDay } from '@/domain/moment';
 import { useForegroundCount } from '@/hooks/useForegroundCount';
 import { useOverlayState } from '@/hooks/useOverlayState';

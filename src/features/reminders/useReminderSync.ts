@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createTaskQueue } from '@/domain/taskQueue';
 import { useForegroundCount } from '@/hooks/useForegroundCount';
 import { useSettings } from '@/hooks/useSettings';
+import { createTaskQueue } from '@/lib/taskQueue';
 import { useServices } from '@/services/ServicesContext';
 
 import { createDailyReminder } from './dailyReminder';

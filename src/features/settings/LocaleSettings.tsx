@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup } from '@/components/SettingsRow';
+import { SettingsGroup } from '@/components/layout/SettingsRow';
 import { CALENDARS } from '@/domain/calendar';
 import { addDays } from '@/domain/day';
 import { HIJRI_OFFSETS, LANGUAGES } from '@/domain/settings';

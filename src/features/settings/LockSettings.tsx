@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/SettingsRow';
+import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/layout/SettingsRow';
 import { AUTO_LOCK_DELAYS_SECONDS } from '@/domain/settings';
 import { useBiometricMethod } from '@/features/lock';
 import { useAppNavigation } from '@/hooks/navigation';

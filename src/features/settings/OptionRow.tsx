@@ -1,6 +1,6 @@
-import type { IconName } from '@/components/Icon';
-import { OptionSheet, type Option } from '@/components/OptionSheet';
-import { SettingsRow } from '@/components/SettingsRow';
+import type { IconName } from '@/components/artwork/Icon';
+import { SettingsRow } from '@/components/layout/SettingsRow';
+import { OptionSheet, type Option } from '@/components/overlays/OptionSheet';
 import { useOverlayState } from '@/hooks/useOverlayState';
 
 interface OptionRowProps<Value> {

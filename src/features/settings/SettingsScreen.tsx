@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ScreenScroll, TabScreen } from '@/components/Screen';
-import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/SettingsRow';
+import { ScreenScroll, TabScreen } from '@/components/layout/Screen';
+import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/layout/SettingsRow';
 import { ExportRow } from '@/features/export';
 import { PremiumBanner } from '@/features/premium';
 import { ReminderRows } from '@/features/reminders';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/artwork/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { AppText } from '@/components/text/AppText';
 import { useServices } from '@/services/ServicesContext';
 
 // prettier-ignore

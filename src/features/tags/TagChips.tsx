@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/controls/Chip';
 import type { Tag } from '@/domain/records';
-import { toggleItem } from '@/domain/toggleItem';
+import { toggleItem } from '@/lib/toggleItem';
 import { useServices } from '@/services/ServicesContext';
 
 interface TagChipsProps {

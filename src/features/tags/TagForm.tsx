@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { SectionLabel } from '@/components/SettingsRow';
-import { SheetBody } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/controls/Button';
+import { TextField } from '@/components/controls/TextField';
+import { SectionLabel } from '@/components/layout/SettingsRow';
+import { SheetBody } from '@/components/overlays/Sheet';
 import { createTag, updateTag, type TagContent } from '@/db/tags';
 import { TEXT_LIMITS, type Tag } from '@/domain/records';
 import { findTagNameError, type TagNameError } from '@/domain/tags';

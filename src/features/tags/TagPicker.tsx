@@ -2,10 +2,10 @@ import { useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { QueryContent } from '@/components/QueryContent';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { TextField } from '@/components/controls/TextField';
+import { QueryContent } from '@/components/status/QueryContent';
 import { createTag, listTags, updateTag } from '@/db/tags';
 import type { Transaction } from '@/db/write';
 import { TEXT_LIMITS } from '@/domain/records';

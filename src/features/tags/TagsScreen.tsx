@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
-import { ScreenScroll, StackScreen } from '@/components/Screen';
-import { SettingsGroup } from '@/components/SettingsRow';
-import { Sheet } from '@/components/Sheet';
-import { showToast } from '@/components/toast';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll, StackScreen } from '@/components/layout/Screen';
+import { SettingsGroup } from '@/components/layout/SettingsRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { showToast } from '@/components/overlays/toast';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
+import { AppText } from '@/components/text/AppText';
 import { setTagArchived } from '@/db/tags';
 import type { Tag } from '@/domain/records';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { Icon } from '@/components/artwork/Icon';
+import { AppText } from '@/components/text/AppText';
 import { listActiveDays } from '@/db/streaks';
 import { DAYS_PER_WEEK, getRangeEndingOn, listDays, type DayKey } from '@/domain/day';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { IconBadge } from '@/components/IconBadge';
-import { MoodFace } from '@/components/MoodFace';
-import { TagPills } from '@/components/TagPills';
-import { Touchable } from '@/components/Touchable';
-import { UserText } from '@/components/UserText';
+import { IconBadge } from '@/components/artwork/IconBadge';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { Touchable } from '@/components/controls/Touchable';
+import { TagPills } from '@/components/records/TagPills';
+import { AppText } from '@/components/text/AppText';
+import { UserText } from '@/components/text/UserText';
 import { getTimeOfDay } from '@/domain/moment';
 import type { EntrySummary, MoodLog, TimelineItem } from '@/domain/records';
 import { createSingleLineExcerpt } from '@/domain/text';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Moon } from '@/components/Moon';
-import { Sky } from '@/components/Sky';
+import { Moon } from '@/components/artwork/Moon';
+import { Sky } from '@/components/artwork/Sky';
+import { AppText } from '@/components/text/AppText';
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay, type Moment } from '@/domain/moment';
 import { useClockValue } from '@/hooks/useClock';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/layout/DividedList';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
+import { AppText } from '@/components/text/AppText';
 import { listTimelineItems } from '@/db/timeline';
 import type { DayKey } from '@/domain/day';
 import { useRecordOpener } from '@/features/journal';

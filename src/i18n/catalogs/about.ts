@@ -4,8 +4,8 @@ export const about = {
     version: 'الإصدار {{version}}',
     // A period would read as the Arabic-Indic zero.
     versionSeparator: '٫',
-    promiseTitle: 'وعدنا لك',
-    promises: {
+    privacyTitle: 'وعدنا لك',
+    privacyFeatures: {
       offline: {
         title: 'يومياتك تبقى على جهازك',
         description: 'لا حساب ولا خادم ولا نسخة سحابية. لا يصلنا شيء مما في يومياتك.',
@@ -41,8 +41,8 @@ export const about = {
     title: 'About Maknun',
     version: 'Version {{version}}',
     versionSeparator: '.',
-    promiseTitle: 'Our promise to you',
-    promises: {
+    privacyTitle: 'Our promise to you',
+    privacyFeatures: {
       offline: {
         title: 'Your journal stays on your phone',
         description: 'No account, no server and no cloud copy. Nothing you write ever reaches us.',

@@ -22,7 +22,7 @@ test('the screen shows the version of the installed app', async () => {
   expect(screen.getByText(`Version ${device.appShell.version}`)).toBeOnTheScreen();
 });
 
-test('the screen promises that the journal stays on the phone', async () => {
+test('the screen states that the journal stays on the phone', async () => {
   await openAbout();
 
   expect(screen.getByText('Your journal stays on your phone')).toBeOnTheScreen();

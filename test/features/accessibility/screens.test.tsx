@@ -14,7 +14,7 @@ const { t } = createI18n('ar');
 /** Names that are the same in both languages, and the currency code in the store's price. */
 const LATIN_NAMES = /JSON|CSV|PDF|Daylio|English|SAR/g;
 
-async function seedJournal(transaction) {
+async function insertJournal(transaction) {
   const tagNames = ['العمل'];
   await addEntry(transaction, { title: 'عنوان', body: 'نص', moodScore: 4, tagNames });
   await addEntry(transaction, { body: 'ذكرى', day: '2026-02-12' });
@@ -85,7 +85,7 @@ function listUnlabelledControls() {
 }
 
 async function followPath(screenName) {
-  await openApp({ settings: { language: 'ar' }, seed: seedJournal });
+  await openApp({ settings: { language: 'ar' }, seed: insertJournal });
   for (const [name, role] of PATHS[screenName]) await press(name, role);
 }
 

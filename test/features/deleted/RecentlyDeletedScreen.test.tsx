@@ -16,12 +16,12 @@ import { readDatabase } from '../../support/device';
 import { addEntry, addMoodLog } from '../../support/records';
 import { interceptStorageCalls, openInterceptedApp } from '../../support/storageCalls';
 
-async function seedDeletedEntry(transaction) {
+async function insertDeletedEntry(transaction) {
   const { id } = await addEntry(transaction, { body: 'A walk by the sea', moodScore: 4 });
   await softDeleteRecord(transaction, { type: 'entry', id });
 }
 
-async function seedDeletedMoodLog(transaction) {
+async function insertDeletedMoodLog(transaction) {
   const { id } = await addMoodLog(transaction, { score: 2, note: 'Tired' });
   await softDeleteRecord(transaction, { type: 'moodLog', id });
 }
@@ -47,7 +47,7 @@ test('the empty state appears when nothing is deleted', async () => {
 });
 
 test('a record shows its days left', async () => {
-  const device = await openApp({ seed: seedDeletedEntry });
+  const device = await openApp({ seed: insertDeletedEntry });
   device.clock.sleep(12 * millisecondsInDay);
 
   await openRecentlyDeleted();
@@ -56,8 +56,8 @@ test('a record shows its days left', async () => {
 });
 
 test.each([
-  ['entry', seedDeletedEntry, 'A walk by the sea'],
-  ['mood log', seedDeletedMoodLog, 'Tired'],
+  ['entry', insertDeletedEntry, 'A walk by the sea'],
+  ['mood log', insertDeletedMoodLog, 'Tired'],
 ])('a restored %s is back on Today and in the streak', async (_type, seed, text) => {
   await openApp({ seed });
   await openRecentlyDeleted();
@@ -71,7 +71,7 @@ test.each([
 });
 
 test('Delete now removes an entry and its mood log after a confirmation', async () => {
-  const device = await openApp({ seed: seedDeletedEntry });
+  const device = await openApp({ seed: insertDeletedEntry });
   await openRecentlyDeleted();
 
   await press('Delete now');
@@ -81,7 +81,7 @@ test('Delete now removes an entry and its mood log after a confirmation', async 
 });
 
 test('cancelling Delete now keeps the record', async () => {
-  await openApp({ seed: seedDeletedEntry });
+  await openApp({ seed: insertDeletedEntry });
   await openRecentlyDeleted();
 
   await press('Delete now');
@@ -93,7 +93,7 @@ test('cancelling Delete now keeps the record', async () => {
 test('Delete all now empties the list', async () => {
   await openApp({
     seed: (transaction) =>
-      seedDeletedEntry(transaction).then(() => seedDeletedMoodLog(transaction)),
+      insertDeletedEntry(transaction).then(() => insertDeletedMoodLog(transaction)),
   });
   await openRecentlyDeleted();
 
@@ -104,7 +104,7 @@ test('Delete all now empties the list', async () => {
 });
 
 test('a failed read can be retried', async () => {
-  const { storageCalls } = await openInterceptedApp({ seed: seedDeletedEntry });
+  const { storageCalls } = await openInterceptedApp({ seed: insertDeletedEntry });
   storageCalls.failCalls(/deletedAt/);
   await openRecentlyDeleted();
 
@@ -116,7 +116,7 @@ test('a failed read can be retried', async () => {
 
 describe('the purge at launch', () => {
   async function createDeviceAfterDays(dayCount) {
-    const device = await createOnboardedDevice({ seed: seedDeletedEntry });
+    const device = await createOnboardedDevice({ seed: insertDeletedEntry });
     device.clock.sleep(dayCount * millisecondsInDay);
     return device;
   }

@@ -3,6 +3,7 @@ import { ExportCancelledError } from '@/features/export/exportProgress';
 
 import { addDailyEntries } from './addDailyEntries';
 import { createFakeServices } from '../../../dev/fakes';
+import { recordReportedError } from '../../support/reportedErrors';
 import { openTestDatabase } from '../../support/testDatabase';
 
 jest.useRealTimers();
@@ -11,7 +12,7 @@ let journal;
 let services;
 beforeEach(async () => {
   journal = await openTestDatabase();
-  services = createFakeServices();
+  services = createFakeServices(recordReportedError);
   await journal.write((transaction) => addDailyEntries(transaction, 600));
 });
 afterEach(() => journal.database.close());

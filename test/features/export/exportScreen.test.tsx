@@ -5,7 +5,7 @@ import { openExportScreen } from './openExportScreen';
 import { enterPasscode, flushPendingWork, press, setAppStatus, typeText } from '../../support/app';
 import { addEntry } from '../../support/records';
 
-const seed = (transaction) => addEntry(transaction, { body: 'Written today' });
+const insertRecords = (transaction) => addEntry(transaction, { body: 'Written today' });
 
 /** Holds each later call of `object[methodName]` until the returned function runs. */
 function deferCalls(object, methodName) {
@@ -72,7 +72,7 @@ describe('the Settings row', () => {
 
 describe('while an export runs', () => {
   async function startDeferredExport() {
-    const device = await openExportScreen({ seed });
+    const device = await openExportScreen({ seed: insertRecords });
     const resumeExport = deferCalls(device.exportFiles, 'createWriter');
     await press('Export JSON');
     return { device, exportFiles: device.exportFiles, resumeExport };
@@ -107,7 +107,7 @@ describe('while an export runs', () => {
 });
 
 test('a double tap on Export shares one file', async () => {
-  const { exportFiles } = await openExportScreen({ seed });
+  const { exportFiles } = await openExportScreen({ seed: insertRecords });
   const { onPress } = screen.UNSAFE_getByProps({ label: 'Export JSON' }).props;
 
   act(() => {
@@ -132,7 +132,7 @@ test('unlocking after the share sheet has opened does not open it again', async 
 
 describe('on a full disk', () => {
   async function failExport() {
-    const { exportFiles } = await openExportScreen({ seed });
+    const { exportFiles } = await openExportScreen({ seed: insertRecords });
     jest.spyOn(exportFiles, 'createWriter').mockRejectedValueOnce(new Error('ENOSPC'));
     await press('Export JSON');
     return exportFiles;
@@ -230,7 +230,7 @@ describe('a PDF', () => {
   });
 
   test('that finishes after Cancel leaves only the file of the next export', async () => {
-    const { exportFiles } = await openExportScreen({ seed });
+    const { exportFiles } = await openExportScreen({ seed: insertRecords });
     const resumePrinting = deferCalls(exportFiles, 'printPdf');
     await press(/Printable journal/, 'radio');
     await press('Export PDF');

@@ -18,7 +18,7 @@ const YESTERDAY = '2027-02-11';
 const FIRST_FIELD = 'First good thing';
 const CARD = /Today’s gratitude/;
 
-const seedNote = (day, items) => (transaction) => saveGratitudeNote(transaction, { day, items });
+const insertNote = (day, items) => (transaction) => saveGratitudeNote(transaction, { day, items });
 const readNotes = (device) =>
   readDatabase(device, (sql) => listGratitudeNotes(sql, [TODAY, YESTERDAY]));
 const getFirstField = () => screen.getByLabelText(FIRST_FIELD);
@@ -61,7 +61,7 @@ describe('saving', () => {
   });
 
   test('three blank items remove the note', async () => {
-    const { device } = await openEditor({ seed: seedNote(TODAY, ['Tea', '', '']) });
+    const { device } = await openEditor({ seed: insertNote(TODAY, ['Tea', '', '']) });
     await typeText(FIRST_FIELD, '  ');
 
     await press('Save');
@@ -113,7 +113,7 @@ describe('saving', () => {
 
 describe('moving between days', () => {
   test('shows the note of the earlier day', async () => {
-    await openEditor({ seed: seedNote(YESTERDAY, ['Rain', '', '']) });
+    await openEditor({ seed: insertNote(YESTERDAY, ['Rain', '', '']) });
 
     await press('Previous day');
 
@@ -121,7 +121,7 @@ describe('moving between days', () => {
   });
 
   test('works with the date picker', async () => {
-    await openEditor({ seed: seedNote('2026-05-01', ['Rain', '', '']) });
+    await openEditor({ seed: insertNote('2026-05-01', ['Rain', '', '']) });
 
     await pickDay('2026-05-01');
 

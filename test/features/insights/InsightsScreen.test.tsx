@@ -12,7 +12,7 @@ const PLOT_WIDTH = 300;
 const EMPTY_TITLE = 'Log a few moods to see trends';
 
 /** Each log is `[daysAgo, score, tagName]`. */
-function seedLogs(...logs) {
+function insertLogs(...logs) {
   return async (transaction) => {
     for (const [daysAgo, score, ...tagNames] of logs) {
       const day = addDays(transaction.now.day, -daysAgo);
@@ -21,8 +21,8 @@ function seedLogs(...logs) {
   };
 }
 
-const seedThreeLogs = seedLogs([29, 2], [0, 4], [0, 5]);
-const seedWorkLogs = seedLogs(...Array(5).fill([1, 2, 'Work']), [0, 3], [0, 4]);
+const insertThreeLogs = insertLogs([29, 2], [0, 4], [0, 5]);
+const insertWorkLogs = insertLogs(...Array(5).fill([1, 2, 'Work']), [0, 3], [0, 4]);
 
 async function openInsights(options) {
   await openApp(options);
@@ -42,13 +42,13 @@ const tapTrend = (x) => touchTrend('trendTap', [{ state: State.ACTIVE, x }]);
 
 describe('with too few logs', () => {
   test('two logs show the empty state', async () => {
-    await openInsights({ seed: seedLogs([0, 4], [1, 4]) });
+    await openInsights({ seed: insertLogs([0, 4], [1, 4]) });
 
     expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
   });
 
   test('the minimum applies to the selected range', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
     expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
 
     await press('7 days', 'radio');
@@ -57,7 +57,7 @@ describe('with too few logs', () => {
   });
 
   test('logging a third mood on Today brings up the charts', async () => {
-    await openInsights({ seed: seedLogs([0, 4], [1, 4]) });
+    await openInsights({ seed: insertLogs([0, 4], [1, 4]) });
 
     await press('Log a mood');
     await press('Great');
@@ -70,7 +70,7 @@ describe('with too few logs', () => {
 
 describe('the trend', () => {
   test('has a spoken summary', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
 
     expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       /^Mood trend, 6 Sha.ban – 5 Ramadan 1448\. Average 3\.7 out of 5, lowest 2\.0, highest 4\.5\.$/,
@@ -78,7 +78,7 @@ describe('the trend', () => {
   });
 
   test('shows both dates and the value of a touched point', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
 
     await tapTrend(PLOT_WIDTH);
 
@@ -88,7 +88,7 @@ describe('the trend', () => {
   });
 
   test('has today at the left edge in Arabic', async () => {
-    await openInsights({ seed: seedThreeLogs, settings: { language: 'ar' } });
+    await openInsights({ seed: insertThreeLogs, settings: { language: 'ar' } });
 
     await tapTrend(0);
 
@@ -96,7 +96,7 @@ describe('the trend', () => {
   });
 
   test('follows a horizontal drag', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
 
     await touchTrend('trendPan', [{ x: 290 }, { x: 280 }, { x: 270 }, { x: 20 }, { x: 20 }]);
 
@@ -104,7 +104,7 @@ describe('the trend', () => {
   });
 
   test('clears the selection on a second tap', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
     await tapTrend(PLOT_WIDTH);
 
     await tapTrend(PLOT_WIDTH);
@@ -113,7 +113,7 @@ describe('the trend', () => {
   });
 
   test('clears the selection when the range changes', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
     await tapTrend(PLOT_WIDTH);
 
     await press('90 days', 'radio');
@@ -122,7 +122,7 @@ describe('the trend', () => {
   });
 
   test('gives the first and last day of a weekly point', async () => {
-    await openInsights({ seed: seedThreeLogs, isPremium: true });
+    await openInsights({ seed: insertThreeLogs, isPremium: true });
     await press('1 year', 'radio');
 
     await tapTrend(PLOT_WIDTH);
@@ -131,7 +131,7 @@ describe('the trend', () => {
   });
 
   test('lets a screen reader step back through the points', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
     const decrement = { nativeEvent: { actionName: 'decrement' } };
 
     fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', decrement);
@@ -144,7 +144,7 @@ describe('the trend', () => {
 });
 
 test('the streak card shows the current and the longest streak', async () => {
-  await openInsights({ seed: seedLogs([0, 3], [5, 3], [6, 3], [7, 3]) });
+  await openInsights({ seed: insertLogs([0, 3], [5, 3], [6, 3], [7, 3]) });
 
   expect(
     screen.getAllByText(/^(1 day|3 days|\w+ streak)$/).map((text) => text.props.children),
@@ -153,7 +153,7 @@ test('the streak card shows the current and the longest streak', async () => {
 
 describe('with Premium', () => {
   test('a tag shows its impact and both counts', async () => {
-    await openInsights({ seed: seedWorkLogs, isPremium: true });
+    await openInsights({ seed: insertWorkLogs, isPremium: true });
 
     expect(screen.getByLabelText('Work, mood is 1.5 lower, 5 with, 2 without')).toHaveTextContent(
       /−1\.5/,
@@ -161,19 +161,19 @@ describe('with Premium', () => {
   });
 
   test('tag impact is labelled as correlation', async () => {
-    await openInsights({ seed: seedWorkLogs, isPremium: true });
+    await openInsights({ seed: insertWorkLogs, isPremium: true });
 
     expect(screen.getByText('Correlation, not cause')).toBeOnTheScreen();
   });
 
   test('tag impact has an empty state when no tag qualifies', async () => {
-    await openInsights({ seed: seedThreeLogs, isPremium: true });
+    await openInsights({ seed: insertThreeLogs, isPremium: true });
 
     expect(screen.getByText('Nothing to compare yet')).toBeOnTheScreen();
   });
 
   test('all time includes logs from ten years ago', async () => {
-    await openInsights({ seed: seedLogs([3650, 1], [3649, 1], [3000, 1]), isPremium: true });
+    await openInsights({ seed: insertLogs([3650, 1], [3649, 1], [3000, 1]), isPremium: true });
 
     await press('All time', 'radio');
 
@@ -183,7 +183,7 @@ describe('with Premium', () => {
 
 describe('without Premium', () => {
   test.each(['1 year', 'All time'])('%s shows the upsell in place of the charts', async (name) => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
 
     await press(`${name}, with Premium`, 'radio');
 
@@ -192,7 +192,7 @@ describe('without Premium', () => {
   });
 
   test('the upsell opens the Premium sheet', async () => {
-    await openInsights({ seed: seedThreeLogs });
+    await openInsights({ seed: insertThreeLogs });
 
     await press('Unlock with Premium');
 
@@ -200,7 +200,7 @@ describe('without Premium', () => {
   });
 
   test('only the two statements of the free range run', async () => {
-    const { storageCalls } = await openInterceptedApp({ seed: seedWorkLogs });
+    const { storageCalls } = await openInterceptedApp({ seed: insertWorkLogs });
     const calls = [];
     storageCalls.setInterceptor((description) => void calls.push(description));
 
@@ -216,7 +216,7 @@ describe('without Premium', () => {
 });
 
 test('a slow query shows the loading state', async () => {
-  const { storageCalls } = await openInterceptedApp({ seed: seedThreeLogs });
+  const { storageCalls } = await openInterceptedApp({ seed: insertThreeLogs });
   storageCalls.setInterceptor(() => new Promise(() => undefined));
 
   await openTab('Insights');
@@ -225,7 +225,7 @@ test('a slow query shows the loading state', async () => {
 });
 
 test('a failed query can be retried', async () => {
-  const { storageCalls } = await openInterceptedApp({ seed: seedThreeLogs });
+  const { storageCalls } = await openInterceptedApp({ seed: insertThreeLogs });
   storageCalls.failCalls(/meanScore/);
   await openTab('Insights');
 

@@ -9,14 +9,14 @@ import { openInterceptedApp } from '../../support/storageCalls';
 const DAY = '2027-02-10';
 const DAY_LABEL = /^3 Ramadan 1448, Wednesday, 10 February 2027/;
 
-async function seed(transaction) {
+async function insertRecords(transaction) {
   await addEntry(transaction, { day: DAY, title: 'Dinner', moodScore: 5 });
   await addMoodLog(transaction, { day: DAY, score: 2, note: 'Tired' });
   await saveGratitudeNote(transaction, { day: DAY, items: ['Rain', '', ''] });
 }
 
 async function openCalendar(options = {}) {
-  await openApp({ seed, ...options });
+  await openApp({ seed: insertRecords, ...options });
   await openTab('Journal');
   await press('Calendar', 'radio');
 }
@@ -107,7 +107,7 @@ test('a day without records shows the empty state', async () => {
 });
 
 test('a failed read shows an error, and a retry loads the month', async () => {
-  const { storageCalls } = await openInterceptedApp({ seed });
+  const { storageCalls } = await openInterceptedApp({ seed: insertRecords });
   await openTab('Journal');
   storageCalls.failCalls(/connection.query/);
   await press('Calendar', 'radio');

@@ -13,7 +13,7 @@ const PAGE_QUERY = /ORDER BY day DESC, timestamp DESC, id DESC/;
 const NEXT_PAGE_QUERY = /\(day, timestamp, id\) </;
 const LAST_TITLE = `Entry ${ENTRY_PAGE_SIZE}`;
 
-async function seed(transaction) {
+async function insertRecords(transaction) {
   await addEntry(transaction, {
     day: '2027-02-10',
     title: 'Dinner',
@@ -31,14 +31,14 @@ async function seed(transaction) {
 }
 
 /** Rows have no height under Jest, so the list is always at its end. */
-async function seedTwoPages(transaction) {
+async function insertTwoPages(transaction) {
   for (let index = 0; index <= ENTRY_PAGE_SIZE; index += 1) {
     await addEntry(transaction, { day: addDays('2027-02-11', -index), title: `Entry ${index}` });
   }
 }
 
 async function openJournal(options = {}) {
-  await openApp({ seed, ...options });
+  await openApp({ seed: insertRecords, ...options });
   await openTab('Journal');
 }
 
@@ -91,7 +91,7 @@ describe('list', () => {
   });
 
   test('a write reloads no page while the tab is hidden', async () => {
-    const { storageCalls } = await openInterceptedApp({ seed });
+    const { storageCalls } = await openInterceptedApp({ seed: insertRecords });
     await openTab('Journal');
     await openTab('Today');
     const interceptor = jest.fn();
@@ -103,12 +103,12 @@ describe('list', () => {
   });
 
   test('reaching the end of a page loads the next one', async () => {
-    await openJournal({ seed: seedTwoPages });
+    await openJournal({ seed: insertTwoPages });
     expect(screen.getByText(LAST_TITLE)).toBeOnTheScreen();
   });
 
   test('a page that was loading when the tab lost focus loads on return', async () => {
-    const { storageCalls } = await openInterceptedApp({ seed: seedTwoPages });
+    const { storageCalls } = await openInterceptedApp({ seed: insertTwoPages });
     const resumeQueries = delayQueries(storageCalls, NEXT_PAGE_QUERY);
     await openTab('Journal');
     await openTab('Today');
@@ -120,7 +120,7 @@ describe('list', () => {
   });
 
   test('a failed next page keeps the loaded entries and offers a retry', async () => {
-    const { storageCalls } = await openInterceptedApp({ seed: seedTwoPages });
+    const { storageCalls } = await openInterceptedApp({ seed: insertTwoPages });
     storageCalls.failCalls(NEXT_PAGE_QUERY);
     await openTab('Journal');
     expect(screen.getByText('Entry 0')).toBeOnTheScreen();
@@ -132,7 +132,7 @@ describe('list', () => {
   });
 
   test('a slow first page shows the loading state', async () => {
-    const { storageCalls } = await openInterceptedApp({ seed });
+    const { storageCalls } = await openInterceptedApp({ seed: insertRecords });
     delayQueries(storageCalls, PAGE_QUERY);
 
     await openTab('Journal');
@@ -141,7 +141,7 @@ describe('list', () => {
   });
 
   test('a failed read shows an error, and a retry loads the entries', async () => {
-    const { storageCalls } = await openInterceptedApp({ seed });
+    const { storageCalls } = await openInterceptedApp({ seed: insertRecords });
     storageCalls.failCalls(PAGE_QUERY);
     await openTab('Journal');
     storageCalls.clearInterceptor();
@@ -198,7 +198,7 @@ describe('search and filters', () => {
   });
 
   test('the result of a slow search never replaces that of a newer one', async () => {
-    const { storageCalls } = await openInterceptedApp({ seed });
+    const { storageCalls } = await openInterceptedApp({ seed: insertRecords });
     await openTab('Journal');
     const resumeQueries = delayQueries(storageCalls, PAGE_QUERY);
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
 
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/overlays/toast';
 
 import {
   createOnboardedDevice,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { dismissToasts } from '@/components/toast';
+import { dismissToasts } from '@/components/overlays/toast';
 
 import {
   advanceTime,

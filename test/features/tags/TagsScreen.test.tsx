@@ -7,7 +7,7 @@ import { readDatabase } from '../../support/device';
 import { addMoodLog } from '../../support/records';
 import { openInterceptedApp } from '../../support/storageCalls';
 
-const seedTaggedLog = (transaction) => addMoodLog(transaction, { tagNames: ['Work'] });
+const insertTaggedLog = (transaction) => addMoodLog(transaction, { tagNames: ['Work'] });
 
 async function archiveAllTags(transaction) {
   for (const { id } of await listTags(transaction)) {
@@ -54,7 +54,7 @@ test('a new tag is stored with its name and emoji', async () => {
 });
 
 test('a renamed tag has its new name on existing records', async () => {
-  await openTagManager({ seed: seedTaggedLog });
+  await openTagManager({ seed: insertTaggedLog });
 
   await renameWorkTag('Office');
   await returnToToday();
@@ -122,7 +122,7 @@ test('an archived tag leaves the picker', async () => {
 });
 
 test('an archived tag stays on its records', async () => {
-  await openTagManager({ seed: seedTaggedLog });
+  await openTagManager({ seed: insertTaggedLog });
 
   await press('Archive Work');
   await returnToToday();

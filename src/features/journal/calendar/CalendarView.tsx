@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { ErrorState } from '@/components/EmptyState';
-import { ScreenScroll } from '@/components/Screen';
+import { Card } from '@/components/layout/Card';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { ErrorState } from '@/components/status/EmptyState';
 import { listCalendarDays } from '@/db/calendarDays';
 import { getMonthRange } from '@/domain/calendar';
 import type { DayKey, DayRange } from '@/domain/day';

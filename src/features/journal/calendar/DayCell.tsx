@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
+import { AppText } from '@/components/text/AppText';
 import type { CalendarDay } from '@/db/calendarDays';
 import { getOtherCalendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/text/AppText';
 import type { CalendarDay } from '@/db/calendarDays';
 import { listMonthWeeks } from '@/domain/calendar';
 import { DAYS_PER_WEEK, type DayKey, type DayRange } from '@/domain/day';

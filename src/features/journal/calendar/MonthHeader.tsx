@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Sheet } from '@/components/Sheet';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/artwork/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 import { addMonths } from '@/domain/calendar';
 import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
 import { useOverlayState } from '@/hooks/useOverlayState';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { SheetBody } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { SheetBody } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 import { addMonths, getCalendarDate, getMonthRange, MONTHS_PER_YEAR } from '@/domain/calendar';
 import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
 import { useSettings } from '@/hooks/useSettings';

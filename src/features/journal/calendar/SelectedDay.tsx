@@ -1,11 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryContent } from '@/components/QueryContent';
-import { RecordCard } from '@/components/RecordCard';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { RecordCard } from '@/components/records/RecordCard';
+import { EmptyState } from '@/components/status/EmptyState';
+import { QueryContent } from '@/components/status/QueryContent';
 import { listDayRecords } from '@/db/dayRecords';
 import type { DayKey } from '@/domain/day';
 import { MoodLogSheet } from '@/features/mood';

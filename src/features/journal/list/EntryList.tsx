@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { ErrorState, LoadingState } from '@/components/EmptyState';
+import { ErrorState, LoadingState } from '@/components/status/EmptyState';
+import { AppText } from '@/components/text/AppText';
 import type { EntryPage } from '@/db/entryPages';
 import { getMonthRange, type Calendar } from '@/domain/calendar';
 import type { DayRange } from '@/domain/day';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState, ErrorState, LoadingState } from '@/components/EmptyState';
-import { ScreenScroll } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { EmptyState, ErrorState, LoadingState } from '@/components/status/EmptyState';
 import { useAppNavigation } from '@/hooks/navigation';
 
 import { EntryList } from './EntryList';

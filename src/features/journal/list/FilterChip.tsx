@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { Sheet, SheetBody } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { Sheet, SheetBody } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/text/AppText';
 import { useOverlayState } from '@/hooks/useOverlayState';
 
 interface FilterChipProps {

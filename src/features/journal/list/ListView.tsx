@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenScroll } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/status/EmptyState';
 import type { EntryFilter } from '@/db/entryPages';
 import type { MoodScore } from '@/domain/records';
 import { parseSearchQuery } from '@/domain/search';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { MoodFace } from '@/components/MoodFace';
-import { Touchable } from '@/components/Touchable';
+import { MoodFace } from '@/components/artwork/MoodFace';
+import { Touchable } from '@/components/controls/Touchable';
+import { AppText } from '@/components/text/AppText';
 import { MOOD_SCORES, type MoodScore } from '@/domain/records';
-import { toggleItem } from '@/domain/toggleItem';
+import { toggleItem } from '@/lib/toggleItem';
 import { useServices } from '@/services/ServicesContext';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AppTextInput } from '@/components/AppTextInput';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
+import { Icon } from '@/components/artwork/Icon';
+import { AppTextInput } from '@/components/controls/AppTextInput';
+import { IconButton } from '@/components/controls/IconButton';
 import { useTheme } from '@/theme/ThemeProvider';
 
 /** Each word adds a SQL condition, and SQLite limits the depth of an expression. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/status/QueryContent';
 import { TagChips } from '@/features/tags';
 import { useTagsById, useTagsQuery } from '@/hooks/useTags';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/artwork/Icon';
+import { Touchable } from '@/components/controls/Touchable';
 import { useTheme } from '@/theme/ThemeProvider';
 
 /** Floats above the list at its bottom end corner. */

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RecordCard } from '@/components/RecordCard';
+import { RecordCard } from '@/components/records/RecordCard';
 import type { DayRecord } from '@/domain/dayRecords';
 import type { SearchTerms } from '@/domain/search';
 import { MoodLogSheet } from '@/features/mood';

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/navigation';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../text/AppText';
 
 interface ScreenLayoutProps {
   title: string;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { AlertText } from './AlertText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
-import { CharacterCounter } from './CharacterCounter';
+import { AlertText } from '../text/AlertText';
+import { CharacterCounter } from '../text/CharacterCounter';
 
 interface TextFieldProps extends AppTextInputProps {
   limit?: number;

@@ -28,7 +28,7 @@ function createPastMoment({ now }: Transaction, dayOffset: number, time: TimeOfD
   return moment.timestamp < now.timestamp ? moment : now;
 }
 
-async function seedMoodLogs(transaction: Transaction, tagIds: string[], dayOffset: number) {
+async function insertMoodLogs(transaction: Transaction, tagIds: string[], dayOffset: number) {
   const isRecentPastDay = dayOffset > 0 && dayOffset < DENSE_DAY_COUNT;
   const times = isRecentPastDay ? ['08:10', '13:15', '21:30'] : ['13:15'];
   const dayScore = 3.6 + Math.sin(dayOffset / 2.6 + 1) * 0.6 + Math.sin(dayOffset / 40) * 0.4;
@@ -46,7 +46,10 @@ async function seedMoodLogs(transaction: Transaction, tagIds: string[], dayOffse
 }
 
 /** Writes three years of records that end today: daily for the last months, then weekly. */
-export async function seedDemoJournal(transaction: Transaction, language: Language): Promise<void> {
+export async function insertDemoRecords(
+  transaction: Transaction,
+  language: Language,
+): Promise<void> {
   const tagIds = (await listTags(transaction)).map((tag) => tag.id);
 
   for (let dayOffset = DAY_COUNT; dayOffset >= 0; dayOffset -= 1) {
@@ -55,7 +58,7 @@ export async function seedDemoJournal(transaction: Transaction, language: Langua
     const isActive = isRecent ? dayOffset % 19 !== 12 : dayOffset % 6 === 0;
     if (!isActive && !isAnniversary) continue;
 
-    await seedMoodLogs(transaction, tagIds, dayOffset);
+    await insertMoodLogs(transaction, tagIds, dayOffset);
     const moment = createPastMoment(transaction, dayOffset, '19:40');
     if (isAnniversary || dayOffset % (isRecent ? 2 : 24) === 0) {
       const entryIndex = Math.floor(dayOffset / 2);

@@ -3,7 +3,7 @@ import {
   getRemainingLockoutSeconds,
   type LockoutRecord,
 } from '@/domain/lockout';
-import { createTaskQueue } from '@/domain/taskQueue';
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { Services } from '@/services/services';
 
 import { createPasscodeRecord, matchesPasscodeRecord } from './passcodeHash';

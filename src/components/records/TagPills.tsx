@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTagsById } from '@/hooks/useTags';
 
-import { AppText } from './AppText';
+import { AppText } from '../text/AppText';
 
 /** The tags of a record, read-only. */
 export function TagPills({ tagIds }: { tagIds: string[] }) {

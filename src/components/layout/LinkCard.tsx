@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-import { IconBadge, type Tone } from './IconBadge';
-import { UserText } from './UserText';
+import { Icon, type IconName } from '../artwork/Icon';
+import { IconBadge, type Tone } from '../artwork/IconBadge';
+import { AppText } from '../text/AppText';
+import { UserText } from '../text/UserText';
 
 interface LinkCardProps {
   icon: IconName;

@@ -4,9 +4,9 @@ import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../artwork/Icon';
+import { AppText } from '../text/AppText';
 
 export interface Segment<Value> {
   value: Value;

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { DividedList } from './DividedList';
-import { Icon, type IconName } from './Icon';
-import { IconBadge } from './IconBadge';
-import { SwitchIndicator } from './SwitchIndicator';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../artwork/Icon';
+import { IconBadge } from '../artwork/IconBadge';
+import { SwitchIndicator } from '../controls/SwitchIndicator';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../text/AppText';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-2.5';
 

@@ -3,9 +3,9 @@ import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../artwork/Icon';
+import { AppText } from '../text/AppText';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'onPrimary' },

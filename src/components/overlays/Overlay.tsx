@@ -26,7 +26,7 @@ export function Overlay({
 }: OverlayProps & { placement: 'bottom' | 'center' }) {
   const { colors } = useTheme();
   const registerOverlay = useRegisterOverlay();
-  const slides = !useReducedMotion() && placement === 'bottom';
+  const hasSlideAnimation = !useReducedMotion() && placement === 'bottom';
   const [phase, setPhase] = useState<'hidden' | 'entering' | 'shown'>('hidden');
   if (isOpen && phase === 'hidden') setPhase('entering');
 
@@ -48,8 +48,8 @@ export function Overlay({
         coverScreen={false}
         useNativeDriver
         useNativeDriverForBackdrop
-        animationIn={slides ? 'slideInUp' : 'fadeIn'}
-        animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+        animationIn={hasSlideAnimation ? 'slideInUp' : 'fadeIn'}
+        animationOut={hasSlideAnimation ? 'slideOutDown' : 'fadeOut'}
         animationInTiming={DURATION_MILLISECONDS.long}
         animationOutTiming={DURATION_MILLISECONDS.medium}
         backdropTransitionOutTiming={DURATION_MILLISECONDS.medium}

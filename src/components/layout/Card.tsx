@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { Touchable } from './Touchable';
+import { Touchable } from '../controls/Touchable';
 
 interface CardProps {
   /** Replaces the default padding. */

@@ -9,9 +9,9 @@ import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { Button } from './Button';
-import { DatePair } from './DatePair';
 import { Sheet, SheetBody } from './Sheet';
+import { Button } from '../controls/Button';
+import { DatePair } from '../text/DatePair';
 
 interface DateTimePromptProps extends Pick<DateTimePickerProps, 'mode' | 'value' | 'maxDay'> {
   prompt: OverlayState;

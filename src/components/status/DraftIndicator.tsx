@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { DraftStatus } from '@/hooks/useDraftAutosave';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon } from '../artwork/Icon';
+import { AppText } from '../text/AppText';
 
 export function DraftIndicator({ status }: { status: DraftStatus }) {
   const { t } = useTranslation();

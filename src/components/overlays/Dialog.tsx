@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
 import { Overlay } from './Overlay';
+import type { IconName } from '../artwork/Icon';
+import { IconBadge } from '../artwork/IconBadge';
+import { Button } from '../controls/Button';
+import { AppText } from '../text/AppText';
 
 interface DialogProps {
   isOpen: boolean;

@@ -1,11 +1,10 @@
 import { NewerDatabaseError, openDatabase, type Database } from '@/db/database';
-import { createDraftStore } from '@/db/drafts';
+import { createDraftStore, type DraftStore } from '@/db/drafts';
 import { findSettings, saveSettings } from '@/db/settings';
 import { createTag, type TagContent } from '@/db/tags';
 import { commitWrite } from '@/db/write';
 import type { Settings } from '@/domain/settings';
 import { classifyStorageError, type StorageFailure } from '@/domain/storageFailure';
-import type { Journal } from '@/hooks/JournalContext';
 import type { Services } from '@/services/services';
 
 import type { PasscodeGuard } from './passcodeGuard';
@@ -14,6 +13,13 @@ import { createSecrets } from './secrets';
 const KEY_BYTE_COUNT = 32;
 
 export type StartupFailure = StorageFailure | 'missingKey' | 'newerVersion';
+
+/** The opened storage. It stays open while the app is locked. */
+export interface JournalStorage {
+  database: Database;
+  drafts: DraftStore;
+  initialSettings: Settings;
+}
 
 export interface JournalSetup {
   passcode: string;
@@ -43,7 +49,7 @@ async function closeOnError<Result>(database: Database, task: Promise<Result>): 
 }
 
 /** Resolves to null when no journal exists: a new install, a reset or an interrupted onboarding. */
-export async function openJournal(services: Services): Promise<Journal | null> {
+export async function openJournal(services: Services): Promise<JournalStorage | null> {
   if (!(await services.databaseFile.exists())) return null;
 
   const secrets = createSecrets(services.secureStorage);
@@ -64,7 +70,7 @@ export async function createJournal(
   services: Services,
   passcodeGuard: PasscodeGuard,
   { passcode, settings, tags }: JournalSetup,
-): Promise<Journal> {
+): Promise<JournalStorage> {
   const { cryptography, databaseFile, secureStorage } = services;
   // An interrupted attempt can leave a file that is encrypted with an earlier key.
   await databaseFile.delete();

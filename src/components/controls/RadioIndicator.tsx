@@ -1,4 +1,4 @@
-import { Icon } from './Icon';
+import { Icon } from '../artwork/Icon';
 
 export function RadioIndicator({ isSelected }: { isSelected: boolean }) {
   return (

@@ -1,7 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 
-import type { Journal } from '@/hooks/JournalContext';
 import type { AppStatus } from '@/services/appState';
 import type { BiometricPrompt } from '@/services/biometrics';
 import type { Services } from '@/services/services';
@@ -13,6 +12,7 @@ import {
   eraseRemainingData,
   openJournal,
   type JournalSetup,
+  type JournalStorage,
   type StartupFailure,
 } from './journalStorage';
 import { createPasscodeGuard } from './passcodeGuard';
@@ -21,7 +21,7 @@ export type SessionState =
   | { status: 'loading' }
   | { status: 'onboarding' }
   | { status: 'storageError'; failure: StartupFailure | 'resetFailed' }
-  | { status: 'locked' | 'unlocked'; journal: Journal };
+  | { status: 'locked' | 'unlocked'; journal: JournalStorage };
 
 export type Session = ReturnType<typeof createSession>;
 
@@ -56,7 +56,7 @@ export function createSession(services: Services) {
     }
   }
 
-  /** Leaving the app after `initialBackgroundCount` was read outranks a successful authentication. */
+  /** Leaving the app after `initialBackgroundCount` was read overrides a successful authentication. */
   function hasLeftApp(initialBackgroundCount: number): boolean {
     return backgroundCount !== initialBackgroundCount || appState.getStatus() === 'background';
   }

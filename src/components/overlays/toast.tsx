@@ -7,9 +7,9 @@ import { classifyStorageError } from '@/domain/storageFailure';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { IconBadge } from './IconBadge';
+import { IconBadge } from '../artwork/IconBadge';
+import { Button } from '../controls/Button';
+import { AppText } from '../text/AppText';
 
 const TOAST_DURATION_MILLISECONDS = 5_000;
 

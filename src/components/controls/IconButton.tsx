@@ -1,7 +1,7 @@
 import type { ColorName } from '@/theme/colors';
 
-import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../artwork/Icon';
 
 interface IconButtonProps {
   icon: IconName;

@@ -10,14 +10,14 @@ import { createSingleLineExcerpt } from '@/domain/text';
 import type { DateFormat } from '@/i18n/formatter';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { DatePair } from './DatePair';
-import { HighlightedText } from './HighlightedText';
-import { IconBadge } from './IconBadge';
-import { MoodFace } from './MoodFace';
 import { TagPills } from './TagPills';
-import { UserText } from './UserText';
+import { IconBadge } from '../artwork/IconBadge';
+import { MoodFace } from '../artwork/MoodFace';
+import { Card } from '../layout/Card';
+import { AppText } from '../text/AppText';
+import { DatePair } from '../text/DatePair';
+import { HighlightedText } from '../text/HighlightedText';
+import { UserText } from '../text/UserText';
 
 const BADGE_SIZE = 36;
 

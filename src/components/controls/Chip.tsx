@@ -1,6 +1,6 @@
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../artwork/Icon';
+import { AppText } from '../text/AppText';
 
 interface ChipProps {
   label: string;

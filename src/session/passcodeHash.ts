@@ -1,5 +1,5 @@
-import { encodeHex } from '@/domain/hex';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+import { encodeHex } from '@/lib/hex';
+import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
 import type { Cryptography } from '@/services/cryptography';
 
 import type { PasscodeRecord } from './secrets';

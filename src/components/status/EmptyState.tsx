@@ -4,9 +4,9 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Illustration, type IllustrationName } from './Illustration';
+import { Illustration, type IllustrationName } from '../artwork/Illustration';
+import { Button } from '../controls/Button';
+import { AppText } from '../text/AppText';
 
 interface EmptyStateProps {
   illustration: IllustrationName;

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import type { OverlayState } from '@/hooks/useOverlayState';
 import { useServices } from '@/services/ServicesContext';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { DividedList } from './DividedList';
-import { RadioIndicator } from './RadioIndicator';
 import { Sheet, SheetBody } from './Sheet';
-import { Touchable } from './Touchable';
+import { RadioIndicator } from '../controls/RadioIndicator';
+import { Touchable } from '../controls/Touchable';
+import { Card } from '../layout/Card';
+import { DividedList } from '../layout/DividedList';
+import { AppText } from '../text/AppText';
 
 export interface Option<Value> {
   value: Value;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import type { IconName } from './Icon';
-import { IconBadge, type Tone } from './IconBadge';
+import type { IconName } from '../artwork/Icon';
+import { IconBadge, type Tone } from '../artwork/IconBadge';
+import { AppText } from '../text/AppText';
 
 interface FeatureRowProps {
   icon: IconName;

@@ -5,9 +5,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
 import { Overlay, type OverlayProps } from './Overlay';
-import { Touchable } from './Touchable';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../text/AppText';
 
 const DISMISS_DISTANCE = 80;
 
