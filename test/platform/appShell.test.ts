@@ -5,7 +5,7 @@ import { appShell } from '@/platform/appShell';
 
 import { DevicePrivacy } from '../../modules/device-privacy';
 
-jest.mock('expo', () => jest.requireActual('./mockExpoModules').mockExpoModules());
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 jest.mock('expo-application', () => ({ nativeApplicationVersion: '1.2.3' }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 

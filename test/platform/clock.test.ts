@@ -2,7 +2,7 @@ import { clock } from '@/platform/clock';
 
 import { DeviceClock } from '../../modules/device-clock';
 
-jest.mock('expo', () => jest.requireActual('./mockExpoModules').mockExpoModules());
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 
 afterEach(() => jest.useRealTimers());
 

@@ -6,7 +6,7 @@ import { databaseFile } from '@/platform/databaseFile';
 
 import { DevicePrivacy } from '../../modules/device-privacy';
 
-jest.mock('expo', () => jest.requireActual('./mockExpoModules').mockExpoModules());
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 const KEY_HEX = 'ab'.repeat(32);

@@ -6,7 +6,7 @@ import { dateTimePicker } from '@/platform/dateTimePicker';
 
 import { DeviceClock } from '../../modules/device-clock';
 
-jest.mock('expo', () => jest.requireActual('./mockExpoModules').mockExpoModules());
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),

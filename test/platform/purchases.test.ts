@@ -6,7 +6,7 @@ import { createFakeClock } from '../../dev/fakes/clock';
 import { createMemoryStorage } from '../../dev/fakes/storage';
 import { StoreBilling } from '../../modules/store-billing';
 
-jest.mock('expo', () => jest.requireActual('./mockExpoModules').mockExpoModules());
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 
 function describePlatform(os, title, defineTests) {
   describe(title, () => {

@@ -2,7 +2,7 @@ import { widgetStore } from '@/platform/widgetStore';
 
 import { HomeWidget } from '../../modules/home-widget';
 
-jest.mock('expo', () => jest.requireActual('./mockExpoModules').mockExpoModules());
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 
 const FILES = { homeScreen: '{"todayMood":4}', lockScreen: '{"streak":5}' };
 
