@@ -5,6 +5,7 @@ import { appearance } from './catalogs/appearance';
 import { common } from './catalogs/common';
 import { deleted } from './catalogs/deleted';
 import { editor } from './catalogs/editor';
+import { errorLog } from './catalogs/errorLog';
 import { exporting } from './catalogs/exporting';
 import { gratitude } from './catalogs/gratitude';
 import { importing } from './catalogs/importing';
@@ -28,6 +29,7 @@ const CATALOGS = {
   common,
   deleted,
   editor,
+  errorLog,
   exporting,
   gratitude,
   importing,

@@ -16,4 +16,19 @@ export const scenes: Scene[] = [
       await capture('3-font-license');
     },
   },
+  {
+    name: 'error-log',
+    options: { journal: 'empty' },
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
+      await unlock();
+      await page.evaluate(() => {
+        window.services.reportError(new Error('Error code 13'), 'mutation');
+        window.services.reportError(new TypeError(), 'writeWidgetSnapshots');
+      });
+      await openTab('Settings');
+      await pressControl(t('about.title'));
+      await pressControl(t('errorLog.title'));
+      await capture('1-list');
+    },
+  },
 ];

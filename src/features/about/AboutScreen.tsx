@@ -9,6 +9,7 @@ import { ScreenScroll, StackScreen } from '@/components/layout/Screen';
 import { SectionLabel, SettingsGroup, SettingsRow } from '@/components/layout/SettingsRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
+import { ErrorLogSheetBody } from '@/features/errorLog';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { localizeDigits } from '@/i18n/numbers';
@@ -53,6 +54,7 @@ function AppIdentity() {
 export function AboutScreen() {
   const { t } = useTranslation();
   const licenseSheet = useOverlayState<NoticeCategory>();
+  const errorLogSheet = useOverlayState();
   return (
     <StackScreen title={t('about.title')}>
       <ScreenScroll>
@@ -71,6 +73,13 @@ export function AboutScreen() {
             ))}
           </Card>
         </View>
+        <SettingsGroup>
+          <SettingsRow
+            icon="bug"
+            label={t('errorLog.title')}
+            onPress={() => errorLogSheet.open()}
+          />
+        </SettingsGroup>
         <SettingsGroup title={t('about.licenses')}>
           {NOTICE_CATEGORIES.map((category) => (
             <SettingsRow
@@ -84,6 +93,9 @@ export function AboutScreen() {
       </ScreenScroll>
       <Sheet isOpen={licenseSheet.isOpen} onClose={licenseSheet.close}>
         {licenseSheet.value && <LicenseNotices category={licenseSheet.value} />}
+      </Sheet>
+      <Sheet isOpen={errorLogSheet.isOpen} onClose={errorLogSheet.close}>
+        <ErrorLogSheetBody />
       </Sheet>
     </StackScreen>
   );

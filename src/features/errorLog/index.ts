@@ -1,0 +1,1 @@
+export { ErrorLogSheetBody } from './ErrorLogSheetBody';

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { openApp, openTab, press } from '../../support/app';
+import { takeReportedOperations } from '../../support/reportedErrors';
+import { openInterceptedApp } from '../../support/storageCalls';
+
+async function openErrorLog() {
+  await openTab('Settings');
+  await press('About Maknun');
+  await press('Recent errors');
+}
+
+async function openAppAfterError() {
+  const device = await openApp();
+  device.reportError(new TypeError('my secret words'), 'saveDraft');
+  takeReportedOperations();
+  return device;
+}
+
+test('an empty log says so and offers nothing to share', async () => {
+  await openApp();
+
+  await openErrorLog();
+
+  expect(screen.getByText('Nothing has gone wrong')).toBeOnTheScreen();
+  expect(screen.queryByText('Share this list')).toBeNull();
+});
+
+test('a failed write is listed', async () => {
+  const { storageCalls } = await openInterceptedApp();
+  storageCalls.setInterceptor(() => {
+    throw new Error('Error code 13: database or disk is full');
+  });
+  await press('Good');
+  storageCalls.clearInterceptor();
+  takeReportedOperations();
+
+  await openErrorLog();
+
+  expect(screen.getByText('mutation: Error, Error code 13')).toBeOnTheScreen();
+});
+
+test('the shared file names the operation and omits the message', async () => {
+  const device = await openAppAfterError();
+  await openErrorLog();
+
+  await press('Share this list');
+
+  const [{ text }] = device.exportFiles.sharedFiles;
+  expect(text).toContain('saveDraft: TypeError');
+  expect(text).not.toContain('secret');
+});
+
+test('a failed share is shown', async () => {
+  const device = await openAppAfterError();
+  device.exportFiles.share = () => Promise.reject(new Error('No activity.'));
+  await openErrorLog();
+
+  await press('Share this list');
+
+  expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
+  expect(takeReportedOperations()).toEqual(['mutation']);
+});
