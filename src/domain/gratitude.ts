@@ -1,6 +1,6 @@
 import { countDaysBetween, MIN_DAY, type DayKey } from './day';
 import { TEXT_LIMITS, type GratitudeItems } from './records';
-import { countCharacters } from './text';
+import { isWithinLimit } from './text';
 
 export const GRATITUDE_ITEM_INDEXES = [0, 1, 2] as const;
 export type GratitudeItemIndex = (typeof GRATITUDE_ITEM_INDEXES)[number];
@@ -21,7 +21,7 @@ export function applyGratitudeEdit(
 }
 
 export function areItemsWithinLimit(items: GratitudeItems): boolean {
-  return items.every((item) => countCharacters(item) <= TEXT_LIMITS.gratitudeItem);
+  return items.every((item) => isWithinLimit(item, TEXT_LIMITS.gratitudeItem));
 }
 
 /** Each day takes the next three of `prompts`, wrapping around at the end. */

@@ -4,6 +4,7 @@ import {
   createSingleLineExcerpt,
   detectTextDirection,
   isBlank,
+  isWithinLimit,
   sanitizeText,
 } from '@/domain/text';
 
@@ -15,18 +16,38 @@ test('countCharacters counts an emoji once', () => {
   expect(countCharacters('يوم😀')).toBe(4);
 });
 
+test.each([
+  ['😀😀', true],
+  ['😀😀a', false],
+])('%s is within a limit of 2 characters: %s', (text, expected) => {
+  expect(isWithinLimit(text, 2)).toBe(expected);
+});
+
+test('an emoji is not blank', () => {
+  expect(isBlank(' 😀')).toBe(false);
+});
+
 test.each(['', ' \n\t', '\0', '\ud83d'])('%j is blank', (text) => {
   expect(isBlank(text)).toBe(true);
 });
 
 test.each([
+  ['OK اليوم كان جميلًا.', 'rtl'],
+  ['شكرًا for the lovely evening', 'ltr'],
   ['مرحبا hello', 'rtl'],
   ['hello مرحبا', 'ltr'],
+  ['نَعَمْ okay', 'ltr'],
   ['2025 😀 «يوم»', 'rtl'],
   ['٢٠٢٥ was long', 'ltr'],
   ['123 😀', null],
 ])('the direction of "%s" is %s', (text, expected) => {
   expect(detectTextDirection(text)).toBe(expected);
+});
+
+test('a long Arabic text that opens with an English quotation is right to left', () => {
+  const text = 'A quoted line. '.repeat(200) + 'كان يومًا جميلًا. '.repeat(2_000);
+
+  expect(detectTextDirection(text)).toBe('rtl');
 });
 
 test('an excerpt never ends in half of an emoji', () => {

@@ -1,19 +1,56 @@
-import { detectTextDirection } from '@/domain/text';
+import { Platform, View } from 'react-native';
+
+import { detectFirstLetterDirection, detectTextDirection, type Direction } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { AppText, type AppTextProps } from './AppText';
 
+const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
+
+/** Android ignores `writingDirection` and orders a paragraph by its first strong character. */
+function getDirectionMark(text: string, direction: Direction): string | null {
+  const isNeeded = Platform.OS === 'android' && detectFirstLetterDirection(text) !== direction;
+  return isNeeded ? DIRECTION_MARKS[direction] : null;
+}
+
 interface UserTextProps extends AppTextProps {
   text: string;
+  /** The direction of a `text` without letters. Defaults to that of the language. */
+  defaultDirection?: Direction;
 }
 
 /** Text that the user wrote, in its own direction. `children`, when given, is a styled `text`. */
-export function UserText({ text, children = text, style, ...textProps }: UserTextProps) {
+export function UserText(props: UserTextProps) {
   const locale = useLocale();
-  const direction = detectTextDirection(text) ?? locale.direction;
+  const { text, children = text, defaultDirection = locale.direction, style, ...textProps } = props;
+  const textDirection = detectTextDirection(text);
+  const direction = textDirection ?? defaultDirection;
   return (
     <AppText style={[{ direction, writingDirection: direction }, style]} {...textProps}>
+      {textDirection && getDirectionMark(text, textDirection)}
       {children}
     </AppText>
+  );
+}
+
+/** All of a multi-line `text`, with each paragraph in its own direction. */
+export function UserParagraphs({ text, ...textProps }: Omit<UserTextProps, 'children'>) {
+  const defaultDirection = detectTextDirection(text) ?? undefined;
+  const blocks = text.trim().split(/\n\s*\n/);
+  return (
+    <View className="gap-3">
+      {blocks.map((block, blockIndex) => (
+        <View key={blockIndex}>
+          {block.split(/\r?\n/).map((line, lineIndex) => (
+            <UserText
+              key={lineIndex}
+              text={line}
+              defaultDirection={defaultDirection}
+              {...textProps}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
