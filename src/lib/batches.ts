@@ -7,18 +7,26 @@ export type BatchRunner = <Item>(
   task: (batch: Item[], startIndex: number) => void | Promise<void>,
 ) => Promise<void>;
 
+/** Returns the function to await with the size of each finished batch of `totalItemCount` items. */
+export function createProgressCounter(totalItemCount: number, onProgress?: ProgressListener) {
+  let finishedItemCount = 0;
+  return async function reportBatch(itemCount: number): Promise<void> {
+    finishedItemCount += itemCount;
+    await onProgress?.(finishedItemCount / totalItemCount);
+  };
+}
+
 /** Returns a runner that reports, after each batch, its progress through `totalItemCount` items. */
 export function createBatchRunner(
   totalItemCount: number,
   onProgress?: ProgressListener,
 ): BatchRunner {
-  let finishedItemCount = 0;
+  const reportBatch = createProgressCounter(totalItemCount, onProgress);
   return async (items, batchSize, task) => {
     for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
       const batch = items.slice(startIndex, startIndex + batchSize);
       await task(batch, startIndex);
-      finishedItemCount += batch.length;
-      await onProgress?.(finishedItemCount / totalItemCount);
+      await reportBatch(batch.length);
     }
   };
 }

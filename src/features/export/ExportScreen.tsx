@@ -2,18 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/layout/Screen';
+import { ProgressView } from '@/components/status/ProgressView';
 
 import type { ExportRequest } from './createExportFile';
 import { ExportForm } from './ExportForm';
 import { FailureView } from './FailureView';
 import { EmptyRangeView, PdfPartsView } from './PdfRangeViews';
-import { ProgressView } from './ProgressView';
 import { ReadyView } from './ReadyView';
 import { useExport } from './useExport';
 
 function ExportContent() {
+  const { t } = useTranslation();
   const [request, setRequest] = useState<ExportRequest>({ format: 'json' });
-  const { state, startExport, resetExport } = useExport();
+  const { state, fraction, startExport, resetExport } = useExport();
 
   switch (state.status) {
     case 'idle':
@@ -22,7 +23,14 @@ function ExportContent() {
       );
     case 'running':
       return (
-        <ProgressView format={request.format} fraction={state.fraction} onCancel={resetExport} />
+        <ProgressView
+          title={t('exporting.runningTitle')}
+          message={t('exporting.runningMessage')}
+          fraction={fraction}
+          // After the last record the system renders the PDF, and it reports no progress.
+          finalStepLabel={request.format === 'pdf' ? t('exporting.renderingPages') : undefined}
+          onCancel={resetExport}
+        />
       );
     case 'ready':
       return <ReadyView file={state.file} onDone={resetExport} />;

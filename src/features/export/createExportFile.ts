@@ -1,11 +1,11 @@
 import type { Database } from '@/db/database';
 import type { DayKey, DayRange } from '@/domain/day';
+import type { ProgressListener } from '@/lib/batches';
 import { getCurrentMoment } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { FONT_FILES } from '@/theme/fonts';
 
-import { throwIfCancelled, type ProgressOptions } from './exportProgress';
-import { buildPdfHtml, type PdfHtmlResult } from './pdf/buildPdfHtml';
+import { buildPdfHtml, type PdfHtmlResult, type PdfOptions } from './pdf/buildPdfHtml';
 import { writeCsvExport } from './writeCsvExport';
 import { writeJsonExport } from './writeJsonExport';
 
@@ -29,7 +29,7 @@ export interface ExportFile {
 export type ExportResult =
   { status: 'ready'; file: ExportFile } | Exclude<PdfHtmlResult, { status: 'built' }>;
 
-type ExportServices = Pick<Services, 'clock' | 'deviceLocale' | 'exportFiles'>;
+type ExportServices = Pick<Services, 'clock' | 'deviceLocale' | 'exportFiles' | 'reportError'>;
 
 function buildFileName({ format, range }: ExportRequest, today: DayKey): string {
   return `maknun-${range ? `${range.firstDay}-to-${range.lastDay}` : today}.${format}`;
@@ -38,7 +38,7 @@ function buildFileName({ format, range }: ExportRequest, today: DayKey): string 
 async function buildHtml(
   { exportFiles, deviceLocale }: ExportServices,
   database: Database,
-  options: ProgressOptions & Pick<ExportRequest, 'range'>,
+  options: Pick<PdfOptions, 'range' | 'onProgress'>,
 ): Promise<PdfHtmlResult> {
   const fonts = {
     naskh: await exportFiles.readAssetBase64(FONT_FILES.naskh),
@@ -53,7 +53,7 @@ async function writeFile(
   services: ExportServices,
   database: Database,
   request: ExportRequest,
-  options: ProgressOptions,
+  onProgress: ProgressListener,
 ): Promise<ExportResult> {
   const { exportFiles, clock } = services;
   const { format, range } = request;
@@ -61,7 +61,7 @@ async function writeFile(
   const name = buildFileName(request, now.day);
 
   if (format === 'pdf') {
-    const result = await buildHtml(services, database, { ...options, range });
+    const result = await buildHtml(services, database, { range, onProgress });
     if (result.status !== 'built') return result;
     const uri = await exportFiles.printPdf(result.html, name);
     return { status: 'ready', file: { format, name, uri } };
@@ -69,8 +69,8 @@ async function writeFile(
 
   const writer = await exportFiles.createWriter(name);
   const uri = await (format === 'json'
-    ? writeJsonExport(database, writer, { ...options, exportedAt: now.timestamp })
-    : writeCsvExport(database, writer, options));
+    ? writeJsonExport(database, writer, { exportedAt: now.timestamp, onProgress })
+    : writeCsvExport(database, writer, onProgress));
   return { status: 'ready', file: { format, name, uri } };
 }
 
@@ -79,17 +79,19 @@ export async function createExportFile(
   services: ExportServices,
   database: Database,
   request: ExportRequest,
-  options: ProgressOptions,
+  onProgress: ProgressListener,
 ): Promise<ExportResult> {
-  throwIfCancelled(options.signal);
+  await onProgress(0);
   await services.exportFiles.deleteAll();
   try {
-    const result = await writeFile(services, database, request, options);
+    const result = await writeFile(services, database, request, onProgress);
     // PDF rendering cannot be interrupted, so a cancellation takes effect when it ends.
-    throwIfCancelled(options.signal);
+    await onProgress(1);
     return result;
   } catch (error) {
-    await services.exportFiles.deleteAll().catch(() => undefined);
+    await services.exportFiles
+      .deleteAll()
+      .catch((cleanupError: unknown) => services.reportError(cleanupError, 'deleteExportFiles'));
     throw error;
   }
 }

@@ -1,57 +1,59 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
 
 import { useJournal } from '@/hooks/JournalContext';
+import { useTaskProgress } from '@/hooks/useTaskProgress';
+import type { ProgressListener } from '@/lib/batches';
+import { CancelledError } from '@/lib/cancellableProgress';
 import { useServices } from '@/services/ServicesContext';
 
 import { createExportFile, type ExportRequest, type ExportResult } from './createExportFile';
 
 export type ExportState =
   | { status: 'idle' }
-  | { status: 'running'; fraction: number }
+  | { status: 'running' }
   | { status: 'failed'; request: ExportRequest; error: unknown }
   | ExportResult;
 
 interface ExportTask {
   request: ExportRequest;
-  signal: AbortSignal;
+  onProgress: ProgressListener;
 }
 
 /** Runs one export at a time. `resetExport` and unmounting cancel a running export. */
 export function useExport() {
   const services = useServices();
   const { database } = useJournal();
-  const [state, setState] = useState<ExportState>({ status: 'idle' });
-  const controllerRef = useRef<AbortController>(null);
-
-  async function runExport({ request, signal }: ExportTask): Promise<void> {
-    function updateState(nextState: ExportState) {
-      if (!signal.aborted) setState(nextState);
-    }
-    const onProgress = (fraction: number) => updateState({ status: 'running', fraction });
-    try {
-      updateState(await createExportFile(services, database, request, { signal, onProgress }));
-    } catch (error) {
-      updateState({ status: 'failed', request, error });
-    }
-  }
+  const { fraction, startTask, cancelTask } = useTaskProgress();
 
   // The scope queues an export behind a cancelled one, whose cleanup would delete the new file.
-  const { mutate: enqueueExport } = useMutation({ mutationFn: runExport, scope: { id: 'export' } });
+  const mutation = useMutation({
+    scope: { id: 'export' },
+    async mutationFn({ request, onProgress }: ExportTask): Promise<ExportResult | null> {
+      try {
+        return await createExportFile(services, database, request, onProgress);
+      } catch (error) {
+        if (error instanceof CancelledError) return null;
+        throw error;
+      }
+    },
+  });
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  function getState(): ExportState {
+    if (mutation.isPending) return { status: 'running' };
+    if (mutation.isError) {
+      return { status: 'failed', request: mutation.variables.request, error: mutation.error };
+    }
+    return mutation.data ?? { status: 'idle' };
+  }
 
   function startExport(request: ExportRequest): void {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
-    setState({ status: 'running', fraction: 0 });
-    enqueueExport({ request, signal: controllerRef.current.signal });
+    mutation.mutate({ request, onProgress: startTask() });
   }
 
   function resetExport(): void {
-    controllerRef.current?.abort();
-    setState({ status: 'idle' });
+    cancelTask();
+    mutation.reset();
   }
 
-  return { state, startExport, resetExport };
+  return { state: getState(), fraction, startExport, resetExport };
 }

@@ -6,10 +6,10 @@ import { getSettings } from '@/db/settings';
 import type { DayKey } from '@/domain/day';
 import { convertToHijri } from '@/domain/hijri';
 import { getTimeOfDay } from '@/domain/moment';
+import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { ExportFileWriter } from '@/services/exportFiles';
 
-import { createProgressReporter, type ProgressOptions } from './exportProgress';
 import { ALL_DAYS, readRecordPages, type TaggedRecord } from './readRecordPages';
 import { writeAtomically } from './writeAtomically';
 
@@ -65,10 +65,14 @@ function buildRows(records: TaggedRecord[], hijriOffset: number): unknown[][] {
   ]);
 }
 
-async function writeTable(sql: SqlExecutor, writer: ExportFileWriter, options: ProgressOptions) {
+async function writeTable(
+  sql: SqlExecutor,
+  writer: ExportFileWriter,
+  onProgress?: ProgressListener,
+) {
   const { hijriOffset } = await getSettings(sql);
   const { entryCount, moodLogCount } = await countRecords(sql);
-  const reportPage = createProgressReporter(entryCount + moodLogCount, options);
+  const reportPage = createProgressCounter(entryCount + moodLogCount, onProgress);
 
   // Without the byte order mark, Excel reads Arabic text in a legacy encoding.
   await writer.append(Papa.BYTE_ORDER_MARK + formatLines([COLUMN_NAMES]));
@@ -82,7 +86,7 @@ async function writeTable(sql: SqlExecutor, writer: ExportFileWriter, options: P
 export function writeCsvExport(
   database: Database,
   writer: ExportFileWriter,
-  options: ProgressOptions = {},
+  onProgress?: ProgressListener,
 ): Promise<string> {
-  return writeAtomically(writer, () => database.read((sql) => writeTable(sql, writer, options)));
+  return writeAtomically(writer, () => database.read((sql) => writeTable(sql, writer, onProgress)));
 }

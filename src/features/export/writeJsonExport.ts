@@ -9,15 +9,16 @@ import {
   preferencesSchema,
   type ExportHeader,
 } from '@/domain/exportFormat';
+import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { ExportFileWriter } from '@/services/exportFiles';
 
-import { createProgressReporter, type ProgressOptions } from './exportProgress';
 import { writeAtomically } from './writeAtomically';
 
-export interface JsonExportOptions extends ProgressOptions {
+export interface JsonExportOptions {
   /** Milliseconds since the Unix epoch. */
   exportedAt: number;
+  onProgress?: ProgressListener;
 }
 
 async function readHeader(sql: SqlExecutor, exportedAt: number): Promise<ExportHeader> {
@@ -40,7 +41,7 @@ async function writeDocument(
   writer: ExportFileWriter,
   options: JsonExportOptions,
 ): Promise<void> {
-  const reportPage = createProgressReporter(await countStoredRecords(sql), options);
+  const reportPage = createProgressCounter(await countStoredRecords(sql), options.onProgress);
   const headerJson = JSON.stringify(await readHeader(sql, options.exportedAt));
   // Without its closing brace, so that the collections join the same object.
   await writer.append(headerJson.slice(0, -1));

@@ -4,6 +4,7 @@ import { addDailyEntries } from './addDailyEntries';
 import { openExportScreen } from './openExportScreen';
 import { enterPasscode, flushPendingWork, press, setAppStatus, typeText } from '../../support/app';
 import { addEntry } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
 
 const insertRecords = (transaction) => addEntry(transaction, { body: 'Written today' });
 
@@ -135,6 +136,7 @@ describe('on a full disk', () => {
     const { exportFiles } = await openExportScreen({ seed: insertRecords });
     jest.spyOn(exportFiles, 'createWriter').mockRejectedValueOnce(new Error('ENOSPC'));
     await press('Export JSON');
+    expect(takeReportedOperations()).toEqual(['mutation']);
     return exportFiles;
   }
 

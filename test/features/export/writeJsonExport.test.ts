@@ -111,7 +111,8 @@ test('a collection of several pages has each record once', async () => {
 
 test('a write that starts during the export is not in the file', async () => {
   await journal.write((transaction) => addMoodLog(transaction));
-  const onProgress = () => journal.write((transaction) => addEntry(transaction, { moodScore: 5 }));
+  const onProgress = () =>
+    void journal.write((transaction) => addEntry(transaction, { moodScore: 5 }));
 
   expect(await exportJson({ onProgress })).toMatchObject({ moodLogs: [{ score: 3 }], entries: [] });
 });

@@ -3,9 +3,9 @@ import { listDaySizes, type DaySize, type RecordCounts } from '@/db/exportRecord
 import { listGratitudeNotes } from '@/db/gratitude';
 import { getSettings } from '@/db/settings';
 import type { DayKey, DayRange } from '@/domain/day';
+import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { createProgressReporter, type ProgressOptions } from '../exportProgress';
 import { ALL_DAYS, readRecordPages } from '../readRecordPages';
 import { renderSymbols } from './artwork';
 import { html, type Markup } from './markup';
@@ -16,11 +16,12 @@ import { renderDays } from './renderDays';
 import { renderGratitudeNote, renderRecord } from './renderRecords';
 import { renderStylesheet, type PdfFonts } from './stylesheet';
 
-export interface PdfOptions extends ProgressOptions {
+export interface PdfOptions {
   /** Defaults to the whole journal. */
   range?: DayRange;
   fonts: PdfFonts;
   uses24HourClock: boolean;
+  onProgress?: ProgressListener;
 }
 
 export type PdfHtmlResult =
@@ -47,7 +48,10 @@ async function renderDocument(
 ): Promise<Markup> {
   const context = createPdfContext(await getSettings(sql), options.uses24HourClock);
   const counts = sumCounts(daySizes);
-  const reportPage = createProgressReporter(counts.entryCount + counts.moodLogCount, options);
+  const reportPage = createProgressCounter(
+    counts.entryCount + counts.moodLogCount,
+    options.onProgress,
+  );
   const blocksByDay = new Map<DayKey, Markup[]>(daySizes.map(({ day }) => [day, []]));
 
   await readRecordPages(sql, range, async (records) => {
@@ -60,7 +64,7 @@ async function renderDocument(
     blocksByDay.get(note.day)?.push(renderGratitudeNote(context, note));
   }
   // A range that has only gratitude notes has reported no page.
-  options.onProgress?.(1);
+  await options.onProgress?.(1);
 
   return html`<!doctype html>
     <html lang="${context.language}" dir="${context.direction}">
