@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 
+import { DOUBLE_TAP_MILLISECONDS } from '@/components/controls/taps';
 import type { Language, ThemeId } from '@/domain/settings';
 import { createI18n } from '@/i18n/createI18n';
 import { localizeDigits } from '@/i18n/numbers';
@@ -32,16 +33,22 @@ function createPhone(page: Page, language: Language) {
   type Role = Parameters<Page['getByRole']>[0];
 
   /** `name` matches a whole accessible name, or else a part of one. */
-  async function pressControl(name: string, role: Role = 'button') {
+  async function clickControl(name: string, role: Role = 'button') {
     const partialMatch = page.getByRole(role, { name });
     await partialMatch.first().waitFor();
     const exactMatch = page.getByRole(role, { name, exact: true });
     await ((await exactMatch.count()) > 0 ? exactMatch : partialMatch).first().click();
   }
 
+  /** Waits first, so that two presses in one position are not a double tap. */
+  async function pressControl(name: string, role?: Role) {
+    await page.waitForTimeout(DOUBLE_TAP_MILLISECONDS);
+    await clickControl(name, role);
+  }
+
   async function enterPasscode(passcode: string) {
     await page.getByRole('status', { name: t('lock.progress', { value: 0, limit: 6 }) }).waitFor();
-    for (const digit of localizeDigits(passcode, language)) await pressControl(digit);
+    for (const digit of localizeDigits(passcode, language)) await clickControl(digit);
   }
 
   return {

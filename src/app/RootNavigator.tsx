@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useState } from 'react';
 
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { AboutScreen } from '@/features/about';
@@ -23,12 +23,13 @@ import { PremiumProvider } from '@/features/premium';
 import { SettingsScreen } from '@/features/settings';
 import { TagsScreen } from '@/features/tags';
 import { TodayScreen } from '@/features/today';
-import { useIsLocked } from '@/hooks/JournalContext';
 import type { StackRoutes, TabRoutes } from '@/hooks/navigation';
+import { ResumeHoldsContext } from '@/hooks/useResumeHold';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { TabBar } from './TabBar';
+import { useReturnToToday } from './useReturnToToday';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -72,15 +73,9 @@ function Screens() {
 export function RootNavigator() {
   const { direction } = useLocale();
   const { colors } = useTheme();
-  const isLocked = useIsLocked();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
-
-  // Unlocking opens Today, unless a screen above the tabs has work to resume.
-  useEffect(() => {
-    if (isLocked && navigationRef.isReady() && navigationRef.getRootState()?.index === 0) {
-      navigationRef.navigate('Tabs', { screen: 'Today' });
-    }
-  }, [isLocked, navigationRef]);
+  const [resumeHolds] = useState(() => new Set<symbol>());
+  useReturnToToday(navigationRef, resumeHolds);
 
   return (
     <NavigationContainer
@@ -88,11 +83,13 @@ export function RootNavigator() {
       direction={direction}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }}
     >
-      <OverlayHost>
-        <PremiumProvider>
-          <Screens />
-        </PremiumProvider>
-      </OverlayHost>
+      <ResumeHoldsContext value={resumeHolds}>
+        <OverlayHost>
+          <PremiumProvider>
+            <Screens />
+          </PremiumProvider>
+        </OverlayHost>
+      </ResumeHoldsContext>
     </NavigationContainer>
   );
 }

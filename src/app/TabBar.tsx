@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/artwork/Icon';
 import { Touchable } from '@/components/controls/Touchable';
+import { useToastClearance } from '@/components/overlays/toastPosition';
 import { AppText } from '@/components/text/AppText';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
@@ -16,9 +17,11 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const handleLayout = useToastClearance();
   return (
     <View
       role="tablist"
+      onLayout={handleLayout}
       className="flex-row border-t border-border bg-surface pt-1.5"
       style={{ paddingBottom: Math.max(insets.bottom - 6, 6) }}
     >

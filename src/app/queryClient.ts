@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { showSaveErrorToast } from '@/components/overlays/toast';
+import { dismissSaveErrorToast, showSaveErrorToast } from '@/components/overlays/toast';
 import type { ReportError } from '@/services/errorLog';
 
 /** All data is local: it never waits for a network, and only a write makes it stale. */
@@ -15,6 +15,9 @@ export function createQueryClient(reportError: ReportError): QueryClient {
       onError: (error, { queryKey }) => reportError(error, `query:${String(queryKey[0])}`),
     }),
     mutationCache: new MutationCache({
+      onSuccess(_data, _variables, _result, mutation) {
+        if (mutation.meta?.showsSaveErrorToast) dismissSaveErrorToast();
+      },
       onError(error, _variables, _result, mutation) {
         reportError(error, 'mutation');
         if (mutation.meta?.showsSaveErrorToast) showSaveErrorToast(error);

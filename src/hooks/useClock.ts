@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { DayKey } from '@/domain/day';
@@ -7,7 +8,10 @@ import { useServices } from '@/services/ServicesContext';
 
 const POLL_INTERVAL_MILLISECONDS = 10_000;
 
-/** Re-renders when `select` returns another value. Polling also catches clock and zone changes. */
+/**
+ * Re-renders when `select` returns another value. It checks at the start of each minute, and polls
+ * between them for a change of clock or time zone.
+ */
 export function useClockValue<Value extends string | number>(
   select: (now: Moment) => Value,
 ): Value {
@@ -15,14 +19,21 @@ export function useClockValue<Value extends string | number>(
 
   const subscribe = useCallback(
     (notify: () => void) => {
-      const intervalId = setInterval(notify, POLL_INTERVAL_MILLISECONDS);
+      let timeoutId: ReturnType<typeof setTimeout>;
+      function checkClock() {
+        const untilNextMinute =
+          millisecondsInMinute - (clock.getTimestamp() % millisecondsInMinute);
+        timeoutId = setTimeout(checkClock, Math.min(untilNextMinute, POLL_INTERVAL_MILLISECONDS));
+        notify();
+      }
+      checkClock();
       const unsubscribe = appState.subscribe(notify);
       return () => {
-        clearInterval(intervalId);
+        clearTimeout(timeoutId);
         unsubscribe();
       };
     },
-    [appState],
+    [appState, clock],
   );
 
   return useSyncExternalStore(subscribe, () => select(getCurrentMoment(clock)));

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenScroll } from './Screen';
+import { useToastClearance } from '../overlays/toastPosition';
 
 interface ScreenScrollWithFooterProps {
   /** Stays in reach while `children` scroll. */
@@ -10,10 +12,13 @@ interface ScreenScrollWithFooterProps {
 }
 
 export function ScreenScrollWithFooter({ footer, children }: ScreenScrollWithFooterProps) {
+  const handleFooterLayout = useToastClearance(useSafeAreaInsets().bottom);
   return (
     <>
       <ScreenScroll>{children}</ScreenScroll>
-      <View className="gap-2 px-5 pb-3 pt-2">{footer}</View>
+      <View className="gap-2 px-5 pb-3 pt-2" onLayout={handleFooterLayout}>
+        {footer}
+      </View>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useIsLocked } from '@/hooks/JournalContext';
 import type { OverlayState } from '@/hooks/useOverlayState';
+import { useResumeHold } from '@/hooks/useResumeHold';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import { useServices } from '@/services/ServicesContext';
@@ -42,6 +43,7 @@ export function DateTimePrompt({ prompt, title, onConfirm, ...valueProps }: Date
   const { language } = useLocale();
   const { colorScheme } = useTheme();
   const isLocked = useIsLocked();
+  useResumeHold(prompt.isOpen);
 
   const pickerProps: DateTimePickerProps = {
     ...valueProps,

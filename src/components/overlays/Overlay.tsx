@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useResumeHold } from '@/hooks/useResumeHold';
 import { DURATION_MILLISECONDS } from '@/theme/motion';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -29,6 +30,7 @@ export function Overlay({
   const hasSlideAnimation = !useReducedMotion() && placement === 'bottom';
   const [phase, setPhase] = useState<'hidden' | 'entering' | 'shown'>('hidden');
   if (isOpen && phase === 'hidden') setPhase('entering');
+  useResumeHold(isOpen);
 
   useEffect(() => {
     if (!isOpen) return;

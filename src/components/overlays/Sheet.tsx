@@ -6,14 +6,20 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Overlay, type OverlayProps } from './Overlay';
+import { useToastClearance } from './toastPosition';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
 
 const DISMISS_DISTANCE = 80;
 
+function useBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom, 16);
+}
+
 function SheetFrame({ onClose, children }: Omit<OverlayProps, 'isOpen'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
 
@@ -30,7 +36,7 @@ function SheetFrame({ onClose, children }: Omit<OverlayProps, 'isOpen'>) {
       <View
         role="dialog"
         className="w-full max-w-xl shrink self-center rounded-t-sheet border-t border-border bg-background"
-        style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+        style={{ paddingBottom }}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} className="items-center">
@@ -67,6 +73,7 @@ interface SheetBodyProps {
 }
 
 export function SheetBody({ title, footer, children }: SheetBodyProps) {
+  const handleFooterLayout = useToastClearance(useBottomPadding());
   return (
     <>
       <ScrollView
@@ -82,7 +89,11 @@ export function SheetBody({ title, footer, children }: SheetBodyProps) {
         ) : null}
         {children}
       </ScrollView>
-      {footer ? <View className="gap-3 px-5 pt-2">{footer}</View> : null}
+      {footer ? (
+        <View className="gap-3 px-5 pt-2" onLayout={handleFooterLayout}>
+          {footer}
+        </View>
+      ) : null}
     </>
   );
 }

@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { classifyStorageError } from '@/domain/storageFailure';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { avoidLastTap, useToastOffset } from './toastPosition';
 import { IconBadge } from '../artwork/IconBadge';
 import { Button } from '../controls/Button';
 import { AppText } from '../text/AppText';
 
 const TOAST_DURATION_MILLISECONDS = 5_000;
 
-/** Keeps a screen's Save button reachable while an error is shown. */
-const HEADER_CLEARANCE = 56;
+const SAVE_ERROR_TOAST_ID = 'saveError';
 
 interface ToastOptions {
   message: string;
@@ -62,11 +61,17 @@ function SaveErrorToast({ error }: { error: unknown }) {
 }
 
 export function showToast(options: ToastOptions): void {
+  avoidLastTap();
   toast.custom(<Toast {...options} />);
 }
 
 export function showSaveErrorToast(error: unknown): void {
-  toast.custom(<SaveErrorToast error={error} />);
+  avoidLastTap();
+  toast.custom(<SaveErrorToast error={error} />, { id: SAVE_ERROR_TOAST_ID });
+}
+
+export function dismissSaveErrorToast(): void {
+  toast.dismiss(SAVE_ERROR_TOAST_ID);
 }
 
 export function dismissToasts(): void {
@@ -74,13 +79,13 @@ export function dismissToasts(): void {
 }
 
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
+  const offset = useToastOffset();
   // The full-window overlay of iOS would draw above the lock screen.
   return (
     <Toaster
       fullWindowOverlay={false}
-      position="top-center"
-      offset={insets.top + HEADER_CLEARANCE}
+      position="bottom-center"
+      offset={offset}
       visibleToasts={1}
       duration={TOAST_DURATION_MILLISECONDS}
     />

@@ -10,6 +10,7 @@ import { AlertText } from '@/components/text/AlertText';
 import type { TimeOfDay } from '@/domain/moment';
 import { useForegroundCount } from '@/hooks/useForegroundCount';
 import { useOverlayState } from '@/hooks/useOverlayState';
+import { useSystemScreen } from '@/hooks/useResumeHold';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { NotificationPermission } from '@/services/reminders';
 import { useServices } from '@/services/ServicesContext';
@@ -19,6 +20,7 @@ const DEFAULT_REMINDER_TIME = '21:00';
 function PermissionNotice() {
   const { t } = useTranslation();
   const { reminders } = useServices();
+  const openSystemScreen = useSystemScreen();
   return (
     <View className="my-3 items-center rounded-field bg-accentSoft px-3 pt-3">
       <AlertText color="accent" align="center">
@@ -29,7 +31,7 @@ function PermissionNotice() {
         variant="plain"
         size="small"
         icon="open-outline"
-        onPress={() => void reminders.openSystemSettings()}
+        onPress={() => void openSystemScreen(reminders.openSystemSettings)}
       />
     </View>
   );

@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { listTags, setTagArchived } from '@/db/tags';
 
-import { openTab, press, typeText } from '../../support/app';
+import { advanceTime, openTab, press, typeText } from '../../support/app';
 import { readDatabase } from '../../support/device';
 import { addMoodLog } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
 import { openInterceptedApp } from '../../support/storageCalls';
+import { tapInPosition } from '../../support/taps';
 
 const insertTaggedLog = (transaction) => addMoodLog(transaction, { tagNames: ['Work'] });
 
@@ -108,6 +110,7 @@ test('a failed save shows an error and keeps the typed name', async () => {
 
   expect(screen.getByText('That wasn’t saved. Please try again.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Garden')).toBeOnTheScreen();
+  expect(takeReportedOperations()).toContain('mutation');
 });
 
 test('an archived tag leaves the picker', async () => {
@@ -138,6 +141,37 @@ test('a restored tag returns to the picker', async () => {
   await press('Good');
 
   expect(screen.getByRole('checkbox', { name: 'Work' })).toBeOnTheScreen();
+});
+
+test('a double tap on Archive archives one tag', async () => {
+  const { device } = await openTagManager();
+
+  await tapInPosition('Archive Work');
+  await tapInPosition('Archive Family');
+
+  expect((await readDatabase(device, listTags)).filter((tag) => tag.archived)).toHaveLength(1);
+});
+
+test('two separate taps in one position archive two tags', async () => {
+  const { device } = await openTagManager();
+
+  await tapInPosition('Archive Work');
+  await advanceTime(500);
+  await tapInPosition('Archive Family');
+
+  expect((await readDatabase(device, listTags)).filter((tag) => tag.archived)).toHaveLength(2);
+});
+
+test('the save error leaves when a retry succeeds', async () => {
+  const { storageCalls } = await openTagManager();
+  storageCalls.failCalls(/INSERT INTO tags/);
+  await addTag('Garden');
+  storageCalls.clearInterceptor();
+
+  await press('Add');
+
+  expect(screen.queryByText(/wasn’t saved/)).toBeNull();
+  expect(takeReportedOperations()).toContain('mutation');
 });
 
 test('Undo reverses archiving', async () => {

@@ -216,6 +216,14 @@ describe('the day', () => {
     expect(screen.getByText('Saturday, 13 February 2027')).toBeVisible();
   });
 
+  test('the date advances in the first second of the day', async () => {
+    const device = await openApp({ now: '2027-02-12T23:59:45+03:00' });
+
+    await advanceTime(Date.parse('2027-02-13T00:00:00.500+03:00') - device.clock.getTimestamp());
+
+    expect(screen.getByText('6 Ramadan 1448')).toBeVisible();
+  });
+
   test('a mood logged just after midnight lands on the new day', async () => {
     const device = await openApp({ now: BEFORE_MIDNIGHT });
     device.clock.sleep(120_000);
