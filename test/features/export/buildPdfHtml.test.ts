@@ -107,7 +107,7 @@ test('the fonts are embedded', async () => {
 
 test('each paragraph takes its own direction, or the entry’s when it has no letter', async () => {
   const html = await buildHtml((transaction) =>
-    addEntry(transaction, { body: 'يوم جميل\nA fine day\n123' }),
+    addEntry(transaction, { body: 'كان يومًا جميلًا\nA fine day\n123' }),
   );
 
   expect(html.match(/(?<=<p dir=")\w+/g)).toEqual(['rtl', 'ltr', 'rtl']);
