@@ -16,9 +16,11 @@ import type { JournalStorage } from '@/session/journalStorage';
 import { ErrorBoundary } from './ErrorBoundary';
 import { createQueryClient } from './queryClient';
 import { RootNavigator } from './RootNavigator';
+import { useStorageCleanup } from './useStorageCleanup';
 
-/** Keeps the device in step with the database, also while the app is locked. */
+/** Keeps storage and the device in step with the journal. It stays mounted while the app is locked. */
 function BackgroundTasks() {
+  useStorageCleanup();
   useExpiredRecordPurge();
   useReminderSync();
   useWidgetSync();

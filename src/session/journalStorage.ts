@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 
 import type { PasscodeGuard } from './passcodeGuard';
 import { createSecrets } from './secrets';
+import { createTemporaryFiles, type TemporaryFiles } from './temporaryFiles';
 
 const KEY_BYTE_COUNT = 32;
 
@@ -18,6 +19,7 @@ export type StartupFailure = StorageFailure | 'missingKey' | 'newerVersion';
 export interface JournalStorage {
   database: Database;
   drafts: DraftStore;
+  temporaryFiles: TemporaryFiles;
   initialSettings: Settings;
 }
 
@@ -62,7 +64,12 @@ export async function openJournal(services: Services): Promise<JournalStorage | 
     await database.close();
     return null;
   }
-  return { database, initialSettings, drafts: createDraftStore(services, keys.draftKeyHex) };
+  return {
+    database,
+    initialSettings,
+    drafts: createDraftStore(services, keys.draftKeyHex),
+    temporaryFiles: createTemporaryFiles(services),
+  };
 }
 
 /** The settings row is the commit point: without it, the next launch starts onboarding again. */
@@ -97,12 +104,8 @@ export async function createJournal(
     database,
     initialSettings: settings,
     drafts: createDraftStore(services, keys.draftKeyHex),
+    temporaryFiles: createTemporaryFiles(services),
   };
-}
-
-/** Exports and import copies are not encrypted. A failure here is retried at the next launch. */
-export async function deleteTemporaryFiles({ exportFiles, importFiles }: Services): Promise<void> {
-  await Promise.allSettled([exportFiles.deleteAll(), importFiles.deleteAll()]);
 }
 
 /**

@@ -8,7 +8,6 @@ import type { Services } from '@/services/services';
 import {
   classifyStartupError,
   createJournal,
-  deleteTemporaryFiles,
   eraseRemainingData,
   openJournal,
   type JournalSetup,
@@ -16,6 +15,7 @@ import {
   type StartupFailure,
 } from './journalStorage';
 import { createPasscodeGuard } from './passcodeGuard';
+import { deleteTemporaryFiles } from './temporaryFiles';
 
 export type SessionState =
   | { status: 'loading' }

@@ -6,6 +6,7 @@ import { Card } from '@/components/layout/Card';
 import { FeatureRow } from '@/components/layout/FeatureRow';
 import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
 import { EmptyState } from '@/components/status/EmptyState';
+import { TEMPORARY_FILE_LIFETIME_MINUTES } from '@/session/temporaryFiles';
 
 import type { ExportFile } from './createExportFile';
 import { FORMAT_ICONS } from './FormatPicker';
@@ -27,7 +28,7 @@ export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => vo
       <EmptyState
         illustration={file.format === 'pdf' ? 'book' : 'box'}
         title={t('exporting.readyTitle')}
-        message={t('exporting.readyMessage')}
+        message={t('exporting.readyMessage', { minuteCount: TEMPORARY_FILE_LIFETIME_MINUTES })}
       >
         <View className="w-[280px]">
           <Card>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useJournal } from '@/hooks/JournalContext';
 import { useTaskProgress } from '@/hooks/useTaskProgress';
@@ -22,7 +23,7 @@ interface ExportTask {
 /** Runs one export at a time. `resetExport` and unmounting cancel a running export. */
 export function useExport() {
   const services = useServices();
-  const { database } = useJournal();
+  const { database, temporaryFiles } = useJournal();
   const { fraction, startTask, cancelTask } = useTaskProgress();
 
   // The scope queues an export behind a cancelled one, whose cleanup would delete the new file.
@@ -30,13 +31,21 @@ export function useExport() {
     scope: { id: 'export' },
     async mutationFn({ request, onProgress }: ExportTask): Promise<ExportResult | null> {
       try {
-        return await createExportFile(services, database, request, onProgress);
+        return await temporaryFiles.keepDuring(() =>
+          createExportFile(services, database, request, onProgress),
+        );
       } catch (error) {
         if (error instanceof CancelledError) return null;
         throw error;
       }
     },
   });
+
+  // The screen must not offer a file that has been deleted.
+  useEffect(
+    () => temporaryFiles.subscribeToExpiry(mutation.reset),
+    [temporaryFiles, mutation.reset],
+  );
 
   function getState(): ExportState {
     if (mutation.isPending) return { status: 'running' };

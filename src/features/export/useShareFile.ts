@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/overlays/toast';
-import { useIsLocked } from '@/hooks/JournalContext';
+import { useIsLocked, useJournal } from '@/hooks/JournalContext';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -13,7 +13,8 @@ import { MIME_TYPES, type ExportFile } from './createExportFile';
 /** Opens the share sheet for `file` once, and returns the function that opens it again. */
 export function useShareFile(file: ExportFile): () => void {
   const { t } = useTranslation();
-  const { exportFiles, clock } = useServices();
+  const { exportFiles, clock, reportError } = useServices();
+  const { temporaryFiles } = useJournal();
   const { mutate: updateSettings } = useUpdateSettings();
   const isLocked = useIsLocked();
   // The share sheet would draw above the lock screen and hand the journal to anyone.
@@ -22,9 +23,12 @@ export function useShareFile(file: ExportFile): () => void {
 
   const shareFile = useSingleFlight(async () => {
     if (!canShare) return;
+    // Not `keepDuring`: on Android, sharing resolves only on the user's return, which can take days.
+    temporaryFiles.recordUse();
     try {
       await exportFiles.share(file.uri, MIME_TYPES[file.format]);
-    } catch {
+    } catch (error) {
+      reportError(error, 'shareExport');
       showToast({ message: t('exporting.shareError'), isError: true });
       return;
     }

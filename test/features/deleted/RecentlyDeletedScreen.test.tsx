@@ -10,10 +10,11 @@ import {
   openApp,
   openTab,
   press,
-  restartApp,
+  setAppStatus,
 } from '../../support/app';
 import { readDatabase } from '../../support/device';
 import { addEntry, addMoodLog } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
 import { interceptStorageCalls, openInterceptedApp } from '../../support/storageCalls';
 
 async function insertDeletedEntry(transaction) {
@@ -107,6 +108,7 @@ test('a failed read can be retried', async () => {
   const { storageCalls } = await openInterceptedApp({ seed: insertDeletedEntry });
   storageCalls.failCalls(/deletedAt/);
   await openRecentlyDeleted();
+  expect(takeReportedOperations()).toEqual(['query:deletedRecords']);
 
   storageCalls.clearInterceptor();
   await press('Try again');
@@ -114,43 +116,66 @@ test('a failed read can be retried', async () => {
   expect(screen.getByText('A walk by the sea')).toBeOnTheScreen();
 });
 
-describe('the purge at launch', () => {
-  async function createDeviceAfterDays(dayCount) {
+describe('the purge', () => {
+  async function launchAfterDays(dayCount) {
     const device = await createOnboardedDevice({ seed: insertDeletedEntry });
+    const storageCalls = interceptStorageCalls(device);
     device.clock.sleep(dayCount * millisecondsInDay);
-    return device;
+    await launchApp(device);
+    return { device, storageCalls };
+  }
+
+  async function leaveAndUnlock(device) {
+    await setAppStatus(device, 'background');
+    await setAppStatus(device, 'active');
+    await enterPasscode();
   }
 
   test.each([
     [29.9, 2],
     [30, 0],
   ])('%d days after deleting an entry with a mood leaves %i rows', async (dayCount, rowCount) => {
-    const device = await createDeviceAfterDays(dayCount);
+    const { device } = await launchAfterDays(dayCount);
 
-    await launchApp(device);
+    await enterPasscode();
 
     expect(await countStoredRows(device)).toBe(rowCount);
   });
 
-  test('does not block the journal when it fails', async () => {
-    const device = await createDeviceAfterDays(31);
-    interceptStorageCalls(device).failCalls(/DELETE FROM mood_logs/);
+  test('does not run before the passcode is entered', async () => {
+    const { device } = await launchAfterDays(40);
 
-    await launchApp(device);
+    expect(await countStoredRows(device)).toBe(2);
+  });
+
+  test('runs at a later unlock without a relaunch', async () => {
+    const device = await openApp({ seed: insertDeletedEntry });
+    device.clock.sleep(31 * millisecondsInDay);
+
+    await leaveAndUnlock(device);
+
+    expect(await countStoredRows(device)).toBe(0);
+  });
+
+  test('does not block the journal when it fails', async () => {
+    const { storageCalls } = await launchAfterDays(31);
+    storageCalls.failCalls(/DELETE FROM mood_logs/);
+
     await enterPasscode();
 
+    expect(takeReportedOperations()).toEqual(['purgeExpiredRecords']);
     expect(screen.getByText('No entries yet today')).toBeOnTheScreen();
     expect(screen.queryByText(/wasn’t saved/)).toBeNull();
   });
 
-  test('runs again at the next launch after a failure', async () => {
-    const device = await createDeviceAfterDays(31);
-    const storageCalls = interceptStorageCalls(device);
+  test('runs again at the next unlock after a failure', async () => {
+    const { device, storageCalls } = await launchAfterDays(31);
     storageCalls.failCalls(/DELETE FROM mood_logs/);
-    await launchApp(device);
+    await enterPasscode();
+    expect(takeReportedOperations()).toEqual(['purgeExpiredRecords']);
 
     storageCalls.clearInterceptor();
-    await restartApp(device);
+    await leaveAndUnlock(device);
 
     expect(await countStoredRows(device)).toBe(0);
   });

@@ -160,6 +160,7 @@ describe('when the share sheet fails', () => {
     const { exportFiles } = await openExportScreen();
     jest.spyOn(exportFiles, 'share').mockRejectedValueOnce(new Error('No activity'));
     await press('Export JSON');
+    expect(takeReportedOperations()).toEqual(['shareExport']);
     return exportFiles;
   }
 
