@@ -1,7 +1,10 @@
+import type { ProgressListener } from '@/lib/batches';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { DatabaseFile, SqlConnection, SqlExecutor } from '@/services/databaseFile';
 
 import { MIGRATIONS } from './migrations';
+import { getSchemaVersion, runMigrations } from './migrations/runMigrations';
+import { runTransaction } from './transaction';
 
 /**
  * The single connection. Tasks run one at a time, so a task must not call `read`, `transact` or
@@ -29,40 +32,28 @@ const CONNECTION_PRAGMAS = `
   PRAGMA cache_size = -16384;
 `;
 
-async function runTransaction<Result>(
-  sql: SqlExecutor,
-  task: (sql: SqlExecutor) => Promise<Result>,
-): Promise<Result> {
-  await sql.execute('BEGIN IMMEDIATE');
-  try {
-    const result = await task(sql);
-    await sql.execute('COMMIT');
-    return result;
-  } catch (error) {
-    // SQLite rolls back by itself on a full disk, and ROLLBACK then fails with an unrelated error.
-    await sql.execute('ROLLBACK').catch(() => undefined);
-    throw error;
-  }
+export interface OpenOptions {
+  /** Called only when the file needs a migration. */
+  onProgress?: ProgressListener;
 }
 
-async function prepareConnection(connection: SqlConnection): Promise<void> {
-  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version');
-  const schemaVersion = row?.user_version ?? 0;
+async function prepareConnection(connection: SqlConnection, options: OpenOptions): Promise<void> {
+  const schemaVersion = await getSchemaVersion(connection);
   if (schemaVersion > MIGRATIONS.length) throw new NewerDatabaseError(schemaVersion);
 
   await connection.execute(CONNECTION_PRAGMAS);
-  if (schemaVersion === MIGRATIONS.length) return;
-  await runTransaction(connection, async (sql) => {
-    for (const migration of MIGRATIONS.slice(schemaVersion)) await sql.execute(migration);
-    await sql.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
-  });
+  await runMigrations(connection, MIGRATIONS, options.onProgress);
 }
 
 /** Opens the file and migrates it. A file from a newer version is left unchanged. */
-export async function openDatabase(file: DatabaseFile, keyHex: string): Promise<Database> {
+export async function openDatabase(
+  file: DatabaseFile,
+  keyHex: string,
+  options: OpenOptions = {},
+): Promise<Database> {
   const connection = await file.open(keyHex);
   try {
-    await prepareConnection(connection);
+    await prepareConnection(connection, options);
   } catch (error) {
     await connection.close();
     throw error;

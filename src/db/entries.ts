@@ -1,70 +1,99 @@
-import type { Entry } from '@/domain/records';
+import { ENTRY_DEFAULTS, formatInstant, type ExportedEntry } from '@/domain/exportFormat';
+import type { Entry, StoredEntry } from '@/domain/records';
 import { sanitizeText } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { saveMoodLog } from './moodLogs';
-import { ENTRY_COLUMNS, parseRow, type Row } from './rows';
+import { mapBoolean, mapInstant, mapReference, mapValue } from './columns';
+import { MOOD_LOG_TABLE, saveMoodLog } from './moodLogs';
 import { buildEntrySearchText } from './searchText';
-import { replaceTagLinks } from './tagLinks';
-import type { Transaction } from './write';
+import { findRow, queryWithTuples, upsertRows, type Table } from './table';
+import { buildTagIdsExpression, replaceTagLinks } from './tagLinks';
+import { getNextEditTime, type Transaction } from './write';
+
+export const ENTRY_TABLE: Table<ExportedEntry> = {
+  name: 'entries',
+  keyColumn: 'id',
+  fields: {
+    id: mapValue('id'),
+    writtenAt: mapInstant('timestamp'),
+    utcOffsetMinutes: mapValue('utc_offset_minutes'),
+    entryDate: mapValue('day'),
+    title: mapValue('title'),
+    body: mapValue('body'),
+    isFavorite: mapBoolean('is_favorite'),
+    moodLogId: mapReference('mood_log_row_id', 'mood_logs'),
+    tagIds: { selectExpression: `json(${buildTagIdsExpression('entries')})` },
+    createdAt: mapInstant('created_at'),
+    updatedAt: mapInstant('updated_at'),
+    deletedAt: mapInstant('deleted_at'),
+  },
+};
+
+/** The tags and mood logs of `rows` must be stored. */
+export async function upsertEntries(sql: SqlExecutor, rows: ExportedEntry[]): Promise<void> {
+  await upsertRows(sql, ENTRY_TABLE, rows);
+  await replaceTagLinks(sql, 'entries', rows);
+  await queryWithTuples(
+    sql,
+    rows.map((row) => [row.id, buildEntrySearchText(row)]),
+    (valuesClause) => `REPLACE INTO entry_search (entry_row_id, encoded_text)
+      SELECT row_id, column2 FROM ${valuesClause} CROSS JOIN entries ON id = column1`,
+  );
+}
 
 /** Resolves to null when the entry does not exist or is deleted. */
-export async function findEntry(sql: SqlExecutor, id: string): Promise<Entry | null> {
-  const [row] = await sql.query<Row<Entry>>(
-    `SELECT ${ENTRY_COLUMNS}, body FROM entries WHERE id = ? AND deleted_at IS NULL`,
-    [id],
-  );
-  return row ? parseRow(row) : null;
+export async function findEntry(sql: SqlExecutor, id: string): Promise<StoredEntry | null> {
+  const row = await findRow(sql, ENTRY_TABLE, id);
+  if (!row || row.deletedAt !== null) return null;
+  const { title, body, tagIds, isFavorite, utcOffsetMinutes } = row;
+  const moment = { timestamp: Date.parse(row.writtenAt), utcOffsetMinutes, day: row.entryDate };
+  const moodLog = await findRow(sql, MOOD_LOG_TABLE, row.moodLogId);
+  return { id, moment, title, body, tagIds, isFavorite, moodScore: moodLog?.score ?? null };
 }
 
 /** Creates, updates or removes the mood log that `entry` owns, and resolves to its id. */
-async function saveOwnedMoodLog(transaction: Transaction, entry: Entry): Promise<string | null> {
-  const [ownedLog] = await transaction.query<{ id: string }>(
-    `SELECT mood_logs.id FROM entries JOIN mood_logs ON mood_logs.row_id = mood_log_row_id
-     WHERE entries.id = ?`,
-    [entry.id],
-  );
-  if (entry.moodScore === null) {
-    if (ownedLog) await transaction.query('DELETE FROM mood_logs WHERE id = ?', [ownedLog.id]);
+async function saveOwnedMoodLog(
+  transaction: Transaction,
+  { moment, moodScore, tagIds }: Entry,
+  storedLogId: string | null,
+): Promise<string | null> {
+  if (moodScore === null) {
+    if (storedLogId) await transaction.query('DELETE FROM mood_logs WHERE id = ?', [storedLogId]);
     return null;
   }
-  const id = ownedLog?.id ?? transaction.createId();
-  const { moment, moodScore, tagIds } = entry;
+  const id = storedLogId ?? transaction.createId();
   await saveMoodLog(transaction, { id, moment, score: moodScore, tagIds, note: null });
   return id;
 }
 
-/** Inserts `entry`, or replaces and restores the entry with its id. */
+/** Inserts `entry`, or replaces the content of the entry with its id and restores it. */
 export async function saveEntry(transaction: Transaction, entry: Entry): Promise<void> {
-  const { id, moment } = entry;
-  const title = sanitizeText(entry.title).trim();
-  const body = sanitizeText(entry.body);
-  const moodLogId = await saveOwnedMoodLog(transaction, entry);
-
-  await transaction.query(
-    `INSERT INTO entries
-       (id, day, timestamp, utc_offset_minutes, mood_log_row_id, created_at, updated_at, title, body)
-     VALUES (?, ?, ?, ?, (SELECT row_id FROM mood_logs WHERE id = ?), ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET day = excluded.day, timestamp = excluded.timestamp,
-       utc_offset_minutes = excluded.utc_offset_minutes, mood_log_row_id = excluded.mood_log_row_id,
-       updated_at = excluded.updated_at, title = excluded.title, body = excluded.body,
-       deleted_at = NULL`,
-    [
-      id,
-      moment.day,
-      moment.timestamp,
-      moment.utcOffsetMinutes,
+  const { id, moment, tagIds } = entry;
+  const storedRow = await findRow(transaction, ENTRY_TABLE, id);
+  const updatedAt = getNextEditTime(transaction, storedRow);
+  const moodLogId = await saveOwnedMoodLog(transaction, entry, storedRow?.moodLogId ?? null);
+  await upsertEntries(transaction, [
+    {
+      ...(storedRow ?? { ...ENTRY_DEFAULTS, id, createdAt: updatedAt }),
+      writtenAt: formatInstant(moment.timestamp),
+      utcOffsetMinutes: moment.utcOffsetMinutes,
+      entryDate: moment.day,
+      title: sanitizeText(entry.title).trim(),
+      body: sanitizeText(entry.body),
       moodLogId,
-      transaction.now.timestamp,
-      transaction.now.timestamp,
-      title,
-      body,
-    ],
-  );
-  await transaction.query(
-    `REPLACE INTO entry_search (entry_row_id, encoded_text)
-     SELECT row_id, ? FROM entries WHERE id = ?`,
-    [buildEntrySearchText({ title, body }), id],
-  );
-  await replaceTagLinks(transaction, 'entries', id, entry.tagIds);
+      tagIds,
+      updatedAt,
+      deletedAt: null,
+    },
+  ]);
+}
+
+export async function setEntryFavorite(
+  transaction: Transaction,
+  { id, isFavorite }: Pick<StoredEntry, 'id' | 'isFavorite'>,
+): Promise<void> {
+  const storedRow = await findRow(transaction, ENTRY_TABLE, id);
+  if (!storedRow) throw new Error(`No entry has the id "${id}".`);
+  const updatedAt = getNextEditTime(transaction, storedRow);
+  await upsertEntries(transaction, [{ ...storedRow, isFavorite, updatedAt }]);
 }

@@ -1,14 +1,11 @@
-import type {
-  ExportedEntry,
-  ExportedGratitudeNote,
-  ExportedMoodLog,
-  ExportedTag,
-  ExportHeader,
-  JournalExport,
-} from '@/domain/exportFormat';
+import type { ExportHeader, JournalExport } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { buildTagIdsExpression } from './tagLinks';
+import { ENTRY_TABLE } from './entries';
+import { GRATITUDE_NOTE_TABLE } from './gratitude';
+import { MOOD_LOG_TABLE } from './moodLogs';
+import { buildRowExpression, type Table } from './table';
+import { TAG_TABLE } from './tags';
 
 export type CollectionName = Exclude<keyof JournalExport, keyof ExportHeader>;
 
@@ -20,73 +17,16 @@ export interface JsonPage {
   lastKey: number;
 }
 
-/** The SQL equivalent of `formatInstant`. A null column gives null. */
-function buildInstantExpression(column: string): string {
-  // strftime takes twice as long.
-  return `replace(datetime(${column} / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z'`;
-}
-
-function buildObjectExpression<Exported>(fields: Record<keyof Exported, string>): string {
-  const pairs = Object.entries<string>(fields).map(([name, value]) => `'${name}', ${value}`);
-  return `json_object(${pairs.join(', ')})`;
+function describeCollection<Row>(table: Table<Row>, pageSize: number) {
+  return { table: table.name, pageSize, objectExpression: buildRowExpression(table) };
 }
 
 // SQLite serializes the records, so a page crosses the native boundary as one value.
 const COLLECTIONS = {
-  tags: {
-    table: 'tags',
-    pageSize: 1_000,
-    objectExpression: buildObjectExpression<ExportedTag>({
-      id: 'id',
-      name: 'name',
-      emoji: 'emoji',
-      archived: `json(iif(archived, 'true', 'false'))`,
-      createdAt: buildInstantExpression('created_at'),
-      updatedAt: buildInstantExpression('updated_at'),
-    }),
-  },
-  moodLogs: {
-    table: 'mood_logs',
-    pageSize: 1_000,
-    objectExpression: buildObjectExpression<ExportedMoodLog>({
-      id: 'id',
-      loggedAt: buildInstantExpression('timestamp'),
-      utcOffsetMinutes: 'utc_offset_minutes',
-      day: 'day',
-      score: 'score',
-      tagIds: `json(${buildTagIdsExpression('mood_logs')})`,
-      note: 'note',
-      updatedAt: buildInstantExpression('updated_at'),
-      deletedAt: buildInstantExpression('deleted_at'),
-    }),
-  },
-  entries: {
-    table: 'entries',
-    pageSize: 100,
-    objectExpression: buildObjectExpression<ExportedEntry>({
-      id: 'id',
-      writtenAt: buildInstantExpression('timestamp'),
-      utcOffsetMinutes: 'utc_offset_minutes',
-      entryDate: 'day',
-      title: 'title',
-      body: 'body',
-      moodLogId: '(SELECT id FROM mood_logs WHERE mood_logs.row_id = mood_log_row_id)',
-      tagIds: `json(${buildTagIdsExpression('entries')})`,
-      createdAt: buildInstantExpression('created_at'),
-      updatedAt: buildInstantExpression('updated_at'),
-      deletedAt: buildInstantExpression('deleted_at'),
-    }),
-  },
-  gratitudeNotes: {
-    table: 'gratitude_notes',
-    pageSize: 1_000,
-    objectExpression: buildObjectExpression<ExportedGratitudeNote>({
-      id: 'id',
-      day: 'day',
-      items: 'json_array(first_item, second_item, third_item)',
-      updatedAt: buildInstantExpression('updated_at'),
-    }),
-  },
+  tags: describeCollection(TAG_TABLE, 1_000),
+  moodLogs: describeCollection(MOOD_LOG_TABLE, 1_000),
+  entries: describeCollection(ENTRY_TABLE, 100),
+  gratitudeNotes: describeCollection(GRATITUDE_NOTE_TABLE, 1_000),
 } satisfies Record<CollectionName, object>;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

@@ -1,34 +1,39 @@
-import type { DayKey } from '@/domain/day';
+import { countDaysBetween, type DayKey } from '@/domain/day';
+import type { ExportedGratitudeNote } from '@/domain/exportFormat';
 import type { GratitudeEdits } from '@/domain/gratitude';
 import type { GratitudeItems, GratitudeNote } from '@/domain/records';
 import { isBlank, sanitizeText } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import type { Transaction } from './write';
+import { mapInstant, mapValue } from './columns';
+import { findRow, selectRowsIn, upsertRows, type Table } from './table';
+import { getNextEditTime, type Transaction } from './write';
 
-interface GratitudeNoteRow {
-  id: string;
-  day: DayKey;
-  first_item: string;
-  second_item: string;
-  third_item: string;
-}
+export const GRATITUDE_NOTE_TABLE: Table<ExportedGratitudeNote> = {
+  name: 'gratitude_notes',
+  keyColumn: 'day',
+  fields: {
+    id: mapValue('id'),
+    day: mapValue('day'),
+    items: { selectExpression: 'json_array(first_item, second_item, third_item)' },
+    updatedAt: mapInstant('updated_at'),
+  },
+  derivedColumns: {
+    first_item: ({ items }) => items[0],
+    second_item: ({ items }) => items[1],
+    third_item: ({ items }) => items[2],
+  },
+};
 
 /** Lists the notes of `days`, newest first. */
 export async function listGratitudeNotes(
   sql: SqlExecutor,
   days: DayKey[],
 ): Promise<GratitudeNote[]> {
-  const rows = await sql.query<GratitudeNoteRow>(
-    `SELECT id, day, first_item, second_item, third_item FROM gratitude_notes
-     WHERE day IN (SELECT value FROM json_each(?)) ORDER BY day DESC`,
-    [JSON.stringify(days)],
-  );
-  return rows.map((row) => ({
-    id: row.id,
-    day: row.day,
-    items: [row.first_item, row.second_item, row.third_item],
-  }));
+  const rows = await selectRowsIn(sql, GRATITUDE_NOTE_TABLE, 'day', days);
+  return rows
+    .map(({ id, day, items }) => ({ id, day, items }))
+    .sort((first, second) => countDaysBetween(first.day, second.day));
 }
 
 /** Resolves to three empty items when `day` has no note. */
@@ -42,19 +47,15 @@ export async function saveGratitudeNote(
   transaction: Transaction,
   { day, items }: Omit<GratitudeNote, 'id'>,
 ): Promise<void> {
-  const storedItems = items.map((item) => sanitizeText(item).trim());
+  const storedItems = items.map((item) => sanitizeText(item).trim()) as GratitudeItems;
   if (storedItems.every(isBlank)) {
     await transaction.query('DELETE FROM gratitude_notes WHERE day = ?', [day]);
     return;
   }
-  await transaction.query(
-    `INSERT INTO gratitude_notes (day, id, updated_at, first_item, second_item, third_item)
-     VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (day) DO UPDATE SET updated_at = excluded.updated_at,
-       first_item = excluded.first_item, second_item = excluded.second_item,
-       third_item = excluded.third_item`,
-    [day, transaction.createId(), transaction.now.timestamp, ...storedItems],
-  );
+  const storedRow = await findRow(transaction, GRATITUDE_NOTE_TABLE, day);
+  const id = storedRow?.id ?? transaction.createId();
+  const updatedAt = getNextEditTime(transaction, storedRow);
+  await upsertRows(transaction, GRATITUDE_NOTE_TABLE, [{ id, day, items: storedItems, updatedAt }]);
 }
 
 export async function saveGratitudeEdits(

@@ -1,29 +1,50 @@
+import { formatInstant, type ExportedMoodLog } from '@/domain/exportFormat';
 import type { MoodLog, MoodScore } from '@/domain/records';
 import { isBlank, sanitizeText } from '@/domain/text';
+import type { SqlExecutor } from '@/services/databaseFile';
 
-import { replaceTagLinks } from './tagLinks';
-import type { Transaction } from './write';
+import { mapInstant, mapValue } from './columns';
+import { findRow, upsertRows, type Table } from './table';
+import { buildTagIdsExpression, replaceTagLinks } from './tagLinks';
+import { getNextEditTime, type Transaction } from './write';
+
+export const MOOD_LOG_TABLE: Table<ExportedMoodLog> = {
+  name: 'mood_logs',
+  keyColumn: 'id',
+  fields: {
+    id: mapValue('id'),
+    loggedAt: mapInstant('timestamp'),
+    utcOffsetMinutes: mapValue('utc_offset_minutes'),
+    day: mapValue('day'),
+    score: mapValue('score'),
+    tagIds: { selectExpression: `json(${buildTagIdsExpression('mood_logs')})` },
+    note: { ...mapValue('note'), encodeValue: (note) => (note && !isBlank(note) ? note : null) },
+    updatedAt: mapInstant('updated_at'),
+    deletedAt: mapInstant('deleted_at'),
+  },
+};
+
+/** The tags of `rows` must be stored. */
+export async function upsertMoodLogs(sql: SqlExecutor, rows: ExportedMoodLog[]): Promise<void> {
+  await upsertRows(sql, MOOD_LOG_TABLE, rows);
+  await replaceTagLinks(sql, 'mood_logs', rows);
+}
 
 /** Inserts `moodLog`, or replaces and restores the log with its id. */
 export async function saveMoodLog(transaction: Transaction, moodLog: MoodLog): Promise<void> {
-  const { id, moment, score, note, tagIds } = moodLog;
-  await transaction.query(
-    `INSERT INTO mood_logs (id, day, timestamp, utc_offset_minutes, score, note, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET day = excluded.day, timestamp = excluded.timestamp,
-       utc_offset_minutes = excluded.utc_offset_minutes, score = excluded.score,
-       note = excluded.note, updated_at = excluded.updated_at, deleted_at = NULL`,
-    [
-      id,
-      moment.day,
-      moment.timestamp,
-      moment.utcOffsetMinutes,
-      score,
-      note === null || isBlank(note) ? null : sanitizeText(note),
-      transaction.now.timestamp,
-    ],
-  );
-  await replaceTagLinks(transaction, 'mood_logs', id, tagIds);
+  const { moment, note, ...fields } = moodLog;
+  const storedRow = await findRow(transaction, MOOD_LOG_TABLE, moodLog.id);
+  await upsertMoodLogs(transaction, [
+    {
+      ...fields,
+      loggedAt: formatInstant(moment.timestamp),
+      utcOffsetMinutes: moment.utcOffsetMinutes,
+      day: moment.day,
+      note: note && sanitizeText(note),
+      updatedAt: getNextEditTime(transaction, storedRow),
+      deletedAt: null,
+    },
+  ]);
 }
 
 /** Creates a log with `score` at the time of the transaction. */

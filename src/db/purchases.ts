@@ -2,7 +2,9 @@ import { PREMIUM_PRODUCT_ID, type Purchase, type PurchaseState } from '@/domain/
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { SqlExecutor } from '@/services/databaseFile';
 
+import { mapValue } from './columns';
 import { updateSettings } from './settings';
+import { findRow, upsertRows, type Table } from './table';
 import type { Transaction } from './write';
 
 export type Appearance = Pick<Settings, 'themeId' | 'iconId'>;
@@ -12,21 +14,23 @@ const FREE_APPEARANCE: Appearance = {
   iconId: DEFAULT_SETTINGS.iconId,
 };
 
+const PURCHASE_TABLE: Table<Purchase> = {
+  name: 'purchases',
+  keyColumn: 'product_id',
+  fields: {
+    productId: mapValue('product_id'),
+    state: mapValue('state'),
+    verifiedAt: mapValue('verified_at'),
+  },
+};
+
 export async function getPremiumPurchase(sql: SqlExecutor): Promise<Purchase> {
-  const [purchase] = await sql.query<Purchase>(
-    `SELECT product_id AS productId, state, verified_at AS verifiedAt
-     FROM purchases WHERE product_id = ?`,
-    [PREMIUM_PRODUCT_ID],
-  );
+  const purchase = await findRow(sql, PURCHASE_TABLE, PREMIUM_PRODUCT_ID);
   return purchase ?? { productId: PREMIUM_PRODUCT_ID, state: 'none', verifiedAt: null };
 }
 
-export async function savePurchase(sql: SqlExecutor, purchase: Purchase): Promise<void> {
-  await sql.query('REPLACE INTO purchases (product_id, state, verified_at) VALUES (?, ?, ?)', [
-    purchase.productId,
-    purchase.state,
-    purchase.verifiedAt,
-  ]);
+export function savePurchase(sql: SqlExecutor, purchase: Purchase): Promise<void> {
+  return upsertRows(sql, PURCHASE_TABLE, [purchase]);
 }
 
 /** Caches the store's answer. Losing Premium resets the theme and the icon, and nothing else. */

@@ -1,22 +1,37 @@
 import type { Settings } from '@/domain/settings';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-interface SettingsRow extends Omit<Settings, 'biometricsOn' | 'faithPromptsOn'> {
-  biometricsOn: number;
-  faithPromptsOn: number;
-}
+import { mapBoolean, mapJson, mapValue } from './columns';
+import { findRow, upsertRows, type Table } from './table';
+
+const SETTINGS_ROW_ID = 1;
+
+const SETTINGS_TABLE: Table<Settings> = {
+  name: 'settings',
+  keyColumn: 'row_id',
+  fields: {
+    biometricsOn: mapBoolean('biometrics_on'),
+    autoLockSeconds: mapValue('auto_lock_seconds'),
+    language: mapValue('language'),
+    hijriOffset: mapValue('hijri_offset'),
+    hijriAdjustments: mapJson('hijri_adjustments'),
+    primaryCalendar: mapValue('primary_calendar'),
+    arabicDigits: mapValue('arabic_digits'),
+    monthNameSet: mapValue('month_name_set'),
+    faithPromptsOn: mapBoolean('faith_prompts_on'),
+    reminderTime: mapValue('reminder_time'),
+    lastReminderTime: mapValue('last_reminder_time'),
+    colorScheme: mapValue('color_scheme'),
+    themeId: mapValue('theme_id'),
+    iconId: mapValue('icon_id'),
+    lastExportedAt: mapValue('last_exported_at'),
+  },
+  derivedColumns: { row_id: () => SETTINGS_ROW_ID },
+};
 
 /** Resolves to null until onboarding has committed. */
 export async function findSettings(sql: SqlExecutor): Promise<Settings | null> {
-  const [row] = await sql.query<SettingsRow>(
-    `SELECT biometrics_on AS biometricsOn, auto_lock_seconds AS autoLockSeconds, language,
-       hijri_offset AS hijriOffset, primary_calendar AS primaryCalendar,
-       faith_prompts_on AS faithPromptsOn, reminder_time AS reminderTime, theme_id AS themeId,
-       icon_id AS iconId, last_exported_at AS lastExportedAt
-     FROM settings`,
-  );
-  if (!row) return null;
-  return { ...row, biometricsOn: row.biometricsOn === 1, faithPromptsOn: row.faithPromptsOn === 1 };
+  return (await findRow(sql, SETTINGS_TABLE, SETTINGS_ROW_ID)) ?? null;
 }
 
 export async function getSettings(sql: SqlExecutor): Promise<Settings> {
@@ -25,24 +40,8 @@ export async function getSettings(sql: SqlExecutor): Promise<Settings> {
   return settings;
 }
 
-export async function saveSettings(sql: SqlExecutor, settings: Settings): Promise<void> {
-  await sql.query(
-    `REPLACE INTO settings (row_id, biometrics_on, auto_lock_seconds, language, hijri_offset,
-       primary_calendar, faith_prompts_on, reminder_time, theme_id, icon_id, last_exported_at)
-     VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      Number(settings.biometricsOn),
-      settings.autoLockSeconds,
-      settings.language,
-      settings.hijriOffset,
-      settings.primaryCalendar,
-      Number(settings.faithPromptsOn),
-      settings.reminderTime,
-      settings.themeId,
-      settings.iconId,
-      settings.lastExportedAt,
-    ],
-  );
+export function saveSettings(sql: SqlExecutor, settings: Settings): Promise<void> {
+  return upsertRows(sql, SETTINGS_TABLE, [settings]);
 }
 
 export async function updateSettings(sql: SqlExecutor, changes: Partial<Settings>): Promise<void> {

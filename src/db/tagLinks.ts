@@ -1,5 +1,7 @@
 import type { SqlExecutor } from '@/services/databaseFile';
 
+import { queryWithTuples } from './table';
+
 export const LINK_TABLES = {
   entries: { linkTable: 'entry_tags', ownerColumn: 'entry_row_id' },
   mood_logs: { linkTable: 'mood_log_tags', ownerColumn: 'mood_log_row_id' },
@@ -15,18 +17,24 @@ export function buildTagIdsExpression(table: TaggedTable): string {
            WHERE ${ownerColumn} = ${table}.row_id)`;
 }
 
+/** Ignores an id that names no stored tag. */
 export async function replaceTagLinks(
   sql: SqlExecutor,
   table: TaggedTable,
-  recordId: string,
-  tagIds: string[],
+  records: { id: string; tagIds: string[] }[],
 ): Promise<void> {
+  if (records.length === 0) return;
   const { linkTable, ownerColumn } = LINK_TABLES[table];
-  const ownerRowId = `(SELECT row_id FROM ${table} WHERE id = ?)`;
-  await sql.query(`DELETE FROM ${linkTable} WHERE ${ownerColumn} = ${ownerRowId}`, [recordId]);
   await sql.query(
-    `INSERT INTO ${linkTable} (${ownerColumn}, tag_row_id)
-     SELECT ${ownerRowId}, row_id FROM tags WHERE id IN (SELECT value FROM json_each(?))`,
-    [recordId, JSON.stringify(tagIds)],
+    `DELETE FROM ${linkTable} WHERE ${ownerColumn} IN
+       (SELECT row_id FROM json_each(?) CROSS JOIN ${table} ON ${table}.id = value)`,
+    [JSON.stringify(records.map((record) => record.id))],
+  );
+  await queryWithTuples(
+    sql,
+    records.flatMap(({ id, tagIds }) => tagIds.map((tagId) => [id, tagId])),
+    (valuesClause) => `INSERT OR IGNORE INTO ${linkTable} (${ownerColumn}, tag_row_id)
+      SELECT ${table}.row_id, tags.row_id FROM ${valuesClause}
+      CROSS JOIN ${table} ON ${table}.id = column1 CROSS JOIN tags ON tags.id = column2`,
   );
 }

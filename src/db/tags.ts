@@ -1,58 +1,84 @@
+import { TAG_DEFAULTS, type ExportedTag } from '@/domain/exportFormat';
 import type { Tag } from '@/domain/records';
 import { cleanTagName, normalizeTagName } from '@/domain/tags';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import type { Transaction } from './write';
+import { mapBoolean, mapInstant, mapJson, mapValue } from './columns';
+import { findRow, selectRows, upsertRows, type Table } from './table';
+import { getNextEditTime, type Transaction } from './write';
 
-export type TagContent = Pick<Tag, 'name' | 'emoji'>;
+export type TagContent = Pick<Tag, 'name' | 'emoji'> & Partial<Pick<Tag, 'kind' | 'starterKey'>>;
+
+export const TAG_TABLE: Table<ExportedTag> = {
+  name: 'tags',
+  keyColumn: 'id',
+  fields: {
+    id: mapValue('id'),
+    name: { ...mapValue('name'), encodeValue: cleanTagName },
+    emoji: mapValue('emoji'),
+    kind: mapValue('kind'),
+    archived: mapBoolean('archived'),
+    starterKey: mapValue('starter_key'),
+    formerNames: mapJson('former_names'),
+    formerIds: mapJson('former_ids'),
+    createdAt: mapInstant('created_at'),
+    updatedAt: mapInstant('updated_at'),
+  },
+  derivedColumns: { normalized_name: ({ name }) => normalizeTagName(name) },
+};
 
 /** Lists archived tags too, in order of creation. */
 export async function listTags(sql: SqlExecutor): Promise<Tag[]> {
-  const rows = await sql.query<Omit<Tag, 'archived'> & { archived: number }>(
-    'SELECT id, name, emoji, archived, created_at AS createdAt FROM tags ORDER BY row_id',
-  );
-  return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+  const rows = await selectRows(sql, TAG_TABLE);
+  return rows.map(({ id, name, emoji, kind, archived, starterKey, createdAt }) => ({
+    id,
+    name,
+    emoji,
+    kind,
+    archived,
+    starterKey,
+    createdAt: Date.parse(createdAt),
+  }));
 }
 
 /** Resolves to the id of the new tag. Rejects when another tag has the same normalized name. */
 export async function createTag(transaction: Transaction, content: TagContent): Promise<string> {
   const id = transaction.createId();
-  const name = cleanTagName(content.name);
-  const { timestamp } = transaction.now;
-  await transaction.query(
-    `INSERT INTO tags (id, name, normalized_name, emoji, archived, created_at, updated_at)
-     VALUES (?, ?, ?, ?, 0, ?, ?)`,
-    [id, name, normalizeTagName(name), content.emoji, timestamp, timestamp],
-  );
+  const createdAt = getNextEditTime(transaction);
+  await upsertRows(transaction, TAG_TABLE, [
+    { ...TAG_DEFAULTS, ...content, id, archived: false, createdAt, updatedAt: createdAt },
+  ]);
   return id;
 }
 
-export async function updateTag(
+async function editTag(
   transaction: Transaction,
-  tag: Omit<Tag, 'createdAt'>,
+  id: string,
+  getChanges: (storedRow: ExportedTag) => Partial<ExportedTag>,
 ): Promise<void> {
-  const name = cleanTagName(tag.name);
-  await transaction.query(
-    `UPDATE tags SET name = ?, normalized_name = ?, emoji = ?, archived = ?, updated_at = ?
-     WHERE id = ?`,
-    [
-      name,
-      normalizeTagName(name),
-      tag.emoji,
-      Number(tag.archived),
-      transaction.now.timestamp,
-      tag.id,
-    ],
-  );
+  const storedRow = await findRow(transaction, TAG_TABLE, id);
+  if (!storedRow) throw new Error(`No tag has the id "${id}".`);
+  const row = { ...storedRow, ...getChanges(storedRow) };
+  if (JSON.stringify(row) === JSON.stringify(storedRow)) return;
+  const updatedAt = getNextEditTime(transaction, storedRow);
+  await upsertRows(transaction, TAG_TABLE, [{ ...row, updatedAt }]);
 }
 
-export async function setTagArchived(
+/** A renamed tag is no longer a starter tag, and an import still recognizes its former name. */
+export function updateTag(
+  transaction: Transaction,
+  { id, name, emoji, archived }: Pick<Tag, 'id' | 'name' | 'emoji' | 'archived'>,
+): Promise<void> {
+  return editTag(transaction, id, (storedRow) => {
+    if (cleanTagName(name) === storedRow.name) return { emoji, archived };
+    const formerNames = [...new Set([...storedRow.formerNames, storedRow.name])];
+    return { name, emoji, archived, formerNames, starterKey: null };
+  });
+}
+
+export function setTagArchived(
   transaction: Transaction,
   { id, archived }: Pick<Tag, 'id' | 'archived'>,
 ): Promise<void> {
-  await transaction.query('UPDATE tags SET archived = ?, updated_at = ? WHERE id = ?', [
-    Number(archived),
-    transaction.now.timestamp,
-    id,
-  ]);
+  return editTag(transaction, id, () => ({ archived }));
 }

@@ -1,3 +1,4 @@
+import { formatInstant } from '@/domain/exportFormat';
 import type { Moment } from '@/domain/moment';
 import { getCurrentMoment } from '@/services/clock';
 import type { SqlExecutor } from '@/services/databaseFile';
@@ -26,4 +27,10 @@ export function commitWrite<Result>(
     await refreshStreakCache(sql, now.day);
     return result;
   });
+}
+
+/** The `updatedAt` of an edit. It follows that of `storedRow` even when the clock has gone back. */
+export function getNextEditTime({ now }: Transaction, storedRow?: { updatedAt: string }): string {
+  const earliestTimestamp = storedRow ? Date.parse(storedRow.updatedAt) + 1 : now.timestamp;
+  return formatInstant(Math.max(now.timestamp, earliestTimestamp));
 }

@@ -2,8 +2,18 @@ import { z } from 'zod';
 
 import { CALENDARS } from './calendar';
 import { MIN_DAY } from './day';
-import { MOOD_SCORES, TEXT_LIMITS } from './records';
-import { HIJRI_OFFSETS, ICON_IDS, LANGUAGES, THEME_IDS } from './settings';
+import { MOOD_SCORES, TAG_KINDS, TEXT_LIMITS } from './records';
+import {
+  COLOR_SCHEME_SETTINGS,
+  DEFAULT_SETTINGS,
+  DIGIT_SETS,
+  HIJRI_OFFSETS,
+  ICON_IDS,
+  LANGUAGES,
+  MONTH_NAME_SETS,
+  THEME_IDS,
+  type HijriAdjustment,
+} from './settings';
 import { isValidTagName } from './tags';
 import { countCharacters, isBlank, sanitizeText } from './text';
 
@@ -11,7 +21,7 @@ import { countCharacters, isBlank, sanitizeText } from './text';
 export const EXPORT_FORMAT = 'maknun-journal';
 
 /** Increment it for any change that the previous release would misread or refuse. */
-export const EXPORT_FORMAT_VERSION = 1;
+export const EXPORT_FORMAT_VERSION = 2;
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
@@ -33,10 +43,23 @@ const daySchema = z.iso.date().refine((day) => day >= MIN_DAY);
 const utcOffsetSchema = z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
 const gratitudeItemSchema = createTextSchema(TEXT_LIMITS.gratitudeItem);
 
-const tagSchema = z.object({
+const tagNameSchema = z.string().refine(isValidTagName);
+
+/** The fields that an older export, another app or a new tag can lack. */
+const optionalTagFieldsSchema = z.object({
+  kind: z.enum(TAG_KINDS).default('activity'),
+  starterKey: idSchema.nullable().default(null),
+  /** Names before a rename, by which an import from another app still finds the tag. */
+  formerNames: z.array(tagNameSchema).default([]),
+  /** The ids of the tags that were merged into this one. */
+  formerIds: z.array(idSchema).default([]),
+});
+export const TAG_DEFAULTS = optionalTagFieldsSchema.parse({});
+
+const tagSchema = optionalTagFieldsSchema.extend({
   id: idSchema,
-  name: z.string().refine(isValidTagName),
-  emoji: z.string().overwrite(sanitizeText).nullable(),
+  name: tagNameSchema,
+  emoji: createTextSchema(TEXT_LIMITS.tagEmoji).nullable(),
   archived: z.boolean(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -55,7 +78,13 @@ const moodLogSchema = z.object({
   deletedAt: instantSchema.nullable(),
 });
 
-const entrySchema = z.object({
+/** The fields that an older export, another app or a new entry can lack. */
+const optionalEntryFieldsSchema = z.object({
+  isFavorite: z.boolean().default(false),
+});
+export const ENTRY_DEFAULTS = optionalEntryFieldsSchema.parse({});
+
+const entrySchema = optionalEntryFieldsSchema.extend({
   id: idSchema,
   /** The date and time that the user gave the entry. `createdAt` is when it was first saved. */
   writtenAt: instantSchema,
@@ -81,13 +110,28 @@ const gratitudeNoteSchema = z.object({
   updatedAt: instantSchema,
 });
 
-/** The settings that describe the user's taste. Lock settings belong to one phone. */
+function isAscendingByMonth(adjustments: HijriAdjustment[]): boolean {
+  const monthNumbers = adjustments.map(({ year, month }) => year * 12 + month);
+  return monthNumbers.every((monthNumber, index) => monthNumber > (monthNumbers[index - 1] ?? 0));
+}
+
+const hijriAdjustmentSchema = z.object({
+  year: z.int().min(1).max(9999),
+  month: z.int().min(1).max(12),
+  offset: z.literal(HIJRI_OFFSETS),
+});
+
+/** The settings that move with the journal. Lock settings belong to one phone. */
 export const preferencesSchema = z.object({
   language: z.enum(LANGUAGES),
   hijriOffset: z.literal(HIJRI_OFFSETS),
+  hijriAdjustments: z.array(hijriAdjustmentSchema).refine(isAscendingByMonth).default([]),
   primaryCalendar: z.enum(CALENDARS),
+  arabicDigits: z.enum(DIGIT_SETS).default(DEFAULT_SETTINGS.arabicDigits),
+  monthNameSet: z.enum(MONTH_NAME_SETS).nullable().default(DEFAULT_SETTINGS.monthNameSet),
   faithPromptsOn: z.boolean(),
   reminderTime: z.iso.time({ precision: -1 }).nullable(),
+  colorScheme: z.enum(COLOR_SCHEME_SETTINGS).default(DEFAULT_SETTINGS.colorScheme),
   themeId: z.enum(THEME_IDS),
   iconId: z.enum(ICON_IDS),
 });

@@ -10,14 +10,21 @@ export const TEXT_LIMITS = {
   entryBody: 50_000,
   moodNote: 280,
   tagName: 30,
+  tagEmoji: 32,
   gratitudeItem: 200,
 } as const;
+
+export const TAG_KINDS = ['activity', 'feeling'] as const;
+export type TagKind = (typeof TAG_KINDS)[number];
 
 export interface Tag {
   id: string;
   name: string;
   emoji: string | null;
+  kind: TagKind;
   archived: boolean;
+  /** Identifies a tag that the app created, such as `work`. Null once the user renames it. */
+  starterKey: string | null;
   createdAt: number;
 }
 
@@ -40,6 +47,11 @@ export interface EntryContent {
 
 export interface Entry extends EntryContent {
   id: string;
+}
+
+/** An entry with the fields that saving its content leaves unchanged. */
+export interface StoredEntry extends Entry {
+  isFavorite: boolean;
 }
 
 /** An entry as lists show it: `preview` is an excerpt of the body. */

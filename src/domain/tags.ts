@@ -1,14 +1,18 @@
 import { TEXT_LIMITS, type Tag } from './records';
-import { normalizeSearchText } from './search';
 import { countCharacters, sanitizeText } from './text';
+
+/** Invisible characters, tatweel and Arabic vowel marks. Hamza and madda are part of a letter. */
+const IGNORED_CHARACTERS =
+  /[\p{Default_Ignorable_Code_Point}\u0610-\u061a\u0640\u064b-\u0652\u0656-\u065f\u0670\u06d6-\u06ed]/gu;
 
 export function cleanTagName(name: string): string {
   return sanitizeText(name).replace(/\s+/g, ' ').trim();
 }
 
-/** Two tags with the same normalized name are the same tag. */
+/** Two tags with the same normalized name are the same tag. A change here needs a migration. */
 export function normalizeTagName(name: string): string {
-  return cleanTagName(normalizeSearchText(name));
+  const letters = name.normalize('NFKD').replace(IGNORED_CHARACTERS, '').normalize('NFC');
+  return cleanTagName(letters).toLowerCase();
 }
 
 export function findTagByName(tags: Tag[], name: string): Tag | undefined {

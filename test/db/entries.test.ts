@@ -20,7 +20,7 @@ test('markup, quotes, emoji and line breaks round-trip', async () => {
 
   const entry = await write((transaction) => addEntry(transaction, { body }));
 
-  expect(await read((sql) => findEntry(sql, entry.id))).toEqual(entry);
+  expect(await read((sql) => findEntry(sql, entry.id))).toEqual({ ...entry, isFavorite: false });
 });
 
 test('NUL is removed from the title and the body', async () => {

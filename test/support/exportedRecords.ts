@@ -1,10 +1,12 @@
 import { COLLECTION_NAMES, readJsonPage } from '@/db/exportJson';
-import type {
-  ExportedEntry,
-  ExportedGratitudeNote,
-  ExportedMoodLog,
-  ExportedTag,
-  ExportedRecords,
+import {
+  ENTRY_DEFAULTS,
+  TAG_DEFAULTS,
+  type ExportedEntry,
+  type ExportedGratitudeNote,
+  type ExportedMoodLog,
+  type ExportedTag,
+  type ExportedRecords,
 } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -15,7 +17,15 @@ const COMMON_FIELDS = { utcOffsetMinutes: 180, tagIds: [], updatedAt: EARLIER, d
 
 export function buildTag(fields: Partial<ExportedTag> = {}): ExportedTag {
   const times = { createdAt: EARLIER, updatedAt: EARLIER };
-  return { id: 'tag', name: 'Work', emoji: null, archived: false, ...times, ...fields };
+  return {
+    ...TAG_DEFAULTS,
+    id: 'tag',
+    name: 'Work',
+    emoji: null,
+    archived: false,
+    ...times,
+    ...fields,
+  };
 }
 
 export function buildMoodLog(fields: Partial<ExportedMoodLog> = {}): ExportedMoodLog {
@@ -25,7 +35,7 @@ export function buildMoodLog(fields: Partial<ExportedMoodLog> = {}): ExportedMoo
 
 export function buildEntry(fields: Partial<ExportedEntry> = {}): ExportedEntry {
   const times = { writtenAt: EARLIER, entryDate: DAY, createdAt: EARLIER };
-  const content = { title: '', body: 'Entry body', moodLogId: null };
+  const content = { ...ENTRY_DEFAULTS, title: '', body: 'Entry body', moodLogId: null };
   return { id: 'entry', ...content, ...times, ...COMMON_FIELDS, ...fields };
 }
 

@@ -1,4 +1,5 @@
 import {
+  ENTRY_DEFAULTS,
   formatInstant,
   type ExportedEntry,
   type ExportedGratitudeNote,
@@ -17,6 +18,7 @@ export interface GratitudePlan {
 function createOverflowEntry(note: ExportedGratitudeNote, items: string[]): ExportedEntry {
   const noon = createMomentAt(note.day, '12:00', 0);
   return {
+    ...ENTRY_DEFAULTS,
     id: note.id,
     writtenAt: formatInstant(noon.timestamp),
     utcOffsetMinutes: noon.utcOffsetMinutes,

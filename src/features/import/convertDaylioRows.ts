@@ -1,4 +1,10 @@
-import { formatInstant, type ExportedTag, type ExportedRecords } from '@/domain/exportFormat';
+import {
+  ENTRY_DEFAULTS,
+  formatInstant,
+  TAG_DEFAULTS,
+  type ExportedTag,
+  type ExportedRecords,
+} from '@/domain/exportFormat';
 import type { MoodScore } from '@/domain/records';
 import { cleanTagName, normalizeTagName } from '@/domain/tags';
 import { createBatchRunner, type ProgressListener } from '@/lib/batches';
@@ -73,6 +79,7 @@ function createTagCollector({ clock, cryptography }: ConversionServices) {
     resolveTagId(name: string): string {
       const normalizedName = normalizeTagName(name);
       const tag = tagsByName.get(normalizedName) ?? {
+        ...TAG_DEFAULTS,
         id: cryptography.createUuid(),
         name: cleanTagName(name),
         emoji: null,
@@ -128,6 +135,7 @@ export async function convertDaylioRows(
     if (!text.isEntry) return;
     records.entries.push({
       ...commonFields,
+      ...ENTRY_DEFAULTS,
       id: entryId,
       writtenAt: instant,
       entryDate: row.day,

@@ -38,7 +38,7 @@ async function readPreferenceChanges(
   const isPremium = (await getPremiumPurchase(sql)).state === 'owned';
   const changedNames = PREFERENCE_NAMES.filter(
     (name) =>
-      content.preferences[name] !== settings[name] &&
+      JSON.stringify(content.preferences[name]) !== JSON.stringify(settings[name]) &&
       (isPremium || !PREMIUM_PREFERENCE_NAMES.includes(name)),
   );
   return Object.fromEntries(changedNames.map((name) => [name, content.preferences[name]]));

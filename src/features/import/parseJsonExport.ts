@@ -8,6 +8,7 @@ import {
   type JournalExport,
   type ExportedRecords,
 } from '@/domain/exportFormat';
+import { upgradeExport } from '@/domain/exportUpgrades';
 import { createBatchRunner, type ProgressListener } from '@/lib/batches';
 
 import { checkRecordIntegrity } from './checkRecordIntegrity';
@@ -38,7 +39,7 @@ function parseEnvelope(json: unknown) {
   if (signature && signature.formatVersion > EXPORT_FORMAT_VERSION) {
     throw new RefusalError({ cause: 'newerVersion' });
   }
-  const result = envelopeSchema.safeParse(json);
+  const result = envelopeSchema.safeParse(upgradeExport(json));
   if (result.success) return result.data;
 
   const field = result.error.issues[0]?.path.join('.') ?? '';

@@ -1,12 +1,12 @@
 import { openMergeDatabase } from './openMergeDatabase';
 import { buildMoodLog, buildTag, LATER } from '../../support/exportedRecords';
 
-test('a tag whose name differs only in spelling merges into the stored tag', async () => {
+test('a tag whose name differs only in vowel marks merges into the stored tag', async () => {
   const storedTag = buildTag({ name: 'قراءة' });
   const journal = await openMergeDatabase({ tags: [storedTag] });
 
   await journal.merge({
-    tags: [buildTag({ id: 'other', name: 'قِراءه' })],
+    tags: [buildTag({ id: 'other', name: 'قِراءة' })],
     moodLogs: [buildMoodLog({ tagIds: ['other'] })],
   });
 

@@ -1,0 +1,123 @@
+import type { SqlExecutor, SqlValue } from '@/services/databaseFile';
+
+import type { Column } from './columns';
+
+/** A field that has no column of its own. `derivedColumns` or the table's upsert stores it. */
+interface ComputedField {
+  selectExpression: string;
+}
+
+/** The one mapping between `Row` and its table. Saving, importing and exporting all use it. */
+export interface Table<Row> {
+  name: string;
+  /** The unique column on which an upsert replaces a stored row. */
+  keyColumn: string;
+  fields: { [Field in keyof Row]-?: Column<Row[Field]> | ComputedField };
+  derivedColumns?: Record<string, (row: Row) => SqlValue>;
+}
+
+/** SQLITE_MAX_VARIABLE_NUMBER is 32,766. A shorter statement compiles faster per row. */
+const MAX_PARAMETER_COUNT = 8_000;
+
+/** Returns a SQL expression for the current row of `table` as a JSON object. */
+export function buildRowExpression<Row>(table: Table<Row>): string {
+  const pairs = Object.entries<ComputedField>(table.fields).map(
+    ([field, { selectExpression }]) => `'${field}', ${selectExpression}`,
+  );
+  return `json_object(${pairs.join(', ')})`;
+}
+
+/** Lists the rows that meet the SQL `condition`, in insertion order. */
+export async function selectRows<Row>(
+  sql: SqlExecutor,
+  table: Table<Row>,
+  condition = 'true',
+  parameters: SqlValue[] = [],
+): Promise<Row[]> {
+  // One JSON value crosses the native boundary much faster than a row for each record.
+  const [result] = await sql.query<{ rowsJson: string | null }>(
+    `SELECT group_concat(row_json) AS rowsJson
+     FROM (SELECT ${buildRowExpression(table)} AS row_json FROM ${table.name}
+           WHERE ${condition} ORDER BY rowid)`,
+    parameters,
+  );
+  return JSON.parse(`[${result?.rowsJson ?? ''}]`) as Row[];
+}
+
+/** Lists the rows whose `column` is one of `values`. */
+export async function selectRowsIn<Row>(
+  sql: SqlExecutor,
+  table: Table<Row>,
+  column: string,
+  values: string[],
+): Promise<Row[]> {
+  if (values.length === 0) return [];
+  const condition = `${column} IN (SELECT value FROM json_each(?))`;
+  return selectRows(sql, table, condition, [JSON.stringify(values)]);
+}
+
+export async function findRow<Row>(
+  sql: SqlExecutor,
+  table: Table<Row>,
+  key: SqlValue,
+): Promise<Row | undefined> {
+  const [row] = await selectRows(sql, table, `${table.keyColumn} = ?`, [key]);
+  return row;
+}
+
+/** Lists the stored columns of `table`, each with an encoder that takes a whole row. */
+export function listColumns<Row>(table: Table<Row>): Omit<Column<Row>, 'selectExpression'>[] {
+  const fieldColumns = (Object.keys(table.fields) as (keyof Row)[]).flatMap((field) => {
+    const column: Column<Row[keyof Row]> | ComputedField = table.fields[field];
+    if (!('name' in column)) return [];
+    return { ...column, encodeValue: (row: Row) => column.encodeValue(row[field]) };
+  });
+  const derivedColumns = Object.entries(table.derivedColumns ?? {}).map(([name, encodeValue]) => ({
+    name,
+    encodeValue,
+  }));
+  return [...fieldColumns, ...derivedColumns];
+}
+
+/**
+ * Runs the statement that `buildStatement` makes around a VALUES clause of `tuples`, whose columns
+ * SQLite names `column1`, `column2` and so on. A statement is an asynchronous native call on a
+ * phone, so each takes many tuples.
+ */
+export async function queryWithTuples(
+  sql: SqlExecutor,
+  tuples: SqlValue[][],
+  buildStatement: (valuesClause: string) => string,
+): Promise<void> {
+  const [firstTuple] = tuples;
+  if (!firstTuple) return;
+  const placeholders = `(${firstTuple.map(() => '?').join()})`;
+  const batchSize = Math.floor(MAX_PARAMETER_COUNT / firstTuple.length);
+  for (let startIndex = 0; startIndex < tuples.length; startIndex += batchSize) {
+    const batch = tuples.slice(startIndex, startIndex + batchSize);
+    await sql.query(
+      buildStatement(`(VALUES ${batch.map(() => placeholders).join()})`),
+      batch.flat(),
+    );
+  }
+}
+
+/** Inserts `rows`, or replaces the stored rows that have their keys. */
+export function upsertRows<Row>(sql: SqlExecutor, table: Table<Row>, rows: Row[]): Promise<void> {
+  const columns = listColumns(table);
+  const names = columns.map(({ name }) => name);
+  const expressions = columns.map(
+    (column, index) => column.buildInsertExpression?.(`column${index + 1}`) ?? `column${index + 1}`,
+  );
+  const assignments = names
+    .filter((name) => name !== table.keyColumn)
+    .map((name) => `${name} = excluded.${name}`);
+  return queryWithTuples(
+    sql,
+    rows.map((row) => columns.map((column) => column.encodeValue(row))),
+    // `WHERE true` stops SQLite from parsing the ON of the upsert as part of a join.
+    (valuesClause) => `INSERT INTO ${table.name} (${names.join()})
+      SELECT ${expressions.join()} FROM ${valuesClause} WHERE true
+      ON CONFLICT (${table.keyColumn}) DO UPDATE SET ${assignments.join()}`,
+  );
+}
