@@ -1,12 +1,35 @@
 import type { PickedFile } from '@/services/importFiles';
 
+/** Adds `readText` to a file that has only bytes. */
+export function createPickedFile(file: Omit<PickedFile, 'readText'>): PickedFile {
+  return {
+    ...file,
+    async readText(offset, byteCount) {
+      const bytes = await file.readBytes(offset, byteCount);
+      try {
+        return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes);
+      } catch {
+        return null;
+      }
+    },
+  };
+}
+
+export function createMemoryFile(name: string, content: string | Uint8Array): PickedFile {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return createPickedFile({
+    name,
+    byteCount: bytes.length,
+    readBytes: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
+  });
+}
+
 export function createFakeImportFiles() {
   const fake = {
     /** Null means that the user cancels the picker. */
     nextFile: null as PickedFile | null,
     setNextFile(name: string, content: string | Uint8Array) {
-      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-      fake.nextFile = { name, byteCount: bytes.length, readBytes: async () => bytes };
+      fake.nextFile = createMemoryFile(name, content);
     },
     /** The names of the copies that the picker has made and `deleteAll` has not removed. */
     copiedFileNames: [] as string[],

@@ -7,6 +7,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { createFakeServices } from '../fakes';
 import type { SharedFile } from '../fakes/exportFiles';
+import { createPickedFile } from '../fakes/importFiles';
 
 const DATABASE_NAME = 'journal.db';
 
@@ -64,9 +65,10 @@ function pickBrowserFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(
-        file ? { name: file.name, byteCount: file.size, readBytes: () => file.bytes() } : null,
-      );
+      if (!file) return resolve(null);
+      const readBytes = (offset: number, byteCount: number) =>
+        file.slice(offset, offset + byteCount).bytes();
+      resolve(createPickedFile({ name: file.name, byteCount: file.size, readBytes }));
     };
     input.click();
   });

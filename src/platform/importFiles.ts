@@ -1,12 +1,40 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a thrown file error into a rejection. */
 import { applicationId } from 'expo-application';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { ImportFiles } from '@/services/importFiles';
 
 import { deleteIfExists } from './deleteIfExists';
+
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+function readByteRange(file: File, offset: number, byteCount: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Only the legacy API decodes a range natively. Expo's TextDecoder is JavaScript. */
+async function readTextRange(file: File, offset: number, byteCount: number) {
+  try {
+    const text = await readAsStringAsync(file.uri, { position: offset, length: byteCount });
+    // Android replaces invalid bytes, which changes the encoded length. Valid text can hold U+FFFD too.
+    const hasReplacedBytes =
+      text.includes(REPLACEMENT_CHARACTER) && new TextEncoder().encode(text).length !== byteCount;
+    return hasReplacedBytes ? null : text;
+  } catch (error) {
+    // iOS rejects invalid bytes.
+    if ((error as { code?: string }).code === 'ERR_FILE_NOT_READABLE') return null;
+    throw error;
+  }
+}
 
 export const importFiles: ImportFiles = {
   async pickFile() {
@@ -17,7 +45,12 @@ export const importFiles: ImportFiles = {
 
     // `asset.size` is absent when an Android provider does not report it.
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      byteCount: file.size,
+      readBytes: async (offset, byteCount) => readByteRange(file, offset, byteCount),
+      readText: (offset, byteCount) => readTextRange(file, offset, byteCount),
+    };
   },
 
   async deleteAll() {

@@ -38,12 +38,12 @@ test('reports the original name, and the size even when the provider omits it', 
   expect(await importFiles.pickFile()).toMatchObject({ name: 'journal.json', byteCount: 3 });
 });
 
-test('reads the bytes of the picked file', async () => {
+test('reads a range of the picked file', async () => {
   mockPickedFile();
 
   const pickedFile = await importFiles.pickFile();
 
-  expect(Array.from(await pickedFile.readBytes())).toEqual([97, 98, 99]);
+  expect(Array.from(await pickedFile.readBytes(1, 10))).toEqual([98, 99]);
 });
 
 test('rejects when the picker cannot copy the file', async () => {

@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
 
       const ambiguousText = daylioText.replace('2027-02-10', '10/02/2027');
       await chooseFile(phone, t('importing.chooseFile'), 'daylio.csv', ambiguousText);
-      await capture('2-refused');
+      await capture('2-error');
 
       await chooseAnother('daylio_export_2027_02_11.csv', daylioText);
       await page

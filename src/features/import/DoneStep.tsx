@@ -7,14 +7,16 @@ import type { MergeSummary } from '@/db/merge';
 import { useAppNavigation } from '@/hooks/navigation';
 
 import { Footnote } from './Footnote';
+import { SkippedAppearanceNote } from './SkippedAppearanceNote';
 import { SummaryCard } from './SummaryCard';
 
 interface DoneStepProps {
   summary: MergeSummary;
   hasRestoredPreferences: boolean;
+  hasSkippedAppearance: boolean;
 }
 
-export function DoneStep({ summary, hasRestoredPreferences }: DoneStepProps) {
+export function DoneStep({ summary, hasRestoredPreferences, hasSkippedAppearance }: DoneStepProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -35,6 +37,7 @@ export function DoneStep({ summary, hasRestoredPreferences }: DoneStepProps) {
       {hasRestoredPreferences && (
         <Footnote icon="options-outline" text={t('importing.done.preferences')} />
       )}
+      {hasSkippedAppearance && <SkippedAppearanceNote />}
     </ScreenScrollWithFooter>
   );
 }

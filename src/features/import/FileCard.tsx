@@ -7,22 +7,21 @@ import { AppText } from '@/components/text/AppText';
 import { DatePair } from '@/components/text/DatePair';
 import type { DayRange } from '@/domain/day';
 
-import { FORMAT_BADGES } from './formatBadges';
-import type { ImportContent } from './readImportFile';
+import type { ImportSource } from './sources/importSource';
 
 interface FileCardProps {
-  format: ImportContent['format'];
+  source: ImportSource;
   fileName: string;
   dayRange: DayRange | null;
 }
 
-export function FileCard({ format, fileName, dayRange }: FileCardProps) {
+export function FileCard({ source, fileName, dayRange }: FileCardProps) {
   const { t } = useTranslation();
   return (
     <Card className="gap-3 p-4">
       <FeatureRow
-        {...FORMAT_BADGES[format]}
-        title={t(`importing.formats.${format}`)}
+        {...source.badge}
+        title={t(`importing.sources.${source.id}.name`)}
         description={fileName}
       />
       {dayRange && (

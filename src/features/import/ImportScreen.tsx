@@ -2,16 +2,18 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/layout/Screen';
+import { ProgressView } from '@/components/status/ProgressView';
 
 import { DoneStep } from './DoneStep';
 import { PreviewStep } from './PreviewStep';
-import { ProgressStep } from './ProgressStep';
-import { RefusalStep } from './RefusalStep';
+import { ErrorStep } from './ErrorStep';
 import { StartStep } from './StartStep';
 import { useImportFlow } from './useImportFlow';
 
 function CurrentStep() {
-  const { state, chooseFile, changeChoices, confirmImport, cancelImport } = useImportFlow();
+  const { t } = useTranslation();
+  const { state, fraction, chooseFile, changeChoices, confirmImport, cancelImport } =
+    useImportFlow();
 
   // Leaving would roll the merge back without a word, so only Cancel stops it.
   usePreventRemove(state.step === 'merging', () => undefined);
@@ -21,9 +23,16 @@ function CurrentStep() {
       return <StartStep onChooseFile={chooseFile} />;
     case 'reading':
     case 'merging':
-      return <ProgressStep {...state} onCancel={cancelImport} />;
-    case 'refused':
-      return <RefusalStep refusal={state.refusal} onChooseFile={chooseFile} />;
+      return (
+        <ProgressView
+          title={t(`importing.${state.step}.title`)}
+          message={t(`importing.${state.step}.message`)}
+          fraction={fraction}
+          onCancel={cancelImport}
+        />
+      );
+    case 'error':
+      return <ErrorStep details={state.details} onChooseFile={chooseFile} />;
     case 'preview':
       return (
         <PreviewStep

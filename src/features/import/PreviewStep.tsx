@@ -5,12 +5,12 @@ import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFoot
 import { SettingsGroup, SwitchRow } from '@/components/layout/SettingsRow';
 import { EmptyState } from '@/components/status/EmptyState';
 import { AlertText } from '@/components/text/AlertText';
-import { TEXT_LIMITS } from '@/domain/records';
-import { useLocale } from '@/i18n/LocaleProvider';
 
 import { FileCard } from './FileCard';
 import { Footnote } from './Footnote';
 import type { ImportChoices } from './importContent';
+import { NoticeList } from './NoticeList';
+import { SkippedAppearanceNote } from './SkippedAppearanceNote';
 import { SummaryCard } from './SummaryCard';
 import { UnknownMoodList } from './UnknownMoodList';
 import type { PreviewState } from './useImportFlow';
@@ -19,23 +19,6 @@ interface PreviewStepProps extends PreviewState {
   onChangeChoices: (changes: Partial<ImportChoices>) => void;
   onConfirm: () => void;
   onChooseFile: () => void;
-}
-
-function DaylioFootnotes({ untaggedActivities }: { untaggedActivities: string[] }) {
-  const { t } = useTranslation();
-  const { formatList } = useLocale();
-  const activities = formatList(untaggedActivities);
-  return (
-    <>
-      {untaggedActivities.length > 0 && (
-        <Footnote
-          icon="pricetag-outline"
-          text={t('importing.untaggedActivities', { activities, limit: TEXT_LIMITS.tagName })}
-        />
-      )}
-      <Footnote icon="information-circle-outline" text={t('importing.daylioOmissions')} />
-    </>
-  );
 }
 
 function PreferencesSwitch({ preview, choices, onChangeChoices }: PreviewStepProps) {
@@ -51,14 +34,14 @@ function PreferencesSwitch({ preview, choices, onChangeChoices }: PreviewStepPro
           onChange={(restoresPreferences) => onChangeChoices({ restoresPreferences })}
         />
       </SettingsGroup>
-      {choices.restoresPreferences && preview.preferenceChanges.iconId && (
+      {choices.restoresPreferences && preview.preferencePlan.changes.iconId && (
         <Footnote icon="apps-outline" text={t('importing.preferences.iconChange')} />
       )}
     </>
   );
 }
 
-function NothingNew({ onChooseFile }: { onChooseFile: () => void }) {
+function NothingNew({ preview, onChooseFile }: PreviewStepProps) {
   const { t } = useTranslation();
   return (
     <ScreenScrollWithFooter
@@ -71,6 +54,7 @@ function NothingNew({ onChooseFile }: { onChooseFile: () => void }) {
         title={t('importing.nothingNew.title')}
         message={t('importing.nothingNew.message')}
       />
+      {preview.preferencePlan.skipsPremiumAppearance && <SkippedAppearanceNote />}
     </ScreenScrollWithFooter>
   );
 }
@@ -79,10 +63,10 @@ export function PreviewStep(props: PreviewStepProps) {
   const { t } = useTranslation();
   const { fileName, content, preview, choices, onChangeChoices } = props;
   const { summary, dayRange } = preview;
-  const hasPreferenceChanges = Object.keys(preview.preferenceChanges).length > 0;
+  const hasPreferenceChanges = Object.keys(preview.preferencePlan.changes).length > 0;
   if (!summary.hasChanges && !hasPreferenceChanges) return <NothingNew {...props} />;
 
-  const unknownMoods = content.format === 'daylio' ? content.unknownMoods : [];
+  const { source, unknownMoods, notices } = content;
   const unscoredCount = unknownMoods.length - choices.scoresByLabel.size;
   const canImport = unscoredCount === 0 && (summary.hasChanges || choices.restoresPreferences);
   const footer = (
@@ -98,7 +82,8 @@ export function PreviewStep(props: PreviewStepProps) {
 
   return (
     <ScreenScrollWithFooter footer={footer}>
-      <FileCard format={content.format} fileName={fileName} dayRange={dayRange} />
+      <FileCard source={source} fileName={fileName} dayRange={dayRange} />
+      <NoticeList notices={notices} severity="warning" />
       {unknownMoods.length > 0 && (
         <UnknownMoodList
           unknownMoods={unknownMoods}
@@ -108,7 +93,10 @@ export function PreviewStep(props: PreviewStepProps) {
       )}
       <SummaryCard summary={summary} />
       {hasPreferenceChanges && <PreferencesSwitch {...props} />}
-      {content.format === 'daylio' && <DaylioFootnotes {...content} />}
+      {choices.restoresPreferences && preview.preferencePlan.skipsPremiumAppearance && (
+        <SkippedAppearanceNote />
+      )}
+      <NoticeList notices={notices} severity="note" />
       <Button label={t('importing.chooseAnother')} variant="plain" onPress={props.onChooseFile} />
     </ScreenScrollWithFooter>
   );

@@ -8,7 +8,7 @@ import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFoot
 import { EmptyState } from '@/components/status/EmptyState';
 
 import { Footnote } from './Footnote';
-import { FORMAT_BADGES } from './formatBadges';
+import { IMPORT_SOURCES } from './sources';
 
 export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
   const { t } = useTranslation();
@@ -25,12 +25,12 @@ export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
       />
       <Card className="gap-4 p-4">
         <DividedList>
-          {(['maknun', 'daylio'] as const).map((format) => (
+          {IMPORT_SOURCES.map(({ id, badge }) => (
             <FeatureRow
-              key={format}
-              {...FORMAT_BADGES[format]}
-              title={t(`importing.formats.${format}`)}
-              description={t(`importing.start.${format}`)}
+              key={id}
+              {...badge}
+              title={t(`importing.sources.${id}.name`)}
+              description={t(`importing.sources.${id}.description`)}
             />
           ))}
         </DividedList>

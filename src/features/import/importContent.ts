@@ -1,48 +1,35 @@
-import { mergeRecords, planMerge, type MergeSummary } from '@/db/merge';
-import { getPremiumPurchase } from '@/db/purchases';
-import { getSettings, updateSettings } from '@/db/settings';
+import {
+  mergeRecords,
+  planMerge,
+  planPreferences,
+  type MergeSummary,
+  type PreferencePlan,
+} from '@/db/merge';
+import { updateSettings } from '@/db/settings';
 import type { Transaction } from '@/db/write';
 import type { DayRange } from '@/domain/day';
-import { preferencesSchema, type ExportedRecords, type Preferences } from '@/domain/exportFormat';
+import type { ExportedRecords } from '@/domain/exportFormat';
 import type { MoodScore } from '@/domain/records';
 import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { applyMoodScores } from './convertDaylioRows';
+import { applyMoodScores } from './applyMoodScores';
 import type { ImportContent } from './readImportFile';
 
 export interface ImportPreview {
   summary: MergeSummary;
   /** The days of the file's records, or null when it has none. */
   dayRange: DayRange | null;
-  /** The preferences that the file can restore and that differ from the current ones. */
-  preferenceChanges: Partial<Preferences>;
+  preferencePlan: PreferencePlan;
 }
 
 export interface ImportChoices {
   restoresPreferences: boolean;
-  /** Must hold every label of a Daylio file's `unknownMoods`. */
+  /** Must hold every label of the content's `unknownMoods`. */
   scoresByLabel: ReadonlyMap<string, MoodScore>;
 }
 
-const CONFLICT_RULES = { maknun: 'newerWins', daylio: 'keepStored' } as const;
-const PREFERENCE_NAMES = preferencesSchema.keyof().options;
-const PREMIUM_PREFERENCE_NAMES: (keyof Preferences)[] = ['themeId', 'iconId'];
-
-async function readPreferenceChanges(
-  sql: SqlExecutor,
-  content: ImportContent,
-): Promise<Partial<Preferences>> {
-  if (content.format !== 'maknun') return {};
-  const settings = await getSettings(sql);
-  const isPremium = (await getPremiumPurchase(sql)).state === 'owned';
-  const changedNames = PREFERENCE_NAMES.filter(
-    (name) =>
-      JSON.stringify(content.preferences[name]) !== JSON.stringify(settings[name]) &&
-      (isPremium || !PREMIUM_PREFERENCE_NAMES.includes(name)),
-  );
-  return Object.fromEntries(changedNames.map((name) => [name, content.preferences[name]]));
-}
+const NO_PREFERENCE_CHANGES: PreferencePlan = { changes: {}, skipsPremiumAppearance: false };
 
 function findDayRange({ entries, moodLogs, gratitudeNotes }: ExportedRecords): DayRange | null {
   const days = new Set([
@@ -59,9 +46,11 @@ export async function previewImport(
   sql: SqlExecutor,
   content: ImportContent,
 ): Promise<ImportPreview> {
-  const { summary } = await planMerge(sql, content.records, CONFLICT_RULES[content.format]);
-  const preferenceChanges = await readPreferenceChanges(sql, content);
-  return { summary, dayRange: findDayRange(content.records), preferenceChanges };
+  const { summary } = await planMerge(sql, content.records, content.source.conflictRule);
+  const preferencePlan = content.preferences
+    ? await planPreferences(sql, content.preferences)
+    : NO_PREFERENCE_CHANGES;
+  return { summary, dayRange: findDayRange(content.records), preferencePlan };
 }
 
 export async function importContent(
@@ -70,10 +59,10 @@ export async function importContent(
   { restoresPreferences, scoresByLabel }: ImportChoices,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  if (restoresPreferences) {
-    await updateSettings(transaction, await readPreferenceChanges(transaction, content));
+  if (restoresPreferences && content.preferences) {
+    const { changes } = await planPreferences(transaction, content.preferences);
+    await updateSettings(transaction, changes);
   }
-  const records =
-    content.format === 'daylio' ? applyMoodScores(content, scoresByLabel) : content.records;
-  return mergeRecords(transaction, records, CONFLICT_RULES[content.format], onProgress);
+  const records = applyMoodScores(content, scoresByLabel);
+  return mergeRecords(transaction, records, content.source.conflictRule, onProgress);
 }

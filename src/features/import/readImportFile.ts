@@ -1,72 +1,46 @@
-import type { ExportedRecords, Preferences } from '@/domain/exportFormat';
+import { BYTES_PER_MEGABYTE } from '@/domain/importLimits';
 import { isBlank } from '@/domain/text';
 import type { ProgressListener } from '@/lib/batches';
 import type { PickedFile } from '@/services/importFiles';
 
-import {
-  convertDaylioRows,
-  type ConversionServices,
-  type DaylioConversion,
-} from './convertDaylioRows';
-import { parseDaylioCsv } from './parseDaylioCsv';
-import { parseJsonExport } from './parseJsonExport';
-import { RefusalError } from './refusal';
+import { ImportFileError } from './importFileError';
+import { IMPORT_SOURCES } from './sources';
+import { readFileHead, type FileHead } from './sources/fileHead';
+import type { ImportSource, SourceContent, SourceServices } from './sources/importSource';
 
-export const MAX_FILE_MEGABYTES = 150;
-const BYTES_PER_MEGABYTE = 1_000_000;
-const CHUNK_BYTE_COUNT = 500_000;
+export interface ImportContent extends SourceContent {
+  source: ImportSource;
+}
 
-/** The content of a file that is valid as a whole. */
-export type ImportContent =
-  | { format: 'maknun'; records: ExportedRecords; preferences: Preferences }
-  | ({ format: 'daylio' } & DaylioConversion);
+const UNSUPPORTED_FILE_CAUSES = {
+  pdf: 'pdfFile',
+  image: 'imageFile',
+  zip: 'zipFile',
+  utf16: 'notUtf8',
+  binary: 'wrongFile',
+  text: 'wrongFile',
+} as const;
 
-/** Expo's TextDecoder is JavaScript, so one call for a large file would freeze the screen. */
-async function decodeText(bytes: Uint8Array, onProgress: ProgressListener): Promise<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-
-  /** Without `chunk` it flushes, which fails only when the file ends inside a character. */
-  function decodeChunk(chunk?: Uint8Array): string {
-    try {
-      return decoder.decode(chunk, { stream: chunk !== undefined });
-    } catch {
-      throw new RefusalError({ cause: chunk ? 'notUtf8' : 'truncated' });
-    }
-  }
-
-  let text = '';
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-    await onProgress(offset / bytes.length);
-    text += decodeChunk(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
-  }
-  return text + decodeChunk();
+function findSource(head: FileHead): ImportSource {
+  const source = IMPORT_SOURCES.find(({ matchesFile }) => matchesFile(head));
+  if (source) return source;
+  const isEmpty = head.type === 'text' && isBlank(head.text);
+  throw new ImportFileError({ cause: isEmpty ? 'empty' : UNSUPPORTED_FILE_CAUSES[head.type] });
 }
 
 /**
- * Recognizes the format by content, because providers rename files. Rejects with a `RefusalError`
- * for a file that cannot be imported.
+ * Recognizes the format by content, because providers rename files. Rejects with an
+ * `ImportFileError` for a file that cannot be imported.
  */
 export async function readImportFile(
   file: PickedFile,
-  services: ConversionServices,
+  services: SourceServices,
   onProgress?: ProgressListener,
 ): Promise<ImportContent> {
-  if (file.byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new RefusalError({ cause: 'tooLarge' });
+  const source = findSource(await readFileHead(file));
+  if (file.byteCount > source.maxByteCount) {
+    const maxMegabytes = source.maxByteCount / BYTES_PER_MEGABYTE;
+    throw new ImportFileError({ cause: 'tooLarge', maxMegabytes });
   }
-  const reportDecoding: ProgressListener = (fraction) => onProgress?.(fraction / 2);
-  const reportParsing: ProgressListener = (fraction) => onProgress?.((1 + fraction) / 2);
-  const text = await decodeText(await file.readBytes(), reportDecoding);
-  if (isBlank(text)) throw new RefusalError({ cause: 'empty' });
-
-  if (/^\s*\{/.test(text)) {
-    const journal = await parseJsonExport(text, reportParsing);
-    const { tags, moodLogs, entries, gratitudeNotes, settings } = journal;
-    const records = { tags, moodLogs, entries, gratitudeNotes };
-    return { format: 'maknun', records, preferences: settings };
-  }
-
-  const rows = parseDaylioCsv(text);
-  if (rows.length === 0) throw new RefusalError({ cause: 'empty' });
-  return { format: 'daylio', ...(await convertDaylioRows(rows, services, reportParsing)) };
+  return { source, ...(await source.readContent(file, services, onProgress)) };
 }

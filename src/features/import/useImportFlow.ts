@@ -1,12 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { showSaveErrorToast } from '@/components/overlays/toast';
 import type { MergeSummary } from '@/db/merge';
 import { useJournal } from '@/hooks/JournalContext';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import type { ProgressListener } from '@/lib/batches';
-import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
+import { useTaskProgress } from '@/hooks/useTaskProgress';
+import { CancelledError } from '@/lib/cancellableProgress';
 import { useServices } from '@/services/ServicesContext';
 
 import {
@@ -16,7 +16,7 @@ import {
   type ImportPreview,
 } from './importContent';
 import { readImportFile, type ImportContent } from './readImportFile';
-import { RefusalError, type Refusal } from './refusal';
+import { ImportFileError, type ImportErrorDetails } from './importFileError';
 
 export interface PreviewState {
   step: 'preview';
@@ -29,56 +29,52 @@ export interface PreviewState {
 
 export type ImportState =
   | { step: 'start' }
-  | { step: 'reading' | 'merging'; fraction: number }
-  | { step: 'refused'; refusal: Refusal }
+  | { step: 'reading' | 'merging' }
+  | { step: 'error'; details: ImportErrorDetails }
   | PreviewState
-  | { step: 'done'; summary: MergeSummary; hasRestoredPreferences: boolean };
+  | {
+      step: 'done';
+      summary: MergeSummary;
+      hasRestoredPreferences: boolean;
+      hasSkippedAppearance: boolean;
+    };
 
 const DEFAULT_CHOICES: ImportChoices = { restoresPreferences: true, scoresByLabel: new Map() };
 
-class ImportCancelledError extends Error {}
-
 export function useImportFlow() {
   const services = useServices();
-  const { haptics, importFiles, reminders } = services;
+  const { haptics, importFiles, reminders, reportError } = services;
   const { database } = useJournal();
   const write = useWrite();
   const [state, setState] = useState<ImportState>({ step: 'start' });
-  const controllerRef = useRef<AbortController>(null);
+  const { fraction, startTask, cancelTask } = useTaskProgress();
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  /** Returns a listener that shows progress, and rejects after `cancelImport`. */
-  function createProgressListener(step: 'reading' | 'merging'): ProgressListener {
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    return async (fraction) => {
-      setState({ step, fraction });
-      // Validation is synchronous, so only a timer lets the screen render between batches.
-      await yieldToEventLoop();
-      if (controller.signal.aborted) throw new ImportCancelledError();
-    };
+  function showError(details: ImportErrorDetails): void {
+    haptics.play('warning');
+    setState({ step: 'error', details });
   }
 
-  async function readPickedFile(): Promise<void> {
-    const file = await importFiles.pickFile();
-    if (!file) return;
-    const reportProgress = createProgressListener('reading');
-    await reportProgress(0);
-    const content = await readImportFile(file, services, reportProgress);
-    const preview = await database.read((sql) => previewImport(sql, content));
-    setState({ step: 'preview', fileName: file.name, content, preview, choices: DEFAULT_CHOICES });
+  async function showPreview(fileName: string, content: ImportContent): Promise<void> {
+    try {
+      const preview = await database.read((sql) => previewImport(sql, content));
+      setState({ step: 'preview', fileName, content, preview, choices: DEFAULT_CHOICES });
+    } catch (error) {
+      reportError(error, 'previewImport');
+      showError({ cause: 'journalUnreadable' });
+    }
   }
 
   const chooseFile = useSingleFlight(async () => {
     try {
-      await readPickedFile();
+      const file = await importFiles.pickFile();
+      if (!file) return;
+      setState({ step: 'reading' });
+      await showPreview(file.name, await readImportFile(file, services, startTask()));
     } catch (error) {
-      if (error instanceof ImportCancelledError) return setState({ step: 'start' });
-      haptics.play('warning');
-      const refusal: Refusal =
-        error instanceof RefusalError ? error.refusal : { cause: 'unreadable' };
-      setState({ step: 'refused', refusal });
+      if (error instanceof CancelledError) return setState({ step: 'start' });
+      if (error instanceof ImportFileError) return showError(error.details);
+      reportError(error, 'readImportFile');
+      showError({ cause: 'unreadable' });
     } finally {
       // The picker's copy is not encrypted. The next launch deletes it if this fails.
       await importFiles.deleteAll();
@@ -87,8 +83,9 @@ export function useImportFlow() {
 
   const confirmImport = useSingleFlight(async (previewState: PreviewState) => {
     const { content, preview, choices } = previewState;
-    const restoredPreferences = choices.restoresPreferences ? preview.preferenceChanges : {};
-    const reportProgress = createProgressListener('merging');
+    const restoredPreferences = choices.restoresPreferences ? preview.preferencePlan.changes : {};
+    const reportProgress = startTask();
+    setState({ step: 'merging' });
     try {
       await reportProgress(0);
       const summary = await write((transaction) =>
@@ -96,9 +93,14 @@ export function useImportFlow() {
       );
       haptics.play('success');
       const hasRestoredPreferences = Object.keys(restoredPreferences).length > 0;
-      setState({ step: 'done', summary, hasRestoredPreferences });
+      const hasSkippedAppearance =
+        choices.restoresPreferences && preview.preferencePlan.skipsPremiumAppearance;
+      setState({ step: 'done', summary, hasRestoredPreferences, hasSkippedAppearance });
     } catch (error) {
-      if (!(error instanceof ImportCancelledError)) showSaveErrorToast(error);
+      if (!(error instanceof CancelledError)) {
+        reportError(error, 'importContent');
+        showSaveErrorToast(error);
+      }
       return setState(previewState);
     }
     // A new phone has not asked yet, and would drop the restored reminder.
@@ -113,6 +115,5 @@ export function useImportFlow() {
     );
   }
 
-  const cancelImport = () => controllerRef.current?.abort();
-  return { state, chooseFile, changeChoices, confirmImport, cancelImport };
+  return { state, fraction, chooseFile, changeChoices, confirmImport, cancelImport: cancelTask };
 }

@@ -1,4 +1,4 @@
-import { importRefusals } from './importRefusals';
+import { importErrors } from './importErrors';
 
 export const importing = {
   ar: {
@@ -6,12 +6,19 @@ export const importing = {
     chooseFile: 'اختيار ملف',
     chooseAnother: 'اختيار ملف آخر',
     confirm: 'استيراد',
-    formats: { maknun: 'نسخة من مكنون', daylio: 'سجلّ من Daylio' },
+    sources: {
+      maknunJson: {
+        name: 'نسخة من مكنون',
+        description: 'ملف JSON من شاشة التصدير، بكل ما فيه من تدوينات ومزاج وامتنان ووسوم.',
+      },
+      daylioCsv: {
+        name: 'سجلّ من Daylio',
+        description: 'ملف CSV من خيار التصدير في Daylio. تصبح الأنشطة وسومًا.',
+      },
+    },
     start: {
       title: 'ذكرياتك تنتقل معك',
       message: 'يُضاف ما في الملف إلى يومياتك الحالية، بعد مراجعتك له.',
-      maknun: 'ملف JSON من شاشة التصدير، بكل ما فيه من تدوينات ومزاج وامتنان ووسوم.',
-      daylio: 'ملف CSV من خيار التصدير في Daylio. تصبح الأنشطة وسومًا.',
       privacy: 'يُقرأ الملف على جهازك ولا يغادره. استيراده مرتين لا يكرّر شيئًا.',
     },
     reading: { title: 'جارٍ فحص الملف', message: 'لن يُضاف شيء قبل موافقتك.' },
@@ -38,19 +45,27 @@ export const importing = {
       useCount_few: '{{count}} مرات',
       useCount_many: '{{count}} مرة',
       useCount_other: '{{count}} مرة',
-      remaining_zero: 'لم يبقَ مزاج بلا وجه',
-      remaining_one: 'بقي مزاج واحد بلا وجه',
-      remaining_two: 'بقي مزاجان بلا وجه',
-      remaining_few: 'بقيت {{count}} أمزجة بلا وجه',
-      remaining_many: 'بقي {{count}} مزاجًا بلا وجه',
-      remaining_other: 'بقي {{count}} مزاج بلا وجه',
+      remaining_zero: 'حُدّدت كل الحالات',
+      remaining_one: 'بقيت حالة واحدة دون تحديد',
+      remaining_two: 'بقيت حالتان دون تحديد',
+      remaining_few: 'بقيت {{count}} حالات دون تحديد',
+      remaining_many: 'بقيت {{count}} حالة دون تحديد',
+      remaining_other: 'بقيت {{count}} حالة دون تحديد',
+      others: 'بقية الحالات ({{number}})',
+      showMore: 'عرض حالات أخرى',
     },
-    untaggedActivities:
-      'لا يزيد اسم الوسم على {{limit}} حرفًا، فتُحفظ هذه الأنشطة في نص الملاحظة: {{activities}}',
-    daylioOmissions: 'لا يشمل الاستيراد من Daylio المقاييس والصور والتسجيلات الصوتية.',
+    notices: {
+      unterminatedRow:
+        'قد يكون الملف مقطوعًا عند صفه الأخير، الصف {{rowNumber}}. يُرجى التأكد من اكتماله قبل الاستيراد:',
+      untaggedActivities: 'لا يزيد اسم الوسم على {{limit}} حرفًا، فتُحفظ هذه الأنشطة في نص الملاحظة:',
+      daylioOmissions: 'لا يشمل الاستيراد من Daylio المقاييس والصور والتسجيلات الصوتية.',
+    },
+    moreQuotations: 'و{{number}} غيرها',
     preferences: {
       label: 'استعادة التفضيلات',
       description: 'اللغة والتقويم والتذكير، دون القفل.',
+      needsPremium:
+        'لا تُستعاد السمة والأيقونة دون بريميوم. يمكن استعادة الشراء من الإعدادات، ثم استيراد الملف من جديد.',
       iconChange: 'ستتغير أيقونة التطبيق عند فتحه في المرة القادمة، وقد يُغلق حينها.',
     },
     nothingNew: { title: 'لا جديد في هذا الملف', message: 'كل ما فيه موجود لديك من قبل.' },
@@ -60,19 +75,26 @@ export const importing = {
       preferences: 'استُعيدت تفضيلاتك أيضًا.',
       openJournal: 'فتح اليوميات',
     },
-    ...importRefusals.ar,
+    ...importErrors.ar,
   },
   en: {
     title: 'Import',
     chooseFile: 'Choose a file',
     chooseAnother: 'Choose another file',
     confirm: 'Import',
-    formats: { maknun: 'Maknun backup', daylio: 'Daylio history' },
+    sources: {
+      maknunJson: {
+        name: 'Maknun backup',
+        description: 'The JSON file from Export, with all your entries, moods, gratitude and tags.',
+      },
+      daylioCsv: {
+        name: 'Daylio history',
+        description: 'The CSV file from Daylio’s export. Activities become tags.',
+      },
+    },
     start: {
       title: 'Bring your history',
       message: 'You review what a file holds before it joins your journal.',
-      maknun: 'The JSON file from Export, with all your entries, moods, gratitude and tags.',
-      daylio: 'The CSV file from Daylio’s export. Activities become tags.',
       privacy:
         'The file is read on this phone and never leaves it. Importing it twice adds nothing.',
     },
@@ -98,13 +120,22 @@ export const importing = {
       useCount_other: 'Used {{count}} times',
       remaining_one: '{{count}} mood still needs a face',
       remaining_other: '{{count}} moods still need a face',
+      others: 'All other moods ({{number}})',
+      showMore: 'Show more moods',
     },
-    untaggedActivities:
-      'A tag has at most {{limit}} characters, so these activities are kept in the note instead: {{activities}}',
-    daylioOmissions: 'Daylio’s scales, photos and voice memos aren’t imported.',
+    notices: {
+      unterminatedRow:
+        'The file may be cut off in its last row, row {{rowNumber}}. Check that it’s complete before you import:',
+      untaggedActivities:
+        'A tag has at most {{limit}} characters, so these activities are kept in the note instead:',
+      daylioOmissions: 'Daylio’s scales, photos and voice memos aren’t imported.',
+    },
+    moreQuotations: 'And {{number}} more',
     preferences: {
       label: 'Restore preferences',
       description: 'Such as language, calendar and reminder. Your lock stays as it is.',
+      needsPremium:
+        'This file’s theme and icon aren’t restored without Premium. Restore your purchase in Settings, then import the file again.',
       iconChange: 'The icon changes the next time you open the app, which may close it once.',
     },
     nothingNew: { title: 'Nothing new here', message: 'You already have everything in this file.' },
@@ -114,6 +145,6 @@ export const importing = {
       preferences: 'Your preferences were restored too.',
       openJournal: 'Open journal',
     },
-    ...importRefusals.en,
+    ...importErrors.en,
   },
 };

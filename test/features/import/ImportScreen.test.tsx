@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getSettings } from '@/db/settings';
 
-import { buildDaylioCsv, readFixture } from './files';
+import { buildDaylioCsv, createFile, DAYLIO_HEADER, readFixture } from './files';
 import {
   enterPasscode,
   flushPendingWork,
@@ -14,6 +14,7 @@ import {
 } from '../../support/app';
 import { readDatabase, withDatabase, type Device } from '../../support/device';
 import { readExportedRecords } from '../../support/exportedRecords';
+import { takeReportedOperations } from '../../support/reportedErrors';
 
 const exportText = readFixture('export-v1.json').replace('"ar"', '"en"');
 
@@ -29,6 +30,11 @@ async function previewFile(text: string): Promise<Device> {
   device.importFiles.setNextFile('history', text);
   await press('Choose a file');
   return device;
+}
+
+async function chooseFace(moodLabel: string, faceName: string): Promise<void> {
+  fireEvent.press(within(screen.getByLabelText(moodLabel)).getByRole('radio', { name: faceName }));
+  await flushPendingWork();
 }
 
 async function countMoodLogs(device: Device): Promise<number> {
@@ -146,6 +152,12 @@ describe('after an import', () => {
   });
 });
 
+test('the preview says that the theme and icon need Premium', async () => {
+  await previewFile(exportText);
+
+  expect(screen.getByText(/theme and icon aren’t restored without Premium/)).toBeOnTheScreen();
+});
+
 test('the preferences stay when their switch is off', async () => {
   const device = await previewFile(exportText);
 
@@ -159,7 +171,7 @@ test('Import waits for a face for each unknown mood', async () => {
   const device = await previewFile(buildDaylioCsv({ mood: 'calm' }));
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
 
-  fireEvent.press(within(screen.getByLabelText('calm')).getByRole('radio', { name: 'Great' }));
+  await chooseFace('calm', 'Great');
   await press('Import');
 
   expect((await readDatabase(device, readExportedRecords)).moodLogs).toMatchObject([{ score: 5 }]);
@@ -168,13 +180,50 @@ test('Import waits for a face for each unknown mood', async () => {
 test('the preview names an activity that cannot be a tag', async () => {
   await previewFile(buildDaylioCsv({ activities: 'a long walk beside the old harbour wall' }));
 
-  expect(screen.getByText(/kept in the note instead: a long walk/)).toBeOnTheScreen();
+  expect(screen.getByText(/kept in the note instead/)).toBeOnTheScreen();
+  expect(screen.getByText('a long walk beside the old harbour wall')).toBeOnTheScreen();
+});
+
+test('the preview shows a last row that may be cut', async () => {
+  await previewFile(`${DAYLIO_HEADER}\n2024-03-31,,,20:05,good,,,We walked to th`);
+
+  expect(screen.getByText(/may be cut off in its last row, row 2/)).toBeOnTheScreen();
+  expect(screen.getByText('2024-03-31,,,20:05,good,,,We walked to th')).toBeOnTheScreen();
+});
+
+describe('with 1,000 unknown moods', () => {
+  const text = buildDaylioCsv(
+    ...Array.from({ length: 1_000 }, (_, index) => ({ mood: `mood ${index}` })),
+  );
+
+  test('the preview lists one page, and a row for the others', async () => {
+    await previewFile(text);
+
+    expect(screen.getAllByText('Used once')).toHaveLength(20);
+    expect(screen.getByText('All other moods (980)')).toBeOnTheScreen();
+  });
+
+  test('Show more lists the next page', async () => {
+    await previewFile(text);
+
+    await press('Show more moods');
+
+    expect(screen.getAllByText('Used once')).toHaveLength(40);
+  });
+
+  test('one face scores all the others', async () => {
+    await previewFile(text);
+
+    await chooseFace('All other moods (980)', 'Great');
+
+    expect(screen.getByText('20 moods still need a face')).toBeOnTheScreen();
+  });
 });
 
 test.each([
   ['row', buildDaylioCsv({}, { full_date: '2023-02-29' }), /The date in row 3 is impossible/],
   ['record', exportText.replace('"score": 2', '"score": 9'), /The score field of mood log 2 /],
-])('a refusal names the cause and the %s', async (_, text, expectedMessage) => {
+])('an import error names the cause and the %s', async (_, text, expectedMessage) => {
   await previewFile(text);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -183,11 +232,12 @@ test.each([
 test('a file that cannot be read gets a message', async () => {
   const device = await openImportScreen();
   const readBytes = () => Promise.reject(new Error('The provider is offline.'));
-  device.importFiles.nextFile = { name: 'history', byteCount: 10, readBytes };
+  device.importFiles.nextFile = { ...createFile(exportText), readBytes };
 
   await press('Choose a file');
 
   expect(screen.getByText('This file didn’t open')).toBeOnTheScreen();
+  expect(takeReportedOperations()).toEqual(['readImportFile']);
 });
 
 test('Cancel returns to the preview and stores nothing', async () => {
@@ -214,5 +264,6 @@ test('a write that fails in the last batch shows the error and stores nothing', 
   await press('Import');
 
   expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
+  expect(takeReportedOperations()).toEqual(['importContent']);
   expect(await countMoodLogs(device)).toBe(0);
 });

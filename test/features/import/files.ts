@@ -4,6 +4,7 @@ import path from 'node:path';
 import { importContent, type ImportChoices } from '@/features/import/importContent';
 import { readImportFile } from '@/features/import/readImportFile';
 
+import { createMemoryFile } from '../../../dev/fakes/importFiles';
 import type { openTestDatabase } from '../../support/testDatabase';
 
 export type TestDatabase = Awaited<ReturnType<typeof openTestDatabase>>;
@@ -31,8 +32,7 @@ export function buildDaylioCsv(...rows: Record<string, string>[]): string {
 }
 
 export function createFile(content: string | Uint8Array) {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { name: 'file', byteCount: bytes.length, readBytes: async () => bytes };
+  return createMemoryFile('file', content);
 }
 
 export async function importText(

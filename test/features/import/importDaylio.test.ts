@@ -2,7 +2,7 @@ import { softDeleteRecord } from '@/db/deletion';
 import { createTag } from '@/db/tags';
 import { readImportFile } from '@/features/import/readImportFile';
 
-import { buildDaylioCsv, createFile, importText, type TestDatabase } from './files';
+import { buildDaylioCsv, createFile, DAYLIO_HEADER, importText, type TestDatabase } from './files';
 import { readExportedRecords } from '../../support/exportedRecords';
 import { openTestDatabase } from '../../support/testDatabase';
 
@@ -131,4 +131,43 @@ test('a row has the same id in every release', async () => {
   const { moodLogs } = await importRows({ activities: 'work', note: 'Hello' });
 
   expect(moodLogs[0]?.id).toBe('681c1c4a-8b49-8728-829d-34677f6310ff');
+});
+
+test('a row with an entity in its title and </br> in its note has the id of version 1.0.0', async () => {
+  const { moodLogs } = await importRows({ note_title: 'Tea &amp; rain', note: 'one</br>two' });
+
+  expect(moodLogs[0]?.id).toBe('a84a452e-27eb-84b9-83d1-e08ef7f2a695');
+});
+
+describe('at 19:40 on 12 February 2027 in Riyadh', () => {
+  beforeEach(() => {
+    journal.clock.setTimeZone('Asia/Riyadh');
+    journal.clock.setDateTime('2027-02-12T19:40:00+03:00');
+  });
+
+  test.each(['2027-02-13', '2062-02-12', '5025-02-12'])(
+    'a row at 20:05 on %s is rejected',
+    async (day) => {
+      await expect(importRows({}, { full_date: day })).rejects.toMatchObject({
+        details: { cause: 'futureDate', rowNumber: 3 },
+      });
+    },
+  );
+
+  test('a row from a time zone that has reached tomorrow is imported', async () => {
+    const { moodLogs } = await importRows({ full_date: '2027-02-13', time: '01:00' });
+
+    expect(moodLogs).toMatchObject([{ day: '2027-02-13' }]);
+  });
+});
+
+test.each([
+  ['a line break', '2024-03-31,,,20:05,good,,,Tea\n'],
+  ['a closing quote', '2024-03-31,,,20:05,good,,,"Tea"'],
+])('a file that ends in %s gets no warning', async (_, row) => {
+  const file = createFile(`${DAYLIO_HEADER}\n${row}`);
+
+  const { notices } = await readImportFile(file, journal.services);
+
+  expect(notices.filter((notice) => notice.severity === 'warning')).toEqual([]);
 });

@@ -25,8 +25,8 @@ function editRecord(collection: string, index: number, changes: object): string 
   return editFixture({ [collection]: records.with(index, { ...records[index], ...changes }) });
 }
 
-function readRefusal(content: string | Uint8Array) {
-  return readImportFile(createFile(content), journal.services).catch((error) => error.refusal);
+function readErrorDetails(content: string | Uint8Array) {
+  return readImportFile(createFile(content), journal.services).catch((error) => error.details);
 }
 
 test('every record of the version 1 fixture is restored exactly', async () => {
@@ -45,7 +45,7 @@ test('a file with a BOM and CRLF is read', async () => {
 
 test('Arabic text survives the chunk boundary of a large file', async () => {
   const body = 'ض🌙'.repeat(25_000);
-  const entries = Array.from({ length: 4 }, (_, index) => ({
+  const entries = Array.from({ length: 9 }, (_, index) => ({
     ...fixture.entries[1],
     id: `entry-${index}`,
     body,
@@ -108,7 +108,7 @@ describe('settings', () => {
   });
 });
 
-describe('a refusal', () => {
+describe('an import error', () => {
   const fixtureBytes = new TextEncoder().encode(fixtureText);
 
   test.each([
@@ -118,24 +118,38 @@ describe('a refusal', () => {
     ['a JSON array', '[1, 2]', 'wrongFile'],
     ['a cut between characters', fixtureText.slice(0, 900), 'truncated'],
     ['a cut inside a letter', fixtureBytes.slice(0, fixtureBytes.indexOf(0xd8) + 1), 'truncated'],
-    ['Windows-1256 text', Uint8Array.of(0xe3, 0xd1, 0xcd, 0xc8, 0xc7), 'notUtf8'],
+    [
+      'Windows-1256 text',
+      Buffer.from(`${DAYLIO_HEADER}\n\xe3\xd1\xcd\xc8\xc7\n`, 'latin1'),
+      'notUtf8',
+    ],
+    ['a PDF', Buffer.from('%PDF-1.7\n%\xe2\xe3 /Title (activities)', 'latin1'), 'pdfFile'],
+    ['a JPEG', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 0x10), 'imageFile'],
+    ['a PNG', Buffer.from('\x89PNG\r\n\x1a\n\0\0', 'latin1'), 'imageFile'],
+    ['a HEIC photo', '\0\0\0\x18ftypheic', 'imageFile'],
+    ['a zip', 'PK\x03\x04\x14\0activities.csv', 'zipFile'],
+    ['a database', 'SQLite format 3\0 activities', 'wrongFile'],
     ['UTF-16 text', Uint8Array.of(0xff, 0xfe, 0x7b, 0x00), 'notUtf8'],
     ['a newer version', '{"format":"maknun-journal","formatVersion":99}', 'newerVersion'],
   ])('names the cause for %s', async (_, content, cause) => {
-    expect(await readRefusal(content)).toEqual({ cause });
+    expect(await readErrorDetails(content)).toEqual({ cause });
   });
 
-  test('comes before reading for a file over 150 MB', async () => {
-    const file = { name: 'file', byteCount: 150_000_001, readBytes: jest.fn() };
+  test.each([
+    ['JSON', fixtureText, 105],
+    ['CSV', DAYLIO_HEADER, 40],
+  ])('comes before decoding for %s over its size limit', async (_, text, maxMegabytes) => {
+    const byteCount = maxMegabytes * 1_000_000 + 1;
+    const file = { ...createFile(text), byteCount, readText: jest.fn() };
 
     await expect(readImportFile(file, journal.services)).rejects.toMatchObject({
-      refusal: { cause: 'tooLarge' },
+      details: { cause: 'tooLarge', maxMegabytes },
     });
-    expect(file.readBytes).not.toHaveBeenCalled();
+    expect(file.readText).not.toHaveBeenCalled();
   });
 
   test('names a missing collection', async () => {
-    expect(await readRefusal(editFixture({ entries: undefined }))).toEqual({
+    expect(await readErrorDetails(editFixture({ entries: undefined }))).toEqual({
       cause: 'invalidField',
       field: 'entries',
     });
@@ -156,20 +170,20 @@ describe('a refusal', () => {
   ])('names the record for bad %s.%s (case %#)', async (collection, field, value, cause) => {
     const text = editRecord(collection, 1, { [field]: value });
 
-    expect(await readRefusal(text)).toEqual({ cause, collection, recordNumber: 2, field });
+    expect(await readErrorDetails(text)).toEqual({ cause, collection, recordNumber: 2, field });
   });
 
   test('names a gratitude note with three blank items', async () => {
     const text = editRecord('gratitudeNotes', 0, { items: ['', ' ', ''] });
 
-    expect(await readRefusal(text)).toMatchObject({ cause: 'invalidValue', field: 'items' });
+    expect(await readErrorDetails(text)).toMatchObject({ cause: 'invalidValue', field: 'items' });
   });
 
   test('numbers a record from the start of its collection, in any batch', async () => {
     const validLogs = Array.from({ length: 2_500 }, () => buildMoodLog());
 
-    const refusal = await readRefusal(editFixture({ moodLogs: [...validLogs, null] }));
+    const details = await readErrorDetails(editFixture({ moodLogs: [...validLogs, null] }));
 
-    expect(refusal).toMatchObject({ collection: 'moodLogs', recordNumber: 2_501 });
+    expect(details).toMatchObject({ collection: 'moodLogs', recordNumber: 2_501 });
   });
 });

@@ -1,5 +1,5 @@
-import { parseDaylioCsv } from '@/features/import/parseDaylioCsv';
-import { RefusalError, type Refusal } from '@/features/import/refusal';
+import { parseDaylioCsv } from '@/features/import/sources/daylioCsv/parseDaylioCsv';
+import { ImportFileError, type ImportErrorDetails } from '@/features/import/importFileError';
 
 import { buildDaylioCsv, DAYLIO_HEADER, readFixture } from './files';
 
@@ -98,6 +98,9 @@ test.each([
 
 test.each([
   ['one<br>two<BR/><br>three', 'one\ntwo\n\nthree'],
+  ['one</br>two<br></br>three', 'one\ntwo\nthree'],
+  ['<ol><li>wake<li>walk', '• wake\n• walk'],
+  ['Plan\n2024-04-01, dentist', 'Plan\n2024-04-01, dentist'],
   ['<b>bold</b> and <i>slanted</i>', 'bold and slanted'],
   ['Buy:<ul><li>tea</li><li>rice</li></ul>Done', 'Buy:\n• tea\n• rice\nDone'],
   ['<ol><li>wake</li><li>walk</li></ol>', '1. wake\n2. walk'],
@@ -107,10 +110,14 @@ test.each([
   expect(parseRow({ note })?.note).toBe(expectedNote);
 });
 
-describe('a refusal', () => {
+test('decodes the entities of a title', () => {
+  expect(parseRow({ note_title: 'Tea &amp; rain <3' })?.title).toBe('Tea & rain <3');
+});
+
+describe('an import error', () => {
   const withSecondRow = (cells: Record<string, string>) => buildDaylioCsv({}, cells);
 
-  test.each<[string, string, Refusal]>([
+  test.each<[string, string, ImportErrorDetails]>([
     ['another table', 'name,price\ntea,3\n', { cause: 'wrongFile' }],
     ['a 2018 export', 'year,date,weekday,time,mood,activities,note\n', { cause: 'oldDaylio' }],
     ['no time', 'full_date,mood,activities,note\n', { cause: 'missingColumn', field: 'time' }],
@@ -118,9 +125,38 @@ describe('a refusal', () => {
     [
       'a cut in a quoted cell',
       buildDaylioCsv({ note: 'Hello' }).slice(0, -3),
-      { cause: 'truncated' },
+      { cause: 'truncatedRow', rowNumber: 2 },
     ],
-    ['a cut between cells', `${DAYLIO_HEADER}\n2024-03-31,,,20:05,go`, { cause: 'truncated' }],
+    [
+      'a cut between cells',
+      `${DAYLIO_HEADER}\n2024-03-31,,,20:05,go`,
+      { cause: 'truncatedRow', rowNumber: 2 },
+    ],
+    [
+      'a note in the place of the title',
+      `${DAYLIO_HEADER}\n2026-01-01,x,x,20:00,good,"","my note"\n`,
+      { cause: 'missingCell', rowNumber: 2 },
+    ],
+    [
+      'activities in the place of the mood',
+      `${DAYLIO_HEADER}\n2026-01-01,x,x,20:00,"work | gym","",""\n`,
+      { cause: 'missingCell', rowNumber: 2 },
+    ],
+    [
+      'two missing cells in a file that writes its empty cells',
+      `${buildDaylioCsv({})}2026-01-01,x,x,20:00,good,"my note"\n`,
+      { cause: 'missingCell', rowNumber: 3 },
+    ],
+    [
+      'two stray quotes',
+      `${DAYLIO_HEADER}\n2024-03-31,,,20:05,good,,,"tea\n2024-03-30,,,9:00 am,bad,,,rice"\n`,
+      { cause: 'strayQuote', rowNumber: 2 },
+    ],
+    [
+      'more rows than the limit',
+      `${DAYLIO_HEADER}\n${'2024-03-31,,,20:05,good,,,\n'.repeat(120_001)}`,
+      { cause: 'tooManyRows', maxRowCount: 120_000 },
+    ],
     [
       'an unquoted comma',
       `${DAYLIO_HEADER}\n2024-03-31,,,20:05,good,,,tea, rice\n`,
@@ -131,8 +167,8 @@ describe('a refusal', () => {
       `${DAYLIO_HEADER}\n2024-03-31,,,20:05,good,,,"a "b" c"\n`,
       { cause: 'malformedRow', rowNumber: 2 },
     ],
-  ])('names the cause for %s', (_, text, refusal) => {
-    expect(() => parseDaylioCsv(text)).toThrow(new RefusalError(refusal));
+  ])('names the cause for %s', (_, text, details) => {
+    expect(() => parseDaylioCsv(text)).toThrow(new ImportFileError(details));
   });
 
   test.each([
@@ -147,21 +183,22 @@ describe('a refusal', () => {
     ['time', '8:05 evening', 'invalidTime'],
     ['time', '', 'invalidTime'],
     ['mood', ' ', 'missingMood'],
+    ['mood', 'a'.repeat(201), 'moodTooLong'],
   ] as const)('names the row whose %s is "%s" with %s', (column, value, cause) => {
     expect(() => parseDaylioCsv(withSecondRow({ [column]: value }))).toThrow(
-      new RefusalError({ cause, rowNumber: 3 }),
+      new ImportFileError({ cause, rowNumber: 3 }),
     );
   });
 
   test('names the row whose note exceeds the limit of an entry', () => {
     expect(() => parseDaylioCsv(withSecondRow({ note: 'a'.repeat(50_001) }))).toThrow(
-      new RefusalError({ cause: 'noteTooLong', rowNumber: 3 }),
+      new ImportFileError({ cause: 'noteTooLong', rowNumber: 3 }),
     );
   });
 
   test('counts title rows and empty rows, as a spreadsheet does', () => {
     expect(() => parseDaylioCsv(`Title\n\n${buildDaylioCsv({ mood: '' })}`)).toThrow(
-      new RefusalError({ cause: 'missingMood', rowNumber: 4 }),
+      new ImportFileError({ cause: 'missingMood', rowNumber: 4 }),
     );
   });
 });

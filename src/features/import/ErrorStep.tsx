@@ -9,35 +9,31 @@ import { AppText } from '@/components/text/AppText';
 import { TEXT_LIMITS } from '@/domain/records';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { MAX_FILE_MEGABYTES } from './readImportFile';
-import type { Refusal } from './refusal';
+import type { ImportErrorDetails } from './importFileError';
 
-function describeRefusal(refusal: Refusal, t: TFunction) {
+function describeError(details: ImportErrorDetails, t: TFunction) {
   const values = {
-    field: '',
-    rowNumber: 0,
-    ...refusal,
+    ...details,
     record:
-      'collection' in refusal
-        ? t(`importing.recordNames.${refusal.collection}`, { number: refusal.recordNumber })
+      'collection' in details
+        ? t(`importing.recordNames.${details.collection}`, { number: details.recordNumber })
         : '',
-    maxMegabytes: MAX_FILE_MEGABYTES,
     maxCharacterCount: TEXT_LIMITS.entryBody,
   };
   return {
-    title: t(`importing.refusals.${refusal.cause}.title`),
-    message: t(`importing.refusals.${refusal.cause}.message`, values),
+    title: t(`importing.errors.${details.cause}.title`),
+    message: t(`importing.errors.${details.cause}.message`, { replace: values }),
   };
 }
 
-interface RefusalStepProps {
-  refusal: Refusal;
+interface ErrorStepProps {
+  details: ImportErrorDetails;
   onChooseFile: () => void;
 }
 
-export function RefusalStep({ refusal, onChooseFile }: RefusalStepProps) {
+export function ErrorStep({ details, onChooseFile }: ErrorStepProps) {
   const { t } = useTranslation();
-  const description = describeRefusal(refusal, t);
+  const description = describeError(details, t);
   useAnnouncement(description.message);
   return (
     <ScreenScrollWithFooter

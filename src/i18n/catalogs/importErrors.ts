@@ -1,5 +1,5 @@
-/** Part of the `importing` catalog: one title and message for each cause of a refusal. */
-export const importRefusals = {
+/** Part of the `importing` catalog: one title and message for each cause of `ImportErrorDetails`. */
+export const importErrors = {
   ar: {
     recordNames: {
       entries: 'التدوينة رقم {{number}}',
@@ -7,11 +7,11 @@ export const importRefusals = {
       gratitudeNotes: 'يوم الامتنان رقم {{number}}',
       tags: 'الوسم رقم {{number}}',
     },
-    refusals: {
+    errors: {
       tooLarge: {
         title: 'الملف كبير جدًا',
         message:
-          'أكبر حجم يمكن استيراده {{maxMegabytes}} ميغابايت. يُرجى التأكد من أنه الملف المقصود.',
+          'أكبر حجم لهذا النوع من الملفات {{maxMegabytes}} ميغابايت. يُرجى التأكد من أنه الملف المقصود.',
       },
       unreadable: {
         title: 'تعذّر فتح الملف',
@@ -27,6 +27,29 @@ export const importRefusals = {
         title: 'ملف غير معروف',
         message:
           'يلزم ملف JSON من مكنون أو CSV من Daylio. أما ما يصدّره مكنون بصيغة CSV أو PDF فللقراءة فقط.',
+      },
+      pdfFile: {
+        title: 'هذا ملف PDF، وهو للقراءة فقط',
+        message: 'ليس نسخة من مكنون ولا سجلًّا من Daylio. يلزم ملف JSON من مكنون أو CSV من Daylio.',
+      },
+      imageFile: {
+        title: 'هذه صورة، وليست ملف يوميات',
+        message: 'يلزم ملف JSON من مكنون أو CSV من Daylio.',
+      },
+      zipFile: {
+        title: 'هذا ملف مضغوط',
+        message:
+          'ليس ملف JSON من مكنون ولا CSV من Daylio. إن كان أحدهما بداخله فيلزم فكّ الضغط ثم اختياره.',
+      },
+      journalUnreadable: {
+        title: 'تعذّرت قراءة يومياتك',
+        message:
+          'الملف سليم، لكن تعذّرت مقارنته بيومياتك. يُرجى إغلاق التطبيق وفتحه، ثم اختيار الملف من جديد.',
+      },
+      tooManyRows: {
+        title: 'صفوف الملف كثيرة جدًا',
+        message:
+          'أكبر عدد من الصفوف في الملف الواحد {{maxRowCount}}. يلزم تقسيمه على ملفات، في أول كل منها صف العناوين.',
       },
       truncated: {
         title: 'الملف ناقص أو تالف',
@@ -51,6 +74,29 @@ export const importRefusals = {
       malformedRow: {
         title: 'صف غير مقروء',
         message: 'في الصف {{rowNumber}} خلية زائدة أو علامة اقتباس في غير موضعها.',
+      },
+      missingCell: {
+        title: 'خلية مفقودة',
+        message: 'خلايا الصف {{rowNumber}} أقل من أعمدة الملف. يلزم إصلاحه أو تصدير الملف من جديد.',
+      },
+      strayQuote: {
+        title: 'علامة اقتباس في غير موضعها',
+        message:
+          'في الصف {{rowNumber}} علامة اقتباس ضمّت إليه الصفوف التي تليه. يلزم حذفها أو تصدير الملف من جديد.',
+      },
+      truncatedRow: {
+        title: 'الملف ناقص أو تالف',
+        message:
+          'الصف {{rowNumber}} مقطوع، أو فيه علامة اقتباس لم تُغلق. يُرجى نسخ الملف أو تصديره من جديد.',
+      },
+      futureDate: {
+        title: 'تاريخ لم يأتِ بعد',
+        message:
+          'التاريخ في الصف {{rowNumber}} في المستقبل. يلزم تصحيحه، أو ضبط تاريخ الجهاز إن كان خاطئًا.',
+      },
+      moodTooLong: {
+        title: 'اسم مزاج طويل جدًا',
+        message: 'النص في عمود mood من الصف {{rowNumber}} أطول من أن يكون اسم مزاج. يلزم تصحيحه.',
       },
       invalidDate: {
         title: 'تاريخ غير صحيح',
@@ -104,10 +150,11 @@ export const importRefusals = {
       gratitudeNotes: 'gratitude note {{number}}',
       tags: 'tag {{number}}',
     },
-    refusals: {
+    errors: {
       tooLarge: {
         title: 'This file is too large',
-        message: 'The limit is {{maxMegabytes}} MB. Check that you chose the right file.',
+        message:
+          'The limit for this kind of file is {{maxMegabytes}} MB. Check that you chose the right file.',
       },
       unreadable: {
         title: 'This file didn’t open',
@@ -123,6 +170,30 @@ export const importRefusals = {
         title: 'This isn’t a file we know',
         message:
           'Choose a Maknun JSON file or a Daylio CSV file. Maknun’s own CSV and PDF are only for reading.',
+      },
+      pdfFile: {
+        title: 'This is a PDF, which is only for reading',
+        message:
+          'It isn’t a Maknun backup or a Daylio history. Choose a Maknun JSON file or a Daylio CSV file.',
+      },
+      imageFile: {
+        title: 'This is an image, not a journal file',
+        message: 'Choose a Maknun JSON file or a Daylio CSV file.',
+      },
+      zipFile: {
+        title: 'This is a zip archive',
+        message:
+          'It isn’t a Maknun JSON file or a Daylio CSV file. If it holds one, unzip it and choose that file.',
+      },
+      journalUnreadable: {
+        title: 'Your journal couldn’t be read',
+        message:
+          'The file is fine, but it couldn’t be compared with your journal. Close and reopen the app, then choose it again.',
+      },
+      tooManyRows: {
+        title: 'This file has too many rows',
+        message:
+          'The limit is {{maxRowCount}} rows. Split it into files that each start with the header row.',
       },
       truncated: {
         title: 'This file is cut off or damaged',
@@ -147,6 +218,30 @@ export const importRefusals = {
       malformedRow: {
         title: 'A row can’t be read',
         message: 'Row {{rowNumber}} has an extra cell or a misplaced quotation mark.',
+      },
+      missingCell: {
+        title: 'A cell is missing',
+        message:
+          'Row {{rowNumber}} has fewer cells than the file has columns. Repair it, or export the file again.',
+      },
+      strayQuote: {
+        title: 'A quotation mark is misplaced',
+        message:
+          'A quotation mark in row {{rowNumber}} joins it to the rows that follow. Remove it, or export the file again.',
+      },
+      truncatedRow: {
+        title: 'This file is cut off or damaged',
+        message:
+          'Row {{rowNumber}} stops early, or has a quotation mark that is never closed. Copy or export the file again.',
+      },
+      futureDate: {
+        title: 'A date is in the future',
+        message:
+          'The date in row {{rowNumber}} hasn’t come yet. Correct it, or check this phone’s date.',
+      },
+      moodTooLong: {
+        title: 'A mood is too long',
+        message: 'The mood in row {{rowNumber}} is too long to be the name of a mood. Correct it.',
       },
       invalidDate: {
         title: 'A date isn’t valid',

@@ -12,7 +12,7 @@ import { upgradeExport } from '@/domain/exportUpgrades';
 import { createBatchRunner, type ProgressListener } from '@/lib/batches';
 
 import { checkRecordIntegrity } from './checkRecordIntegrity';
-import { RefusalError } from './refusal';
+import { ImportFileError } from '../../importFileError';
 
 const BATCH_SIZE = 2_000;
 const DATE_FIELD = /^(day|entryDate|\w+At)$/;
@@ -25,25 +25,25 @@ const envelopeSchema = journalExportSchema.extend({
   gratitudeNotes: z.array(z.unknown()),
 });
 
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
     // The SyntaxError is dropped because its message quotes the file.
-    throw new RefusalError({ cause: text.includes(EXPORT_FORMAT) ? 'truncated' : 'wrongFile' });
+    throw new ImportFileError({ cause: text.includes(EXPORT_FORMAT) ? 'truncated' : 'wrongFile' });
   }
 }
 
 function parseEnvelope(json: unknown) {
   const signature = exportSignatureSchema.safeParse(json).data;
   if (signature && signature.formatVersion > EXPORT_FORMAT_VERSION) {
-    throw new RefusalError({ cause: 'newerVersion' });
+    throw new ImportFileError({ cause: 'newerVersion' });
   }
   const result = envelopeSchema.safeParse(upgradeExport(json));
   if (result.success) return result.data;
 
   const field = result.error.issues[0]?.path.join('.') ?? '';
-  throw new RefusalError(
+  throw new ImportFileError(
     field === 'format' || field === '' ? { cause: 'wrongFile' } : { cause: 'invalidField', field },
   );
 }
@@ -52,7 +52,7 @@ function createRecordError(error: z.ZodError, collection: keyof ExportedRecords,
   // A record that is not an object has no field in its path, and so has no id.
   const [index, fieldName = 'id'] = error.issues[0]?.path ?? [];
   const field = String(fieldName);
-  return new RefusalError({
+  return new ImportFileError({
     cause: DATE_FIELD.test(field) ? 'invalidRecordDate' : 'invalidValue',
     collection,
     recordNumber: offset + Number(index) + 1,
@@ -60,12 +60,12 @@ function createRecordError(error: z.ZodError, collection: keyof ExportedRecords,
   });
 }
 
-/** Validates the whole of `text`. Rejects with a `RefusalError` for its first fault. */
+/** Validates the whole of `json`. Rejects with an `ImportFileError` for its first fault. */
 export async function parseJsonExport(
-  text: string,
+  json: unknown,
   onProgress?: ProgressListener,
 ): Promise<JournalExport> {
-  const envelope = parseEnvelope(parseJson(text));
+  const envelope = parseEnvelope(json);
   const { tags, moodLogs, entries, gratitudeNotes } = envelope;
   const recordCount = tags.length + moodLogs.length + entries.length + gratitudeNotes.length;
   const runBatches = createBatchRunner(recordCount, onProgress);

@@ -1,29 +1,44 @@
 import type { ExportedRecords } from '@/domain/exportFormat';
 
 type FileCause =
-  | 'tooLarge'
   | 'unreadable'
+  | 'journalUnreadable'
   | 'notUtf8'
   | 'empty'
   | 'wrongFile'
+  | 'pdfFile'
+  | 'imageFile'
+  | 'zipFile'
   | 'truncated'
   | 'newerVersion'
   | 'oldDaylio';
 
-export type RowCause =
-  'malformedRow' | 'invalidDate' | 'ambiguousDate' | 'invalidTime' | 'missingMood' | 'noteTooLong';
+type RowCause =
+  | 'malformedRow'
+  | 'missingCell'
+  | 'strayQuote'
+  | 'truncatedRow'
+  | 'invalidDate'
+  | 'ambiguousDate'
+  | 'futureDate'
+  | 'invalidTime'
+  | 'missingMood'
+  | 'moodTooLong'
+  | 'noteTooLong';
 
 export type RecordCause = 'invalidValue' | 'invalidRecordDate' | 'duplicateValue' | 'missingRecord';
 
 /** Why a file cannot be imported, and where. It never holds journal text. Numbers start at 1. */
-export type Refusal =
+export type ImportErrorDetails =
   | { cause: FileCause }
+  | { cause: 'tooLarge'; maxMegabytes: number }
+  | { cause: 'tooManyRows'; maxRowCount: number }
   | { cause: 'missingColumn' | 'duplicateColumn' | 'invalidField'; field: string }
   | { cause: RowCause; rowNumber: number }
   | { cause: RecordCause; collection: keyof ExportedRecords; recordNumber: number; field: string };
 
-export class RefusalError extends Error {
-  constructor(readonly refusal: Refusal) {
-    super(`The import file was refused: ${JSON.stringify(refusal)}.`);
+export class ImportFileError extends Error {
+  constructor(readonly details: ImportErrorDetails) {
+    super(`The file cannot be imported: ${JSON.stringify(details)}.`);
   }
 }

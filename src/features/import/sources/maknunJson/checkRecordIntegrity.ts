@@ -2,7 +2,7 @@ import type { DayKey } from '@/domain/day';
 import type { ExportedRecords } from '@/domain/exportFormat';
 import { createMoment } from '@/domain/moment';
 
-import { RefusalError, type RecordCause } from './refusal';
+import { ImportFileError, type RecordCause } from '../../importFileError';
 
 /** Returns a test that passes for null, and for every other value only the first time. */
 function createUniquenessTest() {
@@ -19,7 +19,7 @@ function isLocalDay(day: DayKey, instant: string, utcOffsetMinutes: number): boo
   return createMoment(Date.parse(instant), utcOffsetMinutes).day === day;
 }
 
-/** Checks the rules that span fields or records. Throws a `RefusalError` for the first fault. */
+/** Checks the rules that span fields or records. Throws an `ImportFileError` for the first fault. */
 export function checkRecordIntegrity(records: ExportedRecords): void {
   function checkEach<Collection extends keyof ExportedRecords>(
     collection: Collection,
@@ -28,7 +28,8 @@ export function checkRecordIntegrity(records: ExportedRecords): void {
     isValid: (record: ExportedRecords[Collection][number]) => boolean,
   ) {
     const index = records[collection].findIndex((record) => !isValid(record));
-    if (index >= 0) throw new RefusalError({ cause, collection, recordNumber: index + 1, field });
+    if (index >= 0)
+      throw new ImportFileError({ cause, collection, recordNumber: index + 1, field });
   }
 
   for (const collection of ['tags', 'moodLogs', 'entries', 'gratitudeNotes'] as const) {

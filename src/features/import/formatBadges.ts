@@ -1,4 +1,0 @@
-export const FORMAT_BADGES = {
-  maknun: { icon: 'archive', tone: 'primary' },
-  daylio: { icon: 'happy', tone: 'accent' },
-} as const;
