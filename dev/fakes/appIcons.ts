@@ -7,6 +7,7 @@ export function createFakeAppIcons() {
     systemAlertCount: 0,
     isFailing: false,
     isSupported: () => true,
+    getActiveIconId: (): IconId => fake.activeIconId,
     async setIcon(iconId: IconId) {
       if (iconId === fake.activeIconId) return;
       if (fake.isFailing) throw new Error(`The fake launcher refused the icon "${iconId}".`);

@@ -22,6 +22,7 @@ import { version } from '../../package.json';
  * also receives each reported error.
  */
 export function createFakeServices(onError: ReportError) {
+  const appState = createFakeAppState();
   const clock = createFakeClock();
   const { errorLog, reportError } = createErrorLog(createMemoryStorage(), clock);
   return {
@@ -32,8 +33,8 @@ export function createFakeServices(onError: ReportError) {
       protectAppSwitcher: async () => undefined,
       dismissSystemSheets: async () => undefined,
     },
-    appState: createFakeAppState(),
-    biometrics: createFakeBiometrics(),
+    appState,
+    biometrics: createFakeBiometrics(appState),
     clock,
     dateTimePicker: createFakeDateTimePicker(),
     deviceLocale: createFakeDeviceLocale(),

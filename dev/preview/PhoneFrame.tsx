@@ -22,6 +22,12 @@ function scriptStore(
   };
 }
 
+function scriptSensor(recognizesUser: boolean, waitsForTouch = false): Control {
+  return ({ services }) => {
+    Object.assign(services.biometrics, { recognizesUser, waitsForTouch });
+  };
+}
+
 const CONTROLS: Record<string, Control> = {
   'Erase and start onboarding': restartWith(''),
   [`Arabic demo journal (${TEST_PASSCODE})`]: restartWith('demo'),
@@ -29,6 +35,12 @@ const CONTROLS: Record<string, Control> = {
   'Leave the app': ({ services }) => services.appState.setStatus('background'),
   'Open the app switcher': ({ services }) => services.appState.setStatus('inactive'),
   'Return to the app': ({ services }) => services.appState.setStatus('active'),
+  'Sensor: recognizes at once': scriptSensor(true),
+  'Sensor: does not recognize': scriptSensor(false),
+  'Sensor: waits for a touch': scriptSensor(true, true),
+  'Sensor: touch': ({ services }) => services.biometrics.touchSensor(),
+  'Sensor: cancel the prompt': ({ services }) => services.biometrics.cancelPrompt(),
+  'Sensor: enroll another finger': ({ services }) => services.biometrics.enrollBiometric(),
   'Next purchase: owned': scriptStore('owned'),
   'Next purchase: pending': scriptStore('pending'),
   'Next purchase: cancelled': scriptStore('cancelled'),

@@ -17,7 +17,6 @@ import { GratitudeScreen } from '@/features/gratitude';
 import { ImportScreen } from '@/features/import';
 import { InsightsScreen } from '@/features/insights';
 import { JournalScreen } from '@/features/journal';
-import { ChangePasscodeScreen, EnableBiometricsScreen } from '@/features/lock';
 import { OnThisDayScreen } from '@/features/onThisDay';
 import { PremiumProvider } from '@/features/premium';
 import { SettingsScreen } from '@/features/settings';
@@ -58,8 +57,6 @@ function Screens() {
       />
       <Stack.Screen name="Gratitude" component={GratitudeScreen} />
       <Stack.Screen name="OnThisDay" component={OnThisDayScreen} />
-      <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
-      <Stack.Screen name="EnableBiometrics" component={EnableBiometricsScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Appearance" component={AppearanceScreen} />

@@ -20,8 +20,6 @@ export type StackRoutes = {
   EntryEditor: { entryId?: string; day?: DayKey };
   Gratitude: { day: DayKey };
   OnThisDay: { calendar: Calendar };
-  ChangePasscode: undefined;
-  EnableBiometrics: undefined;
   Tags: undefined;
   RecentlyDeleted: undefined;
   Appearance: undefined;

@@ -4,7 +4,7 @@ import {
   supportsAlternateIcons,
 } from 'expo-alternate-app-icons';
 
-import type { IconId } from '@/domain/settings';
+import { ICON_IDS, type IconId } from '@/domain/settings';
 import type { AppIcons } from '@/services/appIcons';
 
 /** The names that app.config.ts registers. Android launchers store them, so they never change. */
@@ -21,6 +21,11 @@ export function createAppIcons(): AppIcons {
 
   return {
     isSupported: () => supportsAlternateIcons,
+
+    getActiveIconId: () =>
+      appliedIconId ??
+      ICON_IDS.find((iconId) => NATIVE_ICON_NAMES[iconId] === getAppIconName()) ??
+      'default',
 
     async setIcon(iconId) {
       const reportedName = getAppIconName();

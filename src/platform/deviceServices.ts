@@ -3,7 +3,7 @@ import type { Services } from '@/services/services';
 import { createAppIcons } from './appIcons';
 import { appShell } from './appShell';
 import { appState } from './appState';
-import { biometrics } from './biometrics';
+import { createBiometrics } from './biometrics';
 import { clock } from './clock';
 import { cryptography } from './cryptography';
 import { databaseFile } from './databaseFile';
@@ -25,7 +25,7 @@ export function createDeviceServices(): Services {
     appIcons: createAppIcons(),
     appShell,
     appState,
-    biometrics,
+    biometrics: createBiometrics(reportError),
     clock,
     cryptography,
     databaseFile,

@@ -23,7 +23,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     // Android mounts the app again in the same process when it recreates the activity.
     return () => {
       unsubscribe();
-      void session.closeJournal();
+      session.closeJournal().catch((error: unknown) => services.reportError(error, 'closeJournal'));
     };
   }, [services, session]);
 

@@ -1,8 +1,11 @@
+import { ZodError } from 'zod';
+
 import { NewerDatabaseError, openDatabase, type Database } from '@/db/database';
 import { createDraftStore, type DraftStore } from '@/db/drafts';
 import { findSettings, saveSettings } from '@/db/settings';
 import { createTag, type TagContent } from '@/db/tags';
 import { commitWrite } from '@/db/write';
+import { NO_FAILED_ATTEMPTS } from '@/domain/lockout';
 import type { Settings } from '@/domain/settings';
 import { classifyStorageError, type StorageFailure } from '@/domain/storageFailure';
 import type { Services } from '@/services/services';
@@ -13,7 +16,7 @@ import { createTemporaryFiles, type TemporaryFiles } from './temporaryFiles';
 
 const KEY_BYTE_COUNT = 32;
 
-export type StartupFailure = StorageFailure | 'missingKey' | 'newerVersion';
+export type StartupFailure = StorageFailure | 'secureStorage' | 'missingKey' | 'newerVersion';
 
 /** The opened storage. It stays open while the app is locked. */
 export interface JournalStorage {
@@ -35,7 +38,14 @@ class MissingKeyError extends Error {
   }
 }
 
+class SecureStorageError extends Error {
+  constructor(cause: unknown) {
+    super('Secure storage rejected a read.', { cause });
+  }
+}
+
 export function classifyStartupError(error: unknown): StartupFailure {
+  if (error instanceof SecureStorageError) return 'secureStorage';
   if (error instanceof MissingKeyError) return 'missingKey';
   if (error instanceof NewerDatabaseError) return 'newerVersion';
   return classifyStorageError(error);
@@ -50,14 +60,24 @@ async function closeOnError<Result>(database: Database, task: Promise<Result>): 
   }
 }
 
+async function readEncryptionKeys({ secureStorage }: Services) {
+  const secrets = createSecrets(secureStorage);
+  const [keys, passcodeRecord] = await Promise.all([
+    secrets.encryptionKeys.read(),
+    secrets.passcode.read(),
+  ]).catch((error: unknown) => {
+    const isMalformed = error instanceof SyntaxError || error instanceof ZodError;
+    throw isMalformed ? new MissingKeyError() : new SecureStorageError(error);
+  });
+  if (!keys || !passcodeRecord) throw new MissingKeyError();
+  return keys;
+}
+
 /** Resolves to null when no journal exists: a new install, a reset or an interrupted onboarding. */
 export async function openJournal(services: Services): Promise<JournalStorage | null> {
   if (!(await services.databaseFile.exists())) return null;
 
-  const secrets = createSecrets(services.secureStorage);
-  const keys = await secrets.encryptionKeys.read();
-  if (!keys || !(await secrets.passcode.read())) throw new MissingKeyError();
-
+  const keys = await readEncryptionKeys(services);
   const database = await openDatabase(services.databaseFile, keys.databaseKeyHex);
   const initialSettings = await closeOnError(database, database.read(findSettings));
   if (!initialSettings) {
@@ -78,7 +98,7 @@ export async function createJournal(
   passcodeGuard: PasscodeGuard,
   { passcode, settings, tags }: JournalSetup,
 ): Promise<JournalStorage> {
-  const { cryptography, databaseFile, secureStorage } = services;
+  const { biometrics, cryptography, databaseFile, secureStorage } = services;
   // An interrupted attempt can leave a file that is encrypted with an earlier key.
   await databaseFile.delete();
 
@@ -86,13 +106,16 @@ export async function createJournal(
     databaseKeyHex: await cryptography.generateRandomHex(KEY_BYTE_COUNT),
     draftKeyHex: await cryptography.generateRandomHex(KEY_BYTE_COUNT),
   };
-  const { encryptionKeys } = createSecrets(secureStorage);
-  await encryptionKeys.write(keys);
-  if ((await encryptionKeys.read())?.databaseKeyHex !== keys.databaseKeyHex) {
+  const secrets = createSecrets(secureStorage);
+  await secrets.encryptionKeys.write(keys);
+  if ((await secrets.encryptionKeys.read())?.databaseKeyHex !== keys.databaseKeyHex) {
     throw new Error('Secure storage did not return the database key after writing it.');
   }
   await passcodeGuard.savePasscode(passcode);
-  await passcodeGuard.clearFailedAttempts();
+  await secrets.lockout.write(NO_FAILED_ATTEMPTS);
+  await secrets.biometrics.write({
+    enrollmentId: settings.biometricsOn ? await biometrics.getEnrollmentId() : null,
+  });
 
   const database = await openDatabase(databaseFile, keys.databaseKeyHex);
   const setupWrite = commitWrite(database, services, async (transaction) => {
@@ -115,12 +138,15 @@ export async function createJournal(
 export async function eraseRemainingData(services: Services): Promise<void> {
   // First, so that a database file never exists without its key.
   await services.databaseFile.delete();
-  await Promise.allSettled([
+  const reportFailure = (error: unknown) => services.reportError(error, 'eraseRemainingData');
+  await services.errorLog.clear().catch(reportFailure);
+  const removals = [
     ...Object.values(createSecrets(services.secureStorage)).map((secret) => secret.remove()),
     services.draftStorage.clear(),
     services.widgetStore.clear(),
     services.reminders.cancel(),
-  ]);
+  ];
+  await Promise.all(removals.map((removal) => removal.catch(reportFailure)));
   // Last, because Android can close the app when its icon changes.
-  await services.appIcons.setIcon('default').catch(() => undefined);
+  await services.appIcons.setIcon('default').catch(reportFailure);
 }

@@ -1,6 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
-  getLockoutSeconds,
+  addFailedAttempt,
   getRemainingLockoutSeconds,
+  NO_FAILED_ATTEMPTS,
+  reconcileLockout,
+  type ClockReading,
   type LockoutRecord,
 } from '@/domain/lockout';
 import { createTaskQueue } from '@/lib/taskQueue';
@@ -9,66 +14,91 @@ import type { Services } from '@/services/services';
 import { createPasscodeRecord, matchesPasscodeRecord } from './passcodeHash';
 import { createSecrets } from './secrets';
 
-const NO_FAILED_ATTEMPTS: LockoutRecord = { failedAttemptCount: 0, startUptimeMilliseconds: 0 };
+const PASSCODE_CHECK_INTERVAL_MILLISECONDS = 30 * millisecondsInDay;
 
+export interface Lockout {
+  record: LockoutRecord;
+  remainingSeconds: number;
+}
+
+/** A failed write that follows a successful authentication is reported, and never refuses it. */
 export interface PasscodeGuard {
-  getRemainingLockoutSeconds(): Promise<number>;
+  readLockout(): Promise<Lockout>;
   /** Resolves to false for a wrong `passcode`, and for any `passcode` during a lockout. */
   verifyPasscode(passcode: string): Promise<boolean>;
   savePasscode(passcode: string): Promise<void>;
   clearFailedAttempts(): Promise<void>;
+  /** Whether 30 days have passed since the passcode was set or entered, or a check was postponed. */
+  isPasscodeCheckDue(): Promise<boolean>;
+  postponePasscodeCheck(): Promise<void>;
 }
 
-export function createPasscodeGuard({
-  secureStorage,
-  cryptography,
-  clock,
-}: Services): PasscodeGuard {
+export function createPasscodeGuard(services: Services): PasscodeGuard {
+  const { clock, cryptography, reportError, secureStorage } = services;
   const secrets = createSecrets(secureStorage);
   const enqueue = createTaskQueue();
 
-  function startLockout(failedAttemptCount: number): Promise<void> {
-    const startUptimeMilliseconds = clock.getUptimeMilliseconds();
-    return secrets.lockout.write({ failedAttemptCount, startUptimeMilliseconds });
+  function readClocks(): ClockReading {
+    return { timestamp: clock.getTimestamp(), uptimeMilliseconds: clock.getUptimeMilliseconds() };
   }
 
-  async function readLockout(): Promise<{ failedAttemptCount: number; remainingSeconds: number }> {
-    const record = (await secrets.lockout.read()) ?? NO_FAILED_ATTEMPTS;
-    const { failedAttemptCount } = record;
-    const uptimeMilliseconds = clock.getUptimeMilliseconds();
+  function relaxLockout(record: LockoutRecord): Promise<void> {
+    return secrets.lockout
+      .write(record)
+      .catch((error: unknown) => reportError(error, 'updateLockout'));
+  }
 
-    // A smaller uptime means a reboot. The elapsed time is unknown, so the lockout starts again.
-    if (uptimeMilliseconds < record.startUptimeMilliseconds) {
-      await startLockout(failedAttemptCount);
-      return { failedAttemptCount, remainingSeconds: getLockoutSeconds(failedAttemptCount) };
-    }
-    return {
-      failedAttemptCount,
-      remainingSeconds: getRemainingLockoutSeconds(record, uptimeMilliseconds),
-    };
+  function postponePasscodeCheck(): Promise<void> {
+    return secrets.passcodeCheck
+      .write({ timestamp: clock.getTimestamp() })
+      .catch((error: unknown) => reportError(error, 'postponePasscodeCheck'));
+  }
+
+  async function readLockout(): Promise<Lockout> {
+    const storedRecord = (await secrets.lockout.read()) ?? NO_FAILED_ATTEMPTS;
+    const now = readClocks();
+    const record = reconcileLockout(storedRecord, now);
+    if (record !== storedRecord) await relaxLockout(record);
+    return { record, remainingSeconds: getRemainingLockoutSeconds(record, now.uptimeMilliseconds) };
   }
 
   async function verifyPasscode(passcode: string): Promise<boolean> {
-    const { failedAttemptCount, remainingSeconds } = await readLockout();
-    if (remainingSeconds > 0) return false;
+    const lockout = await readLockout();
+    if (lockout.remainingSeconds > 0) return false;
 
     const record = await secrets.passcode.read();
     if (!record) throw new Error('Secure storage has no passcode record.');
 
     // The attempt is stored before the comparison, so killing the app cannot undo it.
-    await startLockout(failedAttemptCount + 1);
-    const isCorrect = await matchesPasscodeRecord(cryptography, passcode, record);
-    if (isCorrect) await secrets.lockout.write(NO_FAILED_ATTEMPTS);
-    return isCorrect;
+    await secrets.lockout.write(addFailedAttempt(lockout.record, readClocks()));
+    if (!(await matchesPasscodeRecord(cryptography, passcode, record))) return false;
+    await relaxLockout(NO_FAILED_ATTEMPTS);
+    await postponePasscodeCheck();
+    return true;
+  }
+
+  async function savePasscode(passcode: string): Promise<void> {
+    await secrets.passcode.write(await createPasscodeRecord(cryptography, passcode));
+    await postponePasscodeCheck();
+  }
+
+  async function isPasscodeCheckDue(): Promise<boolean> {
+    const record = await secrets.passcodeCheck.read();
+    if (record) {
+      const elapsedMilliseconds = Math.abs(clock.getTimestamp() - record.timestamp);
+      return elapsedMilliseconds >= PASSCODE_CHECK_INTERVAL_MILLISECONDS;
+    }
+    // Version 1.0.0 stored no timestamp, so its interval starts now.
+    await postponePasscodeCheck();
+    return false;
   }
 
   return {
-    getRemainingLockoutSeconds: async () => (await enqueue(readLockout)).remainingSeconds,
+    readLockout: () => enqueue(readLockout),
     verifyPasscode: (passcode) => enqueue(() => verifyPasscode(passcode)),
-    savePasscode: (passcode) =>
-      enqueue(async () =>
-        secrets.passcode.write(await createPasscodeRecord(cryptography, passcode)),
-      ),
-    clearFailedAttempts: () => enqueue(() => secrets.lockout.write(NO_FAILED_ATTEMPTS)),
+    savePasscode: (passcode) => enqueue(() => savePasscode(passcode)),
+    clearFailedAttempts: () => enqueue(() => relaxLockout(NO_FAILED_ATTEMPTS)),
+    isPasscodeCheckDue,
+    postponePasscodeCheck,
   };
 }

@@ -16,7 +16,15 @@ const passcodeRecordSchema = z.object({
 const lockoutRecordSchema: ZodType<LockoutRecord> = z.object({
   failedAttemptCount: z.int().nonnegative(),
   startUptimeMilliseconds: z.number(),
+  attemptTimestamps: z.array(z.number()).optional(),
+  hasUsedWallClock: z.boolean().optional(),
 });
+
+/** `enrollmentId` is null when the user has approved no enrollment. */
+const biometricsRecordSchema = z.object({ enrollmentId: z.string().nullable() });
+
+/** When the passcode was last set or entered, or its periodic check was skipped. */
+const passcodeCheckSchema = z.object({ timestamp: z.number() });
 
 export type PasscodeRecord = z.infer<typeof passcodeRecordSchema>;
 
@@ -33,11 +41,13 @@ function createSecret<Value>(storage: KeyValueStorage, key: string, schema: ZodT
   };
 }
 
-/** The three items in secure storage. Each is one JSON value, so it changes in a single write. */
+/** The items in secure storage. Each is one JSON value, so it changes in a single write. */
 export function createSecrets(secureStorage: KeyValueStorage) {
   return {
     encryptionKeys: createSecret(secureStorage, 'encryptionKeys', encryptionKeysSchema),
     passcode: createSecret(secureStorage, 'passcode', passcodeRecordSchema),
     lockout: createSecret(secureStorage, 'lockout', lockoutRecordSchema),
+    biometrics: createSecret(secureStorage, 'biometrics', biometricsRecordSchema),
+    passcodeCheck: createSecret(secureStorage, 'passcodeCheck', passcodeCheckSchema),
   };
 }

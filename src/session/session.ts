@@ -1,10 +1,12 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 
+import { DEFAULT_SETTINGS, type Language, type Settings } from '@/domain/settings';
 import type { AppStatus } from '@/services/appState';
 import type { BiometricPrompt } from '@/services/biometrics';
 import type { Services } from '@/services/services';
 
+import { createBiometricGuard } from './biometricGuard';
 import {
   classifyStartupError,
   createJournal,
@@ -16,22 +18,29 @@ import {
 } from './journalStorage';
 import { createPasscodeGuard } from './passcodeGuard';
 import { deleteTemporaryFiles } from './temporaryFiles';
+import { createUnlockNotices } from './unlockNotices';
 
 export type SessionState =
   | { status: 'loading' }
   | { status: 'onboarding' }
   | { status: 'storageError'; failure: StartupFailure | 'resetFailed' }
-  | { status: 'locked' | 'unlocked'; journal: JournalStorage };
+  | { status: 'locked' | 'unlocked'; journal: JournalStorage; isLockedByUser?: boolean };
+
+type LockSettings = Pick<Settings, 'autoLockSeconds' | 'biometricsOn'>;
 
 export type Session = ReturnType<typeof createSession>;
 
 /** The state machine from launch to an unlocked journal. */
 export function createSession(services: Services) {
-  const { appState, biometrics, clock, databaseFile } = services;
+  const { appState, clock, databaseFile, reportError } = services;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   const passcodeGuard = createPasscodeGuard(services);
+  const biometricGuard = createBiometricGuard(services, passcodeGuard);
+  const notices = createUnlockNotices(clock);
+  /** The language of the screens that are shown while the database, which stores it, is closed. */
+  const languageStore = createStore<Language>(() => DEFAULT_SETTINGS.language);
 
-  let autoLockSeconds = 0;
+  let lockSettings: LockSettings = DEFAULT_SETTINGS;
   let backgroundCount = 0;
   let backgroundUptimeMilliseconds: number | null = null;
 
@@ -39,9 +48,10 @@ export function createSession(services: Services) {
     store.setState(state, true);
   }
 
-  function setLockStatus(status: 'locked' | 'unlocked'): void {
+  function lockJournal(isLockedByUser: boolean): void {
     const state = store.getState();
-    if ('journal' in state) setState({ status, journal: state.journal });
+    if (state.status !== 'unlocked') return;
+    setState({ status: 'locked', journal: state.journal, isLockedByUser });
   }
 
   async function startSession(): Promise<void> {
@@ -52,6 +62,7 @@ export function createSession(services: Services) {
       if (!journal) await eraseRemainingData(services);
       setState(journal ? { status: 'locked', journal } : { status: 'onboarding' });
     } catch (error) {
+      reportError(error, 'openJournal');
       setState({ status: 'storageError', failure: classifyStartupError(error) });
     }
   }
@@ -61,18 +72,38 @@ export function createSession(services: Services) {
     return backgroundCount !== initialBackgroundCount || appState.getStatus() === 'background';
   }
 
-  async function unlockAfter(authenticate: () => Promise<boolean>): Promise<boolean> {
-    const initialBackgroundCount = backgroundCount;
-    const isAuthenticated = await authenticate();
-    if (isAuthenticated && !hasLeftApp(initialBackgroundCount)) setLockStatus('unlocked');
-    return isAuthenticated;
+  async function reviewBiometrics(hasEnteredPasscode: boolean): Promise<void> {
+    notices.dismissOffers();
+    if (!lockSettings.biometricsOn) return;
+    await biometricGuard.recordMissingEnrollment(hasEnteredPasscode);
+    if (hasEnteredPasscode && (await biometricGuard.checkEnrollment()) === 'changed') {
+      notices.addNotice({ type: 'enrollmentChanged' });
+    } else if (await passcodeGuard.isPasscodeCheckDue()) {
+      notices.addNotice({ type: 'passcodeCheck' });
+    }
   }
 
-  async function authenticateWithBiometrics(prompt: BiometricPrompt): Promise<boolean> {
-    if ((await passcodeGuard.getRemainingLockoutSeconds()) > 0) return false;
-    const isAuthenticated = await biometrics.authenticate(prompt);
-    if (isAuthenticated) await passcodeGuard.clearFailedAttempts();
-    return isAuthenticated;
+  async function unlockAfter(
+    method: 'passcode' | 'biometrics',
+    authenticate: () => Promise<boolean>,
+  ): Promise<boolean> {
+    const initialBackgroundCount = backgroundCount;
+    const { record } = await passcodeGuard.readLockout();
+    if (!(await authenticate())) {
+      if (method === 'passcode') notices.recordForegroundAttempt();
+      return false;
+    }
+
+    notices.addFailedAttempts(record);
+    notices.clearForegroundAttempts();
+    await reviewBiometrics(method === 'passcode').catch((error: unknown) =>
+      reportError(error, 'reviewBiometrics'),
+    );
+    const state = store.getState();
+    if (state.status === 'locked' && !hasLeftApp(initialBackgroundCount)) {
+      setState({ status: 'unlocked', journal: state.journal });
+    }
+    return true;
   }
 
   async function completeOnboarding(setup: JournalSetup): Promise<void> {
@@ -86,12 +117,13 @@ export function createSession(services: Services) {
     const uptimeMilliseconds = clock.getUptimeMilliseconds();
     if (appStatus === 'background') {
       backgroundCount += 1;
+      notices.clearForegroundAttempts();
       backgroundUptimeMilliseconds ??= uptimeMilliseconds;
     }
     if (backgroundUptimeMilliseconds === null) return;
 
     const elapsedMilliseconds = uptimeMilliseconds - backgroundUptimeMilliseconds;
-    if (elapsedMilliseconds >= autoLockSeconds * millisecondsInSecond) setLockStatus('locked');
+    if (elapsedMilliseconds >= lockSettings.autoLockSeconds * millisecondsInSecond) lockJournal(false);
     if (appStatus === 'active') backgroundUptimeMilliseconds = null;
   }
 
@@ -106,27 +138,35 @@ export function createSession(services: Services) {
     try {
       await closeJournal();
       await databaseFile.delete();
-    } catch {
+    } catch (error) {
+      reportError(error, 'eraseJournal');
       setState({ status: 'storageError', failure: 'resetFailed' });
       return;
     }
+    notices.store.setState([], true);
     await startSession();
   }
 
   return {
     store,
+    languageStore,
     passcodeGuard,
+    biometricGuard,
+    notices,
     startSession,
     completeOnboarding,
     handleAppStatus,
     closeJournal,
     eraseAllData,
+    lockNow: () => lockJournal(true),
     unlockWithPasscode: (passcode: string) =>
-      unlockAfter(() => passcodeGuard.verifyPasscode(passcode)),
+      unlockAfter('passcode', () => passcodeGuard.verifyPasscode(passcode)),
     unlockWithBiometrics: (prompt: BiometricPrompt) =>
-      unlockAfter(() => authenticateWithBiometrics(prompt)),
-    setAutoLockSeconds(seconds: number): void {
-      autoLockSeconds = seconds;
+      unlockAfter('biometrics', () => biometricGuard.verifyBiometrics(prompt)),
+    setLanguage: (language: Language) => languageStore.setState(language, true),
+    applySettings(settings: Settings): void {
+      lockSettings = settings;
+      languageStore.setState(settings.language, true);
     },
   };
 }

@@ -6,6 +6,7 @@ import path from 'node:path';
 export const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
 export const LOCAL_MODULE_NAMES = [
+  'biometric-enrollment',
   'device-clock',
   'device-privacy',
   'home-widget',

@@ -1,4 +1,5 @@
 const deviceModules: Record<string, Record<string, jest.Mock>> = {
+  BiometricEnrollment: { getEnrollmentId: jest.fn() },
   DeviceClock: { getUptimeMilliseconds: jest.fn(), getUtcOffsetSeconds: jest.fn() },
   DevicePrivacy: {
     excludeFromBackup: jest.fn(),

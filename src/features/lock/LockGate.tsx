@@ -1,8 +1,7 @@
-import { BlurView } from 'expo-blur';
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Keyboard, Platform, View, type ViewStyle } from 'react-native';
 
-import { Mark } from '@/components/artwork/Mark';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { dismissToasts } from '@/components/overlays/toast';
 import { IsLockedContext, useIsLocked } from '@/hooks/JournalContext';
 import { useAppStatus } from '@/hooks/useAppStatus';
@@ -10,7 +9,11 @@ import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/session/SessionProvider';
 
+import { AppSwitcherCover } from './AppSwitcherCover';
+import { DisguiseContext } from './DisguiseContext';
+import { ShowPromptContext, usePromptState } from './keypadPrompt';
 import { LockScreen } from './LockScreen';
+import { UnlockNoticeSheet } from './UnlockNoticeSheet';
 
 const HIDDEN_STYLE: ViewStyle = {
   opacity: 0,
@@ -19,58 +22,57 @@ const HIDDEN_STYLE: ViewStyle = {
   display: Platform.OS === 'android' ? 'none' : 'flex',
 };
 
-/** Stays mounted and is not animated, so it is drawn before the system takes its snapshot. */
-function AppSwitcherCover({ isVisible }: { isVisible: boolean }) {
-  return (
-    <View
-      testID="app-switcher-cover"
-      aria-hidden={!isVisible}
-      className="absolute inset-0 items-center justify-center"
-      style={{ opacity: isVisible ? 1 : 0, pointerEvents: 'none' }}
-    >
-      <BlurView intensity={100} tint="dark" style={StyleSheet.absoluteFill} />
-      {/* Android draws no blur here, so this layer must hide the text on its own. */}
-      <View className="absolute inset-0 bg-skyTop opacity-[0.98]" />
-      <Mark size={96} isOnSky />
-    </View>
-  );
-}
-
 /** Keeps `children` mounted under the lock screen, so an open editor resumes with its state. */
 export function LockGate({ children }: { children: ReactNode }) {
-  const { appShell } = useServices();
+  const { appIcons, appShell, reportError } = useServices();
   const session = useSession();
   const isLocked = useIsLocked();
   const isActive = useAppStatus() === 'active';
-  const { autoLockSeconds } = useSettings();
+  const settings = useSettings();
+  const { prompt, showPrompt } = usePromptState();
+  const isContentHidden = isLocked || prompt !== null;
+  // After a refund, the launcher keeps the disguise until the next unlock.
+  const isDisguised = [settings.iconId, appIcons.getActiveIconId()].includes('disguise');
 
-  useEffect(() => session.setAutoLockSeconds(autoLockSeconds), [session, autoLockSeconds]);
+  useEffect(() => session.applySettings(settings), [session, settings]);
 
   useEffect(() => {
     if (!isLocked) return;
     Keyboard.dismiss();
     dismissToasts();
-    appShell.dismissSystemSheets().catch(() => undefined);
-  }, [appShell, isLocked]);
+    appShell
+      .dismissSystemSheets()
+      .catch((error: unknown) => reportError(error, 'dismissSystemSheets'));
+  }, [appShell, isLocked, reportError]);
 
   return (
-    <>
+    <ShowPromptContext value={showPrompt}>
       <View
-        aria-hidden={isLocked}
+        aria-hidden={isContentHidden}
         collapsable={false}
-        style={[{ flex: 1 }, isLocked && HIDDEN_STYLE]}
+        style={[{ flex: 1 }, isContentHidden && HIDDEN_STYLE]}
       >
-        {children}
+        <OverlayHost>
+          {children}
+          <UnlockNoticeSheet />
+        </OverlayHost>
       </View>
-      <AppSwitcherCover isVisible={!isActive && !isLocked} />
-      {isLocked && (
-        <View className="absolute inset-0">
-          {/* The lock screen itself is never hidden. */}
-          <IsLockedContext value={false}>
-            <LockScreen />
-          </IsLockedContext>
+      {prompt && (
+        <View key={prompt.id} className="absolute inset-0">
+          {prompt.element}
         </View>
       )}
-    </>
+      <DisguiseContext value={isDisguised}>
+        <AppSwitcherCover isVisible={!isActive && !isLocked} />
+        {isLocked && (
+          <View className="absolute inset-0">
+            {/* The lock screen itself is never hidden. */}
+            <IsLockedContext value={false}>
+              <LockScreen />
+            </IsLockedContext>
+          </View>
+        )}
+      </DisguiseContext>
+    </ShowPromptContext>
   );
 }

@@ -9,64 +9,80 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSettings } from '@/hooks/useSettings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useSession } from '@/session/SessionProvider';
+import { useServices } from '@/services/ServicesContext';
+import { useSession, useSessionState } from '@/session/SessionProvider';
 
+import { useIsDisguised } from './DisguiseContext';
+import { ForgotPasscodeSheet } from './ForgotPasscodeSheet';
+import { KeypadScreen } from './KeypadScreen';
 import { PasscodeCheck } from './PasscodeCheck';
 import { PasscodeHeading } from './PasscodeHeading';
-import { ResetSheet } from './ResetSheet';
-import { SkyScreen } from './SkyScreen';
-import { useBiometricMethod, useBiometricPrompt } from './useBiometricMethod';
+import { useBiometricPrompt } from './useBiometricMethod';
+import { useBiometricUnlock } from './useBiometricUnlock';
+import { useNewPasscodePrompt } from './useIdentityCheck';
+
+/** Calls `showPrompt` once. After "Lock now" it waits for a return, or Face ID would undo the lock. */
+function useAutomaticPrompt(showPrompt: () => void): void {
+  const state = useSessionState();
+  const appStatus = useAppStatus();
+  const isDeferredRef = useRef(state.status === 'locked' && state.isLockedByUser);
+  const hasPromptedRef = useRef(false);
+  const handlePrompt = useEffectEvent(showPrompt);
+
+  useEffect(() => {
+    if (appStatus === 'background') isDeferredRef.current = false;
+    if (appStatus !== 'active' || isDeferredRef.current || hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
+    handlePrompt();
+  }, [appStatus]);
+}
 
 export function LockScreen() {
   const { t } = useTranslation();
+  const { reportError } = useServices();
   const session = useSession();
   const { biometricsOn } = useSettings();
-  const biometricMethod = useBiometricMethod();
+  const isDisguised = useIsDisguised();
+  const { method, hasEnrollmentChanged } = useBiometricUnlock();
   const prompt = useBiometricPrompt();
-  const isActive = useAppStatus() === 'active';
-  const resetSheet = useOverlayState();
-  const [isKeypadVisible, setIsKeypadVisible] = useState(!biometricsOn);
-  const hasPromptedRef = useRef(false);
+  const askForNewPasscode = useNewPasscodePrompt();
+  const forgotPasscodeSheet = useOverlayState();
+  const [isKeypadRequested, setIsKeypadRequested] = useState(false);
+  const isKeypadVisible = isKeypadRequested || !biometricsOn || hasEnrollmentChanged || isDisguised;
 
   // The hidden navigator must not receive the back button.
   useBackButton(() => BackHandler.exitApp());
 
-  const unlockWithBiometrics = useSingleFlight(async () => {
-    const isAuthenticated = await session.unlockWithBiometrics(prompt).catch(() => false);
-    if (!isAuthenticated) setIsKeypadVisible(true);
+  const runBiometricUnlock = useSingleFlight(async (onUnlock?: () => Promise<unknown>) => {
+    const isAuthenticated = await session.unlockWithBiometrics(prompt).catch((error: unknown) => {
+      reportError(error, 'unlockWithBiometrics');
+      return false;
+    });
+    if (isAuthenticated) void onUnlock?.();
+    else setIsKeypadRequested(true);
   });
+  const unlockWithBiometrics = () => runBiometricUnlock();
 
-  const promptOnce = useEffectEvent(() => {
-    if (!biometricsOn || hasPromptedRef.current) return;
-    hasPromptedRef.current = true;
-    unlockWithBiometrics();
+  useAutomaticPrompt(() => {
+    if (biometricsOn) unlockWithBiometrics();
   });
-
-  useEffect(() => {
-    if (isActive) promptOnce();
-  }, [isActive]);
-
-  const biometricKey =
-    biometricsOn && biometricMethod
-      ? { ...biometricMethod, onPress: unlockWithBiometrics }
-      : undefined;
 
   return (
     <OverlayHost>
-      <SkyScreen>
-        <PasscodeHeading title={t('common.appName')} />
+      <KeypadScreen>
+        {!isDisguised && <PasscodeHeading title={t('common.appName')} />}
         {isKeypadVisible ? (
           <>
             <PasscodeCheck
-              prompt={t('lock.enterPasscode')}
-              extraKey={biometricKey}
+              prompt={t(hasEnrollmentChanged ? 'lock.passcodeRequired' : 'lock.enterPasscode')}
+              extraKey={method ? { ...method, onPress: unlockWithBiometrics } : undefined}
               verifyPasscode={session.unlockWithPasscode}
             />
             <Button
               label={t('lock.forgotPasscode')}
               variant="plainOnSky"
               size="small"
-              onPress={resetSheet.open}
+              onPress={forgotPasscodeSheet.open}
             />
           </>
         ) : (
@@ -74,18 +90,22 @@ export function LockScreen() {
             <Button
               label={t('lock.unlock')}
               variant="onSky"
-              icon={biometricMethod?.icon}
+              icon={method?.icon}
               onPress={unlockWithBiometrics}
             />
             <Button
               label={t('lock.usePasscode')}
               variant="plainOnSky"
-              onPress={() => setIsKeypadVisible(true)}
+              onPress={() => setIsKeypadRequested(true)}
             />
           </View>
         )}
-      </SkyScreen>
-      <ResetSheet sheet={resetSheet} message={t('lock.reset.forgotten')} />
+      </KeypadScreen>
+      <ForgotPasscodeSheet
+        sheet={forgotPasscodeSheet}
+        biometricMethod={method}
+        onSetNewPasscode={() => runBiometricUnlock(askForNewPasscode)}
+      />
     </OverlayHost>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/i18n/LocaleProvider';
 import { localizeDigits } from '@/i18n/numbers';
+import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/session/SessionProvider';
 
 import type { IconKey } from './Keypad';
@@ -24,6 +25,7 @@ function formatCountdown(seconds: number): string {
 export function PasscodeCheck({ prompt, extraKey, verifyPasscode }: PasscodeCheckProps) {
   const { t } = useTranslation();
   const { language } = useLocale();
+  const { appState, reportError } = useServices();
   const { passcodeGuard } = useSession();
   const [lockoutSeconds, setLockoutSeconds] = useState(0);
   const [failure, setFailure] = useState<'wrongPasscode' | 'checkFailed' | null>(null);
@@ -31,10 +33,14 @@ export function PasscodeCheck({ prompt, extraKey, verifyPasscode }: PasscodeChec
 
   const refreshLockout = useCallback(
     () =>
-      passcodeGuard
-        .getRemainingLockoutSeconds()
-        .then(setLockoutSeconds, () => setFailure('checkFailed')),
-    [passcodeGuard],
+      passcodeGuard.readLockout().then(
+        ({ remainingSeconds }) => setLockoutSeconds(remainingSeconds),
+        (error: unknown) => {
+          reportError(error, 'readLockout');
+          setFailure('checkFailed');
+        },
+      ),
+    [passcodeGuard, reportError],
   );
 
   useEffect(() => {
@@ -47,12 +53,22 @@ export function PasscodeCheck({ prompt, extraKey, verifyPasscode }: PasscodeChec
     };
   }, [isLockedOut, refreshLockout]);
 
+  // The next person to open the app has not typed a wrong passcode.
+  useEffect(
+    () =>
+      appState.subscribe((status) => {
+        if (status === 'background') setFailure(null);
+      }),
+    [appState],
+  );
+
   async function submitPasscode(passcode: string): Promise<boolean> {
     setFailure(null);
     try {
       if (await verifyPasscode(passcode)) return true;
       setFailure('wrongPasscode');
-    } catch {
+    } catch (error) {
+      reportError(error, 'verifyPasscode');
       setFailure('checkFailed');
     }
     await refreshLockout();

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/text/AppText';
+import { useServices } from '@/services/ServicesContext';
 
 import { PasscodeHeading } from './PasscodeHeading';
 import { PasscodePad } from './PasscodePad';
-import { SkyScreen } from './SkyScreen';
+import { KeypadScreen } from './KeypadScreen';
 
 interface PasscodeCreationProps {
   title: string;
@@ -17,6 +18,7 @@ interface PasscodeCreationProps {
 /** Asks for a new passcode twice. */
 export function PasscodeCreation({ title, onBack, onCreate }: PasscodeCreationProps) {
   const { t } = useTranslation();
+  const { reportError } = useServices();
   const [firstPasscode, setFirstPasscode] = useState<string | null>(null);
   const [failure, setFailure] = useState<'mismatch' | 'saveFailed' | null>(null);
 
@@ -36,13 +38,14 @@ export function PasscodeCreation({ title, onBack, onCreate }: PasscodeCreationPr
     try {
       await onCreate(passcode);
       return true;
-    } catch {
+    } catch (error) {
+      reportError(error, 'savePasscode');
       return restartWith('saveFailed');
     }
   }
 
   return (
-    <SkyScreen onBack={onBack}>
+    <KeypadScreen onBack={onBack}>
       <PasscodeHeading title={title} />
       <PasscodePad
         prompt={t(firstPasscode === null ? 'lock.choosePasscode' : 'lock.confirmPasscode')}
@@ -52,6 +55,6 @@ export function PasscodeCreation({ title, onBack, onCreate }: PasscodeCreationPr
       <AppText variant="caption" color="onSky" align="center" className="max-w-[280px] pt-2">
         {t('lock.noRecovery')}
       </AppText>
-    </SkyScreen>
+    </KeypadScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -13,7 +13,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useServices } from '@/services/ServicesContext';
 import { PASSCODE_LENGTH } from '@/session/passcodeHash';
+import { useTheme } from '@/theme/ThemeProvider';
 
+import { useIsDisguised } from './DisguiseContext';
 import { Keypad, type IconKey } from './Keypad';
 
 const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
@@ -32,7 +34,9 @@ interface PasscodePadProps {
 export function PasscodePad(props: PasscodePadProps) {
   const { prompt, errorMessage, disabled = false, extraKey, onSubmit } = props;
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { appState, haptics } = useServices();
+  const { colors } = useTheme();
+  const accentColor = useIsDisguised() ? 'onSky' : 'moon';
   const isCompact = useIsCompactHeight();
   const [passcode, setPasscode] = useState('');
   const shakeOffset = useSharedValue(0);
@@ -40,6 +44,14 @@ export function PasscodePad(props: PasscodePadProps) {
   const isSubmitting = passcode.length === PASSCODE_LENGTH;
   // A disabled pad shows a countdown, which would be spoken every second.
   useAnnouncement(disabled ? t('lock.keypadDisabled') : (errorMessage ?? prompt));
+
+  // Digits from before the user left would become the start of the next attempt.
+  useEffect(() => {
+    if (isSubmitting) return;
+    return appState.subscribe((status) => {
+      if (status !== 'active') setPasscode('');
+    });
+  }, [appState, isSubmitting]);
 
   async function appendDigit(digit: number) {
     if (isSubmitting) return;
@@ -66,7 +78,7 @@ export function PasscodePad(props: PasscodePadProps) {
       <AppText
         align="center"
         font={errorMessage ? 'sansSemibold' : 'sans'}
-        color={errorMessage ? 'moon' : 'onSkyMuted'}
+        color={errorMessage ? accentColor : 'onSkyMuted'}
       >
         {errorMessage ?? prompt}
       </AppText>
@@ -81,9 +93,11 @@ export function PasscodePad(props: PasscodePadProps) {
           {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
             <View
               key={index}
-              className={`h-[13px] w-[13px] rounded-full border border-moon ${
-                index < passcode.length ? 'bg-moon' : 'bg-transparent'
-              }`}
+              className="h-[13px] w-[13px] rounded-full border"
+              style={{
+                borderColor: colors[accentColor],
+                backgroundColor: index < passcode.length ? colors[accentColor] : 'transparent',
+              }}
             />
           ))}
         </View>

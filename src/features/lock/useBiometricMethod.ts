@@ -6,6 +6,8 @@ import { useAppStatus } from '@/hooks/useAppStatus';
 import type { BiometricPrompt, BiometricType } from '@/services/biometrics';
 import { useServices } from '@/services/ServicesContext';
 
+import { useIsDisguised } from './DisguiseContext';
+
 export interface BiometricMethod {
   icon: IconName;
   label: string;
@@ -13,19 +15,23 @@ export interface BiometricMethod {
 
 export function useBiometricPrompt(): BiometricPrompt {
   const { t } = useTranslation();
-  return { message: t('lock.biometricPrompt'), cancelLabel: t('common.cancel') };
+  const message = t(useIsDisguised() ? 'lock.unlock' : 'lock.biometricPrompt');
+  return { message, cancelLabel: t('common.cancel') };
 }
 
 /** Returns null when the device has no enrolled biometric. It checks again on each foreground. */
 export function useBiometricMethod(): BiometricMethod | null {
   const { t } = useTranslation();
-  const { biometrics } = useServices();
+  const { biometrics, reportError } = useServices();
   const isActive = useAppStatus() === 'active';
   const [type, setType] = useState<BiometricType | null>(null);
 
   useEffect(() => {
-    biometrics.getEnrolledType().then(setType, () => setType(null));
-  }, [biometrics, isActive]);
+    biometrics.getEnrolledType().then(setType, (error: unknown) => {
+ reportError(error, 'readBiometricType');
+ setType(null);
+});
+  }, [biometrics, isActive, reportError]);
 
   if (type === null) return null;
   return {

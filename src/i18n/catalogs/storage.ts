@@ -2,6 +2,10 @@ export const storage = {
   ar: {
     other: {
       title: 'تعذّر فتح يومياتك',
+      message: 'تعذّر الوصول إلى الملف، ولم يتغير شيء في يومياتك. قد يفيد إخلاء بعض المساحة أو إعادة تشغيل الجهاز.',
+    },
+    secureStorage: {
+      title: 'تعذّر فتح يومياتك',
       message:
         'لم يستجب التخزين الآمن في الجهاز، ولم يتغير شيء في يومياتك. إن تكرر ذلك فقد تفيد إعادة تشغيل الجهاز.',
     },
@@ -27,6 +31,16 @@ export const storage = {
       title: 'لم يكتمل المسح',
       message: 'تعذّر حذف ملف اليوميات، وما بقي منه مشفّر ومقفل.',
     },
+    disguised: {
+      other: 'تعذّر الفتح. قد يفيد إخلاء بعض المساحة أو إعادة تشغيل الجهاز.',
+      secureStorage: 'تعذّر الفتح. قد تفيد إعادة تشغيل الجهاز.',
+      missingKey: 'تعذّرت قراءة البيانات لأن مفتاحها مفقود.',
+      corrupt: 'تعذّرت قراءة البيانات لأن ملفها تالف.',
+      diskFull: 'مساحة الجهاز ممتلئة، ويلزم إخلاء بعضها.',
+      newerVersion: 'يلزم تحديث التطبيق.',
+      resetFailed: 'لم يكتمل المسح.',
+      resetMessage: 'إن لم تنجح إعادة المحاولة فيمكنك مسح البيانات والبدء من جديد.',
+    },
     resetMessage:
       'إن لم تنجح إعادة المحاولة فيمكنك مسح اليوميات والبدء من جديد، ثم استيراد نسخة مصدَّرة إن وُجدت.',
     crash: {
@@ -36,6 +50,10 @@ export const storage = {
   },
   en: {
     other: {
+      title: 'Your journal didn’t open',
+      message: 'Its file couldn’t be reached. Nothing has changed. Free some space or restart your phone, then try again.',
+    },
+    secureStorage: {
       title: 'Your journal didn’t open',
       message:
         'The phone’s secure storage didn’t respond. Nothing has changed. If this happens again, restart your phone.',
@@ -62,6 +80,16 @@ export const storage = {
     resetFailed: {
       title: 'Erasing didn’t finish',
       message: 'The journal’s file couldn’t be deleted. Whatever remains is encrypted and locked.',
+    },
+    disguised: {
+      other: 'The app didn’t open. Free some space or restart your phone.',
+      secureStorage: 'The app didn’t open. If this happens again, restart your phone.',
+      missingKey: 'The app’s data can’t be read because its key is missing.',
+      corrupt: 'The app’s data can’t be read because its file is damaged.',
+      diskFull: 'Your phone is full. Free some space.',
+      newerVersion: 'The app needs an update.',
+      resetFailed: 'Erasing didn’t finish.',
+      resetMessage: 'If trying again doesn’t help, you can erase the data and start over.',
     },
     resetMessage:
       'If trying again doesn’t help, you can erase the journal and start over, then import an export if you have one.',

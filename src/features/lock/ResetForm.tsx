@@ -4,22 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { TextField } from '@/components/controls/TextField';
 import { FeatureRow } from '@/components/layout/FeatureRow';
-import { Sheet, SheetBody } from '@/components/overlays/Sheet';
+import { SheetBody } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
 import { normalizeSearchText } from '@/domain/search';
-import type { OverlayState } from '@/hooks/useOverlayState';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSession } from '@/session/SessionProvider';
 
-interface ResetSheetProps {
-  sheet: OverlayState;
+import { useIsDisguised } from './DisguiseContext';
+
+interface ResetFormProps {
   /** Why a reset is offered. */
   message: string;
+  onCancel: () => void;
 }
 
-function ResetForm({ sheet, message }: ResetSheetProps) {
+/** The body of a sheet that erases everything after a typed confirmation. */
+export function ResetForm({ message, onCancel }: ResetFormProps) {
   const { t } = useTranslation();
   const eraseAllData = useSingleFlight(useSession().eraseAllData);
+  const textGroup = useIsDisguised() ? 'disguisedReset' : 'reset';
   const [typedWord, setTypedWord] = useState('');
 
   // Both words count, because the device may have no keyboard for the app's language.
@@ -52,17 +55,12 @@ function ResetForm({ sheet, message }: ResetSheetProps) {
         icon="trash"
         tone="danger"
         title={t('lock.reset.warningTitle')}
-        description={t('lock.reset.warning')}
+        description={t(`lock.${textGroup}.warning`)}
       />
-      <Button label={t('lock.reset.keep')} variant="secondary" onPress={sheet.close} />
+      <AppText variant="caption" color="textMuted">
+        {t(`lock.${textGroup}.premium`)}
+      </AppText>
+      <Button label={t(`lock.${textGroup}.keep`)} variant="secondary" onPress={onCancel} />
     </SheetBody>
-  );
-}
-
-export function ResetSheet(props: ResetSheetProps) {
-  return (
-    <Sheet isOpen={props.sheet.isOpen} onClose={props.sheet.close}>
-      <ResetForm {...props} />
-    </Sheet>
   );
 }

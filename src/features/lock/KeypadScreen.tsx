@@ -7,14 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sky } from '@/components/artwork/Sky';
 import { IconButton } from '@/components/controls/IconButton';
 
-/** The full-screen sky behind every keypad. */
-export function SkyScreen({ onBack, children }: { onBack?: () => void; children: ReactNode }) {
+import { useIsDisguised } from './DisguiseContext';
+
+/** The full-screen background of every keypad: the sky, or a plain surface while disguised. */
+export function KeypadScreen({ onBack, children }: { onBack?: () => void; children: ReactNode }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isDisguised = useIsDisguised();
   return (
-    <View className="flex-1 bg-skyTop" style={{ paddingTop: insets.top }}>
+    <View className={`flex-1 ${isDisguised ? 'bg-disguise' : 'bg-skyTop'}`} style={{ paddingTop: insets.top }}>
       <StatusBar style="light" />
-      <Sky duneHeight={insets.bottom + 56} hasStars />
+      {!isDisguised && <Sky duneHeight={insets.bottom + 56} hasStars />}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerClassName="grow items-center justify-center gap-2 px-5"
