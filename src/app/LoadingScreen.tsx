@@ -9,7 +9,10 @@ export function LoadingScreen() {
   const colors = getColors(DEFAULT_SETTINGS.themeId, 'light');
   const isDisguised = useServices().appIcons.getActiveIconId() === 'disguise';
   return (
-    <View className="flex-1 items-center justify-center" style={{ backgroundColor: isDisguised ? colors.disguise : colors.skyTop }}>
+    <View
+      className="flex-1 items-center justify-center"
+      style={{ backgroundColor: isDisguised ? colors.disguise : colors.skyTop }}
+    >
       <ActivityIndicator color={colors.onSky} />
     </View>
   );

@@ -123,7 +123,8 @@ export function createSession(services: Services) {
     if (backgroundUptimeMilliseconds === null) return;
 
     const elapsedMilliseconds = uptimeMilliseconds - backgroundUptimeMilliseconds;
-    if (elapsedMilliseconds >= lockSettings.autoLockSeconds * millisecondsInSecond) lockJournal(false);
+    if (elapsedMilliseconds >= lockSettings.autoLockSeconds * millisecondsInSecond)
+      lockJournal(false);
     if (appStatus === 'active') backgroundUptimeMilliseconds = null;
   }
 

@@ -31,7 +31,11 @@ export function createUnlockNotices(clock: Clock) {
     const typoCount = foregroundAttemptUptimes.filter((uptime) => uptime >= windowStart).length;
     const count = failedAttemptCount - typoCount;
     if (count <= 0) return;
-    addNotice({ type: 'failedAttempts', count, lastTimestamp: attemptTimestamps?.at(-1 - typoCount) });
+    addNotice({
+      type: 'failedAttempts',
+      count,
+      lastTimestamp: attemptTimestamps?.at(-1 - typoCount),
+    });
   }
 
   return {

@@ -6,8 +6,11 @@ import {
   supportedAuthenticationTypesAsync,
 } from 'expo-local-authentication';
 
-import { biometrics } from '@/platform/biometrics';
+import { createBiometrics } from '@/platform/biometrics';
 
+import { BiometricEnrollment } from '../../modules/biometric-enrollment';
+
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   authenticateAsync: jest.fn(),
@@ -15,6 +18,8 @@ jest.mock('expo-local-authentication', () => ({
   supportedAuthenticationTypesAsync: jest.fn(),
 }));
 
+const reportError = jest.fn();
+const biometrics = createBiometrics(reportError);
 const { FACIAL_RECOGNITION, FINGERPRINT } = AuthenticationType;
 const PROMPT = { message: 'فتح مكنون', cancelLabel: 'إلغاء' };
 
@@ -34,6 +39,22 @@ test.each([
   supportedAuthenticationTypesAsync.mockResolvedValue(hardwareTypes);
 
   expect(await biometrics.getEnrolledType()).toBe(expectedType);
+});
+
+test('reports no enrollment id without a strong biometric', async () => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_WEAK);
+  BiometricEnrollment.getEnrollmentId.mockResolvedValue('id');
+
+  expect(await biometrics.getEnrollmentId()).toBeNull();
+});
+
+test('reports no enrollment id when the Keystore fails', async () => {
+  const error = new Error('Keystore operation failed');
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG);
+  BiometricEnrollment.getEnrollmentId.mockRejectedValue(error);
+
+  expect(await biometrics.getEnrollmentId()).toBeNull();
+  expect(reportError).toHaveBeenLastCalledWith(error, 'readBiometricEnrollment');
 });
 
 test('resolves to true on success', async () => {

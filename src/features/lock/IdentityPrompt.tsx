@@ -52,7 +52,9 @@ export function IdentityPrompt(props: IdentityRequest & PromptProps) {
       <PasscodeHeading title={title} />
       <PasscodeCheck
         prompt={t('lock.enterCurrentPasscode')}
-        extraKey={method && !requiresPasscode ? { ...method, onPress: verifyBiometrics } : undefined}
+        extraKey={
+          method && !requiresPasscode ? { ...method, onPress: verifyBiometrics } : undefined
+        }
         verifyPasscode={verifyPasscode}
       />
       {method && requiresPasscode && (

@@ -15,7 +15,10 @@ export function KeypadScreen({ onBack, children }: { onBack?: () => void; childr
   const insets = useSafeAreaInsets();
   const isDisguised = useIsDisguised();
   return (
-    <View className={`flex-1 ${isDisguised ? 'bg-disguise' : 'bg-skyTop'}`} style={{ paddingTop: insets.top }}>
+    <View
+      className={`flex-1 ${isDisguised ? 'bg-disguise' : 'bg-skyTop'}`}
+      style={{ paddingTop: insets.top }}
+    >
       <StatusBar style="light" />
       {!isDisguised && <Sky duneHeight={insets.bottom + 56} hasStars />}
       <ScrollView

@@ -28,9 +28,9 @@ export function useBiometricMethod(): BiometricMethod | null {
 
   useEffect(() => {
     biometrics.getEnrolledType().then(setType, (error: unknown) => {
- reportError(error, 'readBiometricType');
- setType(null);
-});
+      reportError(error, 'readBiometricType');
+      setType(null);
+    });
   }, [biometrics, isActive, reportError]);
 
   if (type === null) return null;

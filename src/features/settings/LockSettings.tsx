@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/layout/SettingsRow';
 import { AUTO_LOCK_DELAYS_SECONDS } from '@/domain/settings';
-import { useBiometricMethod, useBiometricUnlock, useChangePasscode, useIdentityCheck, useSetBiometricsOn } from '@/features/lock';
+import {
+  useBiometricMethod,
+  useBiometricUnlock,
+  useChangePasscode,
+  useIdentityCheck,
+  useSetBiometricsOn,
+} from '@/features/lock';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
@@ -27,11 +33,7 @@ export function LockSettings() {
 
   return (
     <SettingsGroup title={t('settings.lock')}>
-      <SettingsRow
-        icon="keypad"
-        label={t('lock.changePasscode')}
-        onPress={changePasscode}
-      />
+      <SettingsRow icon="keypad" label={t('lock.changePasscode')} onPress={changePasscode} />
       {(biometricMethod || biometricsOn) && (
         <SwitchRow
           icon={biometricMethod?.icon ?? 'finger-print'}

@@ -6,6 +6,7 @@ import { Sky } from '@/components/artwork/Sky';
 import { AppText } from '@/components/text/AppText';
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay, type Moment } from '@/domain/moment';
+import { LockNowButton } from '@/features/lock';
 import { useClockValue } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { TEXT_STYLES } from '@/theme/typography';
@@ -51,7 +52,12 @@ export function TodayHeader({ today }: { today: DayKey }) {
         </View>
         <Moon hijriDayOfMonth={getHijriDate(today).day} size={moonSize} />
       </View>
-      <StreakPill today={today} />
+      <View className="-me-1 flex-row items-center justify-between gap-2">
+        <View className="shrink">
+          <StreakPill today={today} />
+        </View>
+        <LockNowButton />
+      </View>
     </View>
   );
 }

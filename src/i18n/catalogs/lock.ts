@@ -29,7 +29,8 @@ export const lock = {
     passcodeRequired: 'تغيّرت بصمات الجهاز، فيلزم رمز الدخول',
     enrollmentChanged: {
       title: 'تغيّرت البصمات المسجّلة على الجهاز',
-      message: 'أوقفنا الفتح بالبصمة احتياطًا. عند إعادة تفعيله تفتح يومياتك كل بصمة وجه أو إصبع مسجّلة الآن، فيحسن التأكد من إعدادات الجهاز أنها كلها لك.',
+      message:
+        'أوقفنا الفتح بالبصمة احتياطًا. عند إعادة تفعيله تفتح يومياتك كل بصمة وجه أو إصبع مسجّلة الآن، فيحسن التأكد من إعدادات الجهاز أنها كلها لك.',
       keepOff: 'إبقاؤه متوقفًا',
       turnOn: 'كلها لي، إعادة التفعيل',
     },
@@ -68,7 +69,7 @@ export const lock = {
         'رمزك لا يعرفه أحد غيرك، فلا سبيل إلى استرجاعه. يمكنك مسح اليوميات والبدء من جديد، ثم استيراد نسخة مصدَّرة إن وُجدت.',
       warningTitle: 'لا رجعة في المسح',
       warning: 'تُمسح كل التدوينات وتسجيلات المزاج والامتنان والإعدادات من هذا الجهاز.',
-      premium: 'إن سبق شراء PREMIUM_AR فلا دفع من جديد: تكفي «استعادة الشراء».',
+      premium: 'إن سبق شراء مكنون المميّز فلا دفع من جديد: تكفي «استعادة الشراء».',
       keep: 'إبقاء يومياتي',
       word: 'مسح',
       otherWord: 'erase',
@@ -106,7 +107,8 @@ export const lock = {
     passcodeRequired: 'This phone’s biometrics changed. Enter your passcode',
     enrollmentChanged: {
       title: 'Faces or fingerprints changed on this phone',
-      message: 'Biometric unlock is off to be safe. If you turn it back on, every face or finger now on this phone opens your journal. Check in the phone’s settings that they’re all yours.',
+      message:
+        'Biometric unlock is off to be safe. If you turn it back on, every face or finger now on this phone opens your journal. Check in the phone’s settings that they’re all yours.',
       keepOff: 'Keep it off',
       turnOn: 'They’re all mine, turn it on',
     },
@@ -120,13 +122,15 @@ export const lock = {
     },
     passcodeCheck: {
       title: 'Still remember your passcode?',
-      message: 'You haven’t used it for a month. It’s the only way in if your face or fingerprint stops working or changes.',
+      message:
+        'You haven’t used it for a month. It’s the only way in if your face or fingerprint stops working or changes.',
       confirm: 'Check passcode',
       skip: 'Not now',
       passed: 'That’s the right passcode',
     },
     recovery: {
-      message: 'Confirm it’s you with your face or fingerprint, then choose a new one. Nothing is lost.',
+      message:
+        'Confirm it’s you with your face or fingerprint, then choose a new one. Nothing is lost.',
       confirm: 'Set a new passcode',
     },
     disguisedReset: {

@@ -2,7 +2,8 @@ export const storage = {
   ar: {
     other: {
       title: 'تعذّر فتح يومياتك',
-      message: 'تعذّر الوصول إلى الملف، ولم يتغير شيء في يومياتك. قد يفيد إخلاء بعض المساحة أو إعادة تشغيل الجهاز.',
+      message:
+        'تعذّر الوصول إلى الملف، ولم يتغير شيء في يومياتك. قد يفيد إخلاء بعض المساحة أو إعادة تشغيل الجهاز.',
     },
     secureStorage: {
       title: 'تعذّر فتح يومياتك',
@@ -51,7 +52,8 @@ export const storage = {
   en: {
     other: {
       title: 'Your journal didn’t open',
-      message: 'Its file couldn’t be reached. Nothing has changed. Free some space or restart your phone, then try again.',
+      message:
+        'Its file couldn’t be reached. Nothing has changed. Free some space or restart your phone, then try again.',
     },
     secureStorage: {
       title: 'Your journal didn’t open',

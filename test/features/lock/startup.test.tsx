@@ -14,6 +14,7 @@ import {
 } from '../../support/app';
 import { createDevice, readDatabase } from '../../support/device';
 import { addEntry } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
 import { interceptStorageCalls } from '../../support/storageCalls';
 
 function readStoredData(device) {
@@ -24,6 +25,8 @@ function readStoredData(device) {
 }
 
 describe('a journal that cannot be opened', () => {
+  afterEach(() => expect(takeReportedOperations()).toEqual(['openJournal']));
+
   test.each([
     [
       'unreadable secure storage',
@@ -85,6 +88,41 @@ describe('a journal that cannot be opened', () => {
     expect(screen.getByText('Entry body')).toBeVisible();
   });
 
+  test.each([
+    ['unreadable secure storage', /secureStorage/, 'Injected failure.', false],
+    ['an I/O error', /PRAGMA/, 'Error code 10: disk I/O error', false],
+    ['a full disk', /PRAGMA/, 'database or disk is full', false],
+    ['a damaged file', /PRAGMA/, 'database disk image is malformed', true],
+  ])('%s (%s, "%s") offers the reset: %s', async (_, callPattern, message, expected) => {
+    const device = await createOnboardedDevice();
+    interceptStorageCalls(device).failCalls(callPattern, message);
+
+    await launchApp(device);
+
+    expect(screen.queryByText('المسح والبدء من جديد') !== null).toBe(expected);
+  });
+
+  test('an I/O error is not blamed on secure storage', async () => {
+    const device = await createOnboardedDevice();
+    interceptStorageCalls(device).failCalls(/PRAGMA/, 'Error code 10: disk I/O error');
+    await launchApp(device);
+
+    await press('English', 'radio');
+
+    expect(screen.getByText(/Free some space/)).toBeVisible();
+  });
+
+  test('a retry keeps the chosen language', async () => {
+    const device = await createOnboardedDevice();
+    interceptStorageCalls(device).failCalls(/secureStorage/);
+    await launchApp(device);
+    await press('English', 'radio');
+
+    await press('Try again');
+
+    expect(screen.getByText('Your journal didn’t open')).toBeVisible();
+  });
+
   test('a missing key offers the typed reset', async () => {
     const device = await createOnboardedDevice();
     await device.secureStorage.removeItem('encryptionKeys');
@@ -116,6 +154,7 @@ describe('without a database', () => {
     await launchApp(device);
 
     expect(screen.getByText('لنبدأ')).toBeVisible();
+    expect(takeReportedOperations()).toEqual(['eraseRemainingData']);
   });
 });
 
@@ -141,6 +180,12 @@ describe('reset', () => {
     device.exportFiles.files.set('export.json', ['{}']);
     device.appIcons.activeIconId = 'night';
     return device;
+  }
+
+  async function eraseFromLockScreen() {
+    await press('Forgot your passcode?');
+    await typeText(/to confirm/, ' Erase ');
+    await press('Erase everything');
   }
 
   function expectErasedDevice(device) {
@@ -175,11 +220,42 @@ describe('reset', () => {
   test('erases everything that the app stored', async () => {
     const device = await lockJournalWithData();
 
-    await press('Forgot your passcode?');
-    await typeText(/to confirm/, ' Erase ');
-    await press('Erase everything');
+    await eraseFromLockScreen();
 
     expectErasedDevice(device);
+  });
+
+  test('says that Premium comes back', async () => {
+    await launchApp(await createOnboardedDevice());
+
+    await press('Forgot your passcode?');
+
+    expect(screen.getByText(/Premium.*Restore purchase/)).toBeVisible();
+  });
+
+  test('clears the error log', async () => {
+    const device = await createOnboardedDevice();
+    await launchApp(device);
+    device.reportError(new Error('Earlier failure.'), 'earlierOperation');
+    takeReportedOperations();
+
+    await eraseFromLockScreen();
+
+    expect(await device.errorLog.listRecords()).toEqual([]);
+  });
+
+  test('that failed erases on "Try again"', async () => {
+    const device = await createOnboardedDevice();
+    const storageCalls = interceptStorageCalls(device);
+    await launchApp(device);
+    storageCalls.failCalls(/databaseFile.delete/);
+    await eraseFromLockScreen();
+    storageCalls.clearInterceptor();
+
+    await press('Try again');
+
+    expectErasedDevice(device);
+    expect(takeReportedOperations()).toEqual(['eraseJournal']);
   });
 
   test('finishes at the next launch when it was interrupted', async () => {

@@ -1,0 +1,110 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet } from 'react-native';
+
+import { showToast } from '@/components/overlays/toast';
+
+import { leaveAndReturn } from './lockActions';
+import {
+  createOnboardedDevice,
+  enterPasscode,
+  flushPendingWork,
+  launchApp,
+  openApp,
+  press,
+  setAppStatus,
+} from '../../support/app';
+import { pressBackButton, testOnAndroid } from '../../support/platform';
+import { addEntry } from '../../support/records';
+
+test('an open sheet is hidden', async () => {
+  const device = await openApp();
+  await press('Good');
+
+  await leaveAndReturn(device);
+
+  expect(screen.queryByText('What have you been up to?')).toBeNull();
+});
+
+test('a toast is hidden', async () => {
+  const device = await openApp({ seed: addEntry });
+  await press(/Entry body/);
+  await press('Delete entry');
+  await press('Delete');
+  expect(screen.getByText('Entry deleted')).toBeOnTheScreen();
+
+  await leaveAndReturn(device);
+
+  expect(screen.queryByText('Entry deleted')).toBeNull();
+});
+
+test('a native picker dialog is unmounted', async () => {
+  const device = await createOnboardedDevice();
+  device.dateTimePicker.presentation = 'dialog';
+  await launchApp(device);
+  await enterPasscode();
+  await press('Write');
+  await press(/Change date/);
+  expect(screen.getByLabelText('Date')).toBeOnTheScreen();
+
+  await leaveAndReturn(device);
+
+  expect(screen.queryByLabelText('Date', { includeHiddenElements: true })).toBeNull();
+});
+
+test('an open share sheet or file picker is dismissed', async () => {
+  const device = await openApp();
+  const dismissSpy = jest.spyOn(device.appShell, 'dismissSystemSheets');
+
+  await setAppStatus(device, 'background');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a screen reader speaks no toast', async () => {
+  await launchApp(await createOnboardedDevice());
+
+  act(() => showToast({ message: 'Hidden message' }));
+  await flushPendingWork();
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Hidden message');
+});
+
+test('the keyboard is dismissed', async () => {
+  const device = await openApp();
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await setAppStatus(device, 'background');
+
+  expect(dismissSpy).toHaveBeenCalled();
+});
+
+testOnAndroid('a hardware keyboard cannot focus the content', async () => {
+  await launchApp(await createOnboardedDevice());
+
+  const ancestors = [];
+  const tab = screen.getByText('Journal', { includeHiddenElements: true });
+  for (let node = tab; node; node = node.parent) ancestors.push(node);
+
+  expect(ancestors.map((node) => StyleSheet.flatten(node.props.style)?.display)).toContain('none');
+});
+
+testOnAndroid('the back button leaves the app', async () => {
+  const exitSpy = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  await launchApp(await createOnboardedDevice());
+
+  await pressBackButton();
+
+  expect(exitSpy).toHaveBeenCalledTimes(1);
+});
+
+testOnAndroid('the back button does not reach the hidden screen', async () => {
+  jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  const device = await openApp();
+  await press('Write');
+  await leaveAndReturn(device);
+
+  await pressBackButton();
+  await enterPasscode();
+
+  expect(screen.getByLabelText('Entry text')).toBeVisible();
+});
