@@ -53,7 +53,7 @@ function Screens() {
         name="EntryEditor"
         component={EntryEditorScreen}
         // Otherwise a second tap on another entry would change the parameters of the open editor.
-        getId={({ params }) => params.entryId ?? 'new'}
+        getId={({ params }) => params.entryId ?? params.draftKey ?? 'new'}
       />
       <Stack.Screen name="Gratitude" component={GratitudeScreen} />
       <Stack.Screen name="OnThisDay" component={OnThisDayScreen} />

@@ -1,12 +1,16 @@
 import { countDaysBetween, MIN_DAY, type DayKey } from './day';
 import { TEXT_LIMITS, type GratitudeItems } from './records';
-import { isWithinLimit } from './text';
+import { isBlank, isWithinLimit, sanitizeText } from './text';
 
 export const GRATITUDE_ITEM_INDEXES = [0, 1, 2] as const;
 export type GratitudeItemIndex = (typeof GRATITUDE_ITEM_INDEXES)[number];
 
 /** The unsaved items of each day whose text differs from its stored note. */
 export type GratitudeEdits = Record<DayKey, GratitudeItems>;
+
+export function hasEdits(edits: GratitudeEdits): boolean {
+  return Object.keys(edits).length > 0;
+}
 
 /** Returns `edits` with `items` as the text of `day`. Text equal to `savedItems` is not an edit. */
 export function applyGratitudeEdit(
@@ -18,6 +22,25 @@ export function applyGratitudeEdit(
   const nextEdits = { ...edits, [day]: items };
   if (items.every((item, index) => item === savedItems[index])) delete nextEdits[day];
   return nextEdits;
+}
+
+/** Whether saving `items` would store what `savedItems` already holds. */
+export function isEditCommitted(items: GratitudeItems, savedItems: GratitudeItems): boolean {
+  return items.every((item, index) => sanitizeText(item).trim() === savedItems[index]);
+}
+
+export function hasClearedItem(items: GratitudeItems, savedItems: GratitudeItems): boolean {
+  return GRATITUDE_ITEM_INDEXES.some((index) => isBlank(items[index]) && savedItems[index] !== '');
+}
+
+/** Returns `items` with each blank item replaced by the saved one. */
+export function restoreClearedItems(
+  items: GratitudeItems,
+  savedItems: GratitudeItems,
+): GratitudeItems {
+  const restoreItem = (index: GratitudeItemIndex) =>
+    isBlank(items[index]) ? savedItems[index] : items[index];
+  return [restoreItem(0), restoreItem(1), restoreItem(2)];
 }
 
 export function areItemsWithinLimit(items: GratitudeItems): boolean {

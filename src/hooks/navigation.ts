@@ -16,8 +16,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without `entryId` it opens a new entry, dated `day` or now. */
-  EntryEditor: { entryId?: string; day?: DayKey };
+  /** Edits `entryId`, or resumes the draft `draftKey`, or starts a new entry dated `day` or now. */
+  EntryEditor: { entryId?: string; draftKey?: string; day?: DayKey };
   Gratitude: { day: DayKey };
   OnThisDay: { calendar: Calendar };
   Tags: undefined;

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-import type { DraftStatus } from '@/hooks/useDraftAutosave';
+import type { DraftAutosave } from '@/hooks/useDraftAutosave';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { Icon } from '../artwork/Icon';
 import { AppText } from '../text/AppText';
 
-export function DraftIndicator({ status }: { status: DraftStatus }) {
+export function DraftIndicator({ autosave }: { autosave: DraftAutosave }) {
   const { t } = useTranslation();
+  const status = useStore(autosave.statusStore);
   if (status === 'idle') return null;
   const color = status === 'saved' ? 'textSubtle' : 'danger';
   return (

@@ -1,31 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/layout/LinkCard';
 import { createSingleLineExcerpt } from '@/domain/text';
+import { useJournal } from '@/hooks/JournalContext';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { getCurrentMoment } from '@/services/clock';
+import { useServices } from '@/services/ServicesContext';
 
-import { useEntryDraftsQuery } from './entryDrafts';
+import { listEntryDrafts, type EntryDraft } from './entryDrafts';
+import { salvageDrafts } from './salvageDrafts';
+import { UnreadableDraftCard } from './UnreadableDraftCard';
 
-/** Offers to continue each entry that was neither saved nor discarded. */
-export function DraftCards() {
+/** Reads the drafts each time the calling screen gains focus. */
+function useDraftsQuery() {
+  const journal = useJournal();
+  const { clock } = useServices();
+  return useQuery({
+    queryKey: ['entryDrafts'],
+    async queryFn() {
+      const entryDrafts = await listEntryDrafts(journal);
+      const now = getCurrentMoment(clock);
+      const { salvagedDrafts, unreadableKeys } = await salvageDrafts(journal.drafts, now);
+      return { entryDrafts: [...salvagedDrafts, ...entryDrafts], unreadableKeys };
+    },
+    subscribed: useIsFocused(),
+    staleTime: 0,
+  });
+}
+
+function DraftCard({ draft: { key, entry } }: { draft: EntryDraft }) {
   const { t } = useTranslation();
   const { formatDatePair, formatList } = useLocale();
   const navigation = useAppNavigation();
-  const { data: entryDrafts = [] } = useEntryDraftsQuery();
-
-  return entryDrafts.map(({ entryId, entry }) => (
+  const { day } = entry.moment;
+  const isToday = day === useToday();
+  return (
     <LinkCard
-      key={entryId ?? 'new'}
       icon="create"
       tone="accent"
       title={t('editor.continueDraft')}
       description={
         createSingleLineExcerpt(entry.title) ||
         createSingleLineExcerpt(entry.body) ||
-        formatList(formatDatePair(entry.moment.day))
+        formatList(formatDatePair(day))
       }
-      onPress={() => navigation.navigate('EntryEditor', { entryId })}
+      detail={isToday ? undefined : formatDatePair(day, { hasYear: false })[0]}
+      onPress={() => navigation.navigate('EntryEditor', { draftKey: key })}
     />
-  ));
+  );
+}
+
+/** Offers to continue each entry that was neither saved nor discarded. */
+export function DraftCards() {
+  const { t } = useTranslation();
+  const { drafts } = useJournal();
+  const query = useDraftsQuery();
+  const removeMutation = useMutation({
+    mutationFn: (key: string) => drafts.remove(key),
+    onSuccess: () => query.refetch(),
+    meta: { showsSaveErrorToast: true },
+  });
+
+  if (query.isError) {
+    return (
+      <LinkCard
+        icon="alert-circle"
+        tone="danger"
+        title={t('editor.draftsLoadError')}
+        description={t('common.retry')}
+        onPress={() => void query.refetch()}
+      />
+    );
+  }
+  return (
+    <>
+      {query.data?.entryDrafts.map((draft) => (
+        <DraftCard key={draft.key} draft={draft} />
+      ))}
+      {query.data?.unreadableKeys.map((key) => (
+        <UnreadableDraftCard key={key} onRemove={() => removeMutation.mutate(key)} />
+      ))}
+    </>
+  );
 }

@@ -3,67 +3,47 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore } from 'zustand';
 
-import { Button } from '@/components/controls/Button';
 import { StackScreen } from '@/components/layout/Screen';
 import { DiscardGuard } from '@/components/overlays/DiscardGuard';
-import { saveEntry } from '@/db/entries';
-import type { Entry } from '@/domain/records';
-import { useDeleteRecord } from '@/features/deleted';
-import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useEditorCompletion } from '@/hooks/useEditorCompletion';
+import { useServices } from '@/services/ServicesContext';
 
-import { DeleteEntryButton } from './DeleteEntryButton';
+import { DeleteEntryButton, SaveEntryButton } from './EntryActions';
 import { EntryMomentField } from './EntryMomentField';
-import { canSaveEntry, hasEntryChanges } from './entryRules';
+import { hasEntryChanges } from './entryRules';
+import { createEntryStore, selectEntry, type EntryForm } from './entryStore';
 import { BodyField, TitleField } from './EntryTextFields';
 import { EntryToolbar } from './EntryToolbar';
+import type { EditorContent } from './loadEditorContent';
 
 /** The toolbar's height and one line of text. */
 const CARET_CLEARANCE = 150;
 
-interface EntryEditorProps {
-  title: string;
-  draftKey: string;
-  initialEntry: Entry;
-  /** Null for an entry that is not in the database yet. */
-  savedEntry: Entry | null;
-}
-
-/** The content is in a store that each field subscribes to, so a keystroke renders only its field. */
-export function EntryEditor({ title, draftKey, initialEntry, savedEntry }: EntryEditorProps) {
+export function EntryEditor({ draftKey, initialForm, savedEntry }: EditorContent) {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const insets = useSafeAreaInsets();
-  const [store] = useState(() => createStore<Entry>(() => initialEntry));
-  const hasChanges = useStore(store, (entry) => hasEntryChanges(entry, savedEntry));
-  const canSave = useStore(store, canSaveEntry);
-  const saveMutation = useDatabaseMutation(saveEntry);
-  const deleteRecord = useDeleteRecord();
-
-  const autosave = useDraftAutosave(draftKey, () =>
-    hasEntryChanges(store.getState(), savedEntry) ? store.getState() : null,
-  );
+  const [store] = useState(() => createEntryStore(initialForm, clock));
+  const selectHasChanges = (form: EntryForm) => hasEntryChanges(form, savedEntry);
+  const autosave = useDraftAutosave({
+    key: draftKey,
+    store,
+    selectDraft: (form) => (selectHasChanges(form) ? selectEntry(form) : null),
+  });
   const { phase, finishAfter } = useEditorCompletion(autosave);
 
   return (
     <StackScreen
       isEditor
-      title={title}
+      title={t(savedEntry ? 'editor.entry' : 'editor.newEntry')}
       action={
         <>
           {savedEntry && (
-            <DeleteEntryButton
-              onDelete={() => finishAfter(() => deleteRecord({ type: 'entry', id: savedEntry.id }))}
-            />
+            <DeleteEntryButton store={store} savedEntry={savedEntry} finishAfter={finishAfter} />
           )}
-          <Button
-            label={t('common.save')}
-            size="small"
-            disabled={!canSave}
-            onPress={() => finishAfter(() => saveMutation.mutateAsync(store.getState()))}
-          />
+          <SaveEntryButton store={store} savedEntry={savedEntry} finishAfter={finishAfter} />
         </>
       }
     >
@@ -76,16 +56,16 @@ export function EntryEditor({ title, draftKey, initialEntry, savedEntry }: Entry
         >
           <EntryMomentField store={store} />
           <TitleField store={store} />
-          <BodyField store={store} autoFocus={savedEntry === null} />
+          <BodyField store={store} />
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <EntryToolbar store={store} draftStatus={autosave.status} />
+          <EntryToolbar store={store} autosave={autosave} />
         </KeyboardStickyView>
       </View>
       <DiscardGuard
-        hasChanges={hasChanges}
-        isSaving={phase === 'saving'}
-        isFinished={phase === 'finished'}
+        store={store}
+        selectHasChanges={selectHasChanges}
+        phase={phase}
         onDiscard={autosave.clear}
       />
     </StackScreen>

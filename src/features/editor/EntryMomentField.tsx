@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
 import { Icon } from '@/components/artwork/Icon';
 import { Touchable } from '@/components/controls/Touchable';
@@ -9,52 +9,61 @@ import { showToast } from '@/components/overlays/toast';
 import { AppText } from '@/components/text/AppText';
 import { DatePair, InlineDivider } from '@/components/text/DatePair';
 import { MIN_DAY, type DayKey } from '@/domain/day';
-import { getTimeOfDay, type TimeOfDay } from '@/domain/moment';
-import type { Entry } from '@/domain/records';
-import { useToday } from '@/hooks/useClock';
+import { getTimeOfDay, type Moment, type TimeOfDay } from '@/domain/moment';
+import { useClockValue, useToday } from '@/hooks/useClock';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { getCurrentMoment, resolveLocalTime } from '@/services/clock';
 import { useServices } from '@/services/ServicesContext';
 
-export function EntryMomentField({ store }: { store: StoreApi<Entry> }) {
+import { isFollowingClock, type EntryStore } from './entryStore';
+
+export function EntryMomentField({ store }: { store: EntryStore }) {
   const { t } = useTranslation();
   const { formatDatePair, formatList, formatTime } = useLocale();
   const { clock } = useServices();
   const today = useToday();
-  const moment = useStore(store, (entry) => entry.moment);
+  const currentTime = useClockValue(getTimeOfDay);
+  const fixedMoment = useStore(store, (form) => (isFollowingClock(form) ? null : form.moment));
   const dayPrompt = useOverlayState();
   const timePrompt = useOverlayState();
-  const time = getTimeOfDay(moment);
+  const day = fixedMoment?.day ?? today;
+  const time = fixedMoment ? getTimeOfDay(fixedMoment) : currentTime;
+
+  function setMoment(moment: Moment) {
+    store.setState({ moment, isMomentAutomatic: false });
+  }
 
   function refuseFutureMoment() {
     showToast({ message: t('editor.futureMoment'), isError: true });
   }
 
-  function changeDay(day: DayKey) {
+  function changeDay(nextDay: DayKey) {
+    if (nextDay === day) return;
     const now = getCurrentMoment(clock);
-    if (day > now.day) return refuseFutureMoment();
-    if (day < MIN_DAY) return showToast({ message: t('editor.tooEarly'), isError: true });
+    if (nextDay > now.day) return refuseFutureMoment();
+    if (nextDay < MIN_DAY) return showToast({ message: t('editor.tooEarly'), isError: true });
     // Moving an evening entry to this morning's date keeps it out of the future.
-    const nextMoment = resolveLocalTime(clock, day, time);
-    store.setState({ moment: nextMoment.timestamp > now.timestamp ? now : nextMoment });
+    const nextMoment = resolveLocalTime(clock, nextDay, time);
+    setMoment(nextMoment.timestamp > now.timestamp ? now : nextMoment);
   }
 
   function changeTime(nextTime: TimeOfDay) {
-    const nextMoment = resolveLocalTime(clock, moment.day, nextTime);
+    if (nextTime === time) return;
+    const nextMoment = resolveLocalTime(clock, day, nextTime);
     if (nextMoment.timestamp > clock.getTimestamp()) return refuseFutureMoment();
-    store.setState({ moment: nextMoment });
+    setMoment(nextMoment);
   }
 
   return (
     <View className="max-w-full flex-row items-center self-start rounded-[22px] border border-border bg-surface">
       <Touchable
-        aria-label={t('editor.changeDate', { date: formatList(formatDatePair(moment.day)) })}
+        aria-label={t('editor.changeDate', { date: formatList(formatDatePair(day)) })}
         onPress={dayPrompt.open}
         className="min-h-11 shrink flex-row items-center gap-2 py-1 pe-2 ps-3"
       >
         <Icon name="calendar-outline" size={16} />
-        <DatePair day={moment.day} />
+        <DatePair day={day} />
       </Touchable>
       <InlineDivider />
       <Touchable
@@ -70,7 +79,7 @@ export function EntryMomentField({ store }: { store: StoreApi<Entry> }) {
         prompt={dayPrompt}
         mode="date"
         title={t('editor.date')}
-        value={moment.day}
+        value={day}
         maxDay={today}
         onConfirm={changeDay}
       />

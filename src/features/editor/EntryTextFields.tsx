@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
 import { AppTextInput } from '@/components/controls/AppTextInput';
 import { CharacterCounter } from '@/components/text/CharacterCounter';
-import { TEXT_LIMITS, type Entry } from '@/domain/records';
+import { TEXT_LIMITS } from '@/domain/records';
 import { useIsLocked } from '@/hooks/JournalContext';
 
-export function TitleField({ store }: { store: StoreApi<Entry> }) {
+import type { EntryStore } from './entryStore';
+
+export function TitleField({ store }: { store: EntryStore }) {
   const { t } = useTranslation();
   const title = useStore(store, (entry) => entry.title);
   return (
@@ -29,14 +31,14 @@ export function TitleField({ store }: { store: StoreApi<Entry> }) {
   );
 }
 
-export function BodyField({ store, autoFocus }: { store: StoreApi<Entry>; autoFocus: boolean }) {
+export function BodyField({ store }: { store: EntryStore }) {
   const { t } = useTranslation();
   const isLocked = useIsLocked();
   const body = useStore(store, (entry) => entry.body);
   return (
     <AppTextInput
       multiline
-      autoFocus={autoFocus && !isLocked}
+      autoFocus={!isLocked}
       scrollEnabled={false}
       variant="journal"
       label={t('editor.body')}
@@ -49,7 +51,7 @@ export function BodyField({ store, autoFocus }: { store: StoreApi<Entry>; autoFo
 }
 
 /** Drawn in the toolbar, where it is visible at any scroll position of a long body. */
-export function BodyCounter({ store }: { store: StoreApi<Entry> }) {
+export function BodyCounter({ store }: { store: EntryStore }) {
   const body = useStore(store, (entry) => entry.body);
   return <CharacterCounter text={body} limit={TEXT_LIMITS.entryBody} />;
 }

@@ -2,28 +2,29 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { Sheet, SheetBody } from '@/components/overlays/Sheet';
 import { DraftIndicator } from '@/components/status/DraftIndicator';
-import type { Entry } from '@/domain/records';
 import { MoodSelector } from '@/features/mood';
 import { TagPicker, type TagPickerHandle } from '@/features/tags';
-import type { DraftStatus } from '@/hooks/useDraftAutosave';
+import type { DraftAutosave } from '@/hooks/useDraftAutosave';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTagsById } from '@/hooks/useTags';
 
+import type { EntryStore } from './entryStore';
 import { BodyCounter } from './EntryTextFields';
+import { SaveHint } from './SaveHint';
 
 interface EntryToolbarProps {
-  store: StoreApi<Entry>;
-  draftStatus: DraftStatus;
+  store: EntryStore;
+  autosave: DraftAutosave;
 }
 
-export function EntryToolbar({ store, draftStatus }: EntryToolbarProps) {
+export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const moodScore = useStore(store, (entry) => entry.moodScore);
@@ -43,13 +44,14 @@ export function EntryToolbar({ store, draftStatus }: EntryToolbarProps) {
       style={{ paddingBottom: insets.bottom + 8 }}
     >
       <View className="px-4">
+        <SaveHint store={store} />
         <BodyCounter store={store} />
         <View className="flex-row items-center justify-between gap-1">
           <MoodSelector
             score={moodScore}
             onSelect={(score) => store.setState({ moodScore: score === moodScore ? null : score })}
           />
-          <DraftIndicator status={draftStatus} />
+          <DraftIndicator autosave={autosave} />
         </View>
       </View>
       <ScrollView

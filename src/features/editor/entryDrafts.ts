@@ -1,54 +1,62 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { z, type ZodType } from 'zod';
 
-import type { DraftStore } from '@/db/drafts';
+import { findEntry } from '@/db/entries';
+import { isValidDayKey } from '@/domain/day';
 import { MOOD_SCORES, type Entry } from '@/domain/records';
-import { useJournal } from '@/hooks/JournalContext';
+import type { JournalStorage } from '@/session/journalStorage';
+
+import { isDraftCommitted } from './entryRules';
 
 const KEY_PREFIX = 'entry:';
 
 const entryDraftSchema: ZodType<Entry> = z.object({
   id: z.string(),
-  moment: z.object({ timestamp: z.number(), utcOffsetMinutes: z.number(), day: z.string() }),
+  moment: z.object({
+    timestamp: z.number(),
+    utcOffsetMinutes: z.number(),
+    day: z.string().refine(isValidDayKey),
+  }),
   title: z.string(),
   body: z.string(),
-  moodScore: z.literal(MOOD_SCORES).nullable(),
-  tagIds: z.array(z.string()),
+  moodScore: z.literal(MOOD_SCORES).nullable().catch(null),
+  tagIds: z.array(z.string()).catch([]),
 });
 
 export interface EntryDraft {
-  /** Undefined for the draft of a new entry. */
-  entryId: string | undefined;
+  key: string;
   entry: Entry;
 }
 
-/** There is one draft per saved entry, and one for a new entry. */
-export function getEntryDraftKey(entryId: string | undefined): string {
-  return `${KEY_PREFIX}${entryId ?? 'new'}`;
+export function getSavedEntryDraftKey(entryId: string): string {
+  return `${KEY_PREFIX}${entryId}`;
 }
 
-export function loadEntryDraft(drafts: DraftStore, key: string): Promise<Entry | null> {
-  return drafts.load(key, entryDraftSchema);
+/** Each new entry has its own key. Version 1.0.0 used `entry:new`, which is listed like the rest. */
+export function getNewEntryDraftKey(entryId: string): string {
+  return `${KEY_PREFIX}new:${entryId}`;
 }
 
-async function listEntryDrafts(drafts: DraftStore): Promise<EntryDraft[]> {
-  const entryDrafts: EntryDraft[] = [];
-  for (const key of await drafts.listKeys(KEY_PREFIX)) {
-    const entry = await loadEntryDraft(drafts, key);
-    if (!entry) continue;
-    entryDrafts.push({ entry, entryId: key === getEntryDraftKey(entry.id) ? entry.id : undefined });
+/** Resolves to null for an absent draft, and for one that outlived its save, which it removes. */
+export async function loadEntryDraft(
+  { drafts, database }: JournalStorage,
+  key: string,
+): Promise<EntryDraft | null> {
+  const entry = await drafts.load(key, entryDraftSchema);
+  if (!entry) return null;
+  const savedEntry = await database.read((sql) => findEntry(sql, entry.id));
+  const isNewEntryDraft = key !== getSavedEntryDraftKey(entry.id);
+  if (savedEntry && (isNewEntryDraft || isDraftCommitted(entry, savedEntry))) {
+    await drafts.removeObsolete(key);
+    return null;
   }
-  return entryDrafts;
+  return { key, entry };
 }
 
-/** Reads the drafts each time the calling screen gains focus. */
-export function useEntryDraftsQuery() {
-  const { drafts } = useJournal();
-  return useQuery({
-    queryKey: ['entryDrafts'],
-    queryFn: () => listEntryDrafts(drafts),
-    subscribed: useIsFocused(),
-    staleTime: 0,
-  });
+/** Lists the drafts by their entry's date, latest first. */
+export async function listEntryDrafts(journal: JournalStorage): Promise<EntryDraft[]> {
+  const keys = await journal.drafts.listKeys(KEY_PREFIX);
+  const entryDrafts = await Promise.all(keys.map((key) => loadEntryDraft(journal, key)));
+  return entryDrafts
+    .filter((draft) => draft !== null)
+    .sort((first, second) => second.entry.moment.timestamp - first.entry.moment.timestamp);
 }

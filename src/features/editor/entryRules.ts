@@ -1,24 +1,41 @@
-import { TEXT_LIMITS, type Entry } from '@/domain/records';
-import { countCharacters, isBlank } from '@/domain/text';
+import { getTimeOfDay, type Moment } from '@/domain/moment';
+import { TEXT_LIMITS, type EntryContent } from '@/domain/records';
+import { isBlank, isWithinLimit, sanitizeText } from '@/domain/text';
 
-export function canSaveEntry({ title, body }: Entry): boolean {
-  return (
-    !isBlank(body) &&
-    countCharacters(title) <= TEXT_LIMITS.entryTitle &&
-    countCharacters(body) <= TEXT_LIMITS.entryBody
-  );
+export type ValidationError = 'titleTooLong' | 'bodyTooLong' | 'blankBody';
+
+/** Returns the reason why the entry cannot be saved, or null when it can. */
+export function validateEntry({ title, body }: EntryContent): ValidationError | null {
+  if (!isWithinLimit(title, TEXT_LIMITS.entryTitle)) return 'titleTooLong';
+  if (!isWithinLimit(body, TEXT_LIMITS.entryBody)) return 'bodyTooLong';
+  return isBlank(body) ? 'blankBody' : null;
+}
+
+export function hasEntryText({ title, body }: EntryContent): boolean {
+  return !isBlank(body) || !isBlank(title);
+}
+
+/** Compares at the resolution of the pickers, which drop seconds and the UTC offset. */
+function isSameLocalMinute(first: Moment, second: Moment): boolean {
+  return first.day === second.day && getTimeOfDay(first) === getTimeOfDay(second);
 }
 
 /** `savedEntry` is null for a new entry, whose date alone is not worth a draft or a question. */
-export function hasEntryChanges(entry: Entry, savedEntry: Entry | null): boolean {
+export function hasEntryChanges(entry: EntryContent, savedEntry: EntryContent | null): boolean {
   const { title, body, moodScore, tagIds, moment } = entry;
-  if (savedEntry === null) return !isBlank(title + body) || moodScore !== null || tagIds.length > 0;
+  if (savedEntry === null) return hasEntryText(entry) || moodScore !== null || tagIds.length > 0;
   return (
     title !== savedEntry.title ||
     body !== savedEntry.body ||
     moodScore !== savedEntry.moodScore ||
-    moment.timestamp !== savedEntry.moment.timestamp ||
+    !isSameLocalMinute(moment, savedEntry.moment) ||
     tagIds.length !== savedEntry.tagIds.length ||
     tagIds.some((tagId) => !savedEntry.tagIds.includes(tagId))
   );
+}
+
+/** Whether saving `draft` would store what `savedEntry` already holds. */
+export function isDraftCommitted(draft: EntryContent, savedEntry: EntryContent): boolean {
+  const storedText = { title: sanitizeText(draft.title).trim(), body: sanitizeText(draft.body) };
+  return !hasEntryChanges({ ...draft, ...storedText }, savedEntry);
 }

@@ -12,37 +12,54 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 import { loadGratitudeDraft, useGratitudeItemsQuery } from './gratitudeQueries';
 
-/** Returns the latest day with unsaved text. Reads the draft each time the screen gains focus. */
-function useLatestDraftDay(): DayKey | undefined {
-  const { drafts } = useJournal();
+/** Reads the draft each time the calling screen gains focus. */
+function useDraftDays(): DayKey[] {
+  const journal = useJournal();
   const { data: edits = {} } = useQuery({
     queryKey: ['gratitudeDraft'],
-    queryFn: () => loadGratitudeDraft(drafts),
+    queryFn: () => loadGratitudeDraft(journal),
     subscribed: useIsFocused(),
     staleTime: 0,
   });
-  return Object.keys(edits).sort().at(-1);
+  return Object.keys(edits).sort();
 }
 
+/** Opens today's note. A second card offers the latest other day that has unsaved text. */
 export function GratitudeCard({ today }: { today: DayKey }) {
   const { t } = useTranslation();
-  const { formatList } = useLocale();
+  const { formatDatePair, formatList } = useLocale();
   const navigation = useAppNavigation();
-  const draftDay = useLatestDraftDay();
+  const draftDays = useDraftDays();
+  const otherDraftDay = draftDays.findLast((day) => day !== today);
   const { data: items = [] } = useGratitudeItemsQuery(today);
   const excerpts = items.map(createSingleLineExcerpt).filter((excerpt) => excerpt !== '');
   const progress = { value: excerpts.length, limit: GRATITUDE_ITEM_INDEXES.length };
 
   return (
-    <LinkCard
-      icon="heart"
-      tone="accent"
-      title={t('gratitude.cardTitle')}
-      description={
-        draftDay ? t('gratitude.continueDraft') : formatList(excerpts) || t('gratitude.invitation')
-      }
-      detail={excerpts.length > 0 ? t('common.countOfLimit', progress) : undefined}
-      onPress={() => navigation.navigate('Gratitude', { day: draftDay ?? today })}
-    />
+    <>
+      <LinkCard
+        icon="heart"
+        tone="accent"
+        title={t('gratitude.cardTitle')}
+        description={
+          draftDays.includes(today)
+            ? t('gratitude.continueDraft')
+            : formatList(excerpts) || t('gratitude.invitation')
+        }
+        detail={excerpts.length > 0 ? t('common.countOfLimit', progress) : undefined}
+        onPress={() => navigation.navigate('Gratitude', { day: today })}
+      />
+      {otherDraftDay && (
+        <LinkCard
+          icon="create"
+          tone="accent"
+          title={t('gratitude.otherDayCardTitle', {
+            date: formatDatePair(otherDraftDay, { hasYear: false })[0],
+          })}
+          description={t('gratitude.continueDraft')}
+          onPress={() => navigation.navigate('Gratitude', { day: otherDraftDay })}
+        />
+      )}
+    </>
   );
 }

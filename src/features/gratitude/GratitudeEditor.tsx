@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 
 import { IconBadge } from '@/components/artwork/IconBadge';
 import { Button } from '@/components/controls/Button';
@@ -11,10 +12,8 @@ import { DiscardGuard } from '@/components/overlays/DiscardGuard';
 import { DraftIndicator } from '@/components/status/DraftIndicator';
 import { QueryContent } from '@/components/status/QueryContent';
 import { AppText } from '@/components/text/AppText';
-import { saveGratitudeEdits } from '@/db/gratitude';
 import type { DayKey } from '@/domain/day';
-import { applyGratitudeEdit, areItemsWithinLimit, type GratitudeEdits } from '@/domain/gratitude';
-import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { applyGratitudeEdit, areItemsWithinLimit, hasEdits, type GratitudeEdits } from '@/domain/gratitude';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useEditorCompletion } from '@/hooks/useEditorCompletion';
 
@@ -22,6 +21,8 @@ import { DaySelector } from './DaySelector';
 import { GratitudeFields } from './GratitudeFields';
 import { GRATITUDE_DRAFT_KEY, useGratitudeItemsQuery } from './gratitudeQueries';
 import { OtherEditedDays } from './OtherEditedDays';
+import { useSaveGratitude } from './useSaveGratitude';
+import { useSelectedDay } from './useSelectedDay';
 
 /** Keeps the bottom edge of the focused field, with its counter, above the keyboard. */
 const CARET_CLEARANCE = 72;
@@ -35,12 +36,16 @@ interface GratitudeEditorProps {
 export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [day, setDay] = useState(initialDay);
-  const [edits, setEdits] = useState(draft);
+  const [store] = useState(() => createStore(() => draft));
+  const edits = useStore(store);
+  const { day, selectDay } = useSelectedDay(initialDay, edits);
   const savedItemsQuery = useGratitudeItemsQuery(day);
-  const saveMutation = useDatabaseMutation(saveGratitudeEdits);
-  const hasChanges = Object.keys(edits).length > 0;
-  const autosave = useDraftAutosave(GRATITUDE_DRAFT_KEY, () => (hasChanges ? edits : null));
+  const saveGratitude = useSaveGratitude();
+  const autosave = useDraftAutosave({
+    key: GRATITUDE_DRAFT_KEY,
+    store,
+    selectDraft: (state) => (hasEdits(state) ? state : null),
+  });
   const { phase, finishAfter } = useEditorCompletion(autosave);
 
   return (
@@ -52,7 +57,7 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
           label={t('common.save')}
           size="small"
           disabled={!Object.values(edits).every(areItemsWithinLimit)}
-          onPress={() => finishAfter(() => saveMutation.mutateAsync(edits))}
+          onPress={() => finishAfter(() => saveGratitude(edits))}
         />
       }
     >
@@ -72,27 +77,27 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
               {t('gratitude.heading')}
             </AppText>
           </View>
-          <DaySelector day={day} onChange={setDay} />
-          <OtherEditedDays edits={edits} selectedDay={day} onSelect={setDay} />
+          <DaySelector day={day} onChange={selectDay} />
+          <OtherEditedDays edits={edits} selectedDay={day} onSelect={selectDay} />
           <QueryContent query={savedItemsQuery}>
             {(savedItems) => (
               <GratitudeFields
                 key={day}
                 day={day}
                 items={edits[day] ?? savedItems}
-                onChange={(items) => setEdits(applyGratitudeEdit(edits, day, items, savedItems))}
+                onChange={(items) => store.setState(applyGratitudeEdit(edits, day, items, savedItems), true)}
               />
             )}
           </QueryContent>
           <View className="items-center">
-            <DraftIndicator status={autosave.status} />
+            <DraftIndicator autosave={autosave} />
           </View>
         </View>
       </KeyboardAwareScrollView>
       <DiscardGuard
-        hasChanges={hasChanges}
-        isSaving={phase === 'saving'}
-        isFinished={phase === 'finished'}
+        store={store}
+        selectHasChanges={hasEdits}
+        phase={phase}
         onDiscard={autosave.clear}
       />
     </StackScreen>

@@ -13,10 +13,10 @@ import { loadGratitudeDraft } from './gratitudeQueries';
 /** The editor, and so autosaving, starts only after the stored draft has loaded. */
 export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>) {
   const { t } = useTranslation();
-  const { drafts } = useJournal();
+  const journal = useJournal();
   const query = useQuery({
     queryKey: ['gratitudeEditor', useId()],
-    queryFn: () => loadGratitudeDraft(drafts),
+    queryFn: () => loadGratitudeDraft(journal),
     staleTime: 'static',
     gcTime: 0,
   });

@@ -1,21 +1,30 @@
 import { z, type ZodType } from 'zod';
 
-import type { DraftStore } from '@/db/drafts';
 import { getGratitudeItems } from '@/db/gratitude';
-import type { DayKey } from '@/domain/day';
-import type { GratitudeEdits } from '@/domain/gratitude';
+import { isValidDayKey, type DayKey } from '@/domain/day';
+import { hasEdits, isEditCommitted, type GratitudeEdits } from '@/domain/gratitude';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { JournalStorage } from '@/session/journalStorage';
 
 /** One draft holds the unsaved text of every day. */
 export const GRATITUDE_DRAFT_KEY = 'gratitude';
 
 const draftSchema: ZodType<GratitudeEdits> = z.record(
-  z.string(),
+  z.string().refine(isValidDayKey),
   z.tuple([z.string(), z.string(), z.string()]),
 );
 
-export async function loadGratitudeDraft(drafts: DraftStore): Promise<GratitudeEdits> {
-  return (await drafts.load(GRATITUDE_DRAFT_KEY, draftSchema)) ?? {};
+/** Omits each day whose text is already stored, and removes a draft that outlived its save. */
+export async function loadGratitudeDraft(journal: JournalStorage): Promise<GratitudeEdits> {
+  const draft = await journal.drafts.load(GRATITUDE_DRAFT_KEY, draftSchema);
+  if (!draft) return {};
+  const edits: GratitudeEdits = {};
+  for (const [day, items] of Object.entries(draft)) {
+    const savedItems = await journal.database.read((sql) => getGratitudeItems(sql, day));
+    if (!isEditCommitted(items, savedItems)) edits[day] = items;
+  }
+  if (!hasEdits(edits)) await journal.drafts.removeObsolete(GRATITUDE_DRAFT_KEY);
+  return edits;
 }
 
 export function useGratitudeItemsQuery(day: DayKey) {

@@ -4,6 +4,8 @@ export const gratitude = {
   ar: {
     title: 'الامتنان',
     cardTitle: 'امتنان اليوم',
+    otherDayCardTitle: 'امتنان {{date}}',
+    cleared: 'مُسح نص من الامتنان',
     invitation: 'ثلاثة أشياء طيبة، مهما صغرت',
     continueDraft: 'متابعة ما لم يُحفظ بعد',
     heading: 'ثلاثة أشياء تستحق الشكر',
@@ -67,6 +69,8 @@ export const gratitude = {
   en: {
     title: 'Gratitude',
     cardTitle: 'Today’s gratitude',
+    otherDayCardTitle: 'Gratitude for {{date}}',
+    cleared: 'Gratitude text cleared',
     invitation: 'Three good things, however small',
     continueDraft: 'Continue where you left off',
     heading: 'Three things to be thankful for',

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { AlertText } from '@/components/text/AlertText';
+
+import { hasEntryChanges, validateEntry } from './entryRules';
+import type { EntryStore } from './entryStore';
+
+/** Says why Save is disabled, once the entry has any content. `BodyCounter` covers a long body. */
+export function SaveHint({ store }: { store: EntryStore }) {
+  const { t } = useTranslation();
+  const error = useStore(store, (form) =>
+    hasEntryChanges(form, null) ? validateEntry(form) : null,
+  );
+  if (error === null || error === 'bodyTooLong') return null;
+  return (
+    <AlertText variant="caption" color={error === 'blankBody' ? 'textMuted' : 'danger'} className="px-1">
+      {t(`editor.saveHints.${error}`)}
+    </AlertText>
+  );
+}

@@ -1,0 +1,38 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Moment } from '@/domain/moment';
+import type { Entry } from '@/domain/records';
+import { getCurrentMoment, type Clock } from '@/services/clock';
+
+import { hasEntryText } from './entryRules';
+
+export interface EntryForm extends Entry {
+  /** True for a new entry until the user picks a date or time. Its first character sets `moment`. */
+  isMomentAutomatic: boolean;
+}
+
+/** Each field subscribes to its own value, so a keystroke renders only that field. */
+export type EntryStore = StoreApi<EntryForm>;
+
+export function createBlankEntry(id: string, moment: Moment): Entry {
+  return { id, moment, title: '', body: '', moodScore: null, tagIds: [] };
+}
+
+export function selectEntry({ isMomentAutomatic: _, ...entry }: EntryForm): Entry {
+  return entry;
+}
+
+/** While this holds, the entry's date is the current time and `form.moment` is unused. */
+export function isFollowingClock(form: EntryForm): boolean {
+  return form.isMomentAutomatic && !hasEntryText(form);
+}
+
+export function createEntryStore(initialForm: EntryForm, clock: Clock): EntryStore {
+  const store = createStore(() => initialForm);
+  store.subscribe((form, previousForm) => {
+    if (isFollowingClock(previousForm) && hasEntryText(form)) {
+      store.setState({ moment: getCurrentMoment(clock) });
+    }
+  });
+  return store;
+}

@@ -1,0 +1,48 @@
+import { findEntry } from '@/db/entries';
+import type { DayKey } from '@/domain/day';
+import { getTimeOfDay } from '@/domain/moment';
+import type { Entry } from '@/domain/records';
+import type { StackRoutes } from '@/hooks/navigation';
+import { getCurrentMoment, resolveLocalTime } from '@/services/clock';
+import type { Services } from '@/services/services';
+import type { JournalStorage } from '@/session/journalStorage';
+
+import { getNewEntryDraftKey, getSavedEntryDraftKey, loadEntryDraft } from './entryDrafts';
+import { createBlankEntry, type EntryForm } from './entryStore';
+
+export interface EditorContent {
+  draftKey: string;
+  initialForm: EntryForm;
+  /** Null for an entry that is not in the database. */
+  savedEntry: Entry | null;
+}
+
+function createNewContent({ clock, cryptography }: Services, day?: DayKey): EditorContent {
+  const id = cryptography.createUuid();
+  const now = getCurrentMoment(clock);
+  const isBackdated = day !== undefined && day < now.day;
+  const moment = isBackdated ? resolveLocalTime(clock, day, getTimeOfDay(now)) : now;
+  return {
+    draftKey: getNewEntryDraftKey(id),
+    initialForm: { ...createBlankEntry(id, moment), isMomentAutomatic: !isBackdated },
+    savedEntry: null,
+  };
+}
+
+/** Resolves to null when the entry or draft that `parameters` names no longer exists. */
+export async function loadEditorContent(
+  journal: JournalStorage,
+  services: Services,
+  parameters: StackRoutes['EntryEditor'],
+): Promise<EditorContent | null> {
+  const { entryId, day } = parameters;
+  const draftKey = entryId === undefined ? parameters.draftKey : getSavedEntryDraftKey(entryId);
+  if (draftKey === undefined) return createNewContent(services, day);
+
+  const draft = await loadEntryDraft(journal, draftKey);
+  const savedEntryId = draft?.entry.id ?? entryId;
+  if (savedEntryId === undefined) return null;
+  const savedEntry = await journal.database.read((sql) => findEntry(sql, savedEntryId));
+  const entry = draft?.entry ?? savedEntry;
+  return entry && { draftKey, initialForm: { ...entry, isMomentAutomatic: false }, savedEntry };
+}
