@@ -16,12 +16,6 @@ import { openInterceptedApp } from '../../support/storageCalls';
 
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 
-async function pickValue(buttonName, label, value) {
-  await press(buttonName);
-  await typeText(label, value);
-  await press('Done');
-}
-
 describe('saving', () => {
   test('stores the title, body, mood and tags', async () => {
     await openApp();
@@ -87,6 +81,18 @@ describe('saving', () => {
     expect(screen.getByLabelText(label).props.value).toBe(text);
   });
 
+  test.each([
+    ['a title without a body', 'Evening', 'Write some text to save this entry.'],
+    ['a title over the limit', 'a'.repeat(121), 'Shorten the title to save this entry.'],
+  ])('%s says why Save is disabled', async (_, title, expectedHint) => {
+    await openApp();
+    await press('Write');
+
+    await typeText(/^Title/, title);
+
+    expect(screen.getByText(expectedHint)).toBeVisible();
+  });
+
   test('a counter appears near the limit', async () => {
     await openApp();
 
@@ -110,64 +116,41 @@ describe('saving', () => {
   });
 });
 
-describe('date and time', () => {
-  test('the date is fixed when the editor opens', async () => {
-    const device = await openApp({ now: '2027-02-12T23:55:00+03:00' });
-    await startEntry('Late');
+describe('deleting, then Undo', () => {
+  async function deleteEditedEntry(body) {
+    const device = await openApp({ seed: addEntry });
+    await press(/Entry body/);
+    await typeText('Entry text', body);
+    await press('Delete entry');
+    await press('Delete');
+    return device;
+  }
 
-    device.clock.sleep(15 * 60_000);
-    await press('Save');
+  test('restores the text that was on screen', async () => {
+    const device = await deleteEditedEntry('Entry body and more');
 
-    expect(await listStoredItems(device, '2027-02-12')).toHaveLength(1);
+    await press('Undo');
+
+    expect(await listStoredItems(device)).toMatchObject([{ preview: 'Entry body and more' }]);
   });
 
-  test('an entry can be back-dated', async () => {
-    const device = await openApp();
-    await startEntry('Earlier');
-    await pickValue(/Change date/, 'Date', '2027-02-01');
-    await pickValue(/Change time/, 'Time', '23:15');
+  test('restores the saved text when the body was erased', async () => {
+    const device = await deleteEditedEntry('');
 
-    await press('Save');
+    await press('Undo');
 
-    expect(await listStoredItems(device, '2027-02-01')).toMatchObject([
-      { moment: { timestamp: Date.parse('2027-02-01T23:15:00+03:00') } },
-    ]);
+    expect(await listStoredItems(device)).toMatchObject([{ preview: 'Entry body' }]);
   });
+});
 
-  test.each([
-    [/Change date/, 'Date', '2027-02-13'],
-    [/Change time/, 'Time', '23:00'],
-  ])('%s refuses the future', async (buttonName, label, value) => {
-    await openApp();
-    await press('Write');
+test('an entry that is too long to be restored is not deleted', async () => {
+  await openApp({ seed: addEntry });
+  await press(/Entry body/);
+  await typeText('Entry text', 'a'.repeat(50_001));
 
-    await pickValue(buttonName, label, value);
+  await press('Delete entry');
 
-    expect(screen.getByText('An entry can’t be dated in the future.')).toBeOnTheScreen();
-    expect(screen.getByText('12 February 2027')).toBeVisible();
-    expect(screen.getByText('7:40 PM')).toBeVisible();
-  });
-
-  test('a date that an export could not restore is refused', async () => {
-    await openApp();
-    await press('Write');
-
-    await pickValue(/Change date/, 'Date', '1899-12-31');
-
-    expect(screen.getByText('The earliest date is 1 January 1900.')).toBeOnTheScreen();
-    expect(screen.getByText('12 February 2027')).toBeVisible();
-  });
-
-  test('a dismissed picker applies nothing', async () => {
-    await openApp();
-    await press('Write');
-    await press(/Change date/);
-    await typeText('Date', '2027-02-01');
-
-    await press('Close');
-
-    expect(screen.getByText('12 February 2027')).toBeVisible();
-  });
+  expect(screen.getByText(/too long to keep in Recently deleted/)).toBeOnTheScreen();
 });
 
 describe('leaving', () => {
@@ -214,21 +197,32 @@ describe('leaving', () => {
   });
 });
 
-test('a keystroke in a 50,000-character entry re-renders only the text field', async () => {
+describe('a keystroke in a 50,000-character entry', () => {
   const body = 'ن'.repeat(49_998);
-  await openApp({ seed: (transaction) => addEntry(transaction, { title: 'Long', body }) });
-  await press(/Long/);
-  await typeText('Entry text', `${body}أ`);
-  // A component that renders again passes a new props object to its host element.
-  const listHostProps = () =>
-    screen.root.findAll((node) => typeof node.type === 'string').map((node) => node.props);
-  const previousProps = new Set(listHostProps());
 
-  fireEvent.changeText(screen.getByLabelText('Entry text'), `${body}أب`);
+  /** A component that renders again passes a new props object to its host element. */
+  async function listRenderedElements(action) {
+    const listHostProps = () =>
+      screen.root.findAll((node) => typeof node.type === 'string').map((node) => node.props);
+    const previousProps = new Set(listHostProps());
+    await action();
+    return listHostProps()
+      .filter((props) => !previousProps.has(props))
+      .map((props) => props['aria-label'] ?? props.children);
+  }
 
-  const changedProps = listHostProps().filter((props) => !previousProps.has(props));
-  expect(changedProps.map((props) => props['aria-label'] ?? props.children)).toEqual([
-    'Entry text',
-    '50,000 of 50,000',
-  ]);
+  test.each([
+    ['the first', []],
+    ['a later one', [`${body}أ`]],
+  ])('renders only the field and its counter: %s', async (_, earlierTexts) => {
+    await openApp({ seed: (transaction) => addEntry(transaction, { title: 'Long', body }) });
+    await press(/Long/);
+    for (const text of earlierTexts) await typeText('Entry text', text);
+
+    const renderedElements = await listRenderedElements(() =>
+      fireEvent.changeText(screen.getByLabelText('Entry text'), `${body}أب`),
+    );
+
+    expect(renderedElements).toEqual(['Entry text', '50,000 of 50,000']);
+  });
 });

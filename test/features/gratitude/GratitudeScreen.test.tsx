@@ -6,11 +6,12 @@ import {
   advanceTime,
   enterPasscode,
   press,
-  restartApp,
   setAppStatus,
   typeText,
 } from '../../support/app';
 import { readDatabase } from '../../support/device';
+import { killBeforeDraftRemoval, restartAndUnlock } from '../../support/drafts';
+import { takeReportedOperations } from '../../support/reportedErrors';
 import { openInterceptedApp } from '../../support/storageCalls';
 
 const TODAY = '2027-02-12';
@@ -27,11 +28,6 @@ async function openEditor(options) {
   const app = await openInterceptedApp(options);
   await press(CARD);
   return app;
-}
-
-async function relaunch(device) {
-  await restartApp(device);
-  await enterPasscode();
 }
 
 async function pickDay(day) {
@@ -69,6 +65,19 @@ describe('saving', () => {
     expect(await readNotes(device)).toEqual([]);
   });
 
+  test.each([
+    ['a cleared note', ['Tea', '', '']],
+    ['a cleared item', ['Tea', 'Rain', '']],
+  ])('Undo brings back %s', async (_, items) => {
+    const { device } = await openEditor({ seed: insertNote(TODAY, items) });
+    await typeText(FIRST_FIELD, '');
+    await press('Save');
+
+    await press('Undo');
+
+    expect(await readNotes(device)).toMatchObject([{ items }]);
+  });
+
   test('is blocked by an item over 200 characters', async () => {
     await openEditor();
 
@@ -86,6 +95,7 @@ describe('saving', () => {
     await press('Save');
 
     expect(screen.getByText('That wasn’t saved. Please try again.')).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['mutation']);
     expect(getFirstField()).toHaveDisplayValue('Tea');
   });
 
@@ -108,6 +118,38 @@ describe('saving', () => {
     await press('Save');
 
     expect(await readNotes(device)).toMatchObject([{ day: YESTERDAY }]);
+  });
+});
+
+describe('left open overnight without edits', () => {
+  async function openOvernight() {
+    const { device } = await openEditor({
+      now: '2027-02-11T23:00:00+03:00',
+      seed: insertNote(YESTERDAY, ['Rain', '', '']),
+    });
+    device.clock.sleep(8 * 3_600_000);
+    await advanceTime(60_000);
+    return device;
+  }
+
+  test('saves under the new day and keeps yesterday’s note', async () => {
+    const device = await openOvernight();
+    await typeText(FIRST_FIELD, 'Tea');
+
+    await press('Save');
+
+    expect(await readNotes(device)).toMatchObject([
+      { day: TODAY, items: ['Tea', '', ''] },
+      { day: YESTERDAY, items: ['Rain', '', ''] },
+    ]);
+  });
+
+  test('can still move to yesterday', async () => {
+    await openOvernight();
+
+    await press('Previous day');
+
+    expect(getFirstField()).toHaveDisplayValue('Rain');
   });
 });
 
@@ -194,7 +236,7 @@ describe('unsaved text', () => {
     await typeText(FIRST_FIELD, 'Tea');
     await advanceTime(5_000);
 
-    await relaunch(device);
+    await restartAndUnlock(device);
     await press(CARD);
 
     expect(getFirstField()).toHaveDisplayValue('Tea');
@@ -206,10 +248,32 @@ describe('unsaved text', () => {
     await typeText(FIRST_FIELD, 'Rain');
     await setAppStatus(device, 'background');
 
-    await relaunch(device);
+    await restartAndUnlock(device);
     await press(/Continue where you left off/);
 
     expect(getFirstField()).toHaveDisplayValue('Rain');
+  });
+
+  test('of an earlier day does not redirect Today’s gratitude', async () => {
+    const { device } = await openEditor();
+    await press('Previous day');
+    await typeText(FIRST_FIELD, 'Rain');
+    await advanceTime(5_000);
+    await restartAndUnlock(device);
+
+    await press(CARD);
+
+    expect(screen.getByRole('button', { name: /^Change date.*12 February/ })).toBeOnTheScreen();
+  });
+
+  test('is not offered after a kill that followed its save', async () => {
+    const { device } = await openEditor();
+    await typeText(FIRST_FIELD, 'Tea ');
+    await advanceTime(5_000);
+
+    await killBeforeDraftRemoval(device, () => press('Save'));
+
+    expect(screen.queryByText('Continue where you left off')).toBeNull();
   });
 
   test('is gone after a confirmed discard', async () => {
@@ -228,7 +292,7 @@ describe('unsaved text', () => {
     const { device, storageCalls } = await openEditor();
     await typeText(FIRST_FIELD, 'Tea');
     await advanceTime(5_000);
-    await relaunch(device);
+    await restartAndUnlock(device);
     storageCalls.failCalls(/draftStorage.getItem/);
     await press(CARD);
     await advanceTime(5_000);
@@ -237,6 +301,7 @@ describe('unsaved text', () => {
     await press('Try again');
 
     expect(getFirstField()).toHaveDisplayValue('Tea');
+    expect(takeReportedOperations()).toEqual(['query:gratitudeEditor']);
   });
 });
 
@@ -248,4 +313,5 @@ test('a note that cannot be read shows an error in place of the fields', async (
 
   expect(screen.getByText('This didn’t load')).toBeOnTheScreen();
   expect(screen.queryByLabelText(FIRST_FIELD)).toBeNull();
+  expect(takeReportedOperations()).toEqual(['query:gratitudeItems']);
 });
