@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { Sheet, SheetBody } from '@/components/overlays/Sheet';
+import { useToastClearance } from '@/components/overlays/toastPosition';
 import { DraftIndicator } from '@/components/status/DraftIndicator';
 import { MoodSelector } from '@/features/mood';
 import { TagPicker, type TagPickerHandle } from '@/features/tags';
@@ -30,6 +31,7 @@ export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
   const moodScore = useStore(store, (entry) => entry.moodScore);
   const tagIds = useStore(store, (entry) => entry.tagIds);
   const tags = useTagsById(tagIds);
+  const keepToastsAbove = useToastClearance();
   const tagSheet = useOverlayState();
   const tagPickerRef = useRef<TagPickerHandle>(null);
 
@@ -42,6 +44,7 @@ export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
     <View
       className="gap-1.5 border-t border-border bg-surface pt-2"
       style={{ paddingBottom: insets.bottom + 8 }}
+      onLayout={keepToastsAbove}
     >
       <View className="px-4">
         <SaveHint store={store} />
