@@ -9,7 +9,11 @@ import { TEST_KEY_HEX } from '../support/testDatabase';
 const schema = z.object({ text: z.string() });
 
 function createServices() {
-  return { draftStorage: createMemoryStorage(), cryptography: nodeCryptography, reportError: jest.fn() };
+  return {
+    draftStorage: createMemoryStorage(),
+    cryptography: nodeCryptography,
+    reportError: jest.fn(),
+  };
 }
 
 test('a draft round-trips', async () => {

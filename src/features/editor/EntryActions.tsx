@@ -24,7 +24,11 @@ interface EntryActionProps<SavedEntry> {
   finishAfter: (write: () => Promise<void>) => void;
 }
 
-export function SaveEntryButton({ store, savedEntry, finishAfter }: EntryActionProps<Entry | null>) {
+export function SaveEntryButton({
+  store,
+  savedEntry,
+  finishAfter,
+}: EntryActionProps<Entry | null>) {
   const { t } = useTranslation();
   const { formatDatePair, formatList } = useLocale();
   const { clock } = useServices();

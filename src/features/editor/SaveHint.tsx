@@ -14,7 +14,11 @@ export function SaveHint({ store }: { store: EntryStore }) {
   );
   if (error === null || error === 'bodyTooLong') return null;
   return (
-    <AlertText variant="caption" color={error === 'blankBody' ? 'textMuted' : 'danger'} className="px-1">
+    <AlertText
+      variant="caption"
+      color={error === 'blankBody' ? 'textMuted' : 'danger'}
+      className="px-1"
+    >
       {t(`editor.saveHints.${error}`)}
     </AlertText>
   );

@@ -13,7 +13,12 @@ import { DraftIndicator } from '@/components/status/DraftIndicator';
 import { QueryContent } from '@/components/status/QueryContent';
 import { AppText } from '@/components/text/AppText';
 import type { DayKey } from '@/domain/day';
-import { applyGratitudeEdit, areItemsWithinLimit, hasEdits, type GratitudeEdits } from '@/domain/gratitude';
+import {
+  applyGratitudeEdit,
+  areItemsWithinLimit,
+  hasEdits,
+  type GratitudeEdits,
+} from '@/domain/gratitude';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useEditorCompletion } from '@/hooks/useEditorCompletion';
 
@@ -85,7 +90,9 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
                 key={day}
                 day={day}
                 items={edits[day] ?? savedItems}
-                onChange={(items) => store.setState(applyGratitudeEdit(edits, day, items, savedItems), true)}
+                onChange={(items) =>
+                  store.setState(applyGratitudeEdit(edits, day, items, savedItems), true)
+                }
               />
             )}
           </QueryContent>

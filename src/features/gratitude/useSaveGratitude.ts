@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/overlays/toast';
 import { getGratitudeItems, saveGratitudeEdits } from '@/db/gratitude';
 import type { Transaction } from '@/db/write';
-import { hasClearedItem, hasEdits, restoreClearedItems, type GratitudeEdits } from '@/domain/gratitude';
+import {
+  hasClearedItem,
+  hasEdits,
+  restoreClearedItems,
+  type GratitudeEdits,
+} from '@/domain/gratitude';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 
 /** Saves `edits`, and resolves to the edits that bring back each item that they cleared. */

@@ -16,13 +16,15 @@ export const editor = {
       blankBody: 'يلزم نص للتدوينة قبل حفظها.',
       titleTooLong: 'يلزم اختصار العنوان قبل الحفظ.',
     },
-    tooLongToDelete: 'النص أطول من أن يبقى في «المحذوفة مؤخرًا». يلزم اختصاره أو تجاهل التغييرات أولًا.',
+    tooLongToDelete:
+      'النص أطول من أن يبقى في «المحذوفة مؤخرًا». يلزم اختصاره أو تجاهل التغييرات أولًا.',
     draftsLoadError: 'تعذّر تحميل المسودات',
     unreadableDraft: {
       title: 'تعذّر فتح مسودة',
       description: 'تدويناتك المحفوظة سليمة',
       removeTitle: 'حذف المسودة التالفة؟',
-      removeMessage: 'تلفت هذه المسودة في ذاكرة الهاتف، فتعذّرت قراءة نصها. لا يمكن التراجع عن حذفها.',
+      removeMessage:
+        'تلفت هذه المسودة في ذاكرة الهاتف، فتعذّرت قراءة نصها. لا يمكن التراجع عن حذفها.',
     },
     continueDraft: 'متابعة المسودة',
     deleteEntry: 'حذف التدوينة',
@@ -48,13 +50,15 @@ export const editor = {
       blankBody: 'Write some text to save this entry.',
       titleTooLong: 'Shorten the title to save this entry.',
     },
-    tooLongToDelete: 'This is too long to keep in Recently deleted. Shorten it or discard your changes first.',
+    tooLongToDelete:
+      'This is too long to keep in Recently deleted. Shorten it or discard your changes first.',
     draftsLoadError: 'Your drafts didn’t load',
     unreadableDraft: {
       title: 'A draft couldn’t be opened',
       description: 'Your saved entries are safe',
       removeTitle: 'Delete the damaged draft?',
-      removeMessage: 'It was damaged in your phone’s storage, so its text can’t be read. Deleting it can’t be undone.',
+      removeMessage:
+        'It was damaged in your phone’s storage, so its text can’t be read. Deleting it can’t be undone.',
     },
     continueDraft: 'Continue your draft',
     deleteEntry: 'Delete entry',

@@ -2,13 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listGratitudeNotes, saveGratitudeNote } from '@/db/gratitude';
 
-import {
-  advanceTime,
-  enterPasscode,
-  press,
-  setAppStatus,
-  typeText,
-} from '../../support/app';
+import { advanceTime, enterPasscode, press, setAppStatus, typeText } from '../../support/app';
 import { readDatabase } from '../../support/device';
 import { killBeforeDraftRemoval, restartAndUnlock } from '../../support/drafts';
 import { takeReportedOperations } from '../../support/reportedErrors';
