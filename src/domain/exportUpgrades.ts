@@ -5,8 +5,11 @@ import { upgradeVersion1Tags } from './version1Tags';
 
 type ExportDocument = Record<string, unknown>;
 
+/** Far above a valid name. The upgrade takes quadratic time in a name of stacked diacritics. */
+const MAX_UPGRADED_NAME_LENGTH = 1_000;
+
 const version1TagsSchema = z.array(
-  z.looseObject({ name: z.string(), emoji: z.string().nullable() }),
+  z.looseObject({ name: z.string().max(MAX_UPGRADED_NAME_LENGTH), emoji: z.string().nullable() }),
 );
 
 /** The other fields that version 2 added have defaults in `journalExportSchema`. */

@@ -1,3 +1,5 @@
+import { normalizeUnicode } from '@/lib/normalizeUnicode';
+
 import { sanitizeText } from './text';
 
 const TATWEEL = '\u0640';
@@ -23,7 +25,7 @@ function convertToAsciiDigits(text: string): string {
 /** Folds the spelling differences that a search and tag-name uniqueness ignore. */
 export function normalizeSearchText(text: string): string {
   // NFKD splits أ, إ and آ into ا and a diacritic.
-  const letters = text.normalize('NFKD').replace(IGNORED_CHARACTERS, '');
+  const letters = normalizeUnicode(text, 'NFKD').replace(IGNORED_CHARACTERS, '');
   return convertToAsciiDigits(letters)
     .replaceAll('ٱ', 'ا')
     .replaceAll('ى', 'ي')

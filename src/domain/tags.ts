@@ -1,3 +1,5 @@
+import { normalizeUnicode } from '@/lib/normalizeUnicode';
+
 import { TEXT_LIMITS, type Tag } from './records';
 import { countCharacters, sanitizeText } from './text';
 
@@ -11,7 +13,10 @@ export function cleanTagName(name: string): string {
 
 /** Two tags with the same normalized name are the same tag. A change here needs a migration. */
 export function normalizeTagName(name: string): string {
-  const letters = name.normalize('NFKD').replace(IGNORED_CHARACTERS, '').normalize('NFC');
+  const letters = normalizeUnicode(
+    normalizeUnicode(name, 'NFKD').replace(IGNORED_CHARACTERS, ''),
+    'NFC',
+  );
   return cleanTagName(letters).toLowerCase();
 }
 

@@ -1,5 +1,6 @@
 import { encodeHex } from '@/lib/hex';
 import { memoize } from '@/lib/memoize';
+import { normalizeUnicode } from '@/lib/normalizeUnicode';
 import type { Cryptography } from '@/services/cryptography';
 
 import { convertMarkupToText } from './daylioMarkup';
@@ -12,7 +13,7 @@ export interface RowIds {
 }
 
 export function normalizeLabel(label: string): string {
-  return label.normalize('NFKC').toLowerCase();
+  return normalizeUnicode(label, 'NFKC').toLowerCase();
 }
 
 function formatUuidV8(bytes: Uint8Array): string {
