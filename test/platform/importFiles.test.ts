@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 
 import { importFiles } from '@/platform/importFiles';
 
+import { mockReadAsString } from '../support/mockDocumentPicker';
+
 jest.mock('expo-application', () => ({ applicationId: 'app.maknun.journal' }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -44,6 +46,26 @@ test('reads a range of the picked file', async () => {
   const pickedFile = await importFiles.pickFile();
 
   expect(Array.from(await pickedFile.readBytes(1, 10))).toEqual([98, 99]);
+});
+
+describe('readText', () => {
+  async function pickFileWith(content) {
+    mockPickedFile().write(content);
+    mockReadAsString();
+    return importFiles.pickFile();
+  }
+
+  test('decodes a range', async () => {
+    expect(await (await pickFileWith('aنورb')).readText(1, 6)).toBe('نور');
+  });
+
+  test('keeps a replacement character that the file holds', async () => {
+    expect(await (await pickFileWith('a\ufffd')).readText(0, 4)).toBe('a\ufffd');
+  });
+
+  test('resolves to null for invalid bytes', async () => {
+    expect(await (await pickFileWith(Uint8Array.of(0x61, 0xe3, 0x62))).readText(0, 3)).toBeNull();
+  });
 });
 
 test('rejects when the picker cannot copy the file', async () => {
