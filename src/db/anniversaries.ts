@@ -3,8 +3,12 @@ import type { DayKey } from '@/domain/day';
 import type { DayRecord } from '@/domain/dayRecords';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { listDayRecords } from './dayRecords';
-import { findNewestEntry } from './timeline';
+import { listRecords, readRecordPage, type Page, type RecordKey } from './records';
+
+const PAGE_SIZE = 50;
+
+/** In order of preference: the user's own words come first. */
+export const FEATURED_TYPES = ['entry', 'gratitudeNote', 'moodLog'] as const;
 
 type RecordOptions = Omit<AnniversaryOptions, 'earliestDay'>;
 
@@ -13,20 +17,25 @@ async function listCandidateDays(sql: SqlExecutor, options: RecordOptions): Prom
   return row?.day ? listAnniversaryDays({ ...options, earliestDay: row.day }) : [];
 }
 
-/** Lists the records of On This Day, newest day first. */
-export async function listAnniversaryRecords(
+/** Reads the records of On This Day, newest first. */
+export async function readAnniversaryPage(
   sql: SqlExecutor,
   options: RecordOptions,
-): Promise<DayRecord[]> {
-  return listDayRecords(sql, await listCandidateDays(sql, options));
+  olderThan?: RecordKey,
+): Promise<Page<DayRecord>> {
+  const days = await listCandidateDays(sql, options);
+  return readRecordPage(sql, { days, olderThan, limit: PAGE_SIZE });
 }
 
-/** Lists the records that the Today card chooses from: the newest entry alone when one exists. */
-export async function listFeaturedRecords(
+/** Finds the newest record of On This Day, of the first of `FEATURED_TYPES` that has one. */
+export async function findFeaturedRecord(
   sql: SqlExecutor,
   options: RecordOptions,
-): Promise<DayRecord[]> {
+): Promise<DayRecord | null> {
   const days = await listCandidateDays(sql, options);
-  const entry = await findNewestEntry(sql, days);
-  return entry ? [entry] : listDayRecords(sql, days);
+  for (const type of FEATURED_TYPES) {
+    const [record] = await listRecords(sql, { days, types: [type], limit: 1 });
+    if (record) return record;
+  }
+  return null;
 }

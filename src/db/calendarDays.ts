@@ -15,3 +15,18 @@ export function listCalendarDays(sql: SqlExecutor, range: DayRange): Promise<Cal
     [range.firstDay, range.lastDay],
   );
 }
+
+export interface AdjacentDays {
+  previousDay: DayKey | null;
+  nextDay: DayKey | null;
+}
+
+/** Finds the nearest day with a record on each side of `range`. */
+export async function findAdjacentDays(sql: SqlExecutor, range: DayRange): Promise<AdjacentDays> {
+  const [days] = await sql.query<AdjacentDays>(
+    `SELECT (SELECT max(day) FROM active_days WHERE day < ?) AS previousDay,
+       (SELECT min(day) FROM active_days WHERE day > ?) AS nextDay`,
+    [range.firstDay, range.lastDay],
+  );
+  return days ?? { previousDay: null, nextDay: null };
+}

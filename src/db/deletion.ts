@@ -1,19 +1,14 @@
-import type { TimelineItem } from '@/domain/records';
+import { TIMED_RECORD_TYPES, type TimedRecord } from '@/domain/dayRecords';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import {
-  ENTRY_SUMMARY_COLUMNS,
-  IS_STANDALONE_MOOD_LOG,
-  MOOD_LOG_COLUMNS,
-  parseRow,
-  type EntrySummaryRow,
-  type MoodLogRow,
-} from './rows';
+import { parseTimedRecord, readPage, type Page, type RecordKey } from './records';
 import type { Transaction } from './write';
 
-export type RecordReference = Pick<TimelineItem, 'type' | 'id'>;
+const PAGE_SIZE = 30;
 
-export type DeletedRecord = TimelineItem & { deletedAt: number };
+export type RecordReference = Pick<TimedRecord, 'type' | 'id'>;
+
+export type DeletedRecord = TimedRecord & { deletedAt: number };
 
 /** Returns a condition on `mood_logs` that selects the record's own or owned log, given its id. */
 function buildMoodLogCondition({ type }: RecordReference): string {
@@ -27,14 +22,15 @@ async function setDeletedAt(
   record: RecordReference,
   deletedAt: number | null,
 ): Promise<void> {
+  // An edit time never decreases, also when the clock has moved back.
   const parameters = [deletedAt, transaction.now.timestamp, record.id];
   await transaction.query(
-    `UPDATE mood_logs SET deleted_at = ?, updated_at = ? WHERE ${buildMoodLogCondition(record)}`,
+    `UPDATE mood_logs SET deleted_at = ?, updated_at = max(?, updated_at + 1) WHERE ${buildMoodLogCondition(record)}`,
     parameters,
   );
   if (record.type === 'entry') {
     await transaction.query(
-      'UPDATE entries SET deleted_at = ?, updated_at = ? WHERE id = ?',
+      'UPDATE entries SET deleted_at = ?, updated_at = max(?, updated_at + 1) WHERE id = ?',
       parameters,
     );
   }
@@ -61,24 +57,17 @@ export async function purgeRecord(
   }
 }
 
-/** Lists the entries and standalone mood logs deleted after the timestamp `cutoff`, latest first. */
-export async function listDeletedRecords(
+/** Reads the records deleted after the timestamp `cutoff`, latest deletion first. */
+export function readDeletedPage(
   sql: SqlExecutor,
   cutoff: number,
-): Promise<DeletedRecord[]> {
-  const entryRows = await sql.query<EntrySummaryRow & { deletedAt: number }>(
-    `SELECT ${ENTRY_SUMMARY_COLUMNS}, deleted_at AS deletedAt FROM entries WHERE deleted_at > ?`,
-    [cutoff],
-  );
-  const moodLogRows = await sql.query<MoodLogRow & { deletedAt: number }>(
-    `SELECT ${MOOD_LOG_COLUMNS}, deleted_at AS deletedAt FROM mood_logs
-     WHERE deleted_at > ? AND ${IS_STANDALONE_MOOD_LOG}`,
-    [cutoff],
-  );
-  return [
-    ...entryRows.map((row) => ({ type: 'entry' as const, ...parseRow(row) })),
-    ...moodLogRows.map((row) => ({ type: 'moodLog' as const, ...parseRow(row) })),
-  ].sort((first, second) => second.deletedAt - first.deletedAt);
+  olderThan?: RecordKey,
+): Promise<Page<DeletedRecord>> {
+  const query = { types: TIMED_RECORD_TYPES, deletedAfter: cutoff, olderThan, limit: PAGE_SIZE };
+  return readPage(sql, query, (row) => ({
+    ...parseTimedRecord(row),
+    deletedAt: Number(row.deletedAt),
+  }));
 }
 
 /** Whether any record was deleted at or before the timestamp `cutoff`. */

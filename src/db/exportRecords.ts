@@ -1,9 +1,15 @@
 import type { DayKey, DayRange } from '@/domain/day';
-import type { Entry, MoodLog } from '@/domain/records';
+import { TIMED_RECORD_TYPES } from '@/domain/dayRecords';
+import type { Entry } from '@/domain/records';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { ENTRY_COLUMNS, IS_STANDALONE_MOOD_LOG, parseRow, type Row } from './rows';
-import { buildTagIdsExpression } from './tagLinks';
+import {
+  IS_STANDALONE_MOOD_LOG,
+  parseTimedFields,
+  readPage,
+  type Page,
+  type RecordKey,
+} from './records';
 
 const PAGE_SIZE = 250;
 
@@ -25,25 +31,30 @@ export interface DaySize extends RecordCounts {
   lineBreakCount: number;
 }
 
-/** Lists the page that follows `lastRecord` in `range`, oldest first, without deleted records. */
-export async function listRecordsAfter(
+/** Reads the entries and standalone mood logs of `range` that follow `newerThan`, oldest first. */
+export function readPrintablePage(
   sql: SqlExecutor,
   range: DayRange,
-  lastRecord?: Pick<MoodLog, 'id' | 'moment'>,
-): Promise<PrintableRecord[]> {
-  const { day = range.firstDay, timestamp = Number.MIN_SAFE_INTEGER } = lastRecord?.moment ?? {};
-  const condition = 'deleted_at IS NULL AND (day, timestamp, id) > (?, ?, ?) AND day <= ?';
-  const bounds = [day, timestamp, lastRecord?.id ?? '', range.lastDay];
-  const rows = await sql.query<Row<PrintableRecord>>(
-    `SELECT 'entry' AS type, ${ENTRY_COLUMNS}, body FROM entries WHERE ${condition}
-     UNION ALL
-     SELECT 'moodLog', id, day, timestamp, utc_offset_minutes,
-       ${buildTagIdsExpression('mood_logs')}, '', score, coalesce(note, '')
-     FROM mood_logs WHERE ${condition} AND ${IS_STANDALONE_MOOD_LOG}
-     ORDER BY day, timestamp, id LIMIT ?`,
-    [...bounds, ...bounds, PAGE_SIZE],
+  newerThan?: RecordKey,
+): Promise<Page<PrintableRecord>> {
+  return readPage(
+    sql,
+    {
+      types: TIMED_RECORD_TYPES,
+      range,
+      newerThan,
+      order: 'oldestFirst',
+      hasWholeBody: true,
+      limit: PAGE_SIZE,
+    },
+    (row) => ({
+      ...parseTimedFields(row),
+      type: row.type === 'entry' ? 'entry' : 'moodLog',
+      title: row.title,
+      body: row.text,
+      moodScore: row.moodScore,
+    }),
   );
-  return rows.map(parseRow);
 }
 
 /** Counts the records that are not deleted. */

@@ -1,8 +1,10 @@
 import {
   addDays,
+  countDaysBetween,
   DAYS_PER_WEEK,
   getWeekdayIndex,
   listDays,
+  MAX_DAY,
   parseDayKey,
   type CalendarDate,
   type DayKey,
@@ -46,6 +48,14 @@ export function getMonthRange(day: DayKey, calendar: Calendar, hijriOffset: numb
     addDays(dayInMonth, 1 - getCalendarDate(dayInMonth, calendar, hijriOffset).day);
 
   const firstDay = getFirstDayOfMonth(day);
+  if (countDaysBetween(firstDay, MAX_DAY) < 31) {
+    // The next month may have no `DayKey`, so it is found from the last day that has one.
+    const lastMonthStart = getFirstDayOfMonth(MAX_DAY);
+    return {
+      firstDay,
+      lastDay: lastMonthStart === firstDay ? MAX_DAY : addDays(lastMonthStart, -1),
+    };
+  }
   // A month of either calendar has 28 to 31 days, so 31 days after its first is in the next month.
   const firstDayOfNextMonth = getFirstDayOfMonth(addDays(firstDay, 31));
   return { firstDay, lastDay: addDays(firstDayOfNextMonth, -1) };

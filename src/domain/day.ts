@@ -23,6 +23,9 @@ export const DAYS_PER_WEEK = 7;
 /** The earliest day that a record can have. */
 export const MIN_DAY: DayKey = '1900-01-01';
 
+/** The latest day that a `DayKey` can express. A wrong clock or an old import can store any day. */
+export const MAX_DAY: DayKey = '9999-12-31';
+
 export function getUtcDay(timestamp: number): DayKey {
   return new Date(timestamp).toISOString().slice(0, 10);
 }

@@ -10,8 +10,8 @@ const ummAlQuraFormatter = new Intl.DateTimeFormat('en-US-u-ca-islamic-umalqura'
   day: 'numeric',
 });
 
-/** The Hijri year is about 580 below the Gregorian year. */
-const MIN_YEAR_DIFFERENCE = 500;
+/** The Hijri year is about 580 below the Gregorian year today, and 333 below it in 9999. */
+const MIN_YEAR_DIFFERENCE = 300;
 
 /** Shifts `day` by `hijriOffset` days, then converts it to the Umm al-Qura calendar. */
 export function convertToHijri(day: DayKey, hijriOffset: number): CalendarDate {

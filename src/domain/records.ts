@@ -54,11 +54,6 @@ export interface StoredEntry extends Entry {
   isFavorite: boolean;
 }
 
-/** An entry as lists show it: `preview` is an excerpt of the body. */
-export interface EntrySummary extends Omit<Entry, 'body'> {
-  preview: string;
-}
-
 export type GratitudeItems = [string, string, string];
 
 export interface GratitudeNote {
@@ -66,9 +61,6 @@ export interface GratitudeNote {
   day: DayKey;
   items: GratitudeItems;
 }
-
-/** One row of a day's timeline. A mood log that an entry owns appears only as that entry. */
-export type TimelineItem = ({ type: 'entry' } & EntrySummary) | ({ type: 'moodLog' } & MoodLog);
 
 /** Rounds a mean of scores half up to the nearest score. */
 export function roundMoodScore(meanScore: number): MoodScore {

@@ -1,7 +1,7 @@
 import { restoreRecord, softDeleteRecord } from '@/db/deletion';
 import { findEntry, saveEntry } from '@/db/entries';
+import { listRecords } from '@/db/records';
 import { createTag } from '@/db/tags';
-import { listTimelineItems } from '@/db/timeline';
 import { createMomentAt } from '@/domain/moment';
 
 import { addEntry, addMoodLog } from '../support/records';
@@ -46,7 +46,7 @@ test('the timeline lists an entry with a mood once, newest first', async () => {
   await write((transaction) => addEntry(transaction, { moodScore: 5, time: '09:00' }));
   await write((transaction) => addMoodLog(transaction, { score: 2, time: '10:00' }));
 
-  expect(await read((sql) => listTimelineItems(sql, [today]))).toMatchObject([
+  expect(await read((sql) => listRecords(sql, { limit: 10 }))).toMatchObject([
     { type: 'moodLog', score: 2 },
     { type: 'entry', moodScore: 5 },
   ]);

@@ -1,8 +1,8 @@
 import {
   hasExpiredRecords,
-  listDeletedRecords,
   purgeAllDeletedRecords,
   purgeExpiredRecords,
+  readDeletedPage,
   softDeleteRecord,
 } from '@/db/deletion';
 import { createTag } from '@/db/tags';
@@ -23,7 +23,8 @@ function addDeletedRecord(type, deletedAt, options) {
   });
 }
 
-const listRecords = (cutoff) => journal.read((sql) => listDeletedRecords(sql, cutoff));
+const listRecords = async (cutoff) =>
+  (await journal.read((sql) => readDeletedPage(sql, cutoff))).records;
 const listRows = (table) => journal.read((sql) => sql.query(`SELECT * FROM ${table}`));
 
 test('entries and mood logs are listed together, latest deletion first', async () => {

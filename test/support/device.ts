@@ -1,5 +1,6 @@
 import { openDatabase, type Database } from '@/db/database';
-import { listTimelineItems } from '@/db/timeline';
+import { listRecords } from '@/db/records';
+import { TIMED_RECORD_TYPES } from '@/domain/dayRecords';
 import type { SqlExecutor } from '@/services/databaseFile';
 import { createSecrets } from '@/session/secrets';
 
@@ -56,5 +57,7 @@ export function readDatabase<Result>(device: Device, task: (sql: SqlExecutor) =>
 }
 
 export function listStoredItems(device: Device, day = DEFAULT_NOW.slice(0, 10)) {
-  return readDatabase(device, (sql) => listTimelineItems(sql, [day]));
+  return readDatabase(device, (sql) =>
+    listRecords(sql, { days: [day], types: TIMED_RECORD_TYPES, limit: 1_000 }),
+  );
 }

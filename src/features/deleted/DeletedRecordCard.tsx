@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { Card } from '@/components/layout/Card';
-import { RecordContent } from '@/components/records/RecordCard';
+import { DayHeading } from '@/components/records/DayHeading';
+import { RecordRow } from '@/components/records/RecordRow';
 import { AppText } from '@/components/text/AppText';
 import type { DeletedRecord } from '@/db/deletion';
 import { countRetentionDaysLeft } from '@/domain/retention';
@@ -23,10 +24,9 @@ export function DeletedRecordCard({ record, onRestore, onPurge }: DeletedRecordC
   const { t } = useTranslation();
   const daysLeft = useClockValue((now) => countRetentionDaysLeft(record.deletedAt, now.timestamp));
   return (
-    <Card className="gap-3 px-4 pb-2.5 pt-4">
-      <View accessible>
-        <RecordContent record={record} dateFormat={{ hasYear: true }} />
-      </View>
+    <Card className="px-4 pb-2.5">
+      <DayHeading day={record.moment.day} hasYear />
+      <RecordRow record={record} />
       <View className="flex-row items-center gap-2 border-t border-border pt-2.5">
         <AppText
           variant="label"

@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -5,25 +6,33 @@ import { Button } from '@/components/controls/Button';
 import { StackScreen } from '@/components/layout/Screen';
 import { dismissToasts, showToast } from '@/components/overlays/toast';
 import { EmptyState } from '@/components/status/EmptyState';
+import { loadNextPage, NextPageButton } from '@/components/status/NextPageButton';
 import { QueryContent } from '@/components/status/QueryContent';
 import { AppText } from '@/components/text/AppText';
-import { listDeletedRecords, restoreRecord, type DeletedRecord } from '@/db/deletion';
+import { readDeletedPage, restoreRecord, type DeletedRecord } from '@/db/deletion';
 import { getRetentionCutoff, RETENTION_DAY_COUNT } from '@/domain/retention';
+import { useClockValue } from '@/hooks/useClock';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useOverlayState } from '@/hooks/useOverlayState';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useServices } from '@/services/ServicesContext';
 
 import { DeletedRecordCard } from './DeletedRecordCard';
 import { PurgeDialog, type PurgeTarget } from './PurgeDialog';
 
+function countKeptRecords(records: DeletedRecord[], nowTimestamp: number): number {
+  const cutoff = getRetentionCutoff(nowTimestamp);
+  return records.filter((record) => record.deletedAt > cutoff).length;
+}
+
 interface DeletedRecordListProps {
+  query: UseInfiniteQueryResult;
   records: DeletedRecord[];
   onPurge: (target: PurgeTarget) => void;
 }
 
-function DeletedRecordList({ records, onPurge }: DeletedRecordListProps) {
+function DeletedRecordList({ query, records, onPurge }: DeletedRecordListProps) {
   const { t } = useTranslation();
   const restoreMutation = useDatabaseMutation(restoreRecord);
   const explanation = t('deleted.explanation', { dayCount: RETENTION_DAY_COUNT });
@@ -53,12 +62,16 @@ function DeletedRecordList({ records, onPurge }: DeletedRecordListProps) {
           onPurge={() => onPurge(item)}
         />
       )}
+      onEndReached={() => loadNextPage(query)}
       ListFooterComponent={
-        <Button
-          label={t('deleted.deleteAll')}
-          variant="danger"
-          onPress={() => onPurge({ type: 'all' })}
-        />
+        <>
+          <NextPageButton query={query} />
+          <Button
+            label={t('deleted.deleteAll')}
+            variant="danger"
+            onPress={() => onPurge({ type: 'all' })}
+          />
+        </>
       }
     />
   );
@@ -68,12 +81,11 @@ export function RecentlyDeletedScreen() {
   const { t } = useTranslation();
   const { clock } = useServices();
   const purgeDialog = useOverlayState<PurgeTarget>();
-  const query = useDatabaseQuery(
-    ['deletedRecords'],
-    (sql) => listDeletedRecords(sql, getRetentionCutoff(clock.getTimestamp())),
-    // Records expire without a write, so each visit reads again.
-    { gcTime: 0 },
+  const query = usePagedQuery(['deletedRecords'], (sql, olderThan) =>
+    readDeletedPage(sql, getRetentionCutoff(clock.getTimestamp()), olderThan),
   );
+  // A record can expire while the screen is open, and no write then reloads the list.
+  const keptCount = useClockValue(({ timestamp }) => countKeptRecords(query.data ?? [], timestamp));
 
   function confirmPurge(target: PurgeTarget) {
     // A toast's Undo could restore the record while the dialog is open.
@@ -84,7 +96,13 @@ export function RecentlyDeletedScreen() {
   return (
     <StackScreen title={t('deleted.title')}>
       <QueryContent query={query}>
-        {(records) => <DeletedRecordList records={records} onPurge={confirmPurge} />}
+        {(records) => (
+          <DeletedRecordList
+            query={query}
+            records={records.slice(0, keptCount)}
+            onPurge={confirmPurge}
+          />
+        )}
       </QueryContent>
       <PurgeDialog dialog={purgeDialog} />
     </StackScreen>

@@ -1,11 +1,11 @@
-import { listRecordsAfter, type PrintableRecord } from '@/db/exportRecords';
+import { readPrintablePage, type PrintableRecord } from '@/db/exportRecords';
 import { listTags } from '@/db/tags';
-import { MIN_DAY, type DayRange } from '@/domain/day';
+import { MAX_DAY, MIN_DAY, type DayRange } from '@/domain/day';
 import type { Tag } from '@/domain/records';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 /** It ends after today, because a clock or time zone change can leave records on later days. */
-export const ALL_DAYS: DayRange = { firstDay: MIN_DAY, lastDay: '9999-12-31' };
+export const ALL_DAYS: DayRange = { firstDay: MIN_DAY, lastDay: MAX_DAY };
 
 export interface TaggedRecord extends PrintableRecord {
   tags: Tag[];
@@ -23,9 +23,10 @@ export async function readRecordPages(
     tags: record.tagIds.flatMap((tagId) => tagsById.get(tagId) ?? []),
   });
 
-  let records = await listRecordsAfter(sql, range);
-  while (records.length > 0) {
-    await onPage(records.map(attachTags));
-    records = await listRecordsAfter(sql, range, records.at(-1));
+  let page = await readPrintablePage(sql, range);
+  while (page.records.length > 0) {
+    await onPage(page.records.map(attachTags));
+    if (!page.nextKey) return;
+    page = await readPrintablePage(sql, range, page.nextKey);
   }
 }

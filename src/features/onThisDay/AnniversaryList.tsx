@@ -1,6 +1,8 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { loadNextPage, NextPageButton } from '@/components/status/NextPageButton';
 import { AppText } from '@/components/text/AppText';
 import { countYearsBetween, type Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
@@ -26,19 +28,19 @@ function YearHeading({ yearCount, year }: { yearCount: number; year: string }) {
 
 interface AnniversaryListProps {
   /** Newest day first. */
-  records: DayRecord[];
+  query: UseInfiniteQueryResult<DayRecord[]>;
   today: DayKey;
   calendar: Calendar;
 }
 
-/** Groups `records` by their year in `calendar`. */
-export function AnniversaryList({ records, today, calendar }: AnniversaryListProps) {
+/** Groups the loaded records by their year in `calendar`. */
+export function AnniversaryList({ query, today, calendar }: AnniversaryListProps) {
   const { hijriOffset } = useSettings();
   const { formatDateParts } = useLocale();
 
   const rows: RecordListRow[] = [];
   let previousYear: string | undefined;
-  for (const record of records) {
+  for (const record of query.data ?? []) {
     const day = getRecordDay(record);
     const { year } = formatDateParts(day, calendar);
     if (year !== previousYear) {
@@ -53,5 +55,12 @@ export function AnniversaryList({ records, today, calendar }: AnniversaryListPro
     rows.push(record);
   }
 
-  return <RecordList rows={rows} dateFormat={{ hasYear: true }} />;
+  return (
+    <RecordList
+      rows={rows}
+      hasYear
+      onEndReached={() => loadNextPage(query)}
+      ListFooterComponent={<NextPageButton query={query} />}
+    />
+  );
 }

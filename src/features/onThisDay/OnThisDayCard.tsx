@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/layout/LinkCard';
+import { FEATURED_TYPES } from '@/db/anniversaries';
 import { countYearsBetween, getOtherCalendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
@@ -9,10 +10,7 @@ import { createSingleLineExcerpt } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/useSettings';
 
-import { useFeaturedRecords } from './useAnniversaryRecords';
-
-/** The card features the first type that has a match, preferring the user's own words. */
-const FEATURED_TYPES = ['entry', 'gratitudeNote', 'moodLog'] as const;
+import { useFeaturedRecord } from './useAnniversaryRecords';
 
 function describeRecord(record: DayRecord, t: TFunction): string {
   switch (record.type) {
@@ -31,15 +29,17 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
   const navigation = useAppNavigation();
   const { primaryCalendar, hijriOffset } = useSettings();
   const otherCalendar = getOtherCalendar(primaryCalendar);
-  const { data: primaryRecords } = useFeaturedRecords(today, primaryCalendar);
-  const { data: otherRecords } = useFeaturedRecords(today, otherCalendar);
-  if (!primaryRecords || !otherRecords) return null;
+  const { data: primaryRecord } = useFeaturedRecord(today, primaryCalendar);
+  const { data: otherRecord } = useFeaturedRecord(today, otherCalendar);
+  if (primaryRecord === undefined || otherRecord === undefined) return null;
 
-  const records = [...primaryRecords, ...otherRecords];
-  const [record] = FEATURED_TYPES.flatMap((type) => records.filter((match) => match.type === type));
+  const records = [primaryRecord, otherRecord];
+  const [record] = FEATURED_TYPES.flatMap((type) =>
+    records.filter((match) => match?.type === type),
+  );
   if (!record) return null;
 
-  const calendar = primaryRecords.includes(record) ? primaryCalendar : otherCalendar;
+  const calendar = record === primaryRecord ? primaryCalendar : otherCalendar;
   const yearCount = countYearsBetween(getRecordDay(record), today, calendar, hijriOffset);
   return (
     <LinkCard

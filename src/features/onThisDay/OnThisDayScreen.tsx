@@ -40,7 +40,7 @@ export function OnThisDayScreen({ route, navigation }: ScreenProps<'OnThisDay'>)
       <QueryContent query={query}>
         {(records) =>
           records.length > 0 ? (
-            <AnniversaryList key={calendar} records={records} today={today} calendar={calendar} />
+            <AnniversaryList key={calendar} query={query} today={today} calendar={calendar} />
           ) : (
             <ScreenScroll>
               <EmptyState

@@ -1,17 +1,18 @@
-import { listAnniversaryRecords, listFeaturedRecords } from '@/db/anniversaries';
+import { findFeaturedRecord, readAnniversaryPage } from '@/db/anniversaries';
 import type { Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSettings } from '@/hooks/useSettings';
 
 export function useAnniversaryRecords(today: DayKey, calendar: Calendar) {
   const options = { today, calendar, hijriOffset: useSettings().hijriOffset };
-  return useScreenQuery(['anniversaryRecords', options], (sql) =>
-    listAnniversaryRecords(sql, options),
+  return usePagedQuery(['anniversaryRecords', options], (sql, olderThan) =>
+    readAnniversaryPage(sql, options, olderThan),
   );
 }
 
-export function useFeaturedRecords(today: DayKey, calendar: Calendar) {
+export function useFeaturedRecord(today: DayKey, calendar: Calendar) {
   const options = { today, calendar, hijriOffset: useSettings().hijriOffset };
-  return useScreenQuery(['featuredRecords', options], (sql) => listFeaturedRecords(sql, options));
+  return useScreenQuery(['featuredRecord', options], (sql) => findFeaturedRecord(sql, options));
 }

@@ -3,11 +3,11 @@ export const deleted = {
     title: 'المحذوفة مؤخرًا',
     toast: {
       entry: 'حُذفت التدوينة',
-      moodLog: 'حُذف سجل المزاج',
+      moodLog: 'حُذف تسجيل المزاج',
     },
     restoredToast: {
       entry: 'استُعيدت التدوينة',
-      moodLog: 'استُعيد سجل المزاج',
+      moodLog: 'استُعيد تسجيل المزاج',
     },
     explanation: 'تبقى المحذوفات هنا {{dayCount}} يومًا، ثم تُمحى نهائيًا.',
     emptyTitle: 'لا محذوفات',
@@ -22,7 +22,7 @@ export const deleted = {
     deleteAll: 'حذف الكل الآن',
     purgeTitles: {
       entry: 'حذف هذه التدوينة نهائيًا؟',
-      moodLog: 'حذف سجل المزاج نهائيًا؟',
+      moodLog: 'حذف تسجيل المزاج نهائيًا؟',
       all: 'حذف كل المحذوفات نهائيًا؟',
     },
     purgeMessage: 'لا يمكن التراجع عن ذلك.',

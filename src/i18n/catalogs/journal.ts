@@ -1,7 +1,7 @@
 export const journal = {
   ar: {
     views: { list: 'قائمة', calendar: 'تقويم' },
-    search: 'ابحث في يومياتك',
+    search: 'بحث في يومياتك',
     clearSearch: 'مسح البحث',
     clearSelection: 'مسح الاختيار',
     filterWithCount: '{{label}} ({{value}})',
@@ -14,6 +14,8 @@ export const journal = {
     noMatchMessage: 'قد تفيد كلمة أخرى أو تصفية أوسع.',
     showAll: 'عرض كل التدوينات',
     gratitudeNote: 'امتنان',
+    favorite: 'مفضّلة',
+    showMore: 'عرض المزيد',
     previous: { month: 'الشهر السابق', year: 'السنة السابقة' },
     next: { month: 'الشهر التالي', year: 'السنة التالية' },
     chooseMonth: 'اختيار الشهر',
@@ -38,6 +40,8 @@ export const journal = {
     noMatchMessage: 'Try another word or fewer filters.',
     showAll: 'Show all entries',
     gratitudeNote: 'Gratitude',
+    favorite: 'Favourite',
+    showMore: 'Show more',
     previous: { month: 'Previous month', year: 'Previous year' },
     next: { month: 'Next month', year: 'Next year' },
     chooseMonth: 'Choose a month',

@@ -4,6 +4,7 @@ import { saveGratitudeNote } from '@/db/gratitude';
 
 import { openApp, press } from '../../support/app';
 import { addEntry, addMoodLog } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
 import { openInterceptedApp } from '../../support/storageCalls';
 
 // Today is 12 February 2027, 5 Ramadan 1448.
@@ -54,7 +55,7 @@ test('the screen groups entries, gratitude notes and mood logs by Hijri year', a
   await press(CARD_NAME);
 
   const texts = screen.getAllByText(/^(\d years? ago|\d{4}|Memory|Rain|Tired)$/);
-  expect(texts.map((text) => text.props.children)).toEqual([
+  expect(texts.map((text) => [text.props.children].flat().join(''))).toEqual([
     '1 year ago',
     '1447',
     'Memory',
@@ -110,6 +111,7 @@ test('a failed read shows a retry that loads the records', async () => {
   });
   storageCalls.failCalls(/connection.query/);
   await press(CARD_NAME);
+  expect(takeReportedOperations()).toEqual(['query:anniversaryRecords']);
   storageCalls.clearInterceptor();
 
   await press('Try again');

@@ -6,7 +6,7 @@ import { ScreenScroll } from '@/components/layout/Screen';
 import { ErrorState } from '@/components/status/EmptyState';
 import { listCalendarDays } from '@/db/calendarDays';
 import { getMonthRange } from '@/domain/calendar';
-import type { DayKey, DayRange } from '@/domain/day';
+import type { DayKey } from '@/domain/day';
 import { useToday } from '@/hooks/useClock';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useSettings } from '@/hooks/useSettings';
@@ -35,14 +35,10 @@ export function CalendarView() {
     setPickedDay(day);
   }
 
-  function selectMonth({ firstDay, lastDay }: DayRange) {
-    setPickedDay(lastDay < today ? firstDay : null);
-  }
-
   return (
     <ScreenScroll>
       <Card className={`gap-2 py-3 ${width < MIN_WIDTH_WITH_GUTTER ? '-mx-4 px-px' : 'px-2.5'}`}>
-        <MonthHeader month={month} today={today} onChange={selectMonth} />
+        <MonthHeader month={month} today={today} onPickDay={setPickedDay} />
         {query.isError ? (
           <ErrorState onRetry={query.refetch} />
         ) : (
@@ -55,7 +51,7 @@ export function CalendarView() {
           />
         )}
       </Card>
-      {!query.isError && <SelectedDay day={selectedDay} />}
+      {!query.isError && <SelectedDay day={selectedDay} today={today} />}
     </ScreenScroll>
   );
 }

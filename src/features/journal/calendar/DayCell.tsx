@@ -42,13 +42,15 @@ function useCellStyle({ day, today, activity }: DayCellProps): CellStyle {
 
 /** A day's number in both calendars, on the colour of its mean mood. */
 export function DayCell(props: DayCellProps) {
-  const { day, today, isSelected, onPress } = props;
+  const { day, today, activity, isSelected, onPress } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { primaryCalendar } = useSettings();
   const { formatDateParts, formatDatePair, formatList } = useLocale();
   const { fill, textColor, description } = useCellStyle(props);
 
+  // A flight to the west or a wrong clock leaves records on days after today.
+  const isDisabled = day > today && !activity;
   const labelParts = [
     ...(day === today ? [t('journal.today')] : []),
     ...formatDatePair(day, { hasWeekday: true }),
@@ -66,9 +68,9 @@ export function DayCell(props: DayCellProps) {
       role="radio"
       aria-label={formatList(labelParts)}
       aria-checked={isSelected}
-      disabled={day > today}
+      disabled={isDisabled}
       onPress={onPress}
-      style={day > today && { opacity: 0.7 }}
+      style={isDisabled && { opacity: 0.7 }}
       className={`rounded-[17px] border-2 p-px ${isSelected ? 'border-text' : unselectedBorder}`}
     >
       <View

@@ -5,8 +5,10 @@ import { Icon } from '@/components/artwork/Icon';
 import { Touchable } from '@/components/controls/Touchable';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
-import { addMonths } from '@/domain/calendar';
+import { findAdjacentDays } from '@/db/calendarDays';
+import { addMonths, getMonthRange } from '@/domain/calendar';
 import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
+import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -17,20 +19,40 @@ import { useMonthTitles } from '../useMonthTitles';
 interface MonthHeaderProps {
   month: DayRange;
   today: DayKey;
-  onChange: (month: DayRange) => void;
+  /** The calendar shows the month of the picked day. Null stands for today. */
+  onPickDay: (day: DayKey | null) => void;
 }
 
 /** The month's name, which opens the month picker, between the previous and next buttons. */
-export function MonthHeader({ month, today, onChange }: MonthHeaderProps) {
+export function MonthHeader({ month, today, onPickDay }: MonthHeaderProps) {
   const { t } = useTranslation();
   const { primaryCalendar, hijriOffset } = useSettings();
   const { title, subtitle } = useMonthTitles(month);
   const pickerSheet = useOverlayState();
+  const currentMonth = getMonthRange(today, primaryCalendar, hijriOffset);
+  const { data: adjacentDays } = useScreenQuery(['adjacentDays', month], (sql) =>
+    findAdjacentDays(sql, month),
+  );
+  const isPast = month.lastDay < today;
+  const isFuture = month.firstDay > today;
   const previousMonth = addMonths(month, -1, primaryCalendar, hijriOffset);
+
+  function showMonth({ firstDay, lastDay }: DayRange) {
+    onPickDay(lastDay < today ? firstDay : null);
+  }
+
+  /** After the current month, only the months that have a record are shown. */
+  function stepMonth(stepCount: number) {
+    if (isPast || (!isFuture && stepCount < 0)) {
+      return showMonth(addMonths(month, stepCount, primaryCalendar, hijriOffset));
+    }
+    const day = stepCount > 0 ? adjacentDays?.nextDay : adjacentDays?.previousDay;
+    onPickDay(day && day > currentMonth.lastDay ? day : null);
+  }
 
   function selectPickedMonth(pickedMonth: DayRange) {
     pickerSheet.close();
-    onChange(pickedMonth);
+    showMonth(pickedMonth);
   }
 
   return (
@@ -38,8 +60,8 @@ export function MonthHeader({ month, today, onChange }: MonthHeaderProps) {
       <PeriodStepper
         period="month"
         hasPrevious={previousMonth.firstDay >= MIN_DAY}
-        hasNext={month.lastDay < today}
-        onStep={(stepCount) => onChange(addMonths(month, stepCount, primaryCalendar, hijriOffset))}
+        hasNext={isPast || Boolean(adjacentDays?.nextDay)}
+        onStep={stepMonth}
       >
         <Touchable
           accessibilityHint={t('journal.chooseMonth')}
@@ -60,7 +82,7 @@ export function MonthHeader({ month, today, onChange }: MonthHeaderProps) {
       <Sheet isOpen={pickerSheet.isOpen} onClose={pickerSheet.close}>
         <MonthPicker
           key={month.firstDay}
-          selectedMonth={month}
+          selectedMonth={isFuture ? currentMonth : month}
           today={today}
           onSelect={selectPickedMonth}
         />

@@ -1,32 +1,27 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
-import { RecordCard } from '@/components/records/RecordCard';
+import { DayHeading } from '@/components/records/DayHeading';
 import { EmptyState } from '@/components/status/EmptyState';
 import { QueryContent } from '@/components/status/QueryContent';
-import { listDayRecords } from '@/db/dayRecords';
 import type { DayKey } from '@/domain/day';
 import { MoodLogSheet } from '@/features/mood';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';
 
+import { DayRecords, useDayRecords } from '../records/DayRecords';
 import { useRecordOpener } from '../records/useRecordOpener';
 
-/** The records of `day`, and a button that writes an entry on it. */
-export function SelectedDay({ day }: { day: DayKey }) {
+/** The records of `day`, and a button that writes an entry on it unless it is after `today`. */
+export function SelectedDay({ day, today }: { day: DayKey; today: DayKey }) {
   const { t } = useTranslation();
   const { formatDatePair } = useLocale();
   const navigation = useAppNavigation();
   const { openRecord, moodLogSheet } = useRecordOpener();
-  // Keeping the previous records for a moment stops the scroll position from jumping.
-  const query = useScreenQuery(['dayRecords', day], (sql) => listDayRecords(sql, [day]), {
-    placeholderData: keepPreviousData,
-  });
+  const query = useDayRecords(day);
 
-  const writeButton = (
+  const writeButton = day <= today && (
     <Button
       label={t('journal.writeOnDay')}
       icon="create-outline"
@@ -51,9 +46,10 @@ export function SelectedDay({ day }: { day: DayKey }) {
             </Card>
           ) : (
             <>
-              {records.map((record) => (
-                <RecordCard key={record.id} record={record} onPress={() => openRecord(record)} />
-              ))}
+              <Card className="px-4 pb-1">
+                <DayHeading day={day} />
+                <DayRecords query={query} onOpen={openRecord} />
+              </Card>
               {writeButton}
             </>
           )

@@ -1,9 +1,10 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
-import { readEntryPage, type EntryCursor, type EntryFilter } from '@/db/entryPages';
+import { readEntryPage, type EntryFilter } from '@/db/entryPages';
+import type { RecordKey } from '@/db/records';
 import { useJournal } from '@/hooks/JournalContext';
+import { useCancelOnBlur } from '@/hooks/useCancelOnBlur';
 
 const QUERY_NAME = 'entryPages';
 
@@ -15,15 +16,7 @@ export type EntryPagesQuery = ReturnType<typeof useEntryPages>;
  */
 export function useEntryPages(filter: EntryFilter) {
   const { database } = useJournal();
-  const queryClient = useQueryClient();
-
-  // A reload that outlived the focus could finish after a write and mark outdated pages as fresh.
-  useFocusEffect(
-    useCallback(
-      () => () => void queryClient.cancelQueries({ queryKey: [QUERY_NAME] }),
-      [queryClient],
-    ),
-  );
+  useCancelOnBlur(QUERY_NAME);
 
   return useInfiniteQuery({
     queryKey: [QUERY_NAME, filter],
@@ -31,7 +24,7 @@ export function useEntryPages(filter: EntryFilter) {
       ...(await readEntryPage(database, filter, pageParam, signal)),
       filter,
     }),
-    initialPageParam: null as EntryCursor | null,
+    initialPageParam: null as RecordKey | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
     // Unlike `subscribed`, this keeps the pages, and so the scroll position, during a long edit.

@@ -2,11 +2,11 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RecordCard } from '@/components/records/RecordCard';
-import type { DayRecord } from '@/domain/dayRecords';
+import { DayHeading } from '@/components/records/DayHeading';
+import { RecordRow } from '@/components/records/RecordRow';
+import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
 import type { SearchTerms } from '@/domain/search';
 import { MoodLogSheet } from '@/features/mood';
-import type { DateFormat } from '@/i18n/formatter';
 
 import { useRecordOpener } from './useRecordOpener';
 
@@ -17,24 +17,39 @@ interface RecordListProps extends Pick<
   'ListFooterComponent' | 'onEndReached'
 > {
   rows: RecordListRow[];
-  dateFormat?: DateFormat;
+  /** For a list whose headings do not name the year in both calendars. */
+  hasYear?: boolean;
   searchTerms?: SearchTerms;
 }
 
-/** A scrolling list of record cards and headings. A card opens the editor of its record. */
-export function RecordList({ rows, dateFormat, searchTerms, ...listProps }: RecordListProps) {
+function getRowDay(row: RecordListRow | undefined) {
+  return row && row.type !== 'heading' ? getRecordDay(row) : null;
+}
+
+/**
+ * A scrolling list of headings and one card a day. Each record draws its own slice of the card, so a
+ * long day is not rendered whole. A row opens its record.
+ */
+export function RecordList({ rows, hasYear, searchTerms, ...listProps }: RecordListProps) {
   const { openRecord, moodLogSheet } = useRecordOpener();
 
-  function renderRow({ item }: { item: RecordListRow }) {
+  function renderRow({ item, index }: { item: RecordListRow; index: number }) {
     if (item.type === 'heading') return <View className="px-5 pb-2 pt-1">{item.content}</View>;
+    const day = getRecordDay(item);
+    const startsDay = getRowDay(rows[index - 1]) !== day;
+    const endsDay = getRowDay(rows[index + 1]) !== day;
+    const topClasses = startsDay ? 'rounded-t-card border-t' : '';
+    const bottomClasses = endsDay ? 'rounded-b-card border-b pb-1' : '';
     return (
-      <View className="px-5 pb-3">
-        <RecordCard
-          record={item}
-          dateFormat={dateFormat}
-          searchTerms={searchTerms}
-          onPress={() => openRecord(item)}
-        />
+      <View className={`px-5 ${endsDay ? 'pb-3' : ''}`}>
+        <View className={`border-x border-border bg-surface px-4 ${topClasses} ${bottomClasses}`}>
+          {startsDay ? (
+            <DayHeading day={day} hasYear={hasYear} />
+          ) : (
+            <View className="h-px bg-border" />
+          )}
+          <RecordRow record={item} searchTerms={searchTerms} onPress={() => openRecord(item)} />
+        </View>
       </View>
     );
   }

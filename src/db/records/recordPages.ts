@@ -1,0 +1,70 @@
+import type { DayKey } from '@/domain/day';
+import type { DayRecord, TimedRecord } from '@/domain/dayRecords';
+import type { GratitudeItems } from '@/domain/records';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+import type { RecordKey } from './recordKeys';
+import type { RecordRow } from './recordSources';
+import { selectRecordRows, type RecordQuery } from './selectRecordRows';
+
+/** The rows of one day are in a scroll view, which renders all of its content. */
+const DAY_PAGE_SIZE = 20;
+
+export interface Page<Item> {
+  records: Item[];
+  /** The key of the last record, or null when no record follows it. */
+  nextKey: RecordKey | null;
+}
+
+/** Returns the fields that entries and mood logs share. */
+export function parseTimedFields({ id, timestamp, utcOffsetMinutes, day, tagIdsJson }: RecordRow) {
+  const tagIds = JSON.parse(tagIdsJson) as string[];
+  return { id, moment: { timestamp, utcOffsetMinutes, day }, tagIds };
+}
+
+export function parseTimedRecord(row: RecordRow): TimedRecord {
+  const { title, text, moodScore } = row;
+  const fields = parseTimedFields(row);
+  if (row.type === 'moodLog' && moodScore !== null) {
+    return { type: 'moodLog', ...fields, score: moodScore, note: text || null };
+  }
+  const isFavorite = row.isFavorite === 1;
+  return { type: 'entry', ...fields, title, preview: text, moodScore, isFavorite };
+}
+
+function parseRecord(row: RecordRow): DayRecord {
+  const { type, id, day, text } = row;
+  if (type !== 'gratitudeNote') return parseTimedRecord(row);
+  return { type, id, day, items: JSON.parse(text) as GratitudeItems };
+}
+
+export async function listRecords(sql: SqlExecutor, query: RecordQuery): Promise<DayRecord[]> {
+  return (await selectRecordRows(sql, query)).map(parseRecord);
+}
+
+/** Reads one row beyond `query.limit`, which tells whether another page follows. */
+export async function readPage<Item>(
+  sql: SqlExecutor,
+  query: RecordQuery,
+  parseRow: (row: RecordRow) => Item,
+): Promise<Page<Item>> {
+  const rows = await selectRecordRows(sql, { ...query, limit: query.limit + 1 });
+  const records = rows.slice(0, query.limit).map(parseRow);
+  const lastRow = rows[query.limit - 1];
+  if (!lastRow || rows.length === records.length) return { records, nextKey: null };
+  const { deletedAt, day, timestamp, id } = lastRow;
+  return { records, nextKey: { deletedAt, day, timestamp, id } };
+}
+
+export function readRecordPage(sql: SqlExecutor, query: RecordQuery): Promise<Page<DayRecord>> {
+  return readPage(sql, query, parseRecord);
+}
+
+export function readDayPage(
+  sql: SqlExecutor,
+  day: DayKey,
+  query: Pick<RecordQuery, 'types' | 'olderThan'> = {},
+): Promise<Page<DayRecord>> {
+  const range = { firstDay: day, lastDay: day };
+  return readRecordPage(sql, { ...query, range, limit: DAY_PAGE_SIZE });
+}
