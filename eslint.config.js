@@ -72,12 +72,21 @@ const DEVICE_MODULES = {
 const PHYSICAL_STYLE = '^(left|right|(margin|padding)(Left|Right)|border\\w*(Left|Right)\\w*)$';
 const PHYSICAL_CLASS =
   '(^|\\s)-?(m[lr]-|p[lr]-|left-|right-|rounded-[tb]?[lr]-|border-[lrse]\\b|space-x-|text-(start|end)\\b|rtl:|ltr:)';
+const ROUNDED_FRACTION_CLASS = '\\b(w|basis)-[12]\\u002F(3|6|12)\\b';
 
 const RESTRICTED_SYNTAX = [
   [`ObjectExpression > Property[key.name=/${PHYSICAL_STYLE}/]`, 'Use start and end.'],
   [
     `JSXAttribute[name.name=/lassName$/] :matches(Literal[value=/${PHYSICAL_CLASS}/], TemplateElement[value.raw=/${PHYSICAL_CLASS}/])`,
     'This class does not mirror on native. Use ms-, me-, ps-, pe-, start-, end- or gap-.',
+  ],
+  [
+    `JSXAttribute[name.name=/lassName$/] :matches(Literal[value=/${ROUNDED_FRACTION_CLASS}/], TemplateElement[value.raw=/${ROUNDED_FRACTION_CLASS}/])`,
+    'NativeWind rounds this fraction, so a full row can exceed 100% and wrap. Round down: w-[16.66%].',
+  ],
+  [
+    "JSXOpeningElement[name.name='Svg'] > JSXAttribute[name.name='aria-hidden']",
+    'Svg ignores aria-hidden on a phone. Use DecorativeSvg.',
   ],
   ['Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]', 'Use a colour of theme/tokens.json.'],
   ['JSXText[value=/[A-Za-z\u0621-\u064a]/]', 'Move this text to the catalogs in src/i18n.'],

@@ -31,6 +31,7 @@ export function createFakeServices(onError: ReportError) {
       version,
       hideSplashScreen: () => undefined,
       protectAppSwitcher: async () => undefined,
+      hidePauseCover: async () => undefined,
       dismissSystemSheets: async () => undefined,
     },
     appState,

@@ -13,6 +13,7 @@ import { ServicesContext, useServices } from '@/services/ServicesContext';
 import { SessionProvider, useSessionState } from '@/session/SessionProvider';
 import { FONT_FILES } from '@/theme/fonts';
 
+import { AppSwitcherProtection } from './AppSwitcherProtection';
 import { JournalApp } from './JournalApp';
 import { LoadingScreen } from './LoadingScreen';
 
@@ -26,12 +27,6 @@ function SessionRoot() {
   useEffect(() => {
     if (!isLoading) appShell.hideSplashScreen();
   }, [appShell, isLoading]);
-
-  useEffect(() => {
-    appShell
-      .protectAppSwitcher()
-      .catch((error: unknown) => reportError(error, 'protectAppSwitcher'));
-  }, [appShell, reportError]);
 
   useEffect(() => {
     if (fontError) reportError(fontError, 'loadFonts');
@@ -51,6 +46,7 @@ export function App({ services }: { services: Services }) {
           <KeyboardProvider>
             <SessionProvider>
               <SessionRoot />
+              <AppSwitcherProtection />
             </SessionProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -1,5 +1,5 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './pluralRules';
+
 import { createInstance, type FormatterModule, type i18n } from 'i18next';
 
 import type { Language } from '@/domain/settings';

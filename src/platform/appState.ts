@@ -1,9 +1,15 @@
-import { AppState as NativeAppState, type AppStateStatus } from 'react-native';
+import { AppState as NativeAppState, Platform, type AppStateStatus } from 'react-native';
 
 import type { AppState, AppStatus } from '@/services/appState';
 
-/** iOS reports `unknown` during launch. Treating it as inactive keeps the content covered. */
+import { DevicePrivacy } from '../../modules/device-privacy';
+
 function convertStatus(status: AppStateStatus): AppStatus {
+  // React Native reports an Android pause as `background`, and a permission dialog causes one.
+  if (status === 'background' && Platform.OS === 'android') {
+    return DevicePrivacy.isActivityStopped() ? 'background' : 'inactive';
+  }
+  // iOS reports `unknown` during launch. Treating it as inactive keeps the content covered.
   return status === 'active' || status === 'background' ? status : 'inactive';
 }
 
@@ -11,9 +17,16 @@ export const appState: AppState = {
   getStatus: () => convertStatus(NativeAppState.currentState),
 
   subscribe(listener) {
-    const subscription = NativeAppState.addEventListener('change', (status) =>
+    const changeSubscription = NativeAppState.addEventListener('change', (status) =>
       listener(convertStatus(status)),
     );
-    return () => subscription.remove();
+    const stopSubscription =
+      Platform.OS === 'android'
+        ? DevicePrivacy.addListener('onActivityStop', () => listener('background'))
+        : undefined;
+    return () => {
+      changeSubscription.remove();
+      stopSubscription?.remove();
+    };
   },
 };

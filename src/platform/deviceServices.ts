@@ -12,7 +12,7 @@ import { deviceLocale } from './deviceLocale';
 import { draftStorage } from './draftStorage';
 import { createErrorLog } from './errorLog';
 import { exportFiles } from './exportFiles';
-import { haptics } from './haptics';
+import { createHaptics } from './haptics';
 import { importFiles } from './importFiles';
 import { createPurchases } from './purchases';
 import { reminders } from './reminders';
@@ -34,7 +34,7 @@ export function createDeviceServices(): Services {
     draftStorage,
     errorLog,
     exportFiles,
-    haptics,
+    haptics: createHaptics(reportError),
     importFiles,
     purchases: createPurchases(secureStorage, clock),
     reminders,

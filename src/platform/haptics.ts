@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
+import type { ReportError } from '@/services/errorLog';
 import type { HapticFeedback, Haptics } from '@/services/haptics';
 
 const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
@@ -8,9 +9,10 @@ const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-export const haptics: Haptics = {
-  play(feedback) {
-    // A device without a vibrator must not fail the action that the feedback accompanies.
-    PLAYERS[feedback]().catch(() => undefined);
-  },
-};
+export function createHaptics(reportError: ReportError): Haptics {
+  return {
+    play(feedback) {
+      PLAYERS[feedback]().catch((error: unknown) => reportError(error, 'playHaptics'));
+    },
+  };
+}

@@ -1,9 +1,15 @@
 export interface AppShell {
   /** The user-facing version, such as 1.0.0. */
   version: string;
+  /** The address of the hosted privacy policy. Absent when the build does not configure it. */
+  privacyPolicyUrl?: string;
+  /** Where users send privacy questions. Absent when the build does not configure it. */
+  privacyContact?: string;
   hideSplashScreen(): void;
   /** Hides the Android recents thumbnail. Screenshots stay allowed. */
   protectAppSwitcher(): Promise<void>;
+  /** Android covers the window at each pause. Call this once the resumed screen is committed. */
+  hidePauseCover(): Promise<void>;
   /** Cancels an open share sheet or file picker, which would stay above the lock screen. */
   dismissSystemSheets(): Promise<void>;
 }

@@ -6,10 +6,11 @@ interface TextStyle {
   lineHeight: number;
 }
 
-// Arabic needs these tall lines: tighter ones clip its diacritics and descenders.
+// A phone clips hamzas and vowel marks on a line shorter than the font's ascent plus descent.
 export const TEXT_STYLES = {
-  display: { fontFamily: 'naskhSemibold', fontSize: 32, lineHeight: 52 },
-  title: { fontFamily: 'naskhSemibold', fontSize: 23, lineHeight: 36 },
+  display: { fontFamily: 'naskhSemibold', fontSize: 32, lineHeight: 56 },
+  title: { fontFamily: 'naskhSemibold', fontSize: 23, lineHeight: 44 },
+  keypad: { fontFamily: 'sans', fontSize: 28, lineHeight: 42 },
   journal: { fontFamily: 'naskh', fontSize: 18, lineHeight: 32 },
   preview: { fontFamily: 'naskh', fontSize: 16, lineHeight: 28 },
   headline: { fontFamily: 'sansSemibold', fontSize: 16, lineHeight: 25 },

@@ -31,3 +31,9 @@ test('dismisses system sheets on iOS only', async () => {
 
   expect(DevicePrivacy.dismissSystemSheets).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
+
+test('hides the pause cover on Android only', async () => {
+  await Promise.all([appShell.hidePauseCover(), jest.runAllTimersAsync()]);
+
+  expect(DevicePrivacy.hidePauseCover).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});

@@ -1,12 +1,15 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
-import { haptics } from '@/platform/haptics';
+import { createHaptics } from '@/platform/haptics';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
   selectionAsync: jest.fn(async () => undefined),
 }));
+
+const reportError = jest.fn();
+const haptics = createHaptics(reportError);
 
 test('plays the selection feedback', () => {
   haptics.play('selection');
@@ -23,12 +26,12 @@ test.each([
   expect(notificationAsync).toHaveBeenLastCalledWith(expectedType);
 });
 
-test('handles the rejection of a device without haptics', () => {
-  const rejection = Promise.reject(new Error('Haptics are not available.'));
-  const catchRejection = jest.spyOn(rejection, 'catch');
-  selectionAsync.mockReturnValueOnce(rejection);
+test('reports a failure instead of throwing it', async () => {
+  const error = new Error('Haptics are not available.');
+  selectionAsync.mockRejectedValueOnce(error);
 
   haptics.play('selection');
+  await jest.runAllTimersAsync();
 
-  expect(catchRejection).toHaveBeenCalledTimes(1);
+  expect(reportError).toHaveBeenCalledWith(error, 'playHaptics');
 });

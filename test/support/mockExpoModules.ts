@@ -5,6 +5,9 @@ const deviceModules: Record<string, Record<string, jest.Mock>> = {
     excludeFromBackup: jest.fn(),
     dismissSystemSheets: jest.fn(),
     hideRecentsThumbnail: jest.fn(),
+    hidePauseCover: jest.fn(),
+    isActivityStopped: jest.fn(() => true),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
   },
   HomeWidget: { writeSnapshots: jest.fn(), deleteSnapshots: jest.fn() },
   StoreBilling: {

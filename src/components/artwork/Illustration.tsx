@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import type { Colors } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
+
+import { DecorativeSvg } from './DecorativeSvg';
 
 // Shapes inherit a surface fill and a primary outline, on a 120 x 76 canvas.
 const DRAWINGS = {
@@ -62,7 +64,7 @@ export type IllustrationName = keyof typeof DRAWINGS;
 export function Illustration({ name }: { name: IllustrationName }) {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={120} height={76} viewBox="0 0 120 76">
+    <DecorativeSvg width={120} height={76} viewBox="0 0 120 76">
       <Ellipse cx={60} cy={38} rx={58} ry={37} fill={colors.primarySoft} />
       <G
         fill={colors.surface}
@@ -73,6 +75,6 @@ export function Illustration({ name }: { name: IllustrationName }) {
       >
         {DRAWINGS[name](colors)}
       </G>
-    </Svg>
+    </DecorativeSvg>
   );
 }

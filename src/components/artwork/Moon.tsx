@@ -1,7 +1,9 @@
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { getMoonPhase } from '@/domain/moonPhase';
 import { useTheme } from '@/theme/ThemeProvider';
+
+import { DecorativeSvg } from './DecorativeSvg';
 
 const RADIUS = 24;
 
@@ -16,7 +18,7 @@ export function Moon({ hijriDayOfMonth, size }: { hijriDayOfMonth: number; size:
   const { colors } = useTheme();
   const { illuminatedFraction, rotationDegrees } = getMoonPhase(hijriDayOfMonth);
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
+    <DecorativeSvg width={size} height={size} viewBox="-50 -50 100 100">
       <G fill={colors.moon}>
         <Circle r={50} opacity={0.06} />
         <Circle r={36} opacity={0.09} />
@@ -28,6 +30,6 @@ export function Moon({ hijriDayOfMonth, size }: { hijriDayOfMonth: number; size:
         <Circle cx={43} cy={-38} r={1.3} />
         <Circle cx={46} cy={36} r={0.9} />
       </G>
-    </Svg>
+    </DecorativeSvg>
   );
 }

@@ -1,10 +1,12 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { detectTextDirection } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
+
+const SELECTION_ALPHA_HEX = '40';
 
 export interface AppTextInputProps extends TextInputProps {
   /** The accessibility label. */
@@ -20,6 +22,7 @@ export function AppTextInput({ label, variant = 'body', style, ...inputProps }: 
   const locale = useLocale();
   const direction = detectTextDirection(inputProps.value) ?? locale.direction;
   const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
+  const isIos = Platform.OS === 'ios';
   return (
     <TextInput
       aria-label={label}
@@ -27,7 +30,12 @@ export function AppTextInput({ label, variant = 'body', style, ...inputProps }: 
       importantForAutofill="no"
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textSubtle}
+      // iOS learns from every input that it corrects, so only running text is corrected.
+      autoCorrect={isIos ? Boolean(inputProps.multiline) : undefined}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS draws the caret in this colour and fades it for a selection. Android does neither.
+      selectionColor={isIos ? colors.primary : `${colors.primary}${SELECTION_ALPHA_HEX}`}
       style={[
         fontStyle,
         // A line height shifts the text of a single-line input off centre on iOS.

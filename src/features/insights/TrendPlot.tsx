@@ -72,7 +72,7 @@ export function TrendPlot(props: TrendPlotProps) {
   }
 
   return (
-    <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
       <View
         accessible
         // iOS gives the Adjustable trait to this prop only, not to `role="slider"`.

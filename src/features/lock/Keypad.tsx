@@ -45,13 +45,7 @@ export function Keypad({ disabled, extraKey, onDigit, onBackspace }: KeypadProps
       onPress={() => onDigit(digit)}
       className={`${keyClassName} bg-skyControl`}
     >
-      <AppText
-        variant="title"
-        font="sans"
-        color="onSky"
-        style={{ fontSize: 28 }}
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-      >
+      <AppText variant="keypad" color="onSky" maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}>
         {formatNumber(digit)}
       </AppText>
     </Touchable>

@@ -34,7 +34,7 @@ export function EmojiPicker({ emoji, onChange }: EmojiPickerProps) {
   return (
     <View role="radiogroup" aria-label={t('tags.emoji')} className="flex-row flex-wrap">
       {options.map((option) => (
-        <View key={option ?? 'none'} className="w-1/6 items-center py-0.5">
+        <View key={option ?? 'none'} className="w-[16.66%] items-center py-0.5">
           <Touchable
             role="radio"
             aria-label={option ?? t('tags.noEmoji')}
