@@ -11,6 +11,9 @@ const APPLICATION_ID = 'app.maknun.journal';
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
 
+/** Only a development build gets the launcher's URL scheme and local network access. */
+const IS_DEVELOPMENT_BUILD = process.env.DEVELOPMENT_BUILD === '1';
+
 /** The Expo template or a library declares each of these, and the app uses none. */
 const BLOCKED_PERMISSIONS = [
   'android.permission.INTERNET',
@@ -51,6 +54,13 @@ function createAlternateIcon(iconId: IconId, name: string) {
   return { name, ios: `./assets/icons/${iconId}.png`, android: createAdaptiveIcon(iconId) };
 }
 
+const ALTERNATE_ICONS = [
+  createAlternateIcon('night', 'Night'),
+  createAlternateIcon('dune', 'Dune'),
+  createAlternateIcon('rose', 'Rose'),
+  createAlternateIcon('disguise', 'Disguise'),
+];
+
 const config: ExpoConfig = {
   name: 'Maknun',
   slug: 'maknun',
@@ -88,6 +98,8 @@ const config: ExpoConfig = {
   },
 
   plugins: [
+    ...(IS_DEVELOPMENT_BUILD ? [] : ['./plugins/withoutLocalNetworkKeys']),
+    ['expo-dev-client', { addGeneratedScheme: IS_DEVELOPMENT_BUILD }],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: false }],
     [
       'expo-local-authentication',
@@ -98,8 +110,8 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
+        // A mark would end the disguise. Android's splash theme needs an image, so it is empty.
         image: './assets/splash.png',
-        imageWidth: 96,
         // The colour of the loading and lock screens that follow it.
         backgroundColor: themes.oasis.light.skyTop,
       },
@@ -114,20 +126,14 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withDisguiseLabel', { defaultLabel: englishStrings.android.disguise_name }],
-    [
-      'expo-alternate-app-icons',
-      [
-        createAlternateIcon('night', 'Night'),
-        createAlternateIcon('dune', 'Dune'),
-        createAlternateIcon('rose', 'Rose'),
-        createAlternateIcon('disguise', 'Disguise'),
-      ],
-    ],
+    ['./plugins/withOpaqueAlternateIcons', ALTERNATE_ICONS],
+    ['expo-alternate-app-icons', ALTERNATE_ICONS],
     '@bacons/apple-targets',
     './plugins/withAndroidResources',
     './plugins/withBackupRules',
     './plugins/withDebugInternetPermission',
     './plugins/withKnownRegions',
+    './plugins/withSingleTopLaunchMode',
   ],
 };
 

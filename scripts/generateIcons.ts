@@ -33,8 +33,8 @@ function drawConverterArrows({ symbol }: IconColors): string {
       stroke="${symbol}" stroke-width="4.5" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
-function drawBackground({ background }: IconColors, cornerRadius: number): string {
-  return `<rect width="96" height="96" rx="${cornerRadius}" fill="${background}"/>`;
+function drawBackground({ background }: IconColors): string {
+  return `<rect width="96" height="96" fill="${background}"/>`;
 }
 
 function listIconImages(iconId: IconId): Image[] {
@@ -46,7 +46,7 @@ function listIconImages(iconId: IconId): Image[] {
       fileName: `icons/${iconId}.png`,
       pixelSize: 1024,
       viewBox: ICON_VIEW_BOX,
-      shapes: drawBackground(colors, 0) + drawSymbol(colors),
+      shapes: drawBackground(colors) + drawSymbol(colors),
     },
     { ...adaptiveLayer, fileName: `android/${iconId}Foreground.png`, shapes: drawSymbol(colors) },
   ];
@@ -60,12 +60,7 @@ const IMAGES: Image[] = [
     viewBox: ADAPTIVE_VIEW_BOX,
     shapes: drawMark(MASK_COLORS),
   },
-  {
-    fileName: 'splash.png',
-    pixelSize: 1024,
-    viewBox: ICON_VIEW_BOX,
-    shapes: drawBackground(iconColors.default, 24) + drawMark(iconColors.default),
-  },
+  { fileName: 'splash.png', pixelSize: 96, viewBox: ICON_VIEW_BOX, shapes: '' },
 ];
 
 async function generateIcons(): Promise<void> {

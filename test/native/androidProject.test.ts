@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { XML } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { ICON_IDS } from '@/domain/settings';
 
@@ -11,6 +11,7 @@ import {
   LOCAL_MODULE_NAMES,
   prebuildProject,
 } from './expoProject';
+import { isFullyTransparent } from './png';
 
 const INTERNET = 'android.permission.INTERNET';
 
@@ -161,8 +162,35 @@ describe('icons and names', () => {
     });
   });
 
+  test.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])(
+    'the %s splash screen shows no mark',
+    (density) => {
+      const imagePath = resolveSourcePath(`main/res/drawable-${density}/splashscreen_logo.png`);
+
+      expect(isFullyTransparent(imagePath)).toBe(true);
+    },
+  );
+
   test('the reminder has a small icon', async () => {
     expect(await readXml('main/res/drawable/notification_icon.xml')).toHaveProperty('vector');
+  });
+});
+
+describe('the main activity', () => {
+  test('leaves a purchase screen open when the launcher resumes the app', () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest });
+
+    expect(activity.$['android:launchMode']).toBe('singleTop');
+  });
+
+  test("does not register the development launcher's URL scheme", () => {
+    expect(JSON.stringify(application)).not.toContain('exp+');
+  });
+
+  test('gets the pause cover and the keyboard flag from a linked package', () => {
+    const { packages } = linkedProjects.find(({ name }) => name === 'device-privacy');
+
+    expect(packages).toEqual(['app.maknun.deviceprivacy.DevicePrivacyPackage']);
   });
 });
 
@@ -197,6 +225,14 @@ describe('build', () => {
     const [{ url }] = JSON.parse(readGradleProperty('android.extraMavenRepos'));
 
     expect(existsSync(path.join(projectRoot, 'android/app', url, 'app/notifee/core'))).toBe(true);
+  });
+
+  test('the release build depends on the check of PLAY_LICENSE_KEY', () => {
+    const { sourceDir } = linkedProjects.find(({ name }) => name === 'store-billing');
+
+    expect(readFileSync(path.join(sourceDir, 'build.gradle'), 'utf8')).toMatch(
+      /project\(':app'\).*'preReleaseBuild'.*\s+dependsOn verifyPlayLicenseKey/,
+    );
   });
 
   test('right-to-left layout is supported', () => {

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
@@ -12,6 +12,7 @@ import {
   LOCAL_MODULE_NAMES,
   prebuildProject,
 } from './expoProject';
+import { hasAlphaChannel, isFullyTransparent } from './png';
 
 const WIDGET_TARGET_NAME = 'MaknunWidgets';
 const APP_GROUP_ENTITLEMENTS = {
@@ -28,6 +29,13 @@ function readText(relativePath) {
 
 function readPlist(relativePath) {
   return plist.parse(readText(relativePath));
+}
+
+function listCatalogImages(setNameSuffix) {
+  const catalogPath = path.join(projectRoot, 'ios/Maknun/Images.xcassets');
+  return readdirSync(catalogPath, { recursive: true })
+    .filter((name) => name.endsWith('.png') && path.dirname(name).endsWith(setNameSuffix))
+    .map((name) => path.join(catalogPath, name));
 }
 
 function getReleaseBuildSettings(targetName) {
@@ -62,16 +70,18 @@ describe('privacy', () => {
     expect(readPlist('Maknun/Maknun.entitlements')).toEqual(APP_GROUP_ENTITLEMENTS);
   });
 
-  test("the only permissions are Face ID and the development client's local network", () => {
+  test('the only permission is Face ID', () => {
     const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(usageKeys).toEqual(['NSFaceIDUsageDescription', 'NSLocalNetworkUsageDescription']);
+    expect(usageKeys).toEqual(['NSFaceIDUsageDescription']);
   });
 
-  test('a build phase strips the local network permission from a release', () => {
-    expect(readText('Maknun.xcodeproj/project.pbxproj')).toContain(
-      'Delete :NSLocalNetworkUsageDescription',
-    );
+  test('no Bonjour service is declared', () => {
+    expect(infoPlist).not.toHaveProperty('NSBonjourServices');
+  });
+
+  test("the development launcher's URL scheme is not registered", () => {
+    expect(readText('Maknun/Info.plist')).not.toContain('exp+');
   });
 
   test.each(['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace'])(
@@ -116,6 +126,20 @@ describe('icons and names', () => {
     });
 
     expect(['default.png', ...fileNames]).toEqual(ICON_IDS.map((iconId) => `${iconId}.png`));
+  });
+
+  test('no app icon has an alpha channel', () => {
+    expect(listCatalogImages('.appiconset').map(hasAlphaChannel)).toEqual(
+      ICON_IDS.map(() => false),
+    );
+  });
+
+  test('the splash screen shows no mark at any scale', () => {
+    expect(listCatalogImages('SplashScreenLogo.imageset').map(isFullyTransparent)).toEqual([
+      true,
+      true,
+      true,
+    ]);
   });
 });
 
