@@ -16,6 +16,7 @@ import { mood } from './catalogs/mood';
 import { onboarding } from './catalogs/onboarding';
 import { onThisDay } from './catalogs/onThisDay';
 import { premium } from './catalogs/premium';
+import { privacyPolicy } from './catalogs/privacyPolicy';
 import { reminders } from './catalogs/reminders';
 import { settings } from './catalogs/settings';
 import { storage } from './catalogs/storage';
@@ -40,6 +41,7 @@ const CATALOGS = {
   onboarding,
   onThisDay,
   premium,
+  privacyPolicy,
   reminders,
   settings,
   storage,

@@ -1,7 +1,15 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryDirectory, deleteDirectory, REPOSITORY_ROOT, runTool } from './expoProject';
+import packageNotices from '@/features/about/packageNotices.json';
+
+import { createTemporaryDirectory, deleteDirectory } from './expoProject';
+import { buildPackageNotices } from '../../scripts/packageNotices';
+import {
+  exportReleaseBundles,
+  listBundledSources,
+  PLATFORMS,
+  readJson,
+} from '../../scripts/releaseBundles';
 
 const ICON_FONT = 'Ionicons';
 const TEXT_FONTS = [
@@ -14,29 +22,24 @@ const TEXT_FONTS = [
 
 let outputDirectory;
 
-function readJson(relativePath) {
-  return JSON.parse(readFileSync(path.join(outputDirectory, relativePath), 'utf8'));
-}
-
 beforeAll(() => {
   outputDirectory = createTemporaryDirectory();
-  runTool(REPOSITORY_ROOT, 'expo', [
-    'export',
-    ...['--platform', 'ios', '--platform', 'android'],
-    ...['--output-dir', outputDirectory],
-    ...['--source-maps', '--dump-assetmap', '--no-bytecode'],
-  ]);
+  exportReleaseBundles(outputDirectory);
 });
 afterAll(() => deleteDirectory(outputDirectory));
 
-describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+test('the licence notices equal what `npm run notices` generates', () => {
+  expect(packageNotices).toEqual(buildPackageNotices(outputDirectory));
+});
+
+describe.each(PLATFORMS)('the %s bundle', (platform) => {
   let sourcePaths;
   let fontNames;
 
   beforeAll(() => {
-    const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
-    const assetMap = readJson('assetmap.json');
-    sourcePaths = readJson(`${bundle}.map`).sources;
+    const { assets } = readJson(outputDirectory, 'metadata.json').fileMetadata[platform];
+    const assetMap = readJson(outputDirectory, 'assetmap.json');
+    sourcePaths = listBundledSources(outputDirectory, platform);
     fontNames = assets
       .filter(({ ext }) => ['ttf', 'otf'].includes(ext))
       .map((asset) => assetMap[path.basename(asset.path)].name);

@@ -10,7 +10,7 @@ export const scenes: Scene[] = [
       await openTab('Settings');
       await pressControl(t('about.title'));
       await capture('1-promise');
-      await page.getByText(t('about.categories.libraries')).scrollIntoViewIfNeeded();
+      await page.getByText(t('about.packages')).scrollIntoViewIfNeeded();
       await capture('2-licenses');
       await pressControl(t('about.categories.fonts'));
       await capture('3-font-license');
@@ -29,6 +29,32 @@ export const scenes: Scene[] = [
       await pressControl(t('about.title'));
       await pressControl(t('errorLog.title'));
       await capture('1-list');
+    },
+  },
+  {
+    name: 'privacy-policy',
+    options: { journal: 'empty' },
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
+      await unlock();
+      await openTab('Settings');
+      await pressControl(t('about.title'));
+      await pressControl(t('privacyPolicy.title'));
+      await capture('1-start');
+      await page.getByText(t('privacyPolicy.sections.changes.text')).scrollIntoViewIfNeeded();
+      await capture('2-end');
+    },
+  },
+  {
+    name: 'package-licenses',
+    options: { journal: 'empty' },
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
+      await unlock();
+      await openTab('Settings');
+      await pressControl(t('about.title'));
+      await pressControl(t('about.packages'));
+      await capture('1-list');
+      await page.getByRole('button', { name: /^@gorhom/ }).click();
+      await capture('2-expanded');
     },
   },
 ];

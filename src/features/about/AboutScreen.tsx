@@ -17,6 +17,8 @@ import { useServices } from '@/services/ServicesContext';
 
 import { LicenseNotices } from './LicenseNotices';
 import { NOTICE_CATEGORIES, type NoticeCategory } from './notices';
+import { PackageNotices } from './PackageNotices';
+import { PrivacyPolicy } from './PrivacyPolicy';
 
 const PRIVACY_FEATURES = [
   { key: 'offline', icon: 'cloud-offline', tone: 'primary' },
@@ -30,7 +32,7 @@ const CATEGORY_ICONS: Record<NoticeCategory, IconName> = {
   fonts: 'text',
   icons: 'shapes',
   encryption: 'shield-checkmark',
-  libraries: 'code-slash',
+  nativeLibraries: 'hardware-chip',
 };
 
 function AppIdentity() {
@@ -54,6 +56,8 @@ function AppIdentity() {
 export function AboutScreen() {
   const { t } = useTranslation();
   const licenseSheet = useOverlayState<NoticeCategory>();
+  const packageSheet = useOverlayState();
+  const policySheet = useOverlayState();
   const errorLogSheet = useOverlayState();
   return (
     <StackScreen title={t('about.title')}>
@@ -75,6 +79,11 @@ export function AboutScreen() {
         </View>
         <SettingsGroup>
           <SettingsRow
+            icon="document-text"
+            label={t('privacyPolicy.title')}
+            onPress={() => policySheet.open()}
+          />
+          <SettingsRow
             icon="bug"
             label={t('errorLog.title')}
             onPress={() => errorLogSheet.open()}
@@ -89,10 +98,21 @@ export function AboutScreen() {
               onPress={() => licenseSheet.open(category)}
             />
           ))}
+          <SettingsRow
+            icon="code-slash"
+            label={t('about.packages')}
+            onPress={() => packageSheet.open()}
+          />
         </SettingsGroup>
       </ScreenScroll>
       <Sheet isOpen={licenseSheet.isOpen} onClose={licenseSheet.close}>
         {licenseSheet.value && <LicenseNotices category={licenseSheet.value} />}
+      </Sheet>
+      <Sheet isOpen={packageSheet.isOpen} onClose={packageSheet.close}>
+        <PackageNotices />
+      </Sheet>
+      <Sheet isOpen={policySheet.isOpen} onClose={policySheet.close}>
+        <PrivacyPolicy />
       </Sheet>
       <Sheet isOpen={errorLogSheet.isOpen} onClose={errorLogSheet.close}>
         <ErrorLogSheetBody />

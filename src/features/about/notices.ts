@@ -10,13 +10,10 @@ export interface Notice {
   sourceFile?: string;
 }
 
-function createMitNotice(name: string, sourceFile: string, copyright: string): Notice {
-  return { name, licenseId: 'MIT', copyright, sourceFile };
-}
-
-export const NOTICE_CATEGORIES = ['fonts', 'icons', 'encryption', 'libraries'] as const;
+export const NOTICE_CATEGORIES = ['fonts', 'icons', 'encryption', 'nativeLibraries'] as const;
 export type NoticeCategory = (typeof NOTICE_CATEGORIES)[number];
 
+/** What ships without an npm package of its own. packageNotices.json covers the packages. */
 export const NOTICES: Record<NoticeCategory, Notice[]> = {
   fonts: [
     {
@@ -39,11 +36,6 @@ export const NOTICES: Record<NoticeCategory, Notice[]> = {
       licenseId: 'MIT',
       copyright: 'Copyright (c) 2015-present Ionic (http://ionic.io/)',
     },
-    createMitNotice(
-      'Expo Vector Icons',
-      '@expo/vector-icons/LICENSE',
-      'Copyright (c) 2015 Joel Arvidsson\nCopyright (c) 2020 650 Industries',
-    ),
   ],
   encryption: [
     {
@@ -59,115 +51,48 @@ export const NOTICES: Record<NoticeCategory, Notice[]> = {
       copyright: 'Copyright The OpenSSL Project Authors',
     },
   ],
-  libraries: [
-    createMitNotice('React', 'react/LICENSE', 'Copyright (c) Meta Platforms, Inc. and affiliates.'),
-    createMitNotice(
-      'React Native',
-      'react-native/LICENSE',
-      'Copyright (c) Meta Platforms, Inc. and affiliates.',
-    ),
-    createMitNotice(
-      'Expo',
-      'expo/LICENSE',
-      'Copyright (c) 2015-present 650 Industries, Inc. (aka Expo)',
-    ),
-    createMitNotice(
-      'React Navigation',
-      '@react-navigation/native/LICENSE',
-      'Copyright (c) 2017 React Navigation Contributors',
-    ),
-    createMitNotice(
-      'Reanimated',
-      'react-native-reanimated/LICENSE',
-      'Copyright (c) 2016 Software Mansion',
-    ),
-    createMitNotice(
-      'Gesture Handler',
-      'react-native-gesture-handler/LICENSE',
-      'Copyright (c) 2016 Software Mansion',
-    ),
-    createMitNotice(
-      'React Native Screens',
-      'react-native-screens/LICENSE',
-      'Copyright (c) 2018 Software Mansion',
-    ),
-    createMitNotice(
-      'React Native SVG',
-      'react-native-svg/LICENSE',
-      'Copyright (c) [2015-2016] [Horcrux]',
-    ),
-    createMitNotice(
-      'React Native Modal',
-      'react-native-modal/LICENSE.md',
-      'Copyright (c) 2017 React Native Community',
-    ),
-    createMitNotice(
-      'Safe Area Context',
-      'react-native-safe-area-context/LICENSE',
-      'Copyright (c) 2019 Th3rd Wave',
-    ),
-    createMitNotice(
-      'Keyboard Controller',
-      'react-native-keyboard-controller/LICENSE',
-      'Copyright (c) 2021 Kiryl Ziusko',
-    ),
-    createMitNotice(
-      'Async Storage',
-      '@react-native-async-storage/async-storage/LICENSE',
-      'Copyright (c) 2015-present, Facebook, Inc.',
-    ),
-    createMitNotice(
-      'DateTimePicker',
-      '@react-native-community/datetimepicker/LICENSE.md',
-      'Copyright (c) 2019 React Native Community',
-    ),
-    createMitNotice(
-      'Alternate App Icons',
-      'expo-alternate-app-icons/LICENSE',
-      'Copyright (c) 2023 Petr Chalupa',
-    ),
-    createMitNotice(
-      'Apple Targets',
-      '@bacons/apple-targets/LICENSE',
-      'Copyright (c) 2025 Evan Bacon',
-    ),
-    createMitNotice(
-      'FlashList',
-      '@shopify/flash-list/LICENSE.md',
-      'Copyright 2022-present, Shopify Inc.',
-    ),
-    createMitNotice('Portal', '@gorhom/portal/LICENSE', 'Copyright (c) 2020 Mo Gorhom'),
-    createMitNotice(
-      'Sonner Native',
-      'sonner-native/LICENSE',
-      'Copyright (c) 2025 Gunnar Torfi Steinarsson',
-    ),
-    createMitNotice('NativeWind', 'nativewind/LICENSE', 'Copyright (c) 2023 Mark Lawlor'),
-    createMitNotice(
-      'TanStack Query',
-      '@tanstack/react-query/LICENSE',
-      'Copyright (c) 2021-present Tanner Linsley',
-    ),
-    createMitNotice('Zustand', 'zustand/LICENSE', 'Copyright (c) 2019 Paul Henschel'),
-    createMitNotice('i18next', 'i18next/LICENSE', 'Copyright (c) 2011-present i18next'),
-    createMitNotice(
-      'date-fns',
-      'date-fns/LICENSE.md',
-      'Copyright (c) 2021 Sasha Koss and Lesha Koss',
-    ),
-    createMitNotice('Zod', 'zod/LICENSE', 'Copyright (c) 2025 Colin McDonnell'),
-    createMitNotice('Papa Parse', 'papaparse/LICENSE', 'Copyright (c) 2015 Matthew Holt'),
+  // The native builds of React Native and Expo download these.
+  nativeLibraries: [
     {
-      name: 'intl-pluralrules',
-      licenseId: 'ISC',
-      copyright: 'Copyright 2015-2018 by Eemeli Aro',
-      sourceFile: 'intl-pluralrules/LICENSE',
+      name: 'Hermes, Yoga, Fresco',
+      licenseId: 'MIT',
+      copyright: 'Copyright (c) Meta Platforms, Inc. and affiliates.',
     },
     {
-      name: 'Notifee',
+      name: '{fmt}',
+      licenseId: 'MIT',
+      copyright: 'Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors',
+    },
+    {
+      name: 'fast_float',
+      licenseId: 'MIT',
+      copyright: 'Copyright (c) 2021 The fast_float authors',
+    },
+    {
+      name: 'Folly, fbjni, SoLoader',
       licenseId: 'Apache-2.0',
-      copyright: 'Copyright (c) 2016-present Invertase Limited',
-      sourceFile: '@notifee/react-native/LICENSE',
+      copyright: 'Copyright (c) Meta Platforms, Inc. and affiliates.',
+    },
+    {
+      name: 'AndroidX, Material Components',
+      licenseId: 'Apache-2.0',
+      copyright: 'Copyright The Android Open Source Project',
+    },
+    {
+      name: 'Kotlin',
+      licenseId: 'Apache-2.0',
+      copyright: 'Copyright JetBrains s.r.o. and Kotlin Programming Language contributors',
+    },
+    { name: 'OkHttp, Okio', licenseId: 'Apache-2.0', copyright: 'Copyright Square, Inc.' },
+    {
+      name: 'glog',
+      licenseId: 'BSD-3-Clause-Google',
+      copyright: 'Copyright (c) 2008, Google Inc.',
+    },
+    {
+      name: 'double-conversion',
+      licenseId: 'BSD-3-Clause-Google',
+      copyright: 'Copyright 2006-2011, the V8 project authors',
     },
   ],
 };

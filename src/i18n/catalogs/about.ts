@@ -33,8 +33,9 @@ export const about = {
       fonts: 'الخطوط',
       icons: 'الأيقونات',
       encryption: 'التشفير',
-      libraries: 'المكتبات البرمجية',
+      nativeLibraries: 'مكوّنات التشغيل',
     },
+    packages: 'المكتبات البرمجية',
     licenseIntroduction: 'شكرًا لمن أتاحوا هذه الأعمال للجميع. نصوص التراخيص بلغتها الأصلية.',
   },
   en: {
@@ -72,8 +73,9 @@ export const about = {
       fonts: 'Fonts',
       icons: 'Icons',
       encryption: 'Encryption',
-      libraries: 'Software libraries',
+      nativeLibraries: 'Runtime components',
     },
+    packages: 'Software libraries',
     licenseIntroduction: 'With thanks to the people who share this work freely.',
   },
 };

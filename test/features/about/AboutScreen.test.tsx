@@ -28,11 +28,51 @@ test('the screen states that the journal stays on the phone', async () => {
   expect(screen.getByText('Your journal stays on your phone')).toBeOnTheScreen();
 });
 
+describe('the privacy policy', () => {
+  test('is readable inside the app', async () => {
+    await openAbout();
+
+    await press('Privacy policy');
+
+    expect(screen.getByText(/does not collect, sell or share/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Keeping and deleting' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['privacyContact', 'privacy@example.com'],
+    ['privacyPolicyUrl', 'https://example.com/privacy'],
+  ])("shows the build's %s", async (settingName, value) => {
+    const device = await openAbout();
+    device.appShell[settingName] = value;
+
+    await press('Privacy policy');
+
+    expect(screen.getByText(value)).toBeOnTheScreen();
+  });
+
+  test('names no contact or address when the build has none', async () => {
+    await openAbout();
+
+    await press('Privacy policy');
+
+    expect(screen.queryByText(/Questions about privacy|This policy online/)).toBeNull();
+  });
+});
+
+test('a software library expands to its license text', async () => {
+  await openAbout();
+  await press('Software libraries');
+
+  await press(/^zod/);
+
+  expect(screen.getByText(/Colin McDonnell/)).toBeOnTheScreen();
+});
+
 test.each([
   ['Fonts', /IBM Corp\. with Reserved Font Name/, /^This license becomes null and void/],
   ['Icons', 'Ionicons', /^Permission is hereby granted/],
   ['Encryption', 'SQLCipher', /^Redistribution and use in source and binary forms/],
-  ['Software libraries', 'React Native', /^Permission is hereby granted/],
+  ['Runtime components', /^Hermes/, /^Permission is hereby granted/],
 ])('%s shows its notices and the license text', async (category, notice, licenseText) => {
   await openAbout();
 
