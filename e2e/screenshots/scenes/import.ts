@@ -17,6 +17,16 @@ function buildLargeExport(): string {
   return JSON.stringify({ ...journal, moodLogs: [...journal.moodLogs, ...moodLogs] });
 }
 
+/** Has more unknown moods than one page, activities that are too long, and a cut last row. */
+function buildIrregularDaylioFile(): string {
+  const rows = Array.from(
+    { length: 25 },
+    (_, index) =>
+      `2027-01-10,10:00,mood ${index},a long walk beside the old harbour wall ${index},We walked to th`,
+  );
+  return ['full_date,time,mood,activities,note', ...rows].join('\n');
+}
+
 async function chooseFile(
   { page, pressControl }: Phone,
   buttonName: string,
@@ -74,6 +84,31 @@ export const scenes: Scene[] = [
       await pressControl(t('importing.confirm'));
       await page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
       await capture('7-progress');
+    },
+  },
+  {
+    name: 'import-notices',
+    options: { journal: 'empty' },
+    async run(phone, capture) {
+      const { page, t, pressControl, unlock, openTab } = phone;
+      await unlock();
+      await openTab('Settings');
+      await pressControl(t('importing.title'));
+
+      await chooseFile(phone, t('importing.chooseFile'), 'journal.pdf', '%PDF-1.7');
+      await page.getByText(t('importing.errors.pdfFile.title')).waitFor();
+      await capture('1-pdf');
+
+      await chooseFile(
+        phone,
+        t('importing.chooseAnother'),
+        'daylio.csv',
+        buildIrregularDaylioFile(),
+      );
+      await page.getByText(t('importing.unknownMoods.title')).waitFor();
+      await capture('2-cut-row');
+      await page.getByText(t('importing.notices.daylioOmissions')).scrollIntoViewIfNeeded();
+      await capture('3-notes');
     },
   },
 ];
