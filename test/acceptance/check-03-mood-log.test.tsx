@@ -3,7 +3,7 @@ import { listTimelineItems } from '@/db/timeline';
 
 import { openApp, press } from '../support/app';
 import { readDatabase } from '../support/device';
-import { readWidgetSnapshots } from '../support/widgets';
+import { findDayRow, readWidgetSnapshots } from '../support/widgets';
 
 test('tapping mood 4 and picking Work stores one mood log with that score and tag', async () => {
   const device = await openApp();
@@ -25,7 +25,7 @@ test('the Home Screen widget then shows mood 4', async () => {
   await press('Work', 'checkbox');
   await press('Done');
 
-  expect(readWidgetSnapshots(device).homeScreen.days[0]).toMatchObject({
+  expect(findDayRow(readWidgetSnapshots(device).homeScreen)).toMatchObject({
     day: '2027-02-12',
     hijriDate: '5 Ramadan 1448',
     gregorianDate: '12 February 2027',

@@ -1,5 +1,5 @@
 import { openApp, press } from '../support/app';
-import { readWidgetSnapshots } from '../support/widgets';
+import { findDayRow, readWidgetSnapshots } from '../support/widgets';
 
 async function logMood(moodName: string) {
   const device = await openApp();
@@ -12,7 +12,7 @@ async function logMood(moodName: string) {
 test('after a mood log, the Lock Screen row has only the Hijri date and the streak', async () => {
   const device = await logMood('Good');
 
-  expect(readWidgetSnapshots(device).lockScreen.days[0]).toEqual({
+  expect(findDayRow(readWidgetSnapshots(device).lockScreen)).toEqual({
     day: '2027-02-12',
     hijriDate: '5 Ramadan 1448',
     hijriDayOfMonth: '5',

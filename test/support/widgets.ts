@@ -6,6 +6,8 @@ import { createFormatter } from '@/i18n/formatter';
 
 import type { Device } from './device';
 
+const DEFAULT_TODAY = '2027-02-12';
+
 /** Parses the files that the app wrote last. */
 export function readWidgetSnapshots({ widgetStore: { files } }: Device) {
   if (!files) throw new Error('The widget store has no files.');
@@ -13,6 +15,13 @@ export function readWidgetSnapshots({ widgetStore: { files } }: Device) {
     homeScreen: JSON.parse(files.homeScreen) as HomeScreenSnapshot,
     lockScreen: JSON.parse(files.lockScreen) as LockScreenSnapshot,
   };
+}
+
+export function findDayRow<Row extends { day: string }>(
+  snapshot: { days: Row[] },
+  day = DEFAULT_TODAY,
+): Row | undefined {
+  return snapshot.days.find((row) => row.day === day);
 }
 
 interface SnapshotOptions extends Partial<SnapshotInput['activity']> {
@@ -23,7 +32,7 @@ interface SnapshotOptions extends Partial<SnapshotInput['activity']> {
 /** Builds snapshots without an app: by default in English, on 5 Ramadan 1448, for an empty journal. */
 export function buildTestSnapshots(options: SnapshotOptions = {}) {
   const {
-    today = '2027-02-12',
+    today = DEFAULT_TODAY,
     streak = { current: 0, longest: 0, lastActiveDay: null },
     laterActiveDays = [],
     dailyMoods = [],

@@ -50,6 +50,7 @@ export function IconPreview({ iconId, onConfirm }: IconPreviewProps) {
           {t(hasNeutralName ? 'appearance.disguiseName' : 'common.appName')}
         </AppText>
       </View>
+      {iconId === 'disguise' && <AppText>{t('appearance.disguiseEffects')}</AppText>}
       <AppText color="textMuted">{t(`appearance.platformNotes.${platform}`)}</AppText>
     </SheetBody>
   );

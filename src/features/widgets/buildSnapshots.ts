@@ -21,7 +21,7 @@ export interface SnapshotInput {
   today: DayKey;
   timestamp: number;
   activity: WidgetActivity;
-  settings: Pick<Settings, 'language' | 'themeId'>;
+  settings: Pick<Settings, 'iconId' | 'language' | 'themeId'>;
   formatter: Formatter;
   t: TFunction;
 }
@@ -80,7 +80,9 @@ export function buildSnapshots(input: SnapshotInput): {
   lockScreen: LockScreenSnapshot;
 } {
   const { today, timestamp, activity, settings, t } = input;
-  const statuses = listDayStatuses(today, activity);
+  // A mood face on the Home Screen would reveal what the disguised app is.
+  const dailyMoods = settings.iconId === 'disguise' ? [] : activity.dailyMoods;
+  const statuses = listDayStatuses(today, { ...activity, dailyMoods });
   const commonFields = {
     writtenAt: new Date(timestamp).toISOString(),
     isRightToLeft: getLayoutDirection(settings.language) === 'rtl',

@@ -3,7 +3,7 @@ import { addDays, listDays, type DayKey, type DayRange } from '@/domain/day';
 import { roundMoodScore, type MoodScore } from '@/domain/records';
 import { isStreakCurrent } from '@/domain/streak';
 
-const SNAPSHOT_DAY_COUNT = 60;
+const DAY_COUNT_FROM_TODAY = 60;
 
 export interface DayStatus {
   day: DayKey;
@@ -11,8 +11,9 @@ export interface DayStatus {
   mood: MoodScore | null;
 }
 
+/** Starts yesterday, which becomes the current day again after a flight west across midnight. */
 export function getSnapshotRange(today: DayKey): DayRange {
-  return { firstDay: today, lastDay: addDays(today, SNAPSHOT_DAY_COUNT - 1) };
+  return { firstDay: addDays(today, -1), lastDay: addDays(today, DAY_COUNT_FROM_TODAY - 1) };
 }
 
 /** Returns what Today would show on each day of the snapshot range if nothing more were written. */

@@ -27,7 +27,7 @@ async function writeSnapshots(widgetStore: WidgetStore, input: SnapshotInput): P
  */
 export function useWidgetSync(): void {
   const { t } = useTranslation();
-  const { clock, widgetStore } = useServices();
+  const { clock, reportError, widgetStore } = useServices();
   const formatter = useLocale();
   const settings = useSettings();
   const today = useToday();
@@ -39,6 +39,19 @@ export function useWidgetSync(): void {
   useEffect(() => {
     if (!activity) return;
     const input = { today, timestamp: clock.getTimestamp(), activity, settings, formatter, t };
-    writeSnapshots(widgetStore, input).catch(() => undefined);
-  }, [activity, clock, dataUpdatedAt, foregroundCount, formatter, settings, t, today, widgetStore]);
+    writeSnapshots(widgetStore, input).catch((error: unknown) =>
+      reportError(error, 'writeWidgetSnapshots'),
+    );
+  }, [
+    activity,
+    clock,
+    dataUpdatedAt,
+    foregroundCount,
+    formatter,
+    reportError,
+    settings,
+    t,
+    today,
+    widgetStore,
+  ]);
 }

@@ -18,6 +18,8 @@ export const appearance = {
       disguise: 'أيقونة التمويه',
     },
     disguiseDescription: 'تبدو كأداة عادية لتحويل الوحدات',
+    disguiseEffects:
+      'مع التمويه تظهر شاشة القفل بلا اسم أو شعار، ويختفي المزاج من أدوات الشاشة الرئيسية.',
     disguiseName: 'محوّل الوحدات',
     platformNotes: {
       ios: 'يعرض النظام تنبيهًا عند تغيير الأيقونة، ويبقى اسم التطبيق «مكنون» حتى مع أيقونة التمويه.',
@@ -47,6 +49,8 @@ export const appearance = {
       disguise: 'Disguise icon',
     },
     disguiseDescription: 'Looks like an ordinary unit converter',
+    disguiseEffects:
+      'While it’s on, the lock screen has no name or logo, and widgets show no mood.',
     disguiseName: 'Unit Converter',
     platformNotes: {
       ios: 'iOS shows an alert when the icon changes. The app keeps the name Maknun, even with the disguise icon.',

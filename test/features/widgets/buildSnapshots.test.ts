@@ -6,43 +6,47 @@ import { calculateStreak } from '@/domain/streak';
 import { listDayStatuses } from '@/features/widgets/snapshotDays';
 import { getColors } from '@/theme/colors';
 
-import { buildTestSnapshots } from '../../support/widgets';
+import { buildTestSnapshots, findDayRow } from '../../support/widgets';
 
+const YESTERDAY = '2027-02-11';
 const TODAY = '2027-02-12';
 
-function createStreak(length: number, lastActiveDay = TODAY) {
-  return { current: length, longest: length, lastActiveDay };
+function createStreakUntilYesterday(length: number) {
+  return { current: length, longest: length, lastActiveDay: YESTERDAY };
 }
 
 function buildTodayRow(options) {
-  return buildTestSnapshots(options).homeScreen.days[0];
+  return findDayRow(buildTestSnapshots(options).homeScreen);
 }
 
-test.each(['homeScreen', 'lockScreen'])('%s has one row for each of 60 days', (fileName) => {
-  const days = buildTestSnapshots()[fileName].days.map((row) => row.day);
+test.each(['homeScreen', 'lockScreen'])(
+  '%s has rows for yesterday and the 60 days from today',
+  (fileName) => {
+    const days = buildTestSnapshots()[fileName].days.map((row) => row.day);
 
-  expect(days).toEqual(Array.from({ length: 60 }, (_, index) => addDays(TODAY, index)));
-});
+    expect(days).toEqual(Array.from({ length: 61 }, (_, index) => addDays(YESTERDAY, index)));
+  },
+);
 
 test('an empty journal has streak 0 and no mood', () => {
   expect(buildTodayRow()).toMatchObject({ streak: 0, todayMood: null, moodLabel: null });
 });
 
 test('a streak that ended yesterday lasts through today only', () => {
-  const { days } = buildTestSnapshots({ streak: createStreak(3, '2027-02-11') }).homeScreen;
+  const { days } = buildTestSnapshots({ streak: createStreakUntilYesterday(3) }).homeScreen;
 
-  expect(days.slice(0, 2).map((row) => row.streak)).toEqual([3, 0]);
+  expect(days.slice(1, 3).map((row) => row.streak)).toEqual([3, 0]);
 });
 
 test('each row has the streak that the app would calculate on its day', () => {
   fc.assert(
     fc.property(fc.uniqueArray(fc.integer({ min: -6, max: 4 })), (dayOffsets) => {
       const activeDays = dayOffsets.map((dayOffset) => addDays(TODAY, dayOffset)).sort();
-      const lastActiveDay = activeDays.findLast((day) => day <= TODAY) ?? null;
+      const lastActiveDay = activeDays.findLast((day) => day <= YESTERDAY) ?? null;
 
       const statuses = listDayStatuses(TODAY, {
-        streak: { ...calculateStreak(activeDays, TODAY), lastActiveDay },
-        laterActiveDays: activeDays.filter((day) => day > TODAY),
+        streak: { ...calculateStreak(activeDays, YESTERDAY), lastActiveDay },
+        laterActiveDays: activeDays.filter((day) => day > YESTERDAY),
         dailyMoods: [],
       });
 
@@ -67,6 +71,15 @@ test('the mood face has a spoken label', () => {
   expect(moodLabel).toBe('Today’s mood: Good');
 });
 
+test('the disguise icon removes the mood', () => {
+  const dailyMoods = [{ day: TODAY, meanScore: 4 }];
+
+  expect(buildTodayRow({ dailyMoods, settings: { iconId: 'disguise' } })).toMatchObject({
+    todayMood: null,
+    moodLabel: null,
+  });
+});
+
 test('the Lock Screen snapshot is the same for every mood', () => {
   const buildWithMood = (meanScore) =>
     buildTestSnapshots({ dailyMoods: [{ day: TODAY, meanScore }] }).lockScreen;
@@ -75,7 +88,9 @@ test('the Lock Screen snapshot is the same for every mood', () => {
 });
 
 test('Arabic captions use Arabic-Indic digits and Arabic plurals', () => {
-  expect(buildTodayRow({ settings: { language: 'ar' }, streak: createStreak(12) })).toMatchObject({
+  expect(
+    buildTodayRow({ settings: { language: 'ar' }, streak: createStreakUntilYesterday(12) }),
+  ).toMatchObject({
     small: { title: '٥ رمضان', subtitle: '١٢ فبراير', streakText: '١٢ يومًا' },
     medium: {
       title: '٥ رمضان ١٤٤٨',
@@ -105,11 +120,11 @@ test('the primary calendar supplies the title', () => {
 test('the Lock Screen shows the Hijri date whichever calendar is primary', () => {
   const { lockScreen } = buildTestSnapshots({ settings: { primaryCalendar: 'gregorian' } });
 
-  expect(lockScreen.days[0].hijriDate).toBe('5 Ramadan 1448');
+  expect(findDayRow(lockScreen).hijriDate).toBe('5 Ramadan 1448');
 });
 
 test('the Hijri offset moves the date and the moon', () => {
-  const { hijriDate, moon } = buildTestSnapshots().homeScreen.days[1];
+  const { hijriDate, moon } = findDayRow(buildTestSnapshots().homeScreen, '2027-02-13');
 
   expect(buildTodayRow({ settings: { hijriOffset: 1 } })).toMatchObject({ hijriDate, moon });
 });
@@ -117,7 +132,7 @@ test('the Hijri offset moves the date and the moon', () => {
 test('a waning moon is lit on the opposite side from a waxing moon', () => {
   const { days } = buildTestSnapshots().homeScreen;
 
-  expect([days[0].moon.rotationDegrees, days[20].moon.rotationDegrees]).toEqual([20, 160]);
+  expect([days[1].moon.rotationDegrees, days[21].moon.rotationDegrees]).toEqual([20, 160]);
 });
 
 test('the palettes are the light and dark colours of the theme', () => {

@@ -22,7 +22,7 @@ function listMatches(source: string, pattern: RegExp): string[][] {
 const { homeScreen, lockScreen } = buildTestSnapshots({
   dailyMoods: [{ day: '2027-02-12', meanScore: 4 }],
 });
-const [dayWithMood, dayWithoutMood] = homeScreen.days;
+const [dayWithoutMood, dayWithMood] = homeScreen.days;
 
 const HOME_SCREEN_SAMPLES = {
   HomeScreenSnapshot: homeScreen,
@@ -121,6 +121,20 @@ test('the Android no-data state has the colours of the default theme', () => {
   const expectedColors = [skyTop, skyBottom, duneFar, duneNear, onSky];
 
   expect(listMatches(source, />(#\w{6})</g).flat()).toEqual(expectedColors);
+});
+
+test('the Android widget resets each sky layer to its default colour without a snapshot', () => {
+  const source = readSource(`${KOTLIN_DIRECTORY}/WidgetRenderer.kt`);
+  const themedLayers = listMatches(source, /setColor\(R\.id\.(home_widget_(?:sky|dune)\w+)/g);
+
+  expect(listMatches(source, /R\.id\.(\w+) to R\.color\.\1,/g)).toEqual(themedLayers);
+  expect(source).toContain('else applyDefaultSky()');
+});
+
+test('the iOS timeline is reloaded after its first midnight', () => {
+  expect(readSource('targets/widgets/DailyProvider.swift')).toContain(
+    'policy: .after(midnights.first',
+  );
 });
 
 test.each([
