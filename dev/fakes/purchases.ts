@@ -31,6 +31,7 @@ export function createFakePurchases() {
       await contactStore();
       return fake.storeState === 'owned' ? [PREMIUM_PRODUCT_ID] : [];
     },
+    hasPendingOrder: async () => fake.storeState === 'pending',
     onChange: subscribe,
 
     /** The store approves a pending purchase (`owned`) or refunds one (`none`). */

@@ -36,7 +36,7 @@ export function createDeviceServices(): Services {
     exportFiles,
     haptics: createHaptics(reportError),
     importFiles,
-    purchases: createPurchases(secureStorage, clock),
+    purchases: createPurchases({ appState, clock, reportError, secureStorage }),
     reminders,
     reportError,
     secureStorage,

@@ -1,12 +1,11 @@
 import { Platform } from 'react-native';
 
 import { PREMIUM_PRODUCT_ID, type PurchaseState } from '@/domain/purchase';
-import { getCurrentMoment, type Clock } from '@/services/clock';
-import type { KeyValueStorage } from '@/services/keyValueStorage';
+import { getCurrentMoment } from '@/services/clock';
 import type { PurchaseOutcome, Purchases } from '@/services/purchases';
+import type { Services } from '@/services/services';
 
 import { applyTimeout } from './applyTimeout';
-import { appState } from './appState';
 import { StoreBilling, type EntitlementStatus } from '../../modules/store-billing';
 
 const QUERY_TIMEOUT_MILLISECONDS = 20_000;
@@ -24,14 +23,20 @@ function queryEntitlement(): Promise<EntitlementStatus> {
   return awaitQuery(StoreBilling.queryEntitlement(PREMIUM_PRODUCT_ID));
 }
 
-/** The next query retries a failure. */
-function acknowledgePurchases(): void {
-  StoreBilling.acknowledgePurchases(PREMIUM_PRODUCT_ID).catch(() => undefined);
-}
+type Dependencies = Pick<Services, 'appState' | 'clock' | 'reportError' | 'secureStorage'>;
 
-export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchases {
+export function createPurchases(dependencies: Dependencies): Purchases {
+  const { appState, clock, reportError, secureStorage } = dependencies;
+
   /** Incremented by each request, so that a slow automatic query cannot overwrite a newer result. */
   let latestRequestId = 0;
+
+  /** The next query retries a failure. */
+  function acknowledgePurchases(): void {
+    StoreBilling.acknowledgePurchases(PREMIUM_PRODUCT_ID).catch((error: unknown) =>
+      reportError(error, 'acknowledgePurchase'),
+    );
+  }
 
   /**
    * The store reports a non-consumable at every query, so acknowledging it before the app has saved
@@ -39,17 +44,19 @@ export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchas
    */
   function confirmOwnership(): void {
     acknowledgePurchases();
-    storage.removeItem(ABSENT_DAYS_KEY).catch(() => undefined);
+    secureStorage
+      .removeItem(ABSENT_DAYS_KEY)
+      .catch((error: unknown) => reportError(error, 'clearPurchaseAbsentDays'));
   }
 
   /** Google Play has no refund event: the purchase disappears, as it also does from a stale cache. */
   async function recordAbsence(): Promise<PurchaseState | null> {
     if (Platform.OS !== 'android' || !(await StoreBilling.hasValidatedNetwork())) return null;
 
-    const absentDays = new Set((await storage.getItem(ABSENT_DAYS_KEY))?.split(','));
+    const absentDays = new Set((await secureStorage.getItem(ABSENT_DAYS_KEY))?.split(','));
     absentDays.add(getCurrentMoment(clock).day);
     if (absentDays.size >= ABSENT_DAY_LIMIT) return 'none';
-    await storage.setItem(ABSENT_DAYS_KEY, [...absentDays].join(','));
+    await secureStorage.setItem(ABSENT_DAYS_KEY, [...absentDays].join(','));
     return null;
   }
 
@@ -68,7 +75,7 @@ export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchas
       case 'absent':
         return recordAbsence();
       case 'unverified':
-        return null;
+        throw new Error('The purchase failed verification.');
     }
   }
 
@@ -103,6 +110,7 @@ export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchas
   return {
     buy,
     restore,
+    hasPendingOrder: async () => (await queryEntitlement()) === 'pending',
 
     async getProduct() {
       const localizedPrice = await awaitQuery(StoreBilling.queryPrice(PREMIUM_PRODUCT_ID));
@@ -112,8 +120,12 @@ export function createPurchases(storage: KeyValueStorage, clock: Clock): Purchas
     onChange(listener) {
       async function reportPurchaseState() {
         const requestId = ++latestRequestId;
-        const state = await queryPurchaseState().catch(() => null);
-        if (state !== null && requestId === latestRequestId) listener(state);
+        try {
+          const state = await queryPurchaseState();
+          if (state !== null && requestId === latestRequestId) listener(state);
+        } catch (error) {
+          reportError(error, 'queryPurchase');
+        }
       }
 
       const storeSubscription = StoreBilling.addListener('onPurchasesUpdated', () => {

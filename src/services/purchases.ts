@@ -15,5 +15,7 @@ export interface Purchases {
   buy(): Promise<PurchaseOutcome>;
   /** Resolves to the owned product ids. */
   restore(): Promise<string[]>;
+  /** Whether the store lists an order that awaits payment. The App Store never lists one. */
+  hasPendingOrder(): Promise<boolean>;
   onChange(listener: (state: PurchaseState) => void): Unsubscribe;
 }

@@ -18,7 +18,7 @@ import { useServices } from '@/services/ServicesContext';
  * a failure. It waits for the unlock, so a disguise is never removed in front of someone else.
  */
 export function useAppIconSync(): void {
-  const { appIcons } = useServices();
+  const { appIcons, reportError } = useServices();
   const { database } = useJournal();
   const isPremium = useIsPremium();
   const isLocked = useIsLocked();
@@ -30,14 +30,14 @@ export function useAppIconSync(): void {
     database
       .read(getSettings)
       .then(({ iconId }) => appIcons.setIcon(iconId))
-      .catch(() => undefined);
-  }, [appIcons, database, isActive, isLocked, isPremium]);
+      .catch((error: unknown) => reportError(error, 'syncAppIcon'));
+  }, [appIcons, database, isActive, isLocked, isPremium, reportError]);
 }
 
 /** Commits the setting first, because Android can close the app when its icon changes. */
 export function useChangeAppIcon(): (iconId: IconId) => void {
   const { t } = useTranslation();
-  const { appIcons } = useServices();
+  const { appIcons, reportError } = useServices();
   const { iconId: previousIconId } = useSettings();
   const { mutateAsync: saveChanges } = useDatabaseMutation(saveAppearance);
 
@@ -45,7 +45,8 @@ export function useChangeAppIcon(): (iconId: IconId) => void {
     await saveChanges({ iconId });
     try {
       await appIcons.setIcon(iconId);
-    } catch {
+    } catch (error) {
+      reportError(error, 'setAppIcon');
       showToast({ message: t('appearance.iconError'), isError: true });
       // The screen must not claim a disguise that the Home Screen does not show.
       await saveChanges({ iconId: previousIconId });

@@ -1,11 +1,17 @@
 import type { Language } from '@/domain/settings';
 import { localizeDigits } from '@/i18n/numbers';
 
-/** Three digits after a point can be a thousands group ("Rp 49.000"), so that point is kept. */
-const DECIMAL_POINT = /(\d)\.(\d{1,2})(?!\d)/;
+const POINT_BETWEEN_DIGITS = /(?<=\d)\.(\d+)/g;
+
+/** The codes and symbols of the dinars and the rial that have three decimal places. */
+const THREE_DECIMAL_CURRENCY = /\b(BHD|JOD|KWD|LYD|OMR|TND|[BJK]D|DT)|د\.[اأبتكل]|ر\.ع/;
 
 /** Keeps the store's amount and currency. In Arabic a point beside the digits would read as zero. */
 export function formatPrice(storePrice: string, language: Language): string {
   if (language === 'en') return storePrice;
-  return localizeDigits(storePrice.replace(DECIMAL_POINT, '$1٫$2'), language);
+  const price = storePrice.replace(POINT_BETWEEN_DIGITS, (_match, digits: string) => {
+    const isThousandsGroup = digits.length === 3 && !THREE_DECIMAL_CURRENCY.test(storePrice);
+    return `${isThousandsGroup ? '٬' : '٫'}${digits}`;
+  });
+  return localizeDigits(price, language);
 }

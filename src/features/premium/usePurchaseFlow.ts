@@ -7,9 +7,10 @@ import { useJournal } from '@/hooks/JournalContext';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { createTaskQueue } from '@/lib/taskQueue';
+import type { Purchases } from '@/services/purchases';
 import { useServices } from '@/services/ServicesContext';
 
-import { PURCHASE_QUERY_KEY, usePurchaseState } from './usePurchaseState';
+import { PURCHASE_QUERY_KEY } from './usePurchaseState';
 import { usePurchaseToast, type PurchaseResult } from './usePurchaseToast';
 
 type StoreRequest = 'buy' | 'restore';
@@ -17,6 +18,11 @@ type StoreRequest = 'buy' | 'restore';
 export interface PurchaseFlow {
   activeRequest: StoreRequest | null;
   startRequest(request: StoreRequest): void;
+}
+
+async function restorePurchaseState(purchases: Purchases): Promise<PurchaseState> {
+  if ((await purchases.restore()).includes(PREMIUM_PRODUCT_ID)) return 'owned';
+  return (await purchases.hasPendingOrder()) ? 'pending' : 'none';
 }
 
 /** Returns the function that caches a state from the store and resolves to the previous state. */
@@ -45,26 +51,31 @@ function useCachePurchaseState() {
 
 /** Keeps the cached purchase equal to what the store reports, also while the app is locked. */
 export function usePurchaseFlow(): PurchaseFlow {
-  const { haptics, purchases } = useServices();
-  const purchaseState = usePurchaseState();
+  const { haptics, purchases, reportError } = useServices();
   const cacheState = useCachePurchaseState();
   const showResult = usePurchaseToast();
   const [activeRequest, setActiveRequest] = useState<StoreRequest | null>(null);
 
-  const handleStoreChange = useEffectEvent(async (state: PurchaseState) => {
-    const previousState = await cacheState(state);
-    if (previousState !== 'owned' && state === 'owned') showResult('unlocked');
-    if (previousState === 'owned' && state === 'none') showResult('revoked');
-  });
+  /** Resolves to null, and reports the error, when `request` rejects. */
+  function recoverFailure<Result>(request: Promise<Result>, operation: string) {
+    return request.catch((error: unknown) => {
+      reportError(error, operation);
+      return null;
+    });
+  }
 
   // A failed write is retried when the store reports the state again, at the next foreground.
-  useEffect(
-    () => purchases.onChange((state) => void handleStoreChange(state).catch(() => undefined)),
-    [purchases],
-  );
+  const handleStoreChange = useEffectEvent(async (state: PurchaseState) => {
+    const previousState = await recoverFailure(cacheState(state), 'savePurchase');
+    if (previousState === null) showResult('saveFailed');
+    else if (previousState !== 'owned' && state === 'owned') showResult('unlocked');
+    else if (previousState === 'owned' && state === 'none') showResult('revoked');
+  });
+
+  useEffect(() => purchases.onChange((state) => void handleStoreChange(state)), [purchases]);
 
   async function buyPremium(): Promise<PurchaseResult> {
-    const outcome = await purchases.buy().catch(() => null);
+    const outcome = await recoverFailure(purchases.buy(), 'buyPremium');
     if (outcome === null) return 'purchaseFailed';
     if (outcome === 'cancelled') return 'cancelled';
     await cacheState(outcome);
@@ -74,21 +85,18 @@ export function usePurchaseFlow(): PurchaseFlow {
   }
 
   async function restorePremium(): Promise<PurchaseResult> {
-    const productIds = await purchases.restore().catch(() => null);
-    if (productIds === null) return 'restoreFailed';
-    if (productIds.includes(PREMIUM_PRODUCT_ID)) {
-      await cacheState('owned');
-      return 'restored';
-    }
-    // The list holds only owned products, so it says nothing about a pending purchase.
-    if (purchaseState === 'pending') return 'pending';
-    return (await cacheState('none')) === 'owned' ? 'revoked' : 'nothingToRestore';
+    const state = await recoverFailure(restorePurchaseState(purchases), 'restorePremium');
+    if (state === null) return 'restoreFailed';
+    const previousState = await cacheState(state);
+    if (state === 'owned') return 'restored';
+    if (state === 'pending') return 'pending';
+    return previousState === 'owned' ? 'revoked' : 'nothingToRestore';
   }
 
   const startRequest = useSingleFlight(async (request: StoreRequest) => {
     setActiveRequest(request);
     const result = request === 'buy' ? buyPremium() : restorePremium();
-    showResult(await result.catch(() => 'saveFailed' as const));
+    showResult((await recoverFailure(result, 'savePurchase')) ?? 'saveFailed');
     setActiveRequest(null);
   });
 

@@ -18,7 +18,7 @@ const IS_ERROR_BY_RESULT = {
 
 export type PurchaseResult = keyof typeof IS_ERROR_BY_RESULT;
 
-/** Google Play's sheet locks the app, so the toast for a result waits until the app is unlocked. */
+/** A payment can leave the app, which locks it, so the toast for a result waits for the unlock. */
 export function usePurchaseToast(): (result: PurchaseResult) => void {
   const { t } = useTranslation();
   const isLocked = useIsLocked();

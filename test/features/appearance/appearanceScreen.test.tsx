@@ -10,6 +10,7 @@ import englishStrings from '../../../assets/locales/en.json';
 import { enterPasscode, openApp, press, setAppStatus } from '../../support/app';
 import { readDatabase } from '../../support/device';
 import { changeStoreState, getHeadingThemeId, openAppearance } from '../../support/premium';
+import { takeReportedOperations } from '../../support/reportedErrors';
 
 async function openScreen(appOptions) {
   const device = await openApp(appOptions);
@@ -113,6 +114,7 @@ describe('an owner', () => {
     await press('Use this icon');
 
     expect(screen.getByText(/The icon didn’t change/)).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['setAppIcon']);
     expect(screen.getByRole('switch', { name: /Disguise icon/ })).not.toBeChecked();
   });
 });

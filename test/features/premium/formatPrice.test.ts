@@ -5,7 +5,9 @@ test.each([
   ['29.99 ر.س.', '٢٩٫٩٩ ر.س.'],
   ['٢٩٫٩٩ ر.س.', '٢٩٫٩٩ ر.س.'],
   ['7,99 €', '٧,٩٩ €'],
-  ['Rp 49.000', 'Rp ٤٩.٠٠٠'],
+  ['Rp 49.000', 'Rp ٤٩٬٠٠٠'],
+  ['JOD 5.490', 'JOD ٥٫٤٩٠'],
+  ['2.490 د.ك.', '٢٫٤٩٠ د.ك.'],
 ])('writes %s in Arabic as %s', (storePrice, expectedPrice) => {
   expect(formatPrice(storePrice, 'ar')).toBe(expectedPrice);
 });

@@ -16,6 +16,7 @@ import {
 import { readDatabase, withDatabase } from '../../support/device';
 import { changeStoreState, getHeadingThemeId } from '../../support/premium';
 import { addEntry } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
 
 const BUY_LABEL = 'Buy for SAR 29.99';
 const OWNED_TEXT = /It’s all yours/;
@@ -30,6 +31,15 @@ async function openSheet(storeScript = {}, appOptions = {}) {
 
 async function readPurchaseState(device) {
   return (await readDatabase(device, getPremiumPurchase)).state;
+}
+
+function failPurchaseWrites(device) {
+  return withDatabase(device, (database) =>
+    database.transact((sql) =>
+      sql.execute(`CREATE TRIGGER fail_insert BEFORE INSERT ON purchases
+        BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`),
+    ),
+  );
 }
 
 describe('the price', () => {
@@ -57,6 +67,7 @@ describe('the price', () => {
   test('can be requested again after a failure', async () => {
     const device = await openSheet({ isReachable: false });
     expect(screen.getByText('The price didn’t load. Check your connection.')).toBeVisible();
+    expect(takeReportedOperations()).toEqual(['query:premiumProduct']);
     device.purchases.isReachable = true;
 
     await press('Try again');
@@ -82,6 +93,7 @@ describe('buying', () => {
     await press(BUY_LABEL);
 
     expect(screen.getByRole('button', { name: BUY_LABEL, busy: true })).toBeDisabled();
+    await advanceTime(5_000);
   });
 
   test('a double tap starts one purchase', async () => {
@@ -109,30 +121,30 @@ describe('buying', () => {
   });
 
   test.each([
-    ['a cancelled purchase', { nextOutcome: 'cancelled' }, /Purchase cancelled/],
-    ['an unreachable store', { isReachable: false }, /didn’t go through/],
-  ])('%s shows a toast and changes nothing', async (_name, storeScript, expectedMessage) => {
-    const device = await openSheet();
-    Object.assign(device.purchases, storeScript);
+    ['a cancelled purchase', { nextOutcome: 'cancelled' }, /Purchase cancelled/, []],
+    ['an unreachable store', { isReachable: false }, /didn’t go through/, ['buyPremium']],
+  ])(
+    '%s shows a toast and changes nothing',
+    async (_name, storeScript, expectedMessage, expectedOperations) => {
+      const device = await openSheet();
+      Object.assign(device.purchases, storeScript);
 
-    await press(BUY_LABEL);
+      await press(BUY_LABEL);
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(await readPurchaseState(device)).toBe('none');
-  });
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+      expect(takeReportedOperations()).toEqual(expectedOperations);
+      expect(await readPurchaseState(device)).toBe('none');
+    },
+  );
 
   test('a purchase that cannot be saved points to Restore', async () => {
     const device = await openSheet();
-    await withDatabase(device, (database) =>
-      database.transact((sql) =>
-        sql.execute(`CREATE TRIGGER fail_insert BEFORE INSERT ON purchases
-          BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`),
-      ),
-    );
+    await failPurchaseWrites(device);
 
     await press(BUY_LABEL);
 
     expect(screen.getByText(/Please tap Restore purchase/)).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['savePurchase']);
   });
 });
 
@@ -159,6 +171,24 @@ describe('a pending purchase', () => {
     await press('Restore purchase');
 
     expect(screen.getByText('Waiting for the store')).toBeVisible();
+  });
+
+  test('is removed by a Restore when the store no longer has it', async () => {
+    device.purchases.storeState = 'none';
+
+    await press('Restore purchase');
+
+    expect(screen.getByText(/no purchase to restore/)).toBeOnTheScreen();
+    expect(screen.queryByText('Waiting for the store')).toBeNull();
+  });
+
+  test('points to Restore when its approval cannot be saved', async () => {
+    await failPurchaseWrites(device);
+
+    await changeStoreState(device, 'owned');
+
+    expect(screen.getByText(/Please tap Restore purchase/)).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['savePurchase']);
   });
 
   test('is no longer shown when the store has not reported it for a day', async () => {
@@ -218,6 +248,7 @@ describe('restoring', () => {
     await press('Restore purchase');
 
     expect(screen.getByText(/Restoring didn’t work/)).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['restorePremium']);
     expect(await readPurchaseState(device)).toBe('owned');
   });
 
