@@ -45,7 +45,7 @@ export function createFakeServices(onError: ReportError) {
     haptics: createFakeHaptics(),
     importFiles: createFakeImportFiles(),
     purchases: createFakePurchases(),
-    reminders: createFakeReminders(),
+    reminders: createFakeReminders(appState),
     reportError(error: unknown, operation: string) {
       onError(error, operation);
       reportError(error, operation);

@@ -1,29 +1,43 @@
 import type { DailyReminder, NotificationPermission } from '@/services/reminders';
 
-export function createFakeReminders() {
+import { showSystemDialog, showSystemScreen, type ScriptedAppState } from './systemUi';
+
+export function createFakeReminders(appState: ScriptedAppState) {
   const fake = {
     permission: 'undetermined' as NotificationPermission,
     /** The user's answer to the permission request. */
     requestResult: 'granted' as NotificationPermission,
-    scheduledReminder: null as DailyReminder | null,
-    /** While set, `schedule` rejects with it. */
-    scheduleError: null as Error | null,
-    systemSettingsOpenCount: 0,
+    /** As on a phone, a trigger replaces only the trigger with the same id. */
+    triggersById: new Map<string, DailyReminder>(),
+    /** While set, `schedule` and `cancel` reject with it. */
+    schedulerError: null as Error | null,
+
+    /** The only trigger, or null. Reading it throws when the user would get two reminders. */
+    get scheduledReminder(): DailyReminder | null {
+      const triggers = [...fake.triggersById.values()];
+      if (triggers.length > 1) {
+        throw new Error(`The scheduler holds ${triggers.length} triggers; expected at most 1.`);
+      }
+      return triggers[0] ?? null;
+    },
+
     getPermission: async () => fake.permission,
     async requestPermission() {
-      if (fake.permission === 'undetermined') fake.permission = fake.requestResult;
+      if (fake.permission === 'undetermined') {
+        await showSystemDialog(appState);
+        fake.permission = fake.requestResult;
+      }
       return fake.permission;
     },
     async schedule(reminder: DailyReminder) {
-      if (fake.scheduleError) throw fake.scheduleError;
-      fake.scheduledReminder = reminder;
+      if (fake.schedulerError) throw fake.schedulerError;
+      fake.triggersById.set(reminder.id, reminder);
     },
     async cancel() {
-      fake.scheduledReminder = null;
+      if (fake.schedulerError) throw fake.schedulerError;
+      fake.triggersById.clear();
     },
-    async openSystemSettings() {
-      fake.systemSettingsOpenCount += 1;
-    },
+    openSystemSettings: async () => showSystemScreen(appState),
   };
   return fake;
 }

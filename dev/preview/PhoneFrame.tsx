@@ -1,6 +1,8 @@
 import type { PurchaseOutcome } from '@/services/purchases';
+import type { NotificationPermission } from '@/services/reminders';
 import { useRef } from 'react';
 
+import { showSystemDialog } from '../fakes/systemUi';
 import { TEST_PASSCODE } from '../installJournal';
 
 type Control = (phoneWindow: Window) => void;
@@ -28,6 +30,28 @@ function scriptSensor(recognizesUser: boolean, waitsForTouch = false): Control {
   };
 }
 
+function scriptPermission(permission: NotificationPermission, requestResult = permission): Control {
+  return ({ services }) => {
+    Object.assign(services.reminders, { permission, requestResult });
+  };
+}
+
+function scriptScheduler(schedulerError: Error | null): Control {
+  return ({ services }) => {
+    services.reminders.schedulerError = schedulerError;
+  };
+}
+
+const showTriggers: Control = ({ services }) => {
+  const triggers = [...services.reminders.triggersById.values()];
+  alert(triggers.map(({ id, time }) => `${id} at ${time}`).join('\n') || 'No triggers');
+};
+
+const copyTrigger: Control = ({ services: { reminders } }) => {
+  const [trigger] = reminders.triggersById.values();
+  if (trigger) reminders.triggersById.set('copy', { ...trigger, id: 'copy' });
+};
+
 const CONTROLS: Record<string, Control> = {
   'Erase and start onboarding': restartWith(''),
   [`Arabic demo journal (${TEST_PASSCODE})`]: restartWith('demo'),
@@ -41,12 +65,23 @@ const CONTROLS: Record<string, Control> = {
   'Sensor: touch': ({ services }) => services.biometrics.touchSensor(),
   'Sensor: cancel the prompt': ({ services }) => services.biometrics.cancelPrompt(),
   'Sensor: enroll another finger': ({ services }) => services.biometrics.enrollBiometric(),
+  'Show a system dialog for 2 s': ({ services }) => void showSystemDialog(services.appState, 2_000),
+  'Notifications: ask, then allow': scriptPermission('undetermined', 'granted'),
+  'Notifications: ask, then deny': scriptPermission('undetermined', 'denied'),
+  'Notifications: allow in settings': scriptPermission('granted'),
+  'Scheduler: fails': scriptScheduler(new Error('The fake scheduler failed.')),
+  'Scheduler: works': scriptScheduler(null),
+  'Scheduler: add a second trigger': copyTrigger,
+  'Scheduler: list the triggers': showTriggers,
   'Next purchase: owned': scriptStore('owned'),
   'Next purchase: pending': scriptStore('pending'),
   'Next purchase: cancelled': scriptStore('cancelled'),
   'Store: slow': scriptStore('owned', 5_000),
   'Store: unreachable': scriptStore('owned', 0, false),
   'Store: approve the purchase': ({ services }) => services.purchases.changeStoreState('owned'),
+  'Store: drop the pending order': ({ services }) => {
+    services.purchases.storeState = 'none';
+  },
   'Store: refund': ({ services }) => services.purchases.changeStoreState('none'),
 };
 
@@ -61,7 +96,7 @@ export function PhoneFrame() {
   return (
     <div className="phone-frame">
       <iframe ref={frameRef} title="Maknun" src={location.href} />
-      <div>
+      <div className="phone-controls">
         {Object.entries(CONTROLS).map(([label, control]) => (
           <button key={label} onClick={() => runControl(control)}>
             {label}

@@ -39,10 +39,14 @@ textarea {
   height: min(844px, 96vh);
   border-radius: 32px;
 }
-.phone-frame button {
-  display: block;
-  width: 100%;
-  margin: 4px 0;
+.phone-controls {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 4px;
+  max-height: 96vh;
+  overflow-y: auto;
+}
+.phone-controls button {
   padding: 6px 12px;
   border-radius: 8px;
   background: white;

@@ -6,7 +6,7 @@ import { ToastHost } from '@/components/overlays/toast';
 import { useAppIconSync } from '@/features/appearance';
 import { useExpiredRecordPurge } from '@/features/deleted';
 import { LockGate } from '@/features/lock';
-import { useReminderSync } from '@/features/reminders';
+import { ReminderProvider } from '@/features/reminders';
 import { useWidgetSync } from '@/features/widgets';
 import { IsLockedContext, JournalContext } from '@/hooks/JournalContext';
 import { useSettings } from '@/hooks/useSettings';
@@ -22,7 +22,6 @@ import { useStorageCleanup } from './useStorageCleanup';
 function BackgroundTasks() {
   useStorageCleanup();
   useExpiredRecordPurge();
-  useReminderSync();
   useWidgetSync();
   useAppIconSync();
   return null;
@@ -33,12 +32,14 @@ function JournalFrame() {
   return (
     <AppFrame settings={useSettings()}>
       <BackgroundTasks />
-      <LockGate>
-        <ErrorBoundary reportError={reportError}>
-          <RootNavigator />
-        </ErrorBoundary>
-        <ToastHost />
-      </LockGate>
+      <ReminderProvider>
+        <LockGate>
+          <ErrorBoundary reportError={reportError}>
+            <RootNavigator />
+          </ErrorBoundary>
+          <ToastHost />
+        </LockGate>
+      </ReminderProvider>
     </AppFrame>
   );
 }

@@ -9,9 +9,13 @@ import { Linking, Platform } from 'react-native';
 
 import type { NotificationPermission, Reminders } from '@/services/reminders';
 
-/** A trigger replaces the one with the same id, so at most one reminder exists. */
-const NOTIFICATION_ID = 'daily-reminder';
 const CHANNEL_ID = 'daily-reminder';
+
+/**
+ * notifee loads this class by name. Its `default` is the launcher activity, which under an alternate
+ * icon is an alias without a class.
+ */
+const LAUNCH_ACTIVITY = 'app.maknun.homewidget.OpenAppActivity';
 
 // notifee requires a handler. A tap only opens the app, so there is nothing to handle.
 notifee.onBackgroundEvent(() => Promise.resolve());
@@ -28,22 +32,26 @@ async function resolvePermission({
 export const reminders: Reminders = {
   getPermission: async () => resolvePermission(await notifee.getNotificationSettings()),
 
-  requestPermission: async () =>
-    resolvePermission(await notifee.requestPermission({ alert: true, sound: true, badge: false })),
+  async requestPermission() {
+    // On Android 13 and later each request pauses the app, also when it shows no dialog.
+    if ((await reminders.getPermission()) === 'granted') return 'granted';
+    return resolvePermission(
+      await notifee.requestPermission({ alert: true, sound: true, badge: false }),
+    );
+  },
 
-  async schedule({ firstTimestamp, title, body, channelName }) {
+  async schedule({ id, firstTimestamp, title, body, channelName }) {
     await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: 'default' });
     await notifee.createTriggerNotification(
       {
-        id: NOTIFICATION_ID,
+        id,
         title,
         body,
         ios: { sound: 'default' },
         android: {
           channelId: CHANNEL_ID,
           smallIcon: 'notification_icon',
-          // `default` resolves to the launcher alias of the active icon.
-          pressAction: { id: 'default', launchActivity: 'default' },
+          pressAction: { id: 'default', launchActivity: LAUNCH_ACTIVITY },
         },
       },
       {
@@ -56,7 +64,7 @@ export const reminders: Reminders = {
     );
   },
 
-  cancel: () => notifee.cancelNotification(NOTIFICATION_ID),
+  cancel: () => notifee.cancelAllNotifications(),
 
   // notifee's method does nothing on iOS.
   openSystemSettings: () =>

@@ -3,6 +3,7 @@ import type { TimeOfDay } from '@/domain/moment';
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface DailyReminder {
+  id: string;
   time: TimeOfDay;
   /** The timestamp of the next occurrence of `time`. */
   firstTimestamp: number;
@@ -15,8 +16,9 @@ export interface DailyReminder {
 export interface Reminders {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Replaces the scheduled reminder, so at most one exists. */
+  /** Replaces the trigger that has the same `id`, and no other. */
   schedule(reminder: DailyReminder): Promise<void>;
+  /** Removes every trigger and every delivered notification. */
   cancel(): Promise<void>;
   openSystemSettings(): Promise<void>;
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { FeatureRow } from '@/components/layout/FeatureRow';
-import { AlertText } from '@/components/text/AlertText';
 import { useBiometricPrompt, type BiometricMethod } from '@/features/lock';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useServices } from '@/services/ServicesContext';
@@ -35,6 +34,7 @@ export function BiometricsStep({ method, progress, onBack, onNext }: BiometricsS
       subtitle={t('onboarding.biometrics.subtitle')}
       progress={progress}
       onBack={onBack}
+      errorMessage={hasFailed ? t('lock.biometricsNotEnabled') : null}
       actions={
         <>
           <Button label={t('onboarding.biometrics.enable')} onPress={enableBiometrics} />
@@ -56,7 +56,6 @@ export function BiometricsStep({ method, progress, onBack, onNext }: BiometricsS
         title={t('onboarding.biometrics.sharedTitle')}
         description={t('onboarding.biometrics.sharedDescription')}
       />
-      {hasFailed && <AlertText>{t('lock.biometricsNotEnabled')}</AlertText>}
     </StepLayout>
   );
 }

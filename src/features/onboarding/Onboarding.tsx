@@ -15,7 +15,7 @@ import { WelcomeStep } from './WelcomeStep';
 
 interface OnboardingStepsProps {
   settings: Settings;
-  onChangeSettings: (settings: Settings) => void;
+  onChangeSettings: (changes: Partial<Settings>) => void;
 }
 
 function OnboardingSteps({ settings, onChangeSettings }: OnboardingStepsProps) {
@@ -34,7 +34,7 @@ function OnboardingSteps({ settings, onChangeSettings }: OnboardingStepsProps) {
     return (
       <WelcomeStep
         progress={progress}
-        onChangeLanguage={(language) => onChangeSettings({ ...settings, language })}
+        onChangeLanguage={(language) => onChangeSettings({ language })}
         onNext={goForward}
       />
     );
@@ -58,7 +58,7 @@ function OnboardingSteps({ settings, onChangeSettings }: OnboardingStepsProps) {
         progress={progress}
         onBack={goBack}
         onNext={(biometricsOn) => {
-          onChangeSettings({ ...settings, biometricsOn });
+          onChangeSettings({ biometricsOn });
           goForward();
         }}
       />
@@ -68,10 +68,12 @@ function OnboardingSteps({ settings, onChangeSettings }: OnboardingStepsProps) {
     <ReminderStep
       progress={progress}
       onBack={goBack}
-      onFinish={(reminderTime) =>
+      settings={settings}
+      onChangeSettings={onChangeSettings}
+      onFinish={() =>
         session.completeOnboarding({
           passcode,
-          settings: { ...settings, reminderTime },
+          settings,
           tags: listStarterTags(t),
         })
       }
@@ -82,10 +84,12 @@ function OnboardingSteps({ settings, onChangeSettings }: OnboardingStepsProps) {
 /** Stores nothing before its last step, so an interrupted onboarding starts again cleanly. */
 export function Onboarding() {
   const [settings, setSettings] = useState<Settings>(DEFAULT_SETTINGS);
+  const changeSettings = (changes: Partial<Settings>) =>
+    setSettings((previousSettings) => ({ ...previousSettings, ...changes }));
   return (
     <AppFrame settings={settings}>
       <OverlayHost>
-        <OnboardingSteps settings={settings} onChangeSettings={setSettings} />
+        <OnboardingSteps settings={settings} onChangeSettings={changeSettings} />
       </OverlayHost>
     </AppFrame>
   );

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/artwork/Icon';
 import { Mark } from '@/components/artwork/Mark';
 import { Sky } from '@/components/artwork/Sky';
 import { IconButton } from '@/components/controls/IconButton';
+import { AlertText } from '@/components/text/AlertText';
 import { AppText } from '@/components/text/AppText';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
@@ -42,13 +43,19 @@ interface StepLayoutProps {
   subtitle: string;
   progress: StepProgress;
   onBack?: () => void;
+  /** Drawn above the actions, where a short screen shows it without scrolling. */
+  errorMessage?: string | null;
+  /** Scrolls to the end whenever the height of the content changes. */
+  showsContentEnd?: boolean;
   actions: ReactNode;
   children: ReactNode;
 }
 
 export function StepLayout(props: StepLayoutProps) {
   const { icon, title, subtitle, progress, onBack, actions, children } = props;
+  const { errorMessage, showsContentEnd = false } = props;
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactHeight();
   const artworkSize = isCompact ? 56 : 96;
@@ -56,7 +63,14 @@ export function StepLayout(props: StepLayoutProps) {
   return (
     <View className="flex-1 bg-background">
       <StatusBar style="light" />
-      <ScrollView contentContainerClassName="grow" bounces={false}>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerClassName="grow"
+        bounces={false}
+        onContentSizeChange={() => {
+          if (showsContentEnd) scrollViewRef.current?.scrollToEnd({ animated: false });
+        }}
+      >
         <View
           className="grow items-center justify-center gap-1 px-6"
           style={{ paddingTop: insets.top + 16, paddingBottom: duneHeight }}
@@ -89,6 +103,7 @@ export function StepLayout(props: StepLayoutProps) {
         </View>
       </ScrollView>
       <View className="gap-3 px-6 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+        {errorMessage ? <AlertText align="center">{errorMessage}</AlertText> : null}
         {actions}
         <StepIndicator {...progress} />
       </View>

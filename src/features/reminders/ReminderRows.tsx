@@ -1,64 +1,39 @@
-import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { DividedList } from '@/components/layout/DividedList';
 import { SettingsRow, SwitchRow } from '@/components/layout/SettingsRow';
 import { DateTimePrompt } from '@/components/overlays/DateTimePrompt';
-import { AlertText } from '@/components/text/AlertText';
-import type { TimeOfDay } from '@/domain/moment';
-import { useForegroundCount } from '@/hooks/useForegroundCount';
+import type { Settings } from '@/domain/settings';
 import { useOverlayState } from '@/hooks/useOverlayState';
-import { useSystemScreen } from '@/hooks/useResumeHold';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { NotificationPermission } from '@/services/reminders';
-import { useServices } from '@/services/ServicesContext';
 
-const DEFAULT_REMINDER_TIME = '21:00';
-
-function PermissionNotice() {
-  const { t } = useTranslation();
-  const { reminders } = useServices();
-  const openSystemScreen = useSystemScreen();
-  return (
-    <View className="my-3 items-center rounded-field bg-accentSoft px-3 pt-3">
-      <AlertText color="accent" align="center">
-        {t('reminders.permissionDenied')}
-      </AlertText>
-      <Button
-        label={t('reminders.openSystemSettings')}
-        variant="plain"
-        size="small"
-        icon="open-outline"
-        onPress={() => void openSystemScreen(reminders.openSystemSettings)}
-      />
-    </View>
-  );
-}
+import { PermissionNotice } from './PermissionNotice';
+import { useNotificationPermission } from './useNotificationPermission';
 
 interface ReminderRowsProps {
-  time: TimeOfDay | null;
-  onChange: (time: TimeOfDay | null) => void;
+  settings: Settings;
+  onChange: (changes: Partial<Settings>) => void;
+  /** Shown unless the permission is denied, which can be the cause of the failure. */
+  failureNotice?: ReactNode;
 }
 
-/** The reminder switch, its time, and the notice for a denied permission. */
-export function ReminderRows({ time, onChange }: ReminderRowsProps) {
+/** The reminder switch, its time, and a notice when the reminder cannot follow them. */
+export function ReminderRows({ settings, onChange, failureNotice }: ReminderRowsProps) {
   const { t } = useTranslation();
   const { formatTime } = useLocale();
-  const { reminders } = useServices();
-  const foregroundCount = useForegroundCount();
+  const { isDenied, requestPermission } = useNotificationPermission();
   const timePrompt = useOverlayState();
-  const [permission, setPermission] = useState<NotificationPermission>();
+  const isOn = settings.reminderTime !== null;
+  const time = settings.reminderTime ?? settings.lastReminderTime;
 
-  useEffect(() => {
-    reminders.getPermission().then(setPermission, () => setPermission(undefined));
-  }, [foregroundCount, reminders]);
-
-  async function turnOnReminder() {
-    setPermission(await reminders.requestPermission().catch(() => 'denied' as const));
-    onChange(DEFAULT_REMINDER_TIME);
-  }
+  const turnOnReminder = useSingleFlight(async () => {
+    await requestPermission();
+    onChange({ reminderTime: time });
+  });
+  const turnOffReminder = () => onChange({ reminderTime: null, lastReminderTime: time });
 
   return (
     <View>
@@ -66,10 +41,10 @@ export function ReminderRows({ time, onChange }: ReminderRowsProps) {
         <SwitchRow
           icon="notifications"
           label={t('reminders.title')}
-          isOn={time !== null}
-          onChange={(isOn) => (isOn ? void turnOnReminder() : onChange(null))}
+          isOn={isOn}
+          onChange={() => (isOn ? turnOffReminder() : turnOnReminder())}
         />
-        {time !== null && (
+        {isOn && (
           <SettingsRow
             icon="time"
             label={t('reminders.time')}
@@ -77,14 +52,14 @@ export function ReminderRows({ time, onChange }: ReminderRowsProps) {
             onPress={timePrompt.open}
           />
         )}
-        {time !== null && permission === 'denied' && <PermissionNotice />}
+        {isOn && isDenied ? <PermissionNotice /> : failureNotice}
       </DividedList>
       <DateTimePrompt
         prompt={timePrompt}
         mode="time"
         title={t('reminders.time')}
-        value={time ?? DEFAULT_REMINDER_TIME}
-        onConfirm={onChange}
+        value={time}
+        onConfirm={(reminderTime) => onChange({ reminderTime })}
       />
     </View>
   );

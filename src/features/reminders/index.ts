@@ -1,2 +1,3 @@
+export { ReminderProvider } from './ReminderProvider';
 export { ReminderRows } from './ReminderRows';
-export { useReminderSync } from './useReminderSync';
+export { ReminderSettings } from './ReminderSettings';

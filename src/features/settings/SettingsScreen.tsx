@@ -4,7 +4,7 @@ import { ScreenScroll, TabScreen } from '@/components/layout/Screen';
 import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/layout/SettingsRow';
 import { ExportRow } from '@/features/export';
 import { PremiumBanner } from '@/features/premium';
-import { ReminderRows } from '@/features/reminders';
+import { ReminderSettings } from '@/features/reminders';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
@@ -14,7 +14,7 @@ import { LockSettings } from './LockSettings';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const { reminderTime, faithPromptsOn } = useSettings();
+  const { faithPromptsOn } = useSettings();
   const { mutate: updateSettings } = useUpdateSettings();
 
   return (
@@ -24,10 +24,7 @@ export function SettingsScreen() {
         <LockSettings />
         <LocaleSettings />
         <SettingsGroup title={t('settings.writing')}>
-          <ReminderRows
-            time={reminderTime}
-            onChange={(time) => updateSettings({ reminderTime: time })}
-          />
+          <ReminderSettings />
           <SwitchRow
             icon="heart"
             label={t('settings.faithPrompts')}

@@ -6,7 +6,7 @@ import { createDeferred } from '../../support/deferred';
 import { pressBackButton, testOnAndroid } from '../../support/platform';
 import { openInterceptedApp } from '../../support/storageCalls';
 
-const queryNewPasscodeStep = () => screen.queryByText('Choose six digits');
+const queryNewPasscodeStep = () => screen.queryByText(/Choose six digits/);
 
 async function startPasscodeChange() {
   await openTab('Settings');

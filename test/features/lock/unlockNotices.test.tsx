@@ -130,6 +130,6 @@ describe('the passcode check', () => {
 
     await press('Forgot your passcode?');
 
-    expect(screen.getByText('Choose six digits')).toBeVisible();
+    expect(screen.getByText(/Choose six digits/)).toBeVisible();
   });
 });

@@ -1,11 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { findSettings } from '@/db/settings';
 import { listTags } from '@/db/tags';
 
-import { enterPasscode, launchApp, press, restartApp, typeText } from '../../support/app';
+import {
+  enterPasscode,
+  flushPendingWork,
+  launchApp,
+  press,
+  restartApp,
+  typeText,
+} from '../../support/app';
 import { createDevice, readDatabase } from '../../support/device';
 import { pressBackButton, testOnAndroid } from '../../support/platform';
+import { takeReportedOperations } from '../../support/reportedErrors';
+import { tapInPosition } from '../../support/taps';
 
 async function startInEnglish(device = createDevice()) {
   await launchApp(device);
@@ -35,6 +45,12 @@ test('the passcode step says that a forgotten passcode cannot be recovered', asy
   expect(screen.getByText(/A forgotten passcode can’t be recovered/)).toBeVisible();
 });
 
+test('the passcode step advises a code other than the phone’s', async () => {
+  await startInEnglish();
+
+  expect(screen.getByText(/not your phone’s PIN/)).toBeVisible();
+});
+
 test('a confirmation that differs asks for the passcode again', async () => {
   await startInEnglish();
 
@@ -56,13 +72,14 @@ test('the biometric opt-in is stored', async () => {
   });
 });
 
-test('a failed biometric check stays on its step with a message', async () => {
+test('a failed biometric check shows its message outside the scrolling area', async () => {
   const device = await createPasscode();
   device.biometrics.recognizesUser = false;
 
   await press('Turn on');
 
   expect(screen.getByText(/biometric unlock is still off/)).toBeVisible();
+  expect(within(screen.UNSAFE_getByType(ScrollView)).queryByRole('alert')).toBeNull();
 });
 
 test('a device without biometrics skips that step', async () => {
@@ -85,6 +102,51 @@ test('the chosen reminder time is scheduled', async () => {
   await press('Open my journal');
 
   expect(device.reminders.scheduledReminder.time).toBe('07:30');
+});
+
+test('a double tap on Not now does not finish the next step', async () => {
+  await createPasscode();
+
+  await tapInPosition('Not now');
+  await tapInPosition('Open my journal');
+  await flushPendingWork();
+
+  expect(screen.getByRole('switch', { name: 'Daily reminder' })).toBeVisible();
+});
+
+test('Back keeps the chosen reminder', async () => {
+  const device = await createPasscode();
+  await press('Not now');
+  await press('Daily reminder', 'switch');
+
+  await press('Back');
+  await press('Not now');
+  await press('Open my journal');
+
+  expect(device.reminders.scheduledReminder).toMatchObject({ time: '21:00' });
+});
+
+test('the notice of a denied permission is scrolled into view', async () => {
+  const device = await createPasscode();
+  device.reminders.requestResult = 'denied';
+  await press('Not now');
+  await press('Daily reminder', 'switch');
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+
+  fireEvent(scrollView, 'contentSizeChange', 320, 620);
+
+  expect(scrollView.instance.scrollToEnd).toHaveBeenCalled();
+});
+
+test('a journal that cannot be created is reported on the last step', async () => {
+  const device = await createPasscode();
+  await press('Not now');
+  device.secureStorage.setItem = () => Promise.reject(new Error('Keychain unavailable'));
+
+  await press('Open my journal');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/wasn’t saved/);
+  expect(takeReportedOperations()).toEqual(['completeOnboarding']);
 });
 
 test('ten starter tags are created in the chosen language', async () => {

@@ -2,13 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createOnboardedDevice,
+  enterPasscode,
   launchApp,
   openApp,
   openTab,
   press,
+  restartApp,
   setAppStatus,
   typeText,
 } from '../../support/app';
+import { takeReportedOperations } from '../../support/reportedErrors';
 
 const DENIED_NOTICE = 'Notifications are off in system settings';
 
@@ -101,15 +104,83 @@ test('it is scheduled even if the app is no longer in the foreground', async () 
   expect(device.reminders.scheduledReminder).toMatchObject({ time: '21:00' });
 });
 
-test('a failed schedule is retried on the next foreground', async () => {
-  const device = await openSettings();
-  device.reminders.scheduleError = new Error('Scheduler failed');
+test('turning the reminder off and on again keeps its time, also across a restart', async () => {
+  const device = await openSettings('07:30');
   await toggleReminder();
-  device.reminders.scheduleError = null;
+  await restartApp(device);
+  await enterPasscode();
+  await openTab('Settings');
 
-  await leaveAndReturn(device);
+  await toggleReminder();
 
-  expect(device.reminders.scheduledReminder).toMatchObject({ time: '21:00' });
+  expect(device.reminders.scheduledReminder).toMatchObject({ time: '07:30' });
+});
+
+describe('when the scheduler fails', () => {
+  const SCHEDULE_NOTICE = /the reminder may not arrive/;
+
+  async function failSchedule() {
+    const device = await openSettings();
+    device.reminders.schedulerError = new Error('Scheduler failed');
+    await toggleReminder();
+    expect(takeReportedOperations()).toEqual(['scheduleReminder']);
+    device.reminders.schedulerError = null;
+    return device;
+  }
+
+  test('the row says that the reminder may not arrive', async () => {
+    await failSchedule();
+
+    expect(screen.getByText(SCHEDULE_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('Try again schedules it and removes the notice', async () => {
+    const device = await failSchedule();
+
+    await press('Try again');
+
+    expect(device.reminders.scheduledReminder).toMatchObject({ time: '21:00' });
+    expect(screen.queryByText(SCHEDULE_NOTICE)).toBeNull();
+  });
+
+  test('the next foreground schedules it', async () => {
+    const device = await failSchedule();
+
+    await leaveAndReturn(device);
+
+    expect(device.reminders.scheduledReminder).toMatchObject({ time: '21:00' });
+  });
+
+  test('a failure under the lock screen is shown after the unlock', async () => {
+    const device = await createOnboardedDevice({ settings: { reminderTime: '21:00' } });
+    device.reminders.schedulerError = new Error('Scheduler failed');
+    await launchApp(device);
+
+    await enterPasscode();
+
+    expect(screen.getByText('Your daily reminder wasn’t set')).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['scheduleReminder']);
+  });
+
+  test('the row says that a reminder that was turned off may still arrive', async () => {
+    const device = await openSettings('21:00');
+    device.reminders.schedulerError = new Error('Scheduler failed');
+
+    await toggleReminder();
+
+    expect(screen.getByText(/it may still arrive/)).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['cancelReminder']);
+  });
+});
+
+test('a failed permission request points to the system settings', async () => {
+  const device = await openSettings();
+  device.reminders.requestPermission = () => Promise.reject(new Error('No activity'));
+
+  await toggleReminder();
+
+  expect(screen.getByText(DENIED_NOTICE)).toBeOnTheScreen();
+  expect(takeReportedOperations()).toEqual(['requestNotificationPermission']);
 });
 
 describe('with permission denied', () => {
@@ -131,7 +202,17 @@ describe('with permission denied', () => {
 
     await press('Open system settings');
 
-    expect(device.reminders.systemSettingsOpenCount).toBe(1);
+    expect(device.appState.getStatus()).toBe('background');
+  });
+
+  test('a link that fails says where to allow notifications', async () => {
+    const device = await denyPermission();
+    device.reminders.openSystemSettings = () => Promise.reject(new Error('No such activity'));
+
+    await press('Open system settings');
+
+    expect(screen.getByText(/allow notifications in the Settings app/)).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['openNotificationSettings']);
   });
 
   test('the notice disappears on return after permission is granted', async () => {
