@@ -97,6 +97,7 @@ test('a JSON export of the demo journal restores on a new phone', async () => {
   await phone.pressControl('Export');
   const download = phone.page.waitForEvent('download');
   await phone.pressControl('Export JSON');
+  await phone.enterPasscode('123456');
   const buffer = await readFile(await (await download).path());
 
   await phone.page.evaluate(() => localStorage.clear());

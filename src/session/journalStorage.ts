@@ -1,6 +1,6 @@
 import { ZodError } from 'zod';
 
-import { NewerDatabaseError, openDatabase, type Database } from '@/db/database';
+import { NewerDatabaseError, openDatabase, type Database, type OpenOptions } from '@/db/database';
 import { createDraftStore, type DraftStore } from '@/db/drafts';
 import { findSettings, saveSettings } from '@/db/settings';
 import { createTag, type TagContent } from '@/db/tags';
@@ -74,11 +74,14 @@ async function readEncryptionKeys({ secureStorage }: Services) {
 }
 
 /** Resolves to null when no journal exists: a new install, a reset or an interrupted onboarding. */
-export async function openJournal(services: Services): Promise<JournalStorage | null> {
+export async function openJournal(
+  services: Services,
+  options: OpenOptions = {},
+): Promise<JournalStorage | null> {
   if (!(await services.databaseFile.exists())) return null;
 
   const keys = await readEncryptionKeys(services);
-  const database = await openDatabase(services.databaseFile, keys.databaseKeyHex);
+  const database = await openDatabase(services.databaseFile, keys.databaseKeyHex, options);
   const initialSettings = await closeOnError(database, database.read(findSettings));
   if (!initialSettings) {
     await database.close();

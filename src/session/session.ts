@@ -21,7 +21,7 @@ import { deleteTemporaryFiles } from './temporaryFiles';
 import { createUnlockNotices } from './unlockNotices';
 
 export type SessionState =
-  | { status: 'loading' }
+  | { status: 'loading'; migrationFraction?: number }
   | { status: 'onboarding' }
   | { status: 'storageError'; failure: StartupFailure | 'resetFailed' }
   | { status: 'locked' | 'unlocked'; journal: JournalStorage; isLockedByUser?: boolean };
@@ -58,7 +58,9 @@ export function createSession(services: Services) {
     setState({ status: 'loading' });
     try {
       await deleteTemporaryFiles(services);
-      const journal = await openJournal(services);
+      const journal = await openJournal(services, {
+        onProgress: (migrationFraction) => setState({ status: 'loading', migrationFraction }),
+      });
       if (!journal) await eraseRemainingData(services);
       setState(journal ? { status: 'locked', journal } : { status: 'onboarding' });
     } catch (error) {

@@ -3,8 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { saveGratitudeNote } from '@/db/gratitude';
 import { listTags } from '@/db/tags';
 
-import { openExportScreen } from '../features/export/openExportScreen';
-import { press } from '../support/app';
+import { openExportScreen, startExport } from '../features/export/openExportScreen';
 import { readDatabase } from '../support/device';
 import { addEntry, addMoodLog } from '../support/records';
 
@@ -21,7 +20,7 @@ test('an offline JSON export opens the share sheet with every record', async () 
     },
   });
 
-  await press('Export JSON');
+  await startExport('JSON');
 
   const { sharedFiles } = device.exportFiles;
   expect(sharedFiles).toMatchObject([{ mimeType: 'application/json' }]);

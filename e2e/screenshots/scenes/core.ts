@@ -93,16 +93,4 @@ export const scenes: Scene[] = [
       await capture('4-change-passcode');
     },
   },
-  {
-    name: 'lock',
-    options: { journal: 'empty' },
-    async run({ t, pressControl, enterPasscode }, capture) {
-      await enterPasscode('000000');
-      await capture('1-wrong-passcode');
-      for (let attempt = 0; attempt < 4; attempt += 1) await enterPasscode('000000');
-      await capture('2-lockout');
-      await pressControl(t('lock.forgotPasscode'));
-      await capture('3-reset');
-    },
-  },
 ];

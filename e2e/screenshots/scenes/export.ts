@@ -7,8 +7,9 @@ async function openExportScreen({ t, pressControl, unlock, openTab }: Phone) {
   await pressControl(t('exporting.onlyBackup'));
 }
 
-function startExport({ t, pressControl }: Phone, format: 'JSON' | 'PDF') {
-  return pressControl(t('exporting.start', { format }));
+async function startExport({ t, pressControl, enterPasscode }: Phone, format: 'JSON' | 'PDF') {
+  await pressControl(t('exporting.start', { format }));
+  await enterPasscode('123456');
 }
 
 /** Makes the ninth append of each later export never finish, or reject with `errorMessage`. */

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/layout/Screen';
 import { ProgressView } from '@/components/status/ProgressView';
+import { useIdentityCheck } from '@/features/lock';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 
 import type { ExportRequest } from './createExportFile';
 import { ExportForm } from './ExportForm';
@@ -15,12 +17,16 @@ function ExportContent() {
   const { t } = useTranslation();
   const [request, setRequest] = useState<ExportRequest>({ format: 'json' });
   const { state, fraction, startExport, resetExport } = useExport();
+  const confirmIdentity = useIdentityCheck();
+
+  // A retry and the parts of a large PDF belong to the export that this check allowed.
+  const submitForm = useSingleFlight(async () => {
+    if (await confirmIdentity({ title: t('exporting.title') })) startExport(request);
+  });
 
   switch (state.status) {
     case 'idle':
-      return (
-        <ExportForm request={request} onChange={setRequest} onSubmit={() => startExport(request)} />
-      );
+      return <ExportForm request={request} onChange={setRequest} onSubmit={submitForm} />;
     case 'running':
       return (
         <ProgressView

@@ -1,5 +1,6 @@
 export const storage = {
   ar: {
+    migrating: 'جارٍ تحديث البيانات…',
     other: {
       title: 'تعذّر فتح يومياتك',
       message:
@@ -50,6 +51,7 @@ export const storage = {
     },
   },
   en: {
+    migrating: 'Updating your data…',
     other: {
       title: 'Your journal didn’t open',
       message:

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { addDailyEntries } from './addDailyEntries';
-import { openExportScreen } from './openExportScreen';
+import { openExportScreen, startExport } from './openExportScreen';
 import { enterPasscode, flushPendingWork, press, setAppStatus, typeText } from '../../support/app';
 import { addEntry } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
@@ -43,7 +43,7 @@ test('the file is named after the local day', async () => {
   const { exportFiles } = await openExportScreen({ now: '2027-02-12T01:00:00+03:00' });
 
   await press(/Spreadsheet/, 'radio');
-  await press('Export CSV');
+  await startExport('CSV');
 
   expect(exportFiles.sharedFiles).toMatchObject([
     { uri: 'maknun-2027-02-12.csv', mimeType: 'text/csv' },
@@ -54,7 +54,7 @@ describe('the Settings row', () => {
   test('shows the date of a JSON export', async () => {
     await openExportScreen();
 
-    await press('Export JSON');
+    await startExport('JSON');
     await press('Back');
 
     expect(screen.getByText(/Last full export: 5 Ramadan 1448/)).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('the Settings row', () => {
     await openExportScreen();
 
     await press(/Spreadsheet/, 'radio');
-    await press('Export CSV');
+    await startExport('CSV');
     await press('Back');
 
     expect(screen.getByText(/No full export yet/)).toBeOnTheScreen();
@@ -75,7 +75,7 @@ describe('while an export runs', () => {
   async function startDeferredExport() {
     const device = await openExportScreen({ seed: insertRecords });
     const resumeExport = deferCalls(device.exportFiles, 'createWriter');
-    await press('Export JSON');
+    await startExport('JSON');
     return { device, exportFiles: device.exportFiles, resumeExport };
   }
 
@@ -107,6 +107,36 @@ describe('while an export runs', () => {
   });
 });
 
+describe('the identity check', () => {
+  test('a wrong passcode writes no file', async () => {
+    const { exportFiles } = await openExportScreen();
+    await press('Export JSON');
+
+    await enterPasscode('000000');
+
+    expect(exportFiles.files.size).toBe(0);
+  });
+
+  test('valid biometrics allow the export', async () => {
+    const { exportFiles } = await openExportScreen({ settings: { biometricsOn: true } });
+
+    await press('Export JSON');
+
+    expect(exportFiles.sharedFiles).toHaveLength(1);
+  });
+
+  test('an unlock does not stand in for it', async () => {
+    const device = await openExportScreen();
+    await press('Export JSON');
+    await setAppStatus(device, 'background');
+    await setAppStatus(device, 'active');
+
+    await enterPasscode();
+
+    expect(device.exportFiles.files.size).toBe(0);
+  });
+});
+
 test('a double tap on Export shares one file', async () => {
   const { exportFiles } = await openExportScreen({ seed: insertRecords });
   const { onPress } = screen.UNSAFE_getByProps({ label: 'Export JSON' }).props;
@@ -115,14 +145,14 @@ test('a double tap on Export shares one file', async () => {
     onPress();
     onPress();
   });
-  await flushPendingWork();
+  await enterPasscode();
 
   expect(exportFiles.sharedFiles).toHaveLength(1);
 });
 
 test('unlocking after the share sheet has opened does not open it again', async () => {
   const device = await openExportScreen();
-  await press('Export JSON');
+  await startExport('JSON');
 
   await setAppStatus(device, 'background');
   await setAppStatus(device, 'active');
@@ -135,7 +165,7 @@ describe('on a full disk', () => {
   async function failExport() {
     const { exportFiles } = await openExportScreen({ seed: insertRecords });
     jest.spyOn(exportFiles, 'createWriter').mockRejectedValueOnce(new Error('ENOSPC'));
-    await press('Export JSON');
+    await startExport('JSON');
     expect(takeReportedOperations()).toEqual(['mutation']);
     return exportFiles;
   }
@@ -159,7 +189,7 @@ describe('when the share sheet fails', () => {
   async function failShare() {
     const { exportFiles } = await openExportScreen();
     jest.spyOn(exportFiles, 'share').mockRejectedValueOnce(new Error('No activity'));
-    await press('Export JSON');
+    await startExport('JSON');
     expect(takeReportedOperations()).toEqual(['shareExport']);
     return exportFiles;
   }
@@ -189,7 +219,7 @@ describe('a PDF', () => {
     });
 
     await selectPdfRange('2027-01-10', '2027-01-12');
-    await press('Export PDF');
+    await startExport('PDF');
 
     const [{ uri, text }] = exportFiles.sharedFiles;
     expect([uri, text.match(/Entry body/g).length]).toEqual([
@@ -204,7 +234,7 @@ describe('a PDF', () => {
     });
 
     await selectPdfRange('2027-02-01', '2027-01-12');
-    await press('Export PDF');
+    await startExport('PDF');
 
     expect(exportFiles.sharedFiles[0].uri).toBe('maknun-2027-01-12-to-2027-01-12.pdf');
   });
@@ -213,7 +243,7 @@ describe('a PDF', () => {
     await openExportScreen();
 
     await press(/Printable journal/, 'radio');
-    await press('Export PDF');
+    await startExport('PDF');
 
     expect(screen.getByText('Nothing to print')).toBeOnTheScreen();
   });
@@ -223,7 +253,7 @@ describe('a PDF', () => {
       seed: (transaction) => addDailyEntries(transaction, 20, 'word '.repeat(10_000)),
     });
     await press(/Printable journal/, 'radio');
-    await press('Export PDF');
+    await startExport('PDF');
 
     await press(/– 12 February 2027/);
 
@@ -236,10 +266,10 @@ describe('a PDF', () => {
     const { exportFiles } = await openExportScreen({ seed: insertRecords });
     const resumePrinting = deferCalls(exportFiles, 'printPdf');
     await press(/Printable journal/, 'radio');
-    await press('Export PDF');
+    await startExport('PDF');
     await press('Cancel');
     await press(/Full backup/, 'radio');
-    await press('Export JSON');
+    await startExport('JSON');
 
     await resumePrinting();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { openExportScreen } from './openExportScreen';
+import { openExportScreen, startExport } from './openExportScreen';
 import { enterPasscode, press, setAppStatus } from '../../support/app';
 import { takeReportedOperations } from '../../support/reportedErrors';
 
@@ -13,7 +13,7 @@ async function returnAfterMinutes(device, minuteCount) {
 
 async function exportJournal() {
   const device = await openExportScreen();
-  await press('Export JSON');
+  await startExport('JSON');
   return device;
 }
 
@@ -67,7 +67,7 @@ test('a return during a long export does not delete its partial file', async () 
     ...(await createWriter(fileName)),
     commit: () => new Promise(() => undefined),
   });
-  await press('Export JSON');
+  await startExport('JSON');
 
   await returnAfterMinutes(device, 30);
 

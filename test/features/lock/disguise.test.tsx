@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { Mark } from '@/components/artwork/Mark';
+import { Sky } from '@/components/artwork/Sky';
 
 import { getCover } from './lockActions';
 import {

@@ -14,6 +14,7 @@ import {
 } from '../../support/app';
 import { createDevice, readDatabase } from '../../support/device';
 import { addEntry } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
 import { interceptStorageCalls, openInterceptedApp } from '../../support/storageCalls';
 
 const TIMEOUT_MILLISECONDS = 600_000;
@@ -38,6 +39,7 @@ async function failEachStorageCall({ prepare, perform, verify }) {
     await verify(device);
     screen.unmount();
     dismissToasts();
+    takeReportedOperations();
 
     if (callCount <= failingIndex) return expect(failingIndex).toBeGreaterThan(0);
   }
@@ -182,7 +184,7 @@ test(
       },
       perform: () => press('Erase everything'),
       async verify(device) {
-        const hasFailed = isShown('لم يكتمل المسح');
+        const hasFailed = isShown('Erasing didn’t finish');
 
         await restartLocked(device);
         if (hasFailed) await enterPasscode();
