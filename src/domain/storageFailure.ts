@@ -1,10 +1,14 @@
 export type StorageFailure = 'diskFull' | 'corrupt' | 'other';
 
-/** SQLite and the file system report the cause only in the error message. */
+/** SHMSIZE is the failure to create the WAL's index, the first write after a clean close. */
+const DISK_FULL_PATTERN =
+  /disk is full|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|ENOSPC|no space left|enough space/i;
+
+/** SQLite and the file system report the cause only in the error's message or `code`. */
 export function classifyStorageError(error: unknown): StorageFailure {
-  const message = String(error);
-  if (/disk is full|SQLITE_FULL|ENOSPC|no space left|enough space/i.test(message))
-    return 'diskFull';
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : '';
+  const message = `${String(error)} ${String(code)}`;
+  if (DISK_FULL_PATTERN.test(message)) return 'diskFull';
   if (/not a database|disk image is malformed/i.test(message)) return 'corrupt';
   return 'other';
 }

@@ -59,6 +59,14 @@ describe('a journal that cannot be opened', () => {
         ),
     ],
     [
+      'a full disk after a clean close',
+      'Your phone is full',
+      (device) => {
+        const error = Object.assign(new Error('disk I/O error'), { code: 'SQLITE_IOERR_SHMSIZE' });
+        device.databaseFile.open = () => Promise.reject(error);
+      },
+    ],
+    [
       'a newer schema',
       'Maknun needs an update',
       (device) => readDatabase(device, (sql) => sql.execute('PRAGMA user_version = 999')),

@@ -11,6 +11,7 @@ import {
   setAppStatus,
 } from '../../support/app';
 import { readDatabase } from '../../support/device';
+import { takeReportedOperations } from '../../support/reportedErrors';
 import { openInterceptedApp } from '../../support/storageCalls';
 
 async function openSettings(options) {
@@ -142,4 +143,5 @@ test('a failed write shows an error and keeps the stored value', async () => {
 
   expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Faith prompts for gratitude' })).not.toBeChecked();
+  expect(takeReportedOperations()).toEqual(['mutation']);
 });
