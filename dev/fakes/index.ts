@@ -32,6 +32,7 @@ export function createFakeServices(onError: ReportError) {
       hideSplashScreen: () => undefined,
       protectAppSwitcher: async () => undefined,
       hidePauseCover: async () => undefined,
+      setFocusBlocked: async () => undefined,
       dismissSystemSheets: async () => undefined,
     },
     appState,

@@ -29,7 +29,7 @@ function MigrationProgress({ fraction }: { fraction: number }) {
             {message}
           </Text>
         ))}
-        <View className="pt-3">
+        <View className="mt-3 rounded-full border border-onSkyMuted p-0.5">
           <ProgressBar label={messages.join(' ')} fraction={fraction} />
         </View>
       </View>

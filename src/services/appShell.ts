@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 export interface AppShell {
   /** The user-facing version, such as 1.0.0. */
   version: string;
@@ -10,6 +12,8 @@ export interface AppShell {
   protectAppSwitcher(): Promise<void>;
   /** Android covers the window at each pause. Call this once the resumed screen is committed. */
   hidePauseCover(): Promise<void>;
+  /** Keeps an Android hardware keyboard from focusing anything in `view`, whose layout stays. */
+  setFocusBlocked(view: View, isBlocked: boolean): Promise<void>;
   /** Cancels an open share sheet or file picker, which would stay above the lock screen. */
   dismissSystemSheets(): Promise<void>;
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { appShell } from '@/platform/appShell';
 
 import { DevicePrivacy } from '../../modules/device-privacy';
+import { testOnAndroid } from '../support/platform';
 
 jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 jest.mock('expo-application', () => ({ nativeApplicationVersion: '1.2.3' }));
@@ -36,4 +37,18 @@ test('hides the pause cover on Android only', async () => {
   await Promise.all([appShell.hidePauseCover(), jest.runAllTimersAsync()]);
 
   expect(DevicePrivacy.hidePauseCover).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+testOnAndroid('blocks focus in a view that mounts late', async () => {
+  DevicePrivacy.setFocusBlocked.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+
+  // findNodeHandle returns a numeric tag unchanged.
+  const result = appShell.setFocusBlocked(12, true);
+  await jest.advanceTimersByTimeAsync(100);
+  await result;
+
+  expect(DevicePrivacy.setFocusBlocked.mock.calls).toEqual([
+    [12, true],
+    [12, true],
+  ]);
 });

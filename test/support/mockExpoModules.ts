@@ -4,6 +4,7 @@ const deviceModules: Record<string, Record<string, jest.Mock>> = {
   DevicePrivacy: {
     excludeFromBackup: jest.fn(),
     dismissSystemSheets: jest.fn(),
+    setFocusBlocked: jest.fn(),
     hideRecentsThumbnail: jest.fn(),
     hidePauseCover: jest.fn(),
     isActivityStopped: jest.fn(() => true),

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Platform, View, type ViewStyle } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { dismissToasts } from '@/components/overlays/toast';
@@ -11,16 +11,10 @@ import { useSession } from '@/session/SessionProvider';
 
 import { AppSwitcherCover } from './AppSwitcherCover';
 import { DisguiseContext } from './DisguiseContext';
+import { HideableView } from './HideableView';
 import { ShowPromptContext, usePromptState } from './keypadPrompt';
 import { LockScreen } from './LockScreen';
 import { UnlockNoticeSheet } from './UnlockNoticeSheet';
-
-const HIDDEN_STYLE: ViewStyle = {
-  opacity: 0,
-  pointerEvents: 'none',
-  // A hardware keyboard can focus a transparent view on Android. On iOS, `none` destroys the views.
-  display: Platform.OS === 'android' ? 'none' : 'flex',
-};
 
 /** Keeps `children` mounted under the lock screen, so an open editor resumes with its state. */
 export function LockGate({ children }: { children: ReactNode }) {
@@ -30,7 +24,6 @@ export function LockGate({ children }: { children: ReactNode }) {
   const isActive = useAppStatus() === 'active';
   const settings = useSettings();
   const { prompt, showPrompt } = usePromptState();
-  const isContentHidden = isLocked || prompt !== null;
   // After a refund, the launcher keeps the disguise until the next unlock.
   const isDisguised = [settings.iconId, appIcons.getActiveIconId()].includes('disguise');
 
@@ -47,16 +40,12 @@ export function LockGate({ children }: { children: ReactNode }) {
 
   return (
     <ShowPromptContext value={showPrompt}>
-      <View
-        aria-hidden={isContentHidden}
-        collapsable={false}
-        style={[{ flex: 1 }, isContentHidden && HIDDEN_STYLE]}
-      >
+      <HideableView isHidden={isLocked || prompt !== null}>
         <OverlayHost>
           {children}
           <UnlockNoticeSheet />
         </OverlayHost>
-      </View>
+      </HideableView>
       {prompt && (
         <View key={prompt.id} className="absolute inset-0">
           {prompt.element}

@@ -119,7 +119,7 @@ function NoticeSheet({ notice, isOpen }: { notice: UnlockNotice; isOpen: boolean
 
   return (
     <Sheet isOpen={isOpen} onClose={() => notices.dismissNotice(notice)}>
-      <SheetBody footer={footer}>
+      <SheetBody key={notice.type} footer={footer}>
         <View className="items-center gap-2">
           <IconBadge icon={icon} size={52} />
           <AppText role="heading" variant="title" align="center">

@@ -104,7 +104,7 @@ export const lock = {
     biometricPrompt: 'Unlock Maknun',
     biometricsNotEnabled: 'You weren’t recognized, so biometric unlock is still off.',
     lockNow: 'Lock now',
-    passcodeRequired: 'This phone’s biometrics changed. Enter your passcode',
+    passcodeRequired: 'Biometrics changed. Enter your passcode',
     enrollmentChanged: {
       title: 'Faces or fingerprints changed on this phone',
       message:

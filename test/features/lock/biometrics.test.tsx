@@ -101,7 +101,7 @@ describe('after another finger is enrolled', () => {
   test('the lock screen asks for the passcode, and says why', async () => {
     await launchAfterEnrollment();
 
-    expect(screen.getByText(/biometrics changed. Enter your passcode/)).toBeVisible();
+    expect(screen.getByText(/Biometrics changed. Enter your passcode/)).toBeVisible();
   });
 
   test('the keypad has no biometric key', async () => {
@@ -178,7 +178,7 @@ describe('secure storage of version 1.0.0', () => {
     device.biometrics.enrollBiometric();
     await leaveAndReturn(device);
 
-    expect(screen.getByText(/biometrics changed/)).toBeVisible();
+    expect(screen.getByText(/Biometrics changed/)).toBeVisible();
   });
 });
 

@@ -8,6 +8,7 @@ import {
   createOnboardedDevice,
   enterPasscode,
   launchApp,
+  press,
   restartApp,
   setAppStatus,
 } from '../../support/app';
@@ -75,6 +76,11 @@ async function tryPasscode(model, device, passcode) {
   await enterPasscode(passcode);
 }
 
+/** An open notice hides Today from the queries. */
+async function dismissNotices() {
+  while (screen.queryByText(/while you were away|Still remember/)) await press('Close');
+}
+
 const ACTIONS = {
   async setStatus(model, device, status) {
     model.setStatus(status);
@@ -134,6 +140,7 @@ test('after any sequence of events, content is visible exactly when the model is
 
         for (const [name, value] of actions) {
           await ACTIONS[name](model, device, value);
+          if (!model.isLocked) await dismissNotices();
           expect(screen.queryByText('How are you right now?') !== null).toBe(!model.isLocked);
         }
         screen.unmount();
