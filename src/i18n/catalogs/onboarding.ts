@@ -73,7 +73,7 @@ export const onboarding = {
     },
     reminder: {
       title: 'A minute a day',
-      subtitle: 'A gentle nudge when it suits you, if you like',
+      subtitle: 'A gentle nudge, if you’d like one',
       privacy: 'The reminder says nothing about your journal or mood.',
     },
     starterTags: {
