@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { getPremiumPurchase } from '@/db/purchases';
-import { listTimelineItems } from '@/db/timeline';
 
 import {
   advanceTime,
@@ -13,7 +12,7 @@ import {
   press,
   setAppStatus,
 } from '../../support/app';
-import { readDatabase, withDatabase } from '../../support/device';
+import { listStoredItems, readDatabase, withDatabase } from '../../support/device';
 import { changeStoreState, getHeadingThemeId } from '../../support/premium';
 import { addEntry } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
@@ -277,7 +276,7 @@ describe('a refund', () => {
 
     await changeStoreState(device, 'none');
 
-    const items = await readDatabase(device, (sql) => listTimelineItems(sql, ['2027-02-12']));
+    const items = await listStoredItems(device);
     expect(items).toHaveLength(1);
   });
 });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveGratitudeNote } from '@/db/gratitude';
-import { listTimelineItems } from '@/db/timeline';
 import { getColors } from '@/theme/colors';
 
 import {
@@ -15,7 +14,7 @@ import {
   setAppStatus,
   typeText,
 } from '../../support/app';
-import { readDatabase } from '../../support/device';
+import { listStoredItems } from '../../support/device';
 import { addEntry, addMoodLog } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
 import { findDayRow, readWidgetSnapshots } from '../../support/widgets';
@@ -180,7 +179,7 @@ describe('when the widget write fails', () => {
   test('the save succeeds', async () => {
     const device = await logMoodWithFailingStore();
 
-    const items = await readDatabase(device, (sql) => listTimelineItems(sql, ['2027-02-12']));
+    const items = await listStoredItems(device);
     expect(items).toMatchObject([{ score: 4 }]);
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
