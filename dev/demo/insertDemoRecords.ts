@@ -50,7 +50,8 @@ export async function insertDemoRecords(
   transaction: Transaction,
   language: Language,
 ): Promise<void> {
-  const tagIds = (await listTags(transaction)).map((tag) => tag.id);
+  const tags = await listTags(transaction);
+  const tagIds = tags.filter((tag) => tag.kind === 'activity').map((tag) => tag.id);
 
   for (let dayOffset = DAY_COUNT; dayOffset >= 0; dayOffset -= 1) {
     const isAnniversary = ANNIVERSARY_DAY_OFFSETS.includes(dayOffset);

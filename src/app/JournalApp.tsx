@@ -7,6 +7,7 @@ import { useAppIconSync } from '@/features/appearance';
 import { useExpiredRecordPurge } from '@/features/deleted';
 import { LockGate } from '@/features/lock';
 import { ReminderProvider } from '@/features/reminders';
+import { useStarterTagSync } from '@/features/tags';
 import { useWidgetSync } from '@/features/widgets';
 import { IsLockedContext, JournalContext } from '@/hooks/JournalContext';
 import { useSettings } from '@/hooks/useSettings';
@@ -22,6 +23,7 @@ import { useStorageCleanup } from './useStorageCleanup';
 function BackgroundTasks() {
   useStorageCleanup();
   useExpiredRecordPurge();
+  useStarterTagSync();
   useWidgetSync();
   useAppIconSync();
   return null;

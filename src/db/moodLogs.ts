@@ -47,10 +47,14 @@ export async function saveMoodLog(transaction: Transaction, moodLog: MoodLog): P
   ]);
 }
 
-/** Creates a log with `score` at the time of the transaction. */
-export async function logMood(transaction: Transaction, score: MoodScore): Promise<MoodLog> {
+/** Creates a log with `score`, by default at the time of the transaction. */
+export async function logMood(
+  transaction: Transaction,
+  score: MoodScore,
+  moment = transaction.now,
+): Promise<MoodLog> {
   const id = transaction.createId();
-  const moodLog: MoodLog = { id, moment: transaction.now, score, tagIds: [], note: null };
+  const moodLog: MoodLog = { id, moment, score, tagIds: [], note: null };
   await saveMoodLog(transaction, moodLog);
   return moodLog;
 }

@@ -51,13 +51,18 @@ export async function createTag(transaction: Transaction, content: TagContent): 
   return id;
 }
 
-async function editTag(
+export async function getTagRow(sql: SqlExecutor, id: string): Promise<ExportedTag> {
+  const row = await findRow(sql, TAG_TABLE, id);
+  if (!row) throw new Error(`No tag has the id "${id}".`);
+  return row;
+}
+
+export async function editTag(
   transaction: Transaction,
   id: string,
   getChanges: (storedRow: ExportedTag) => Partial<ExportedTag>,
 ): Promise<void> {
-  const storedRow = await findRow(transaction, TAG_TABLE, id);
-  if (!storedRow) throw new Error(`No tag has the id "${id}".`);
+  const storedRow = await getTagRow(transaction, id);
   const row = { ...storedRow, ...getChanges(storedRow) };
   if (JSON.stringify(row) === JSON.stringify(storedRow)) return;
   const updatedAt = getNextEditTime(transaction, storedRow);
@@ -67,12 +72,12 @@ async function editTag(
 /** A renamed tag is no longer a starter tag, and an import still recognizes its former name. */
 export function updateTag(
   transaction: Transaction,
-  { id, name, emoji, archived }: Pick<Tag, 'id' | 'name' | 'emoji' | 'archived'>,
+  { id, name, emoji, kind, archived }: Omit<Tag, 'starterKey' | 'createdAt'>,
 ): Promise<void> {
   return editTag(transaction, id, (storedRow) => {
-    if (cleanTagName(name) === storedRow.name) return { emoji, archived };
+    if (cleanTagName(name) === storedRow.name) return { emoji, kind, archived };
     const formerNames = [...new Set([...storedRow.formerNames, storedRow.name])];
-    return { name, emoji, archived, formerNames, starterKey: null };
+    return { name, emoji, kind, archived, formerNames, starterKey: null };
   });
 }
 

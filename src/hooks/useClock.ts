@@ -12,7 +12,7 @@ const POLL_INTERVAL_MILLISECONDS = 10_000;
  * Re-renders when `select` returns another value. It checks at the start of each minute, and polls
  * between them for a change of clock or time zone.
  */
-export function useClockValue<Value extends string | number>(
+export function useClockValue<Value extends string | number | boolean>(
   select: (now: Moment) => Value,
 ): Value {
   const { clock, appState } = useServices();

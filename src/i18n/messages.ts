@@ -23,6 +23,7 @@ import { storage } from './catalogs/storage';
 import { tags } from './catalogs/tags';
 import { today } from './catalogs/today';
 import { widgets } from './catalogs/widgets';
+import { writingPrompts } from './catalogs/writingPrompts';
 
 const CATALOGS = {
   about,
@@ -48,6 +49,7 @@ const CATALOGS = {
   tags,
   today,
   widgets,
+  writingPrompts,
 };
 
 /** Arabic is written first, so it defines the keys. A test holds English to the same keys. */

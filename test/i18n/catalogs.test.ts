@@ -51,5 +51,5 @@ test.each([
 });
 
 test('an interpolated string keeps its own digits and markup', () => {
-  expect(createI18n('ar').t('mood.savedAt', { time: '<5 & 6>' })).toBe('تم الحفظ، <5 & 6>');
+  expect(createI18n('ar').t('tags.edit', { name: '<5 & 6>' })).toBe('تعديل <5 & 6>');
 });

@@ -37,7 +37,7 @@ export const scenes: Scene[] = [
       await capture('2-records');
       await pressControl(t('common.moods.4'));
       await capture('3-tag-sheet');
-      await pressControl(t('mood.skip'));
+      await pressControl(t('common.done'));
       await pressControl(t('onboarding.starterTags.family'));
       await capture('4-entry');
       await pressControl(t('editor.deleteEntry'));
@@ -64,10 +64,11 @@ export const scenes: Scene[] = [
       await capture('1-mood-log');
       await pressControl(t('tags.newTag'));
       await fill(t('mood.note'), `${t('onboarding.tagline')} `.repeat(20));
-      await capture('2-note-too-long');
-      await pressControl(t('common.discard'));
+      await capture('2-long-note');
+      await fill(t('mood.note'), '');
+      await pressControl(t('common.done'));
       await pressControl(t('common.write'));
-      await fill(t('editor.body'), t('today.emptyMessage'));
+      await fill(t('editor.body'), t('onboarding.tagline'));
       await pressControl(t('tags.title'));
       await capture('3-entry-tags');
       await page.getByText(t('common.draft.saved')).waitFor();

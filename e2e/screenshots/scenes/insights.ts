@@ -44,7 +44,7 @@ export const scenes: Scene[] = [
       await pressControl(t('insights.logMood'));
       for (const score of [4, 5, 4] as const) {
         await pressControl(t(`common.moods.${score}`));
-        await pressControl(t('mood.skip'));
+        await pressControl(t('common.done'));
       }
       await openTab('Insights');
       await capture('2-one-point');

@@ -19,6 +19,9 @@ export const scenes: Scene[] = [
       await fill(t('tags.name'), name);
       await pressControl(t('common.save'));
       await capture('3-duplicate-name');
+      await pressControl(t('tags.merge'));
+      await pressControl(t('onboarding.starterTags.exercise'), 'checkbox');
+      await capture('4-merge');
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -13,7 +14,7 @@ interface MoodFaceProps {
   label?: string;
 }
 
-export function MoodFace({ score, size, label }: MoodFaceProps) {
+export const MoodFace = memo(function MoodFace({ score, size, label }: MoodFaceProps) {
   const { colors } = useTheme();
   const { features, filledFeatures } = MOOD_FACES[score];
   return (
@@ -33,4 +34,4 @@ export function MoodFace({ score, size, label }: MoodFaceProps) {
       </Svg>
     </View>
   );
-}
+});

@@ -11,6 +11,7 @@ const ADD_SETTINGS = `
   ALTER TABLE settings ADD COLUMN month_name_set TEXT;
   ALTER TABLE settings ADD COLUMN color_scheme TEXT NOT NULL DEFAULT 'system';
   ALTER TABLE settings ADD COLUMN last_reminder_time TEXT NOT NULL DEFAULT '21:00';
+  ALTER TABLE settings ADD COLUMN has_starter_feelings INTEGER NOT NULL DEFAULT 0;
 `;
 
 // With `timestamp`, the index gives the logs in the order of a list.

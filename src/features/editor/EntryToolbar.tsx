@@ -1,19 +1,15 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
-import { Sheet, SheetBody } from '@/components/overlays/Sheet';
 import { useToastClearance } from '@/components/overlays/toastPosition';
 import { DraftIndicator } from '@/components/status/DraftIndicator';
 import { MoodSelector } from '@/features/mood';
-import { TagPicker, type TagPickerHandle } from '@/features/tags';
+import { TagSheet } from '@/features/tags';
 import type { DraftAutosave } from '@/hooks/useDraftAutosave';
 import { useOverlayState } from '@/hooks/useOverlayState';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTagsById } from '@/hooks/useTags';
 
 import type { EntryStore } from './entryStore';
@@ -33,12 +29,6 @@ export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
   const tags = useTagsById(tagIds);
   const keepToastsAbove = useToastClearance();
   const tagSheet = useOverlayState();
-  const tagPickerRef = useRef<TagPickerHandle>(null);
-
-  const closeTagSheet = useSingleFlight(async () => {
-    await tagPickerRef.current?.submitNewTag();
-    tagSheet.close();
-  });
 
   return (
     <View
@@ -74,18 +64,12 @@ export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
           />
         ))}
       </ScrollView>
-      <Sheet isOpen={tagSheet.isOpen} onClose={closeTagSheet}>
-        <SheetBody
-          title={t('tags.title')}
-          footer={<Button label={t('common.done')} onPress={closeTagSheet} />}
-        >
-          <TagPicker
-            ref={tagPickerRef}
-            tagIds={tagIds}
-            onChange={(nextTagIds) => store.setState({ tagIds: nextTagIds })}
-          />
-        </SheetBody>
-      </Sheet>
+      <TagSheet
+        sheet={tagSheet}
+        score={moodScore}
+        tagIds={tagIds}
+        onChange={(nextTagIds) => store.setState({ tagIds: nextTagIds })}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -13,10 +14,13 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
 import { logMood } from '@/db/moodLogs';
+import type { DayKey } from '@/domain/day';
 import { MOOD_SCORES, type MoodLog, type MoodScore } from '@/domain/records';
+import { END_OF_DAY } from '@/domain/yesterday';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { resolveLocalTime } from '@/services/clock';
 import { useServices } from '@/services/ServicesContext';
 import { DURATION_MILLISECONDS } from '@/theme/motion';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
@@ -53,24 +57,39 @@ function MoodButton({ score, onPress }: { score: MoodScore; onPress: () => void 
   );
 }
 
+interface MoodCardProps {
+  question: string;
+  /** The past day at whose end the mood is logged, or null for now. */
+  day: DayKey | null;
+  /** A control at the end edge of the heading. */
+  action?: ReactNode;
+  onLogged?: () => void;
+}
+
 /** The five faces. The tap itself commits the log; the sheet that follows is optional. */
-export function MoodCard() {
-  const { t } = useTranslation();
-  const { haptics } = useServices();
-  const logMutation = useDatabaseMutation(logMood);
+export function MoodCard({ question, day, action, onLogged }: MoodCardProps) {
+  const { clock, haptics } = useServices();
   const sheet = useOverlayState<MoodLog>();
+  const logMutation = useDatabaseMutation((transaction, score: MoodScore) =>
+    logMood(transaction, score, day ? resolveLocalTime(clock, day, END_OF_DAY) : transaction.now),
+  );
 
   const logScore = useSingleFlight(async (score: MoodScore) => {
     if (sheet.isOpen) return;
     sheet.open(await logMutation.mutateAsync(score));
     haptics.play('success');
+    onLogged?.();
   });
 
   return (
     <Card className="gap-3 px-3 py-3.5">
-      <AppText role="heading" variant="headline" className="px-1.5">
-        {t('mood.question')}
-      </AppText>
+      <View className="min-h-7 flex-row items-center gap-1 ps-1.5">
+        <AppText role="heading" variant="headline" className="flex-1">
+          {question}
+        </AppText>
+        {/* The negative margin keeps the faces in position when the action appears. */}
+        {action ? <View className="-my-2 max-w-[55%]">{action}</View> : null}
+      </View>
       <View className="flex-row">
         {MOOD_SCORES.map((score) => (
           <MoodButton key={score} score={score} onPress={() => logScore(score)} />

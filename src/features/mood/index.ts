@@ -1,3 +1,5 @@
-export { MoodCard } from './MoodCard';
+export { DayMoodCard } from './DayMoodCard';
 export { MoodLogSheet } from './MoodLogSheet';
 export { MoodSelector } from './MoodSelector';
+export { TodayMoodCard } from './TodayMoodCard';
+export { YesterdayToggle } from './YesterdayToggle';

@@ -1,1 +1,2 @@
 export { Onboarding } from './Onboarding';
+export { listStarterTags } from './starterTags';

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { TagContent } from '@/db/tags';
+import { FEELING_KEYS } from '@/domain/feelings';
 
-const STARTER_TAGS = [
+const STARTER_ACTIVITIES = [
   ['work', '💼'],
   ['family', '🏡'],
   ['friends', '☕'],
@@ -16,5 +17,17 @@ const STARTER_TAGS = [
 ] as const;
 
 export function listStarterTags(t: TFunction): TagContent[] {
-  return STARTER_TAGS.map(([key, emoji]) => ({ name: t(`onboarding.starterTags.${key}`), emoji }));
+  const activities = STARTER_ACTIVITIES.map(([starterKey, emoji]): TagContent => ({
+    name: t(`onboarding.starterTags.${starterKey}`),
+    emoji,
+    kind: 'activity',
+    starterKey,
+  }));
+  const feelings = FEELING_KEYS.map((starterKey): TagContent => ({
+    name: t(`tags.feelings.${starterKey}`),
+    emoji: null,
+    kind: 'feeling',
+    starterKey,
+  }));
+  return [...activities, ...feelings];
 }

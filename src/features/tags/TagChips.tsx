@@ -1,40 +1,65 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/controls/Chip';
-import type { Tag } from '@/domain/records';
+import { getRecentTagUsage } from '@/db/tagUsage';
+import type { MoodScore, Tag, TagKind } from '@/domain/records';
+import { sortTags, type TagUsage } from '@/domain/tagOrder';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { toggleItem } from '@/lib/toggleItem';
 import { useServices } from '@/services/ServicesContext';
+
+import { TagChipGroup } from './TagChipGroup';
+import { useTagSearch } from './useTagSearch';
+
+const INITIAL_COUNTS = { feeling: 6, activity: 10 };
 
 interface TagChipsProps {
   tags: Tag[];
   selectedIds: string[];
   onChange: (selectedIds: string[]) => void;
-  /** Follows the last chip. */
+  /** Puts the feelings that fit it first. */
+  score?: MoodScore | null;
+  /** The catalog section that titles each kind. */
+  titles?: 'kinds' | 'questions';
+  /** Follows the last activity. */
   children?: ReactNode;
 }
 
-export function TagChips({ tags, selectedIds, onChange, children }: TagChipsProps) {
+/** Feelings and activities as two folded groups of chips, the most used first. */
+export function TagChips(props: TagChipsProps) {
+  const { tags, selectedIds, onChange, score = null, titles = 'kinds', children } = props;
+  const { t } = useTranslation();
   const { haptics } = useServices();
+  // Loaded once for each opening, so that selecting a tag moves no chip.
+  const usageQuery = useDatabaseQuery(['recentTagUsage', useId()], getRecentTagUsage, {
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const sortedTags = sortTags(tags, usageQuery.data ?? new Map<string, TagUsage>(), score);
+  const { searchField, matchingTags } = useTagSearch(sortedTags);
 
   function toggleTag(tagId: string) {
     haptics.play('selection');
     onChange(toggleItem(selectedIds, tagId));
   }
 
+  function getGroupProps(kind: TagKind) {
+    return {
+      title: t(`tags.${titles}.${kind}`),
+      tags: matchingTags.filter((tag) => tag.kind === kind),
+      initialCount: INITIAL_COUNTS[kind],
+      selectedIds,
+      onToggle: toggleTag,
+    };
+  }
+
+  // While the order loads, the chips are transparent but give the sheet its height.
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {tags.map((tag) => (
-        <Chip
-          key={tag.id}
-          role="checkbox"
-          label={tag.name}
-          emoji={tag.emoji}
-          isSelected={selectedIds.includes(tag.id)}
-          onPress={() => toggleTag(tag.id)}
-        />
-      ))}
-      {children}
+    <View className="gap-3" style={{ opacity: usageQuery.isPending ? 0 : 1 }}>
+      {searchField}
+      <TagChipGroup {...getGroupProps('feeling')} />
+      <TagChipGroup {...getGroupProps('activity')}>{children}</TagChipGroup>
     </View>
   );
 }

@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { TextField } from '@/components/controls/TextField';
 import { SectionLabel } from '@/components/layout/SettingsRow';
 import { SheetBody } from '@/components/overlays/Sheet';
 import { createTag, updateTag, type TagContent } from '@/db/tags';
-import { TEXT_LIMITS, type Tag } from '@/domain/records';
+import { TAG_KINDS, TEXT_LIMITS, type Tag } from '@/domain/records';
 import { findTagNameError, type TagNameError } from '@/domain/tags';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -19,13 +20,16 @@ interface TagFormProps {
   tag: Tag | null;
   allTags: Tag[];
   onSaved: () => void;
+  /** Follows the title. */
+  children?: ReactNode;
 }
 
-export function TagForm({ tag, allTags, onSaved }: TagFormProps) {
+export function TagForm({ tag, allTags, onSaved, children }: TagFormProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [name, setName] = useState(tag?.name ?? '');
   const [emoji, setEmoji] = useState(tag?.emoji ?? null);
+  const [kind, setKind] = useState(tag?.kind ?? 'activity');
   const [nameError, setNameError] = useState<TagNameError | null>(null);
   const saveMutation = useDatabaseMutation(async (transaction, content: TagContent) => {
     await (tag ? updateTag(transaction, { ...tag, ...content }) : createTag(transaction, content));
@@ -36,7 +40,7 @@ export function TagForm({ tag, allTags, onSaved }: TagFormProps) {
     const error = findTagNameError(name, otherTags);
     setNameError(error);
     if (error) return haptics.play('warning');
-    await saveMutation.mutateAsync({ name, emoji });
+    await saveMutation.mutateAsync({ name, emoji, kind });
     haptics.play('success');
     onSaved();
   });
@@ -66,6 +70,12 @@ export function TagForm({ tag, allTags, onSaved }: TagFormProps) {
         </>
       }
     >
+      {children}
+      <SegmentedControl
+        segments={TAG_KINDS.map((value) => ({ value, label: t(`tags.kinds.${value}`) }))}
+        value={kind}
+        onChange={setKind}
+      />
       <SectionLabel title={t('tags.emoji')} />
       <EmojiPicker emoji={emoji} onChange={setEmoji} />
     </SheetBody>

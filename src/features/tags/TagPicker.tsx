@@ -5,54 +5,58 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { TextField } from '@/components/controls/TextField';
+import { showToast } from '@/components/overlays/toast';
 import { QueryContent } from '@/components/status/QueryContent';
-import { createTag, listTags, updateTag } from '@/db/tags';
+import { createTag, listTags } from '@/db/tags';
 import type { Transaction } from '@/db/write';
-import { TEXT_LIMITS } from '@/domain/records';
+import { TEXT_LIMITS, type MoodScore } from '@/domain/records';
 import { findTagByName, isValidTagName, normalizeTagName } from '@/domain/tags';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTagsQuery } from '@/hooks/useTags';
 
 import { TagChips } from './TagChips';
+import { useSeenIds } from './useSeenIds';
 
-/** Resolves to the id of the tag called `name`, which it creates or restores as needed. */
+/** Resolves to the id of the tag called `name`, which it creates if needed. An archived tag stays so. */
 async function ensureTag(transaction: Transaction, name: string): Promise<string> {
   const tag = findTagByName(await listTags(transaction), name);
-  if (!tag) return createTag(transaction, { name, emoji: null });
-  if (tag.archived) await updateTag(transaction, { ...tag, archived: false });
-  return tag.id;
+  return tag?.id ?? createTag(transaction, { name, emoji: null });
 }
 
 export interface TagPickerHandle {
   /**
-   * Adds a name that is typed but not yet added, and resolves to the selected ids. It rejects when
-   * the name is too long or its write fails; both are already shown to the user.
+   * Selects a name that is typed but not yet added, or tells the user that it is too long. It
+   * rejects when the write fails, which is already shown to the user.
    */
-  submitNewTag(): Promise<string[]>;
+  submitNewTag(): Promise<void>;
 }
 
 interface TagPickerProps {
   ref: Ref<TagPickerHandle>;
+  score: MoodScore | null;
   tagIds: string[];
+  /** Tags that the record had before the picker mounted. */
+  earlierTagIds?: string[];
   onChange: (tagIds: string[]) => void;
 }
 
-/** Offers the active tags, and the archived ones that the record already had. */
-export function TagPicker({ ref, tagIds, onChange }: TagPickerProps) {
+/** Offers the active tags, and the archived ones that the record has had during this edit. */
+export function TagPicker({ ref, score, tagIds, earlierTagIds = [], onChange }: TagPickerProps) {
   const { t } = useTranslation();
   const tagsQuery = useTagsQuery();
   const tagMutation = useDatabaseMutation(ensureTag);
-  const [initialTagIds] = useState(tagIds);
+  const seenIds = useSeenIds([...earlierTagIds, ...tagIds]);
   const [newName, setNewName] = useState<string | null>(null);
 
-  async function submitNewTag(): Promise<string[]> {
-    if (newName === null || normalizeTagName(newName) === '') return tagIds;
-    if (!isValidTagName(newName)) throw new Error('newName is longer than TEXT_LIMITS.tagName.');
-    const nextTagIds = [...new Set([...tagIds, await tagMutation.mutateAsync(newName)])];
+  async function submitNewTag(): Promise<void> {
+    if (newName === null || normalizeTagName(newName) === '') return;
+    if (!isValidTagName(newName)) {
+      showToast({ message: t('tags.notAdded', { limit: TEXT_LIMITS.tagName }), isError: true });
+      return;
+    }
+    onChange([...new Set([...tagIds, await tagMutation.mutateAsync(newName)])]);
     setNewName(null);
-    onChange(nextTagIds);
-    return nextTagIds;
   }
 
   const addTag = useSingleFlight(submitNewTag);
@@ -85,7 +89,9 @@ export function TagPicker({ ref, tagIds, onChange }: TagPickerProps) {
       <QueryContent query={tagsQuery}>
         {(tags) => (
           <TagChips
-            tags={tags.filter((tag) => !tag.archived || initialTagIds.includes(tag.id))}
+            tags={tags.filter((tag) => !tag.archived || seenIds.has(tag.id))}
+            score={score}
+            titles="questions"
             selectedIds={tagIds}
             onChange={onChange}
           >

@@ -15,7 +15,7 @@ interface TagRowProps {
 
 export function TagRow({ tag, onEdit, onToggleArchived }: TagRowProps) {
   const { t } = useTranslation();
-  const { name, emoji, archived } = tag;
+  const { name, emoji, kind, archived } = tag;
   return (
     <View className="-me-2 flex-row items-center">
       <Touchable
@@ -29,7 +29,11 @@ export function TagRow({ tag, onEdit, onToggleArchived }: TagRowProps) {
               {emoji}
             </AppText>
           ) : (
-            <Icon name="pricetag-outline" size={18} color="textSubtle" />
+            <Icon
+              name={kind === 'feeling' ? 'heart-outline' : 'pricetag-outline'}
+              size={18}
+              color="textSubtle"
+            />
           )}
         </View>
         <AppText color={archived ? 'textSubtle' : 'text'} className="flex-1">

@@ -1,66 +1,33 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { ScreenScroll, StackScreen } from '@/components/layout/Screen';
-import { SettingsGroup } from '@/components/layout/SettingsRow';
+import { StackScreen } from '@/components/layout/Screen';
 import { Sheet } from '@/components/overlays/Sheet';
-import { showToast } from '@/components/overlays/toast';
-import { EmptyState } from '@/components/status/EmptyState';
 import { QueryContent } from '@/components/status/QueryContent';
-import { AppText } from '@/components/text/AppText';
-import { setTagArchived } from '@/db/tags';
 import type { Tag } from '@/domain/records';
-import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useOverlayState } from '@/hooks/useOverlayState';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTagsQuery } from '@/hooks/useTags';
 
+import { TagActions } from './TagActions';
 import { TagForm } from './TagForm';
-import { TagRow } from './TagRow';
+import { TagGroups } from './TagGroups';
+import { TagMergeForm } from './TagMergeForm';
 
-function TagGroups({ tags, onEdit }: { tags: Tag[]; onEdit: (tag: Tag) => void }) {
-  const { t } = useTranslation();
-  const archiveMutation = useDatabaseMutation(setTagArchived);
-  const activeTags = tags.filter((tag) => !tag.archived);
-  const archivedTags = tags.filter((tag) => tag.archived);
+interface TagEditorProps {
+  /** Null for a new tag. */
+  tag: Tag | null;
+  allTags: Tag[];
+  onClose: () => void;
+}
 
-  const toggleArchived = useSingleFlight(async (tag: Tag) => {
-    await archiveMutation.mutateAsync({ id: tag.id, archived: !tag.archived });
-    showToast({
-      message: t(tag.archived ? 'tags.restoredToast' : 'tags.archivedToast', { name: tag.name }),
-      action: { label: t('common.undo'), onPress: () => archiveMutation.mutate(tag) },
-    });
-  });
-
-  function renderRow(tag: Tag) {
-    return (
-      <TagRow
-        key={tag.id}
-        tag={tag}
-        onEdit={() => onEdit(tag)}
-        onToggleArchived={() => toggleArchived(tag)}
-      />
-    );
-  }
-
+function TagEditor({ tag, allTags, onClose }: TagEditorProps) {
+  const [isMerging, setIsMerging] = useState(false);
+  if (tag && isMerging) return <TagMergeForm source={tag} allTags={allTags} onMerged={onClose} />;
   return (
-    <ScreenScroll>
-      {activeTags.length === 0 ? (
-        <EmptyState
-          illustration="box"
-          title={t('tags.emptyTitle')}
-          message={t('tags.emptyMessage')}
-        />
-      ) : (
-        <SettingsGroup>{activeTags.map(renderRow)}</SettingsGroup>
-      )}
-      {archivedTags.length > 0 && (
-        <SettingsGroup title={t('tags.archived')}>{archivedTags.map(renderRow)}</SettingsGroup>
-      )}
-      <AppText variant="caption" color="textSubtle" className="px-1">
-        {t('tags.archiveExplanation')}
-      </AppText>
-    </ScreenScroll>
+    <TagForm tag={tag} allTags={allTags} onSaved={onClose}>
+      {tag && <TagActions tag={tag} onMerge={() => setIsMerging(true)} onDeleted={onClose} />}
+    </TagForm>
   );
 }
 
@@ -83,11 +50,11 @@ export function TagsScreen() {
           <>
             <TagGroups tags={tags} onEdit={sheet.open} />
             <Sheet isOpen={sheet.isOpen} onClose={sheet.close}>
-              <TagForm
+              <TagEditor
                 key={sheet.value?.id}
                 tag={sheet.value ?? null}
                 allTags={tags}
-                onSaved={sheet.close}
+                onClose={sheet.close}
               />
             </Sheet>
           </>

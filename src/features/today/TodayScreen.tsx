@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DraftCards } from '@/features/editor';
 import { GratitudeCard } from '@/features/gratitude';
-import { MoodCard } from '@/features/mood';
+import { TodayMoodCard } from '@/features/mood';
 import { OnThisDayCard } from '@/features/onThisDay';
 import { useToday } from '@/hooks/useClock';
 
@@ -22,7 +22,7 @@ export function TodayScreen() {
       <ScrollView bounces={false} contentContainerClassName="grow bg-background pb-6">
         <TodayHeader today={today} />
         <View className="-mt-8 gap-3 px-5">
-          <MoodCard />
+          <TodayMoodCard />
           <DraftCards />
           <TodayTimeline today={today} />
           <GratitudeCard today={today} />

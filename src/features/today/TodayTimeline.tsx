@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
-import { EmptyState } from '@/components/status/EmptyState';
 import { QueryContent } from '@/components/status/QueryContent';
 import { AppText } from '@/components/text/AppText';
 import type { DayKey } from '@/domain/day';
@@ -12,6 +11,8 @@ import { DayRecords, useDayRecords, useRecordOpener } from '@/features/journal';
 import { MoodLogSheet } from '@/features/mood';
 import { useAppNavigation } from '@/hooks/navigation';
 
+import { WritingPromptCard } from './WritingPromptCard';
+
 export function TodayTimeline({ today }: { today: DayKey }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -19,33 +20,24 @@ export function TodayTimeline({ today }: { today: DayKey }) {
   // The gratitude note has its own card.
   const query = useDayRecords(today, TIMED_RECORD_TYPES);
 
-  const writeButtonProps = {
-    label: t('common.write'),
-    icon: 'create-outline',
-    onPress: () => navigation.navigate('EntryEditor', {}),
-  } as const;
-
   return (
     <>
       <QueryContent query={query}>
         {(records) =>
           records.length === 0 ? (
-            <Card className="py-3">
-              <EmptyState
-                illustration="book"
-                title={t('today.emptyTitle')}
-                message={t('today.emptyMessage')}
-              >
-                <Button {...writeButtonProps} />
-              </EmptyState>
-            </Card>
+            <WritingPromptCard today={today} />
           ) : (
             <>
-              <View className="flex-row records-center justify-between">
+              <View className="flex-row items-center justify-between">
                 <AppText role="heading" variant="headline">
                   {t('today.timeline')}
                 </AppText>
-                <Button size="small" {...writeButtonProps} />
+                <Button
+                  size="small"
+                  label={t('common.write')}
+                  icon="create-outline"
+                  onPress={() => navigation.navigate('EntryEditor', {})}
+                />
               </View>
               <Card className="px-4">
                 <DayRecords query={query} onOpen={openRecord} />

@@ -1,18 +1,40 @@
 export const mood = {
   ar: {
     label: 'المزاج',
-    question: 'كيف حالك الآن؟',
-    tagsQuestion: 'ما الذي شغل وقتك؟',
-    savedAt: 'تم الحفظ، {{time}}',
+    questions: {
+      now: 'كيف حالك الآن؟',
+      yesterday: 'كيف كان يومك أمس؟',
+      pastDay: 'كيف كان هذا اليوم؟',
+    },
+    aboutYesterday: 'عن أمس',
+    status: {
+      saved: 'تم الحفظ',
+      savedAsEntry: 'تم الحفظ في تدوينة',
+      saving: 'جارٍ الحفظ',
+      failed: 'لم يُحفظ آخر تغيير',
+    },
     note: 'ملاحظة قصيرة (اختياري)',
-    skip: 'تخطّي',
+    longNote: 'تجاوزت الملاحظة {{limit}} حرفًا، فتُحفظ في تدوينة.',
+    continueAsEntry: 'متابعة في تدوينة',
+    savedAsEntryToast: 'طالت الملاحظة، فحُفظت في تدوينة',
   },
   en: {
     label: 'Mood',
-    question: 'How are you right now?',
-    tagsQuestion: 'What have you been up to?',
-    savedAt: 'Saved at {{time}}',
+    questions: {
+      now: 'How are you right now?',
+      yesterday: 'How was yesterday?',
+      pastDay: 'How was this day?',
+    },
+    aboutYesterday: 'About yesterday',
+    status: {
+      saved: 'Saved',
+      savedAsEntry: 'Saved as an entry',
+      saving: 'Saving',
+      failed: 'Last change not saved',
+    },
     note: 'A short note (optional)',
-    skip: 'Skip',
+    longNote: 'Past {{limit}} characters, a note becomes an entry.',
+    continueAsEntry: 'Continue as an entry',
+    savedAsEntryToast: 'Your note grew long, so it is now an entry',
   },
 };

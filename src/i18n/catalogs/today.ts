@@ -8,7 +8,7 @@ export const today = {
     activeDays: 'أيام النشاط في آخر أسبوع: {{value}}',
     timeline: 'يومك',
     emptyTitle: 'لا تدوينات اليوم بعد',
-    emptyMessage: 'يكفي سطر أو سطران.',
+    shufflePrompt: 'سؤال آخر',
   },
   en: {
     greetings: {
@@ -19,6 +19,6 @@ export const today = {
     activeDays: 'Active on {{value}} of the last 7 days',
     timeline: 'Your day',
     emptyTitle: 'No entries yet today',
-    emptyMessage: 'A line or two is plenty.',
+    shufflePrompt: 'Another prompt',
   },
 };

@@ -61,7 +61,7 @@ describe('with too few logs', () => {
 
     await press('Log a mood');
     await press('Great');
-    await press('Skip');
+    await press('Done');
     await openTab('Insights');
 
     expect(screen.getByText('Mood trend')).toBeOnTheScreen();

@@ -6,14 +6,14 @@ import { DayHeading } from '@/components/records/DayHeading';
 import { EmptyState } from '@/components/status/EmptyState';
 import { QueryContent } from '@/components/status/QueryContent';
 import type { DayKey } from '@/domain/day';
-import { MoodLogSheet } from '@/features/mood';
+import { DayMoodCard, MoodLogSheet } from '@/features/mood';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { DayRecords, useDayRecords } from '../records/DayRecords';
 import { useRecordOpener } from '../records/useRecordOpener';
 
-/** The records of `day`, and a button that writes an entry on it unless it is after `today`. */
+/** The records of `day`, and the controls that add a mood or an entry to it. */
 export function SelectedDay({ day, today }: { day: DayKey; today: DayKey }) {
   const { t } = useTranslation();
   const { formatDatePair } = useLocale();
@@ -32,6 +32,7 @@ export function SelectedDay({ day, today }: { day: DayKey; today: DayKey }) {
 
   return (
     <>
+      <DayMoodCard day={day} />
       <QueryContent query={query}>
         {(records) =>
           records.length === 0 ? (

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MIN_DAY, type DayKey } from '@/domain/day';
+import { type Moment, type TimeOfDay } from '@/domain/moment';
+import { useToday } from '@/hooks/useClock';
+import { useOverlayState } from '@/hooks/useOverlayState';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { getCurrentMoment, resolveLocalTime } from '@/services/clock';
+import { useServices } from '@/services/ServicesContext';
+
+import { Touchable } from './Touchable';
+import { Icon } from '../artwork/Icon';
+import { DateTimePrompt } from '../overlays/DateTimePrompt';
+import { showToast } from '../overlays/toast';
+import { AppText } from '../text/AppText';
+import { DatePair, InlineDivider } from '../text/DatePair';
+
+interface MomentFieldProps {
+  day: DayKey;
+  time: TimeOfDay;
+  onChange: (moment: Moment) => void;
+}
+
+/** Shows a record's date and time, and changes either one. It refuses a future moment. */
+export function MomentField({ day, time, onChange }: MomentFieldProps) {
+  const { t } = useTranslation();
+  const { formatDatePair, formatList, formatTime } = useLocale();
+  const { clock } = useServices();
+  const today = useToday();
+  const dayPrompt = useOverlayState();
+  const timePrompt = useOverlayState();
+
+  function refuseFutureMoment() {
+    showToast({ message: t('editor.futureMoment'), isError: true });
+  }
+
+  function changeDay(nextDay: DayKey) {
+    if (nextDay === day) return;
+    const now = getCurrentMoment(clock);
+    if (nextDay > now.day) return refuseFutureMoment();
+    if (nextDay < MIN_DAY) return showToast({ message: t('editor.tooEarly'), isError: true });
+    // Moving an evening record to this morning's date keeps it out of the future.
+    const nextMoment = resolveLocalTime(clock, nextDay, time);
+    onChange(nextMoment.timestamp > now.timestamp ? now : nextMoment);
+  }
+
+  function changeTime(nextTime: TimeOfDay) {
+    if (nextTime === time) return;
+    const nextMoment = resolveLocalTime(clock, day, nextTime);
+    if (nextMoment.timestamp > clock.getTimestamp()) return refuseFutureMoment();
+    onChange(nextMoment);
+  }
+
+  return (
+    <View className="max-w-full flex-row items-center self-start rounded-[22px] border border-border bg-surface">
+      <Touchable
+        aria-label={t('editor.changeDate', { date: formatList(formatDatePair(day)) })}
+        onPress={dayPrompt.open}
+        className="min-h-11 shrink flex-row items-center gap-2 py-1 pe-2 ps-3"
+      >
+        <Icon name="calendar-outline" size={16} />
+        <DatePair day={day} />
+      </Touchable>
+      <InlineDivider />
+      <Touchable
+        aria-label={t('editor.changeTime', { time: formatTime(time) })}
+        onPress={timePrompt.open}
+        className="min-h-11 min-w-11 justify-center pe-3 ps-2"
+      >
+        <AppText variant="caption" font="sansMedium">
+          {formatTime(time)}
+        </AppText>
+      </Touchable>
+      <DateTimePrompt
+        prompt={dayPrompt}
+        mode="date"
+        title={t('editor.date')}
+        value={day}
+        maxDay={today}
+        onConfirm={changeDay}
+      />
+      <DateTimePrompt
+        prompt={timePrompt}
+        mode="time"
+        title={t('editor.time')}
+        value={time}
+        onConfirm={changeTime}
+      />
+    </View>
+  );
+}
