@@ -29,8 +29,9 @@ export type TagNameError = 'blank' | 'tooLong' | 'duplicate' | 'archivedDuplicat
 
 /** Returns null when `name` is valid and none of `otherTags` has it. */
 export function findTagNameError(name: string, otherTags: Tag[]): TagNameError | null {
-  if (normalizeTagName(name) === '') return 'blank';
+  // First, because normalizing a long run of diacritics takes quadratic time.
   if (countCharacters(cleanTagName(name)) > TEXT_LIMITS.tagName) return 'tooLong';
+  if (normalizeTagName(name) === '') return 'blank';
   const duplicate = findTagByName(otherTags, name);
   if (!duplicate) return null;
   return duplicate.archived ? 'archivedDuplicate' : 'duplicate';

@@ -24,7 +24,12 @@ interface Version1Tag {
 
 /** The value of `tags.normalized_name` in schema version 2. */
 function normalizeName(name: string): string {
-  const letters = name.normalize('NFKD').replace(IGNORED_CHARACTERS, '').normalize('NFC');
+  // No valid name is this long, and normalizing a long run of diacritics takes quadratic time.
+  const letters = name
+    .slice(0, 1_000)
+    .normalize('NFKD')
+    .replace(IGNORED_CHARACTERS, '')
+    .normalize('NFC');
   return letters.replace(/\s+/g, ' ').trim().toLowerCase();
 }
 

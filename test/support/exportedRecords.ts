@@ -12,6 +12,8 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 const EARLIER = '2026-05-01T09:00:00.000Z';
 export const LATER = '2026-06-01T09:00:00.000Z';
+/** Within the retention period of a test database's clock. */
+export const RECENT = '2027-02-10T09:00:00.000Z';
 const DAY = '2026-05-01';
 const COMMON_FIELDS = { utcOffsetMinutes: 180, tagIds: [], updatedAt: EARLIER, deletedAt: null };
 

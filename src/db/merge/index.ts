@@ -1,3 +1,5 @@
-export { mergeRecords } from './mergeRecords';
-export { planMerge, type ConflictRule, type MergeSummary } from './planMerge';
+export type { ConflictRule, MergeOptions } from './mergeContext';
+export { mergeRecords, mergeSource, planMerge, planSourceMerge } from './mergeRecords';
+export { createDatabaseSource, type MergeSource } from './mergeSource';
+export type { MergeSummary } from './mergeSummary';
 export { planPreferences, type PreferencePlan } from './planPreferences';

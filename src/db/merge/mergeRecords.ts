@@ -1,30 +1,108 @@
 import type { ExportedRecords } from '@/domain/exportFormat';
-import { createBatchRunner, type ProgressListener } from '@/lib/batches';
+import type { Moment } from '@/domain/moment';
+import { createProgressCounter, type ProgressListener } from '@/lib/batches';
+import type { SqlExecutor } from '@/services/databaseFile';
 
-import { planMerge, type ConflictRule, type MergeSummary } from './planMerge';
-import { writeEntries, writeGratitudeNotes, writeMoodLogs, writeTags } from './writeBatches';
+import { matchImportedVersions } from './matchImportedVersions';
+import type { MergeContext, MergeOptions } from './mergeContext';
+import { createMemorySource, type MergeSource } from './mergeSource';
+import { countOutcomes, createEmptySummary, type MergeSummary } from './mergeSummary';
+import { writePagePlan, type PagePlan } from './pagePlan';
+import { planGratitude } from './planGratitude';
+import { planTags, writeTagPlan, type TagPlan } from './planTags';
+import { planVersions } from './planVersions';
+import { getMainRow, listVersions, updateVersion, type Version } from './versions';
+import { selectRows } from '../table';
+import { TAG_TABLE } from '../tags';
 import type { Transaction } from '../write';
 
-const SHORT_RECORD_BATCH_SIZE = 2_000;
-const ENTRY_BATCH_SIZE = 250;
+function replaceTagIds(version: Version, { replacementIds }: TagPlan): Version {
+  const { tagIds } = getMainRow(version);
+  if (!tagIds.some((id) => replacementIds.has(id))) return version;
+  return updateVersion(version, { tagIds: tagIds.map((id) => replacementIds.get(id) ?? id) });
+}
+
+/** Plans the tags and then each page. With a `transaction`, each plan is written before the next. */
+async function runMerge(
+  context: MergeContext,
+  source: MergeSource,
+  transaction: Transaction | null,
+  onProgress?: ProgressListener,
+): Promise<MergeSummary> {
+  const { tags, versionPages, gratitudePages } = source;
+  const summary = createEmptySummary();
+  const reportPages = createProgressCounter(
+    versionPages.length + gratitudePages.length,
+    onProgress,
+  );
+
+  const tagPlan = planTags(tags, await selectRows(context, TAG_TABLE), context.conflictRule);
+  countOutcomes(summary, tagPlan.outcomes);
+  if (transaction) await writeTagPlan(transaction, tagPlan);
+
+  async function finishPage(plan: PagePlan): Promise<void> {
+    countOutcomes(summary, plan.outcomes);
+    if (transaction) await writePagePlan(transaction, plan);
+    await reportPages(1);
+  }
+
+  for (const readPage of versionPages) {
+    const versions = (await readPage()).map((version) => replaceTagIds(version, tagPlan));
+    await finishPage(await planVersions(context, versions, tagPlan.namesById));
+  }
+  // Last, because an entry of the source can already hold the items that a note lacks.
+  for (const readPage of gratitudePages) {
+    await finishPage(await planGratitude(context, await readPage()));
+  }
+  return summary;
+}
+
+async function createRecordsSource(
+  sql: SqlExecutor,
+  records: ExportedRecords,
+  { conflictRule }: MergeOptions,
+): Promise<MergeSource> {
+  const fileVersions = listVersions(records);
+  const { tags, versions } =
+    conflictRule === 'keepStored'
+      ? await matchImportedVersions(sql, records.tags, fileVersions)
+      : { tags: records.tags, versions: fileVersions };
+  return createMemorySource(tags, versions, records.gratitudeNotes);
+}
+
+/** Counts what a merge of `source` at `now` would do, and writes nothing. */
+export function planSourceMerge(
+  sql: SqlExecutor,
+  source: MergeSource,
+  options: MergeOptions & { now: Moment },
+): Promise<MergeSummary> {
+  return runMerge({ ...sql, ...options, createId: () => 'unwritten' }, source, null);
+}
+
+export function mergeSource(
+  transaction: Transaction,
+  source: MergeSource,
+  options: MergeOptions,
+  onProgress?: ProgressListener,
+): Promise<MergeSummary> {
+  return runMerge({ ...transaction, ...options }, source, transaction, onProgress);
+}
+
+export async function planMerge(
+  sql: SqlExecutor,
+  records: ExportedRecords,
+  options: MergeOptions & { now: Moment },
+): Promise<MergeSummary> {
+  return planSourceMerge(sql, await createRecordsSource(sql, records, options), options);
+}
 
 /** `records` must be valid: ids are unique, and every reference names a record of `records`. */
 export async function mergeRecords(
   transaction: Transaction,
   records: ExportedRecords,
-  conflictRule: ConflictRule,
+  options: MergeOptions,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  const { changes, summary } = await planMerge(transaction, records, conflictRule);
-  const { tags, moodLogs, entries, gratitudeNotes } = changes;
-  const recordCount = tags.length + moodLogs.length + entries.length + gratitudeNotes.length;
-  const runBatches = createBatchRunner(recordCount, onProgress);
-
-  await runBatches(tags, SHORT_RECORD_BATCH_SIZE, (batch) => writeTags(transaction, batch));
-  await runBatches(moodLogs, SHORT_RECORD_BATCH_SIZE, (batch) => writeMoodLogs(transaction, batch));
-  await runBatches(entries, ENTRY_BATCH_SIZE, (batch) => writeEntries(transaction, batch));
-  await runBatches(gratitudeNotes, SHORT_RECORD_BATCH_SIZE, (batch) =>
-    writeGratitudeNotes(transaction, batch),
-  );
-  return summary;
+  const source = await createRecordsSource(transaction, records, options);
+  return mergeSource(transaction, source, options, onProgress);
 }

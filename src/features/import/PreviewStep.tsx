@@ -6,6 +6,7 @@ import { SettingsGroup, SwitchRow } from '@/components/layout/SettingsRow';
 import { EmptyState } from '@/components/status/EmptyState';
 import { AlertText } from '@/components/text/AlertText';
 
+import { DifferingVersionsSwitch } from './DifferingVersionsSwitch';
 import { FileCard } from './FileCard';
 import { Footnote } from './Footnote';
 import type { ImportChoices } from './importContent';
@@ -64,11 +65,17 @@ export function PreviewStep(props: PreviewStepProps) {
   const { fileName, content, preview, choices, onChangeChoices } = props;
   const { summary, dayRange } = preview;
   const hasPreferenceChanges = Object.keys(preview.preferencePlan.changes).length > 0;
-  if (!summary.hasChanges && !hasPreferenceChanges) return <NothingNew {...props} />;
+  const hasDifferingRecords = summary.differingCount > 0;
+  if (!summary.hasChanges && !hasPreferenceChanges && !hasDifferingRecords)
+    return <NothingNew {...props} />;
 
   const { source, unknownMoods, notices } = content;
   const unscoredCount = unknownMoods.length - choices.scoresByLabel.size;
-  const canImport = unscoredCount === 0 && (summary.hasChanges || choices.restoresPreferences);
+  const hasChosenChanges =
+    summary.hasChanges ||
+    choices.addsDifferingVersions ||
+    (hasPreferenceChanges && choices.restoresPreferences);
+  const canImport = unscoredCount === 0 && hasChosenChanges;
   const footer = (
     <>
       {unscoredCount > 0 && (
@@ -92,6 +99,13 @@ export function PreviewStep(props: PreviewStepProps) {
         />
       )}
       <SummaryCard summary={summary} />
+      {hasDifferingRecords && (
+        <DifferingVersionsSwitch
+          differingCount={summary.differingCount}
+          isOn={choices.addsDifferingVersions}
+          onChange={(addsDifferingVersions) => onChangeChoices({ addsDifferingVersions })}
+        />
+      )}
       {hasPreferenceChanges && <PreferencesSwitch {...props} />}
       {choices.restoresPreferences && preview.preferencePlan.skipsPremiumAppearance && (
         <SkippedAppearanceNote />

@@ -14,6 +14,7 @@ const COUNT_BADGES = {
   gratitudeNotes: { icon: 'heart', tone: 'primary' },
   tags: { icon: 'pricetag', tone: 'primary' },
   updated: { icon: 'sync', tone: 'accent' },
+  keptVersions: { icon: 'time', tone: 'accent' },
   deleted: { icon: 'trash', tone: 'danger' },
   unchanged: { icon: 'checkmark-done', tone: 'accent' },
 } as const;
@@ -42,6 +43,7 @@ export function SummaryCard({ summary }: { summary: MergeSummary }) {
   const counts: Record<CountName, number> = {
     ...summary.addedCounts,
     updated: summary.updatedCount,
+    keptVersions: summary.keptVersionCount,
     deleted: summary.deletedCount,
     unchanged: summary.unchangedCount,
   };

@@ -9,6 +9,7 @@ import { updateSettings } from '@/db/settings';
 import type { Transaction } from '@/db/write';
 import type { DayRange } from '@/domain/day';
 import type { ExportedRecords } from '@/domain/exportFormat';
+import type { Moment } from '@/domain/moment';
 import type { MoodScore } from '@/domain/records';
 import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
@@ -25,9 +26,16 @@ export interface ImportPreview {
 
 export interface ImportChoices {
   restoresPreferences: boolean;
+  addsDifferingVersions: boolean;
   /** Must hold every label of the content's `unknownMoods`. */
   scoresByLabel: ReadonlyMap<string, MoodScore>;
 }
+
+export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
+  restoresPreferences: true,
+  addsDifferingVersions: false,
+  scoresByLabel: new Map(),
+};
 
 const NO_PREFERENCE_CHANGES: PreferencePlan = { changes: {}, skipsPremiumAppearance: false };
 
@@ -45,8 +53,10 @@ function findDayRange({ entries, moodLogs, gratitudeNotes }: ExportedRecords): D
 export async function previewImport(
   sql: SqlExecutor,
   content: ImportContent,
+  now: Moment,
 ): Promise<ImportPreview> {
-  const { summary } = await planMerge(sql, content.records, content.source.conflictRule);
+  const { conflictRule } = content.source;
+  const summary = await planMerge(sql, content.records, { conflictRule, now });
   const preferencePlan = content.preferences
     ? await planPreferences(sql, content.preferences)
     : NO_PREFERENCE_CHANGES;
@@ -56,7 +66,7 @@ export async function previewImport(
 export async function importContent(
   transaction: Transaction,
   content: ImportContent,
-  { restoresPreferences, scoresByLabel }: ImportChoices,
+  { restoresPreferences, addsDifferingVersions, scoresByLabel }: ImportChoices,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
   if (restoresPreferences && content.preferences) {
@@ -64,5 +74,6 @@ export async function importContent(
     await updateSettings(transaction, changes);
   }
   const records = applyMoodScores(content, scoresByLabel);
-  return mergeRecords(transaction, records, content.source.conflictRule, onProgress);
+  const options = { conflictRule: content.source.conflictRule, addsDifferingVersions };
+  return mergeRecords(transaction, records, options, onProgress);
 }

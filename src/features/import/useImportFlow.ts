@@ -7,9 +7,11 @@ import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTaskProgress } from '@/hooks/useTaskProgress';
 import { CancelledError } from '@/lib/cancellableProgress';
+import { getCurrentMoment } from '@/services/clock';
 import { useServices } from '@/services/ServicesContext';
 
 import {
+  DEFAULT_IMPORT_CHOICES,
   importContent,
   previewImport,
   type ImportChoices,
@@ -39,8 +41,6 @@ export type ImportState =
       hasSkippedAppearance: boolean;
     };
 
-const DEFAULT_CHOICES: ImportChoices = { restoresPreferences: true, scoresByLabel: new Map() };
-
 export function useImportFlow() {
   const services = useServices();
   const { haptics, importFiles, reminders, reportError } = services;
@@ -56,8 +56,9 @@ export function useImportFlow() {
 
   async function showPreview(fileName: string, content: ImportContent): Promise<void> {
     try {
-      const preview = await database.read((sql) => previewImport(sql, content));
-      setState({ step: 'preview', fileName, content, preview, choices: DEFAULT_CHOICES });
+      const now = getCurrentMoment(services.clock);
+      const preview = await database.read((sql) => previewImport(sql, content, now));
+      setState({ step: 'preview', fileName, content, preview, choices: DEFAULT_IMPORT_CHOICES });
     } catch (error) {
       reportError(error, 'previewImport');
       showError({ cause: 'journalUnreadable' });

@@ -1,4 +1,4 @@
-import { mergeRecords, planMerge } from '@/db/merge';
+import { mergeRecords } from '@/db/merge';
 import { encodeSearchText } from '@/db/searchText';
 
 import { openMergeDatabase } from './openMergeDatabase';
@@ -8,7 +8,10 @@ import {
   buildRecords,
   buildTag,
   LATER,
+  RECENT,
 } from '../../support/exportedRecords';
+
+const OPTIONS = { conflictRule: 'newerWins' } as const;
 
 const entryWithMood = {
   entries: [buildEntry({ moodLogId: 'log' })],
@@ -23,7 +26,11 @@ describe('a record that is in both the file and the journal', () => {
   test('is replaced by a newer edit, tags included', async () => {
     const tags = [buildTag(), buildTag({ id: 'other', name: 'Family' })];
     const journal = await openMergeDatabase({ tags, entries: [buildEntry({ tagIds: ['tag'] })] });
-    const newerEntry = buildEntry({ body: 'Edited', tagIds: ['other'], updatedAt: LATER });
+    const newerEntry = buildEntry({
+      body: 'Entry body, edited',
+      tagIds: ['other'],
+      updatedAt: LATER,
+    });
 
     await journal.merge({ tags, entries: [newerEntry] });
 
@@ -42,13 +49,16 @@ describe('a record that is in both the file and the journal', () => {
   test('is kept under keepStored, even when the file is newer', async () => {
     const journal = await openMergeDatabase({ moodLogs: [buildMoodLog()] });
 
-    await journal.merge({ moodLogs: [buildMoodLog({ score: 1, updatedAt: LATER })] }, 'keepStored');
+    await journal.merge(
+      { moodLogs: [buildMoodLog({ note: 'Other', updatedAt: LATER })] },
+      { conflictRule: 'keepStored' },
+    );
 
     expect((await journal.readRecords()).moodLogs).toEqual([buildMoodLog()]);
   });
 
   test('stays deleted when the file is from before the deletion', async () => {
-    const deletedEntry = buildEntry({ updatedAt: LATER, deletedAt: LATER });
+    const deletedEntry = buildEntry({ updatedAt: RECENT, deletedAt: RECENT });
     const journal = await openMergeDatabase({ entries: [deletedEntry] });
 
     await journal.merge({ entries: [buildEntry()] });
@@ -107,6 +117,36 @@ describe('the mood log that an entry owns', () => {
     expect(moodLogs).toMatchObject([{ deletedAt: entries[0]?.deletedAt }]);
   });
 
+  test('gets a new id when another stored entry owns a log with its id', async () => {
+    const journal = await openMergeDatabase(entryWithMood);
+
+    await journal.merge({
+      ...entryWithMood,
+      entries: [buildEntry({ id: 'other', moodLogId: 'log' })],
+    });
+
+    expect((await journal.readRecords()).entries).toMatchObject([
+      { id: 'entry', moodLogId: 'log' },
+      { id: 'other', moodLogId: expect.stringMatching(/-/) },
+    ]);
+  });
+
+  test('is the stored standalone log whose note the entry continues', async () => {
+    const journal = await openMergeDatabase({ moodLogs: [buildMoodLog({ note: 'Entry' })] });
+
+    await journal.merge(entryWithMood);
+
+    expect(await journal.readRecords()).toMatchObject(entryWithMood);
+  });
+
+  test('is not replaced by a standalone log with its id', async () => {
+    const journal = await openMergeDatabase(entryWithMood);
+
+    await journal.merge({ moodLogs: [buildMoodLog({ updatedAt: RECENT, deletedAt: RECENT })] });
+
+    expect(await journal.readRecords()).toMatchObject(entryWithMood);
+  });
+
   test('takes the date and tags of its entry', async () => {
     const journal = await openMergeDatabase({
       tags: [buildTag()],
@@ -123,7 +163,9 @@ test('a replaced entry has only its new search text', async () => {
 
   await journal.merge({ entries: [buildEntry({ title: 'Eid', body: 'أَحْمَد', updatedAt: LATER })] });
 
-  const rows = await journal.read((sql) => sql.query('SELECT encoded_text FROM entry_search'));
+  const rows = await journal.read((sql) =>
+    sql.query('SELECT encoded_text FROM entry_search WHERE entry_row_id = 1'),
+  );
   expect(rows).toEqual([{ encoded_text: encodeSearchText('eid\nاحمد') }]);
 });
 
@@ -136,7 +178,7 @@ test('a blank mood note is stored as no note', async () => {
 test('the summary counts each record once, and an owned log with its entry', async () => {
   const journal = await openMergeDatabase({ moodLogs: buildMoodLogs(2) });
   const records = buildRecords({
-    entries: [buildEntry({ moodLogId: 'log' }), buildEntry({ id: 'deleted', deletedAt: LATER })],
+    entries: [buildEntry({ moodLogId: 'log' }), buildEntry({ id: 'deleted', deletedAt: RECENT })],
     moodLogs: [
       buildMoodLog(),
       buildMoodLog({ id: 'log-0' }),
@@ -145,29 +187,38 @@ test('the summary counts each record once, and an owned log with its entry', asy
     ],
   });
 
-  const { summary } = await journal.read((sql) => planMerge(sql, records, 'newerWins'));
+  const summary = await journal.preview(records);
 
   expect(summary).toEqual({
     addedCounts: { entries: 1, moodLogs: 1, gratitudeNotes: 0, tags: 0 },
     updatedCount: 1,
     deletedCount: 1,
+    keptVersionCount: 0,
+    differingCount: 0,
     unchangedCount: 1,
     hasChanges: true,
   });
 });
 
+test('a new record whose time in Recently deleted has ended is neither counted nor stored', async () => {
+  const journal = await openMergeDatabase();
+
+  const summary = await journal.merge({ entries: [buildEntry({ deletedAt: LATER })] });
+
+  expect(summary).toMatchObject({ deletedCount: 0, hasChanges: false });
+  expect((await journal.readRecords()).entries).toEqual([]);
+});
+
 describe('a merge of 5,000 mood logs', () => {
   const records = buildRecords({ moodLogs: buildMoodLogs(5_000) });
 
-  test('reports progress after each batch', async () => {
+  test('reports progress after each page', async () => {
     const journal = await openMergeDatabase();
     const onProgress = jest.fn();
 
-    await journal.write((transaction) =>
-      mergeRecords(transaction, records, 'newerWins', onProgress),
-    );
+    await journal.write((transaction) => mergeRecords(transaction, records, OPTIONS, onProgress));
 
-    expect(onProgress.mock.calls.flat()).toEqual([0.4, 0.8, 1]);
+    expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
   });
 
   test('runs fewer than 20 statements', async () => {
@@ -175,19 +226,19 @@ describe('a merge of 5,000 mood logs', () => {
 
     const statementCount = await journal.write(async (transaction) => {
       const query = jest.spyOn(transaction, 'query');
-      await mergeRecords(transaction, records, 'newerWins');
+      await mergeRecords(transaction, records, OPTIONS);
       return query.mock.calls.length;
     });
 
     expect(statementCount).toBeLessThan(20);
   });
 
-  test('stores nothing when the progress listener rejects after a batch', async () => {
+  test('stores nothing when the progress listener rejects after a page', async () => {
     const journal = await openMergeDatabase();
     const onProgress = () => Promise.reject(new Error('Cancelled.'));
 
     await expect(
-      journal.write((transaction) => mergeRecords(transaction, records, 'newerWins', onProgress)),
+      journal.write((transaction) => mergeRecords(transaction, records, OPTIONS, onProgress)),
     ).rejects.toThrow('Cancelled.');
 
     expect((await journal.readRecords()).moodLogs).toEqual([]);

@@ -267,3 +267,47 @@ test('a write that fails in the last batch shows the error and stores nothing', 
   expect(takeReportedOperations()).toEqual(['importContent']);
   expect(await countMoodLogs(device)).toBe(0);
 });
+
+describe('a file with another version of a stored entry', () => {
+  async function previewVersion(changes: { body: string; updatedAt: string }) {
+    const device = await previewFile(exportText);
+    await press('Import');
+    await press('Back');
+    await press('Import');
+    const journal = JSON.parse(exportText);
+    Object.assign(journal.entries[1], changes);
+    device.importFiles.setNextFile('history', JSON.stringify(journal));
+    await press('Choose a file');
+    return device;
+  }
+
+  test('says that the replaced text is kept', async () => {
+    await previewVersion({ body: 'Newer text', updatedAt: '2027-02-11T00:00:00.000Z' });
+
+    expect(
+      screen.getByLabelText('Your earlier text, kept in Recently deleted: 1'),
+    ).toBeOnTheScreen();
+  });
+
+  test('has nothing to import until the older version is chosen', async () => {
+    await previewVersion({ body: 'Older text', updatedAt: '2027-02-09T00:00:00.000Z' });
+
+    expect(screen.getByText('1 record differs')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  });
+
+  test('adds the older version when it is chosen', async () => {
+    const device = await previewVersion({
+      body: 'Older text',
+      updatedAt: '2027-02-09T00:00:00.000Z',
+    });
+
+    await press(/Add the file’s version too/);
+    await press('Import');
+
+    const { entries } = await readDatabase(device, readExportedRecords);
+    expect(entries).toContainEqual(
+      expect.objectContaining({ body: 'Older text', deletedAt: null }),
+    );
+  });
+});

@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { importContent, type ImportChoices } from '@/features/import/importContent';
+import {
+  DEFAULT_IMPORT_CHOICES,
+  importContent,
+  type ImportChoices,
+} from '@/features/import/importContent';
 import { readImportFile } from '@/features/import/readImportFile';
 
 import { createMemoryFile } from '../../../dev/fakes/importFiles';
@@ -41,6 +45,6 @@ export async function importText(
   choices: Partial<ImportChoices> = {},
 ) {
   const content = await readImportFile(createFile(text), journal.services);
-  const allChoices = { restoresPreferences: true, scoresByLabel: new Map(), ...choices };
+  const allChoices = { ...DEFAULT_IMPORT_CHOICES, ...choices };
   return journal.write((transaction) => importContent(transaction, content, allChoices));
 }

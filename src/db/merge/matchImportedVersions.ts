@@ -1,0 +1,129 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
+import type { ExportedTag } from '@/domain/exportFormat';
+import { normalizeTagName } from '@/domain/tags';
+import { groupItems } from '@/lib/groupItems';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+import {
+  getMainRow,
+  getTimestamp,
+  listTexts,
+  selectVersions,
+  updateVersion,
+  type Version,
+} from './versions';
+import { selectRows } from '../table';
+import { TAG_TABLE } from '../tags';
+
+/** An id that an import derived from a row's content is a version 8 UUID. */
+const HAS_DERIVED_ID = `id LIKE '________-____-8%'`;
+
+const MARKUP_OR_NON_ALPHANUMERIC = /&#?\w{1,8};|<\/?\w{1,8}\s?\/?>|[^\p{L}\p{N}]/gu;
+
+/** An import sets `updatedAt` to the record's own time, and a corrected score adds a millisecond. */
+export function isUneditedImport(version: Version): boolean {
+  const editTimestamp = Date.parse(getMainRow(version).updatedAt);
+  return Math.abs(editTimestamp - getTimestamp(version)) < millisecondsInSecond;
+}
+
+/** Stays the same when a file without time zones is imported again in another zone. */
+function getLocalMinute(version: Version): number {
+  const utcMinute = Math.floor(getTimestamp(version) / millisecondsInMinute);
+  return utcMinute + getMainRow(version).utcOffsetMinutes;
+}
+
+/** Ignores markup, of which each release and each file format leaves a different amount. */
+function buildTextKey(version: Version): string {
+  return listTexts(version).join('').replace(MARKUP_OR_NON_ALPHANUMERIC, '');
+}
+
+/** Maps each of `versions` that an earlier import stored to that record, which matches only once. */
+function pairVersions(versions: Version[], storedVersions: Version[]): Map<Version, Version> {
+  const pairs = new Map<Version, Version>();
+  const unpairedVersions = new Set(storedVersions);
+
+  function pairByKey(getKey: (version: Version) => string, canPair = (_stored: Version) => true) {
+    const candidatesByKey = groupItems([...unpairedVersions].filter(canPair), getKey);
+    if (candidatesByKey.size === 0) return;
+    for (const version of versions.filter((other) => !pairs.has(other))) {
+      const stored = candidatesByKey.get(getKey(version))?.shift();
+      if (!stored) continue;
+      pairs.set(version, stored);
+      unpairedVersions.delete(stored);
+    }
+  }
+
+  pairByKey((version) => getMainRow(version).id);
+  pairByKey((version) => `${getLocalMinute(version)} ${buildTextKey(version)}`);
+  pairByKey(
+    (version) => `${getLocalMinute(version)}`,
+    (stored) => !isUneditedImport(stored),
+  );
+  return pairs;
+}
+
+/**
+ * A tag with an unknown name was renamed, here or in the other app, when exactly one stored tag
+ * that the file does not name is on all of its paired records. That tag's id joins its `formerIds`.
+ */
+function linkRenamedTags(
+  tags: ExportedTag[],
+  storedTags: ExportedTag[],
+  pairs: Map<Version, Version>,
+): ExportedTag[] {
+  const listNames = (tag: ExportedTag) => [tag.name, ...tag.formerNames].map(normalizeTagName);
+  const fileNames = new Set(tags.flatMap(listNames));
+  const storedNames = new Set(storedTags.flatMap(listNames));
+  const unnamedTags = storedTags.filter(
+    (tag) => !listNames(tag).some((name) => fileNames.has(name)),
+  );
+  const unnamedIds = new Set(unnamedTags.map((tag) => tag.id));
+
+  const candidateIdsByTagId = new Map<string, string[]>();
+  for (const [version, stored] of pairs) {
+    const storedIds = getMainRow(stored).tagIds.filter((id) => unnamedIds.has(id));
+    for (const tagId of getMainRow(version).tagIds) {
+      const candidateIds = candidateIdsByTagId.get(tagId) ?? storedIds;
+      candidateIdsByTagId.set(
+        tagId,
+        candidateIds.filter((id) => storedIds.includes(id)),
+      );
+    }
+  }
+  return tags.map((tag) => {
+    const formerIds = candidateIdsByTagId.get(tag.id) ?? [];
+    const isRenamed = formerIds.length === 1 && !storedNames.has(normalizeTagName(tag.name));
+    return isRenamed ? { ...tag, formerIds } : tag;
+  });
+}
+
+/** Gives `version` the identity and the tags of `stored`. */
+function adoptStoredRecord(version: Version, stored: Version): Version {
+  const { id, tagIds } = getMainRow(stored);
+  if (getMainRow(version).id === id) return updateVersion(version, { tagIds });
+  const liveVersion = updateVersion(stored, { deletedAt: null });
+  if (!liveVersion.moodLog || !version.moodLog) return liveVersion;
+  return { ...liveVersion, moodLog: { ...liveVersion.moodLog, score: version.moodLog.score } };
+}
+
+/**
+ * Recognizes the rows of another app that were imported before, although a renamed mood or activity
+ * has changed their derived ids. Leaves out the tags that only such rows have.
+ */
+export async function matchImportedVersions(
+  sql: SqlExecutor,
+  tags: ExportedTag[],
+  fileVersions: Version[],
+): Promise<{ tags: ExportedTag[]; versions: Version[] }> {
+  const pairs = pairVersions(fileVersions, await selectVersions(sql, HAS_DERIVED_ID));
+  if (pairs.size === 0) return { tags, versions: fileVersions };
+
+  const versions = fileVersions.map((version) => {
+    const stored = pairs.get(version);
+    return stored ? adoptStoredRecord(version, stored) : version;
+  });
+  const usedTagIds = new Set(versions.flatMap((version) => getMainRow(version).tagIds));
+  const linkedTags = linkRenamedTags(tags, await selectRows(sql, TAG_TABLE), pairs);
+  return { tags: linkedTags.filter((tag) => usedTagIds.has(tag.id)), versions };
+}

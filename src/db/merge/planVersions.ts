@@ -1,0 +1,144 @@
+import { formatInstant } from '@/domain/exportFormat';
+import { getRetentionCutoff } from '@/domain/retention';
+import { groupItems } from '@/lib/groupItems';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+import { isLaterVersion } from './compareVersions';
+import { isUneditedImport } from './matchImportedVersions';
+import type { MergeContext } from './mergeContext';
+import { createEmptyPlan, planAddition, type PagePlan } from './pagePlan';
+import {
+  containsTexts,
+  copyVersion,
+  getDay,
+  getMainRow,
+  getTimestamp,
+  incrementEditTime,
+  isLive,
+  replaceMoodLogId,
+  selectEntryVersions,
+  selectStandaloneLogVersions,
+  selectVersions,
+  updateVersion,
+  type Version,
+} from './versions';
+
+const IS_LISTED = 'IN (SELECT value FROM json_each(?))';
+
+/** Reads the stored records that have an entry id or a mood log id of `versions`. */
+async function readStoredVersions(sql: SqlExecutor, versions: Version[]) {
+  const entryIds = JSON.stringify(versions.flatMap(({ entry }) => entry?.id ?? []));
+  const logIds = JSON.stringify(versions.flatMap(({ moodLog }) => moodLog?.id ?? []));
+  const entryCondition = `id ${IS_LISTED}
+    OR mood_log_row_id IN (SELECT row_id FROM mood_logs WHERE id ${IS_LISTED})`;
+  const storedVersions = [
+    ...(await selectEntryVersions(sql, entryCondition, [entryIds, logIds])),
+    ...(await selectStandaloneLogVersions(sql, `id ${IS_LISTED}`, [logIds])),
+  ];
+  const byEntryId = new Map(storedVersions.map((version) => [version.entry?.id, version]));
+  const byLogId = new Map(storedVersions.map((version) => [version.moodLog?.id, version]));
+  return {
+    findSameRecord: ({ entry, moodLog }: Version) =>
+      entry ? byEntryId.get(entry.id) : byLogId.get(moodLog.id),
+    findLogOwner: ({ moodLog }: Version) => (moodLog ? byLogId.get(moodLog.id) : undefined),
+  };
+}
+
+/** An entry takes over a standalone log whose note it holds, and no log of any other record. */
+function resolveMoodLogId(context: MergeContext, version: Version, logOwner?: Version): Version {
+  if (!version.entry || !logOwner) return version;
+  const canUseId = logOwner.entry
+    ? logOwner.entry.id === version.entry.id
+    : containsTexts(version, logOwner);
+  return canUseId ? version : replaceMoodLogId(version, context.createId());
+}
+
+function planNewRecord({ now }: MergeContext, plan: PagePlan, version: Version): void {
+  const { deletedAt } = getMainRow(version);
+  if (deletedAt === null) {
+    planAddition(plan, version);
+  } else if (Date.parse(deletedAt) > getRetentionCutoff(now.timestamp)) {
+    plan.versions.push(version);
+    plan.outcomes.push({ type: 'deleted' });
+  }
+}
+
+function planReplacement(context: MergeContext, plan: PagePlan, version: Version, stored: Version) {
+  // Whatever this import deletes gets its full time in Recently deleted.
+  const deletedAt = getMainRow(stored).deletedAt ?? formatInstant(context.now.timestamp);
+  plan.versions.push(isLive(version) ? version : updateVersion(version, { deletedAt }));
+  plan.outcomes.push({ type: isLive(version) ? 'updated' : 'deleted' });
+
+  if (stored.moodLog && stored.moodLog.id !== version.moodLog?.id) {
+    plan.orphanedMoodLogIds.push(stored.moodLog.id);
+  }
+  if (!containsTexts(version, stored)) {
+    plan.versions.push(updateVersion(copyVersion(stored, context.createId), { deletedAt }));
+    plan.outcomes.push({ type: 'keptVersion' });
+  }
+}
+
+/** Returns `stored` with the score of `version`, when only an earlier import chose its score. */
+function correctScore(version: Version, stored: Version): Version | null {
+  const score = version.moodLog?.score;
+  if (!score || !stored.moodLog || score === stored.moodLog.score) return null;
+  if (!isLive(stored) || !isUneditedImport(stored)) return null;
+  const updatedAt = incrementEditTime(getMainRow(stored));
+  return updateVersion({ ...stored, moodLog: { ...stored.moodLog, score } }, { updatedAt });
+}
+
+/** A version differs unless a live record of the same time, such as an added copy, has its text. */
+async function planOlderVersions(context: MergeContext, plan: PagePlan, versions: Version[]) {
+  if (versions.length === 0) return;
+  const liveVersions = await selectVersions(context, `deleted_at IS NULL AND day ${IS_LISTED}`, [
+    JSON.stringify(versions.map(getDay)),
+  ]);
+  const liveVersionsByTimestamp = groupItems(liveVersions, getTimestamp);
+  for (const version of versions) {
+    const candidates = liveVersionsByTimestamp.get(getTimestamp(version)) ?? [];
+    const isStored = candidates.some(
+      (candidate) => (candidate.entry || !version.entry) && containsTexts(candidate, version),
+    );
+    plan.outcomes.push({ type: isStored ? 'unchanged' : 'differing' });
+    if (!isStored && context.addsDifferingVersions) {
+      planAddition(plan, copyVersion(version, context.createId));
+    }
+  }
+}
+
+/** Matches entries and mood logs by id. The tag ids of `versions` must be keys of `tagNamesById`. */
+export async function planVersions(
+  context: MergeContext,
+  versions: Version[],
+  tagNamesById: ReadonlyMap<string, string>,
+): Promise<PagePlan> {
+  const { findSameRecord, findLogOwner } = await readStoredVersions(context, versions);
+  const plan = createEmptyPlan();
+  const olderVersions: Version[] = [];
+
+  function findReplacement(version: Version, stored: Version): Version | null {
+    if (context.conflictRule === 'keepStored') return correctScore(version, stored);
+    // A standalone log never replaces the entry that has taken it over.
+    if (stored.entry && !version.entry) return null;
+    return isLaterVersion(version, stored, tagNamesById) ? version : null;
+  }
+
+  for (const fileVersion of versions) {
+    const stored = findSameRecord(fileVersion);
+    const version = resolveMoodLogId(context, fileVersion, findLogOwner(fileVersion));
+    if (!stored) {
+      planNewRecord(context, plan, version);
+      continue;
+    }
+    const replacement = findReplacement(version, stored);
+    if (replacement) {
+      planReplacement(context, plan, replacement, stored);
+    } else if (isLive(version) && !(isLive(stored) && containsTexts(stored, version))) {
+      olderVersions.push(version);
+    } else {
+      plan.outcomes.push({ type: 'unchanged' });
+    }
+  }
+  await planOlderVersions(context, plan, olderVersions);
+  return plan;
+}
