@@ -28,7 +28,11 @@ function PackageNotice({ packageNames, licenseId, paragraphs }: PackageNoticePro
         className="min-h-14 flex-row items-center gap-3 py-2.5"
       >
         <View className="flex-1">
-          <UserText variant="label" text={packageNames.join(', ')} />
+          <UserText
+            variant="label"
+            numberOfLines={isExpanded ? undefined : 1}
+            text={packageNames.join(', ')}
+          />
           <UserText variant="caption" color="textSubtle" text={licenseId} />
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSubtle" />
