@@ -11,7 +11,7 @@ import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { AboutScreen } from '@/features/about';
 import { AppearanceScreen } from '@/features/appearance';
 import { RecentlyDeletedScreen } from '@/features/deleted';
-import { EntryEditorScreen } from '@/features/editor';
+import { EntryEditorScreen, EntryScreen } from '@/features/editor';
 import { ExportScreen } from '@/features/export';
 import { GratitudeScreen } from '@/features/gratitude';
 import { ImportScreen } from '@/features/import';
@@ -49,11 +49,14 @@ function Screens() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Entry" component={EntryScreen} />
       <Stack.Screen
         name="EntryEditor"
         component={EntryEditorScreen}
         // Otherwise a second tap on another entry would change the parameters of the open editor.
         getId={({ params }) => params.entryId ?? params.draftKey ?? 'new'}
+        // Above its entry, the editor appears in place.
+        options={({ route }) => ({ animation: route.params.entryId ? 'fade' : 'default' })}
       />
       <Stack.Screen name="Gratitude" component={GratitudeScreen} />
       <Stack.Screen name="OnThisDay" component={OnThisDayScreen} />

@@ -61,6 +61,30 @@ export function detectTextDirection(text: string): Direction | null {
   return rightToLeftCount > leftToRightCount ? 'rtl' : 'ltr';
 }
 
+export interface Paragraph {
+  text: string;
+  /** The index in the whole text at which the paragraph ends. */
+  endIndex: number;
+  /** Whether blank lines separate it from the previous paragraph. */
+  hasGapBefore: boolean;
+}
+
+/** Returns each line of `text` that is not blank. */
+export function splitParagraphs(text: string): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  let startIndex = 0;
+  let hasGapBefore = false;
+  for (const line of text.split('\n')) {
+    const content = line.trimEnd();
+    if (content !== '') {
+      paragraphs.push({ text: content, endIndex: startIndex + content.length, hasGapBefore });
+    }
+    hasGapBefore = content === '' && paragraphs.length > 0;
+    startIndex += line.length + 1;
+  }
+  return paragraphs;
+}
+
 const EXCERPT_LENGTH = 240;
 
 /** Returns the start of `text` with each run of white space replaced by one space. */

@@ -16,8 +16,9 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Entry: { entryId: string };
   /** Edits `entryId`, or resumes the draft `draftKey`, or starts a new entry dated `day` or now. */
-  EntryEditor: { entryId?: string; draftKey?: string; day?: DayKey };
+  EntryEditor: { entryId?: string; caretIndex?: number; draftKey?: string; day?: DayKey };
   Gratitude: { day: DayKey };
   OnThisDay: { calendar: Calendar };
   Tags: undefined;

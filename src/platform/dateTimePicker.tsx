@@ -6,6 +6,7 @@ import type { DayKey } from '@/domain/day';
 import { getTimeOfDay, type TimeOfDay } from '@/domain/moment';
 import { getMomentAt, resolveLocalTime } from '@/services/clock';
 import type { DateTimePicker, DateTimePickerProps } from '@/services/dateTimePicker';
+import type { ReportError } from '@/services/errorLog';
 
 import { clock } from './clock';
 
@@ -55,7 +56,7 @@ function SpinnerPicker(props: DateTimePickerProps) {
 }
 
 /** The library's own component reopens its dialog, losing the selection, on each parent render. */
-function DialogPicker(props: DateTimePickerProps) {
+function DialogPicker({ reportError, ...props }: DateTimePickerProps & { reportError: ReportError }) {
   const { mode } = props;
   const getOptions = useEffectEvent(() => ({
     ...createNativeProps(props),
@@ -77,19 +78,28 @@ function DialogPicker(props: DateTimePickerProps) {
       ...getOptions(),
       onValueChange: (_event, date) => handleClose(date),
       onDismiss: () => handleClose(null),
-      onError: () => handleClose(null),
+      onError(error) {
+        reportError(error, 'openDateTimePicker');
+        handleClose(null);
+      },
     });
     return () => {
-      // `dismiss` rejects when the activity, and with it the dialog, is already gone.
-      if (isOpen) DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+      if (isOpen) {
+        DateTimePickerAndroid.dismiss(mode).catch((error: unknown) =>
+          reportError(error, 'dismissDateTimePicker'),
+        );
+      }
       isOpen = false;
     };
-  }, [mode]);
+  }, [mode, reportError]);
 
   return null;
 }
 
-export const dateTimePicker: DateTimePicker =
-  Platform.OS === 'ios'
-    ? { presentation: 'inline', Picker: SpinnerPicker }
-    : { presentation: 'dialog', Picker: DialogPicker };
+export function createDateTimePicker(reportError: ReportError): DateTimePicker {
+  if (Platform.OS === 'ios') return { presentation: 'inline', Picker: SpinnerPicker };
+  return {
+    presentation: 'dialog',
+    Picker: (props) => <DialogPicker {...props} reportError={reportError} />,
+  };
+}

@@ -7,7 +7,7 @@ import { createBiometrics } from './biometrics';
 import { clock } from './clock';
 import { cryptography } from './cryptography';
 import { databaseFile } from './databaseFile';
-import { dateTimePicker } from './dateTimePicker';
+import { createDateTimePicker } from './dateTimePicker';
 import { deviceLocale } from './deviceLocale';
 import { draftStorage } from './draftStorage';
 import { createErrorLog } from './errorLog';
@@ -29,7 +29,7 @@ export function createDeviceServices(): Services {
     clock,
     cryptography,
     databaseFile,
-    dateTimePicker,
+    dateTimePicker: createDateTimePicker(reportError),
     deviceLocale,
     draftStorage,
     errorLog,

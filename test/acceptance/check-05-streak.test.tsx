@@ -19,6 +19,7 @@ test('the prior two days and today make a streak of 3', () => {
 
 test('deleting today’s only entry makes the streak 2', async () => {
   await press(/Only entry/);
+  await press('Entry options');
   await press('Delete entry');
   await press('Delete');
 

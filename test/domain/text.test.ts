@@ -6,6 +6,7 @@ import {
   isBlank,
   isWithinLimit,
   sanitizeText,
+  splitParagraphs,
 } from '@/domain/text';
 
 test('sanitizeText removes NUL and unpaired surrogates, and keeps emoji', () => {
@@ -48,6 +49,14 @@ test('a long Arabic text that opens with an English quotation is right to left',
   const text = 'A quoted line. '.repeat(200) + 'كان يومًا جميلًا. '.repeat(2_000);
 
   expect(detectTextDirection(text)).toBe('rtl');
+});
+
+test('splitParagraphs keeps the end index of each line and reduces blank lines to a gap', () => {
+  expect(splitParagraphs('\n\nab\r\ncd\n \n\nef\n')).toEqual([
+    { text: 'ab', endIndex: 4, hasGapBefore: false },
+    { text: 'cd', endIndex: 8, hasGapBefore: false },
+    { text: 'ef', endIndex: 14, hasGapBefore: true },
+  ]);
 });
 
 test('an excerpt never ends in half of an emoji', () => {

@@ -2,7 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { dateTimePicker } from '@/platform/dateTimePicker';
+import { createDateTimePicker } from '@/platform/dateTimePicker';
 
 import { DeviceClock } from '../../modules/device-clock';
 
@@ -13,6 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 
+const dateTimePicker = createDateTimePicker(jest.fn());
 const { Picker } = dateTimePicker;
 const isIos = Platform.OS === 'ios';
 

@@ -8,6 +8,7 @@ export const scenes: Scene[] = [
     async run({ page, t, pressControl, unlock, openTab }, capture) {
       await unlock();
       await pressControl(t('onboarding.starterTags.family'));
+      await pressControl(t('editor.menu'));
       await pressControl(t('editor.deleteEntry'));
       await pressControl(t('common.delete'));
       await page.getByText(t('deleted.toast.entry')).waitFor();

@@ -1,6 +1,6 @@
 import { Platform, View } from 'react-native';
 
-import { detectFirstLetterDirection, detectTextDirection, type Direction } from '@/domain/text';
+import { detectFirstLetterDirection, detectTextDirection, splitParagraphs, type Direction } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { AppText, type AppTextProps } from './AppText';
@@ -33,23 +33,27 @@ export function UserText(props: UserTextProps) {
   );
 }
 
+interface UserParagraphsProps extends Omit<UserTextProps, 'children'> {
+  /** A shortcut for touch only: a screen reader reads the paragraphs as plain text. */
+  onPressParagraph?: (endIndex: number) => void;
+}
+
 /** All of a multi-line `text`, with each paragraph in its own direction. */
-export function UserParagraphs({ text, ...textProps }: Omit<UserTextProps, 'children'>) {
+export function UserParagraphs({ text, onPressParagraph, ...textProps }: UserParagraphsProps) {
   const defaultDirection = detectTextDirection(text) ?? undefined;
-  const blocks = text.trim().split(/\n\s*\n/);
   return (
-    <View className="gap-3">
-      {blocks.map((block, blockIndex) => (
-        <View key={blockIndex}>
-          {block.split(/\r?\n/).map((line, lineIndex) => (
-            <UserText
-              key={lineIndex}
-              text={line}
-              defaultDirection={defaultDirection}
-              {...textProps}
-            />
-          ))}
-        </View>
+    <View>
+      {splitParagraphs(text).map((paragraph) => (
+        <UserText
+          key={paragraph.endIndex}
+          role="none"
+          suppressHighlighting
+          text={paragraph.text}
+          defaultDirection={defaultDirection}
+          className={paragraph.hasGapBefore ? 'pt-3' : ''}
+          onPress={onPressParagraph && (() => onPressParagraph(paragraph.endIndex))}
+          {...textProps}
+        />
       ))}
     </View>
   );

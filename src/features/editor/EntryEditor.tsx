@@ -21,7 +21,11 @@ import type { EditorContent } from './loadEditorContent';
 /** The toolbar's height and one line of text. */
 const CARET_CLEARANCE = 150;
 
-export function EntryEditor({ draftKey, initialForm, savedEntry }: EditorContent) {
+interface EntryEditorProps extends EditorContent {
+  caretIndex?: number;
+}
+
+export function EntryEditor({ draftKey, initialForm, savedEntry, caretIndex }: EntryEditorProps) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const insets = useSafeAreaInsets();
@@ -56,7 +60,7 @@ export function EntryEditor({ draftKey, initialForm, savedEntry }: EditorContent
         >
           <EntryMomentField store={store} />
           <TitleField store={store} />
-          <BodyField store={store} />
+          <BodyField store={store} caretIndex={caretIndex} />
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <EntryToolbar store={store} autosave={autosave} />

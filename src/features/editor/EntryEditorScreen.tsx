@@ -26,7 +26,7 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>) {
     queryFn: () => loadEditorContent(journal, services, route.params),
   });
 
-  if (query.data) return <EntryEditor {...query.data} />;
+  if (query.data) return <EntryEditor {...query.data} caretIndex={route.params.caretIndex} />;
   return (
     <StackScreen title={t('editor.entry')} isEditor>
       <QueryContent query={query}>

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppTextInput } from '@/components/controls/AppTextInput';
@@ -31,10 +32,21 @@ export function TitleField({ store }: { store: EntryStore }) {
   );
 }
 
-export function BodyField({ store }: { store: EntryStore }) {
+interface BodyFieldProps {
+  store: EntryStore;
+  /** The caret's initial index. Defaults to the end of the text. */
+  caretIndex?: number;
+}
+
+export function BodyField({ store, caretIndex }: BodyFieldProps) {
   const { t } = useTranslation();
   const isLocked = useIsLocked();
   const body = useStore(store, (entry) => entry.body);
+  // The selection is controlled only until the first focus, after which the input owns it.
+  const [selection, setSelection] = useState<TextInputProps['selection']>(() => {
+    const index = Math.min(caretIndex ?? body.length, body.length);
+    return { start: index, end: index };
+  });
   return (
     <AppTextInput
       multiline
@@ -44,6 +56,8 @@ export function BodyField({ store }: { store: EntryStore }) {
       label={t('editor.body')}
       placeholder={t('editor.bodyPlaceholder')}
       value={body}
+      selection={selection}
+      onFocus={() => setSelection(undefined)}
       className="min-h-40 grow px-0 pb-6 pt-0"
       onChangeText={(text) => store.setState({ body: text })}
     />

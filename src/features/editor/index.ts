@@ -1,2 +1,3 @@
 export { DraftCards } from './DraftCards';
 export { EntryEditorScreen } from './EntryEditorScreen';
+export { EntryScreen } from './reader/EntryScreen';

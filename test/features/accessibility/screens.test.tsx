@@ -32,8 +32,10 @@ const button = (key) => [t(key), 'button'];
 const PATHS = {
   Today: [],
   'the tag sheet': [button('common.moods.5'), button('tags.newTag')],
-  'the entry editor': [['عنوان', 'button']],
-  'the delete dialog': [['عنوان', 'button'], button('editor.deleteEntry')],
+  'a saved entry': [['عنوان', 'button']],
+  'the entry menu': [['عنوان', 'button'], button('editor.menu')],
+  'the entry editor': [['عنوان', 'button'], button('editor.edit')],
+  'the delete dialog': [['عنوان', 'button'], button('editor.menu'), button('editor.deleteEntry')],
   Gratitude: [button('gratitude.cardTitle')],
   'On This Day': [button('onThisDay.title')],
   'the Journal list': [tab('Journal')],

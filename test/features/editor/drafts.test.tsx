@@ -89,6 +89,7 @@ describe('after a kill between the commit and the removal of the draft', () => {
   test('an earlier version of an edit is not offered', async () => {
     const device = await openApp({ seed: addEntry });
     await press(/Entry body/);
+    await press('Edit');
     await typeText('Entry text', 'Edited');
     await advanceTime(5_000);
     await typeText(/^Title/, 'Trailing space ');

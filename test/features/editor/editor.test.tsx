@@ -48,6 +48,7 @@ describe('saving', () => {
   test('updates an existing entry in place', async () => {
     const device = await openApp({ seed: addEntry });
     await press(/Entry body/);
+    await press('Edit');
     await typeText('Entry text', 'Edited');
 
     await press('Save');
@@ -120,6 +121,7 @@ describe('deleting, then Undo', () => {
   async function deleteEditedEntry(body) {
     const device = await openApp({ seed: addEntry });
     await press(/Entry body/);
+    await press('Edit');
     await typeText('Entry text', body);
     await press('Delete entry');
     await press('Delete');
@@ -146,6 +148,7 @@ describe('deleting, then Undo', () => {
 test('an entry that is too long to be restored is not deleted', async () => {
   await openApp({ seed: addEntry });
   await press(/Entry body/);
+  await press('Edit');
   await typeText('Entry text', 'a'.repeat(50_001));
 
   await press('Delete entry');
@@ -157,10 +160,11 @@ describe('leaving', () => {
   test('an unchanged entry closes without a question', async () => {
     await openApp({ seed: addEntry });
     await press(/Entry body/);
+    await press('Edit');
 
     await press('Close');
 
-    expect(screen.getByText('Your day')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeVisible();
   });
 
   test('Keep writing returns to the text', async () => {
@@ -175,9 +179,10 @@ describe('leaving', () => {
 
   test('before the entry has loaded changes nothing', async () => {
     const { device, storageCalls } = await openInterceptedApp({ seed: addEntry });
+    await press(/Entry body/);
     const load = createDeferred();
     storageCalls.setInterceptor(() => load.promise);
-    await press(/Entry body/);
+    await press('Edit');
 
     await press('Close');
     await act(async () => load.resolve());
@@ -215,6 +220,7 @@ describe('in a 50,000-character entry', () => {
   beforeEach(async () => {
     await openApp({ seed: (transaction) => addEntry(transaction, { title: 'Long', body }) });
     await press(/Long/);
+    await press('Edit');
   });
 
   test('the first keystroke renders no other field', () => {

@@ -80,6 +80,7 @@ test.each([/Change date/, /Change time/])('%s confirmed unchanged is no change',
   await startEntry('Entry body');
   await press('Save');
   await press(/Entry body/);
+  await press('Edit');
   await press(name);
   await press('Done');
 

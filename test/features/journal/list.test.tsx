@@ -88,8 +88,10 @@ describe('list', () => {
     await openJournal();
 
     await press(/Dinner/);
+    await press('Edit');
     await typeText('Entry text', 'Cold soup.');
     await press('Save');
+    await press('Back');
 
     expect(screen.getByRole('button', { name: /Dinner/ })).toHaveTextContent(/Cold soup/);
   });

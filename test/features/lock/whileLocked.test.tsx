@@ -28,6 +28,7 @@ test('an open sheet is hidden', async () => {
 test('a toast is hidden', async () => {
   const device = await openApp({ seed: addEntry });
   await press(/Entry body/);
+  await press('Entry options');
   await press('Delete entry');
   await press('Delete');
   expect(screen.getByText('Entry deleted')).toBeOnTheScreen();
