@@ -52,6 +52,11 @@ textarea {
   background: white;
 }
 
+/* An input has one direction, which `dir="auto"` would set again for each paragraph. */
+textarea {
+  unicode-bidi: isolate;
+}
+
 /* Expo's reload badge would appear in screenshots. */
 .__expo_fast_refresh {
   display: none !important;

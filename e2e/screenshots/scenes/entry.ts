@@ -11,7 +11,7 @@ export const scenes: Scene[] = [
     name: 'entry',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ t, pressControl, fill, unlock }, capture) {
+    async run({ page, t, pressControl, fill, unlock }, capture) {
       await unlock();
       await pressControl(t('onboarding.starterTags.family'));
       await capture('1-at-rest');
@@ -21,6 +21,7 @@ export const scenes: Scene[] = [
       await fill(t('editor.body'), MIXED_BODY);
       await pressControl(t('common.save'));
       await pressControl(t('editor.favorite'), 'checkbox');
+      await page.getByRole('checkbox', { checked: true }).waitFor();
       await capture('3-mixed-directions');
       await pressControl(t('editor.menu'));
       await capture('4-menu');
@@ -46,6 +47,7 @@ export const scenes: Scene[] = [
       await pressControl(t('common.delete'));
       await pressControl(t('editor.continueDraft'));
       await pressControl(t('common.save'));
+      await page.getByRole('alert').waitFor();
       await capture('3-saved-to-day');
     },
   },

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DayKey } from '@/domain/day';
@@ -11,7 +12,8 @@ export function InlineDivider() {
   return <View className="h-3 w-px bg-textSubtle opacity-40" />;
 }
 
-function DividedText(textProps: AppTextProps) {
+/** One item of a `DividedRow`. */
+export function DividedText(textProps: AppTextProps) {
   return (
     <View className="max-w-full flex-row items-center gap-2">
       <InlineDivider />
@@ -20,18 +22,24 @@ function DividedText(textProps: AppTextProps) {
   );
 }
 
+/** Each item follows a divider. The negative margin clips the one that starts a line. */
+export function DividedRow({ children }: { children: ReactNode }) {
+  return (
+    <View className="shrink overflow-hidden">
+      <View className="-ms-[9px] flex-row flex-wrap gap-x-2">{children}</View>
+    </View>
+  );
+}
+
 /** A day in both calendars, primary first. */
 export function DatePair({ day, ...format }: { day: DayKey } & DateFormat) {
   const [primaryDate, secondaryDate] = useLocale().formatDatePair(day, format);
-  // Each date follows a divider. The negative margin clips the one that starts a line.
   return (
-    <View className="shrink overflow-hidden">
-      <View className="-ms-[9px] flex-row flex-wrap gap-x-2">
-        <DividedText font="sansSemibold" color="primary">
-          {primaryDate}
-        </DividedText>
-        <DividedText color="textSubtle">{secondaryDate}</DividedText>
-      </View>
-    </View>
+    <DividedRow>
+      <DividedText font="sansSemibold" color="primary">
+        {primaryDate}
+      </DividedText>
+      <DividedText color="textSubtle">{secondaryDate}</DividedText>
+    </DividedRow>
   );
 }

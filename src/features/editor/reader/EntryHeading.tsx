@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconBadge } from '@/components/artwork/IconBadge';
 import { MoodFace } from '@/components/artwork/MoodFace';
 import { AppText } from '@/components/text/AppText';
-import { InlineDivider } from '@/components/text/DatePair';
+import { DividedRow, DividedText } from '@/components/text/DatePair';
 import { getTimeOfDay } from '@/domain/moment';
 import type { Entry } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -27,15 +27,10 @@ export function EntryHeading({ entry: { moment, moodScore } }: { entry: Entry })
         <AppText role="heading" variant="headline" color="primary">
           {primaryDate}
         </AppText>
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText variant="caption" color="textSubtle">
-            {secondaryDate}
-          </AppText>
-          <InlineDivider />
-          <AppText variant="caption" color="textSubtle">
-            {formatTime(getTimeOfDay(moment))}
-          </AppText>
-        </View>
+        <DividedRow>
+          <DividedText color="textSubtle">{secondaryDate}</DividedText>
+          <DividedText color="textSubtle">{formatTime(getTimeOfDay(moment))}</DividedText>
+        </DividedRow>
       </View>
     </View>
   );
