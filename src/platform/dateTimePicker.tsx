@@ -56,7 +56,10 @@ function SpinnerPicker(props: DateTimePickerProps) {
 }
 
 /** The library's own component reopens its dialog, losing the selection, on each parent render. */
-function DialogPicker({ reportError, ...props }: DateTimePickerProps & { reportError: ReportError }) {
+function DialogPicker({
+  reportError,
+  ...props
+}: DateTimePickerProps & { reportError: ReportError }) {
   const { mode } = props;
   const getOptions = useEffectEvent(() => ({
     ...createNativeProps(props),

@@ -1,6 +1,11 @@
 import { Platform, View } from 'react-native';
 
-import { detectFirstLetterDirection, detectTextDirection, splitParagraphs, type Direction } from '@/domain/text';
+import {
+  detectFirstLetterDirection,
+  detectTextDirection,
+  splitParagraphs,
+  type Direction,
+} from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { AppText, type AppTextProps } from './AppText';
