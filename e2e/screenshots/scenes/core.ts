@@ -40,6 +40,7 @@ export const scenes: Scene[] = [
       await pressControl(t('common.done'));
       await pressControl(t('onboarding.starterTags.family'));
       await capture('4-entry');
+      await pressControl(t('editor.menu'));
       await pressControl(t('editor.deleteEntry'));
       await capture('5-delete-dialog');
       await pressControl(t('common.delete'));

@@ -98,6 +98,7 @@ test(
           seed: (transaction) => addEntry(transaction, { moodScore: 4 }),
         });
         await press(/Entry body/);
+        await press('Entry options');
         await press('Delete entry');
         return app;
       },

@@ -1,4 +1,4 @@
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { TagPills } from '@/components/records/TagPills';
 import { UserParagraphs, UserText } from '@/components/text/UserText';
@@ -20,9 +20,14 @@ export function EntryArticle({ entry, onPressText }: EntryArticleProps) {
     >
       <EntryHeading entry={entry} />
       {entry.title ? (
-        <Pressable accessible={false} className="-mb-2" onPress={() => onPressText(0)}>
-          <UserText role="heading" variant="title" text={entry.title} />
-        </Pressable>
+        <UserText
+          role="heading"
+          variant="title"
+          suppressHighlighting
+          text={entry.title}
+          className="-mb-2"
+          onPress={() => onPressText(0)}
+        />
       ) : null}
       <UserParagraphs variant="journal" text={entry.body} onPressParagraph={onPressText} />
       <TagPills tagIds={entry.tagIds} />
