@@ -93,6 +93,7 @@ describe('buying', () => {
 
     expect(screen.getByRole('button', { name: BUY_LABEL, busy: true })).toBeDisabled();
     await advanceTime(5_000);
+    await flushPendingWork();
   });
 
   test('a double tap starts one purchase', async () => {
