@@ -15,7 +15,7 @@ import {
   type HijriAdjustment,
 } from './settings';
 import { isValidTagName } from './tags';
-import { countCharacters, isBlank, sanitizeText } from './text';
+import { isBlank, isWithinLimit, sanitizeText } from './text';
 
 /** Identifies a JSON file as an export of this app. */
 export const EXPORT_FORMAT = 'maknun-journal';
@@ -34,7 +34,7 @@ function createTextSchema(maxCharacterCount: number) {
   return z
     .string()
     .overwrite(sanitizeText)
-    .refine((text) => countCharacters(text) <= maxCharacterCount);
+    .refine((text) => isWithinLimit(text, maxCharacterCount));
 }
 
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);

@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { importFiles } from '@/platform/importFiles';
+import { TEMPORARY_FILE_LIFETIME_MINUTES } from '@/session/temporaryFiles';
 
 import { buildDaylioCsv, DAYLIO_HEADER } from '../features/import/files';
 import { openAppWithAdapters } from '../support/adapters';
-import { advanceTime, enterPasscode, flushPendingWork, openTab, press } from '../support/app';
+import { enterPasscode, flushPendingWork, openTab, press } from '../support/app';
 import { listStoredItems } from '../support/device';
 import { mockDocumentPicker, mockReadAsString } from '../support/mockDocumentPicker';
 import { takeReportedOperations } from '../support/reportedErrors';
@@ -41,10 +42,11 @@ test('a picked file is imported', async () => {
   expect(await listStoredItems(device)).toMatchObject([{ score: 4, note: 'صباح هادئ' }]);
 });
 
-test('a file that is picked after a long search is read', async () => {
+test('a picked file is not deleted with the expired files of an earlier pick', async () => {
   const { device, picker } = await openPicker();
-  device.clock.setDateTime('2027-02-12T20:40:00+03:00');
-  await advanceTime(5_000);
+  await returnFromPicker(picker.cancelPick);
+  await press('Choose a file');
+  device.clock.sleep(TEMPORARY_FILE_LIFETIME_MINUTES * 60_000);
 
   await returnFromPicker(() => picker.selectFile('daylio.csv', daylioText));
 

@@ -75,6 +75,10 @@ export const scenes: Scene[] = [
       await pressControl(t('common.back'));
       await pressControl(t('importing.title'));
       await chooseFile(phone, t('importing.chooseFile'), 'daylio.csv', daylioText);
+      await waitForText(t('importing.unknownMoods.previousFaces'));
+      await capture('5-second-import');
+
+      await chooseAnother('daylio.csv', daylioText.split('\n').slice(0, 2).join('\n'));
       await waitForText(t('importing.nothingNew.title'));
       await capture('5-nothing-new');
 

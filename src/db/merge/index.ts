@@ -1,3 +1,4 @@
+export { readStoredScores } from './matchImportedVersions';
 export type { ConflictRule, MergeOptions } from './mergeContext';
 export { mergeRecords, mergeSource, planMerge, planSourceMerge } from './mergeRecords';
 export { createDatabaseSource, type MergeSource } from './mergeSource';

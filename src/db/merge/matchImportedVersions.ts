@@ -1,6 +1,7 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
-import type { ExportedTag } from '@/domain/exportFormat';
+import type { ExportedRecords, ExportedTag } from '@/domain/exportFormat';
+import type { MoodScore } from '@/domain/records';
 import { normalizeTagName } from '@/domain/tags';
 import { groupItems } from '@/lib/groupItems';
 import type { SqlExecutor } from '@/services/databaseFile';
@@ -9,6 +10,7 @@ import {
   getMainRow,
   getTimestamp,
   listTexts,
+  listVersions,
   selectVersions,
   updateVersion,
   type Version,
@@ -126,4 +128,17 @@ export async function matchImportedVersions(
   const usedTagIds = new Set(versions.flatMap((version) => getMainRow(version).tagIds));
   const linkedTags = linkRenamedTags(tags, await selectRows(sql, TAG_TABLE), pairs);
   return { tags: linkedTags.filter((tag) => usedTagIds.has(tag.id)), versions };
+}
+
+/** Maps the id of each log of `records` that was imported before to the score that it has here. */
+export async function readStoredScores(
+  sql: SqlExecutor,
+  records: ExportedRecords,
+): Promise<Map<string, MoodScore>> {
+  const pairs = pairVersions(listVersions(records), await selectVersions(sql, HAS_DERIVED_ID));
+  const scoresByLogId = new Map<string, MoodScore>();
+  for (const [{ moodLog }, { moodLog: storedLog }] of pairs) {
+    if (moodLog && storedLog) scoresByLogId.set(moodLog.id, storedLog.score);
+  }
+  return scoresByLogId;
 }

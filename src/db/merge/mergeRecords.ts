@@ -75,8 +75,9 @@ export function planSourceMerge(
   sql: SqlExecutor,
   source: MergeSource,
   options: MergeOptions & { now: Moment },
+  onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  return runMerge({ ...sql, ...options, createId: () => 'unwritten' }, source, null);
+  return runMerge({ ...sql, ...options, createId: () => 'unwritten' }, source, null, onProgress);
 }
 
 export function mergeSource(
@@ -92,8 +93,14 @@ export async function planMerge(
   sql: SqlExecutor,
   records: ExportedRecords,
   options: MergeOptions & { now: Moment },
+  onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  return planSourceMerge(sql, await createRecordsSource(sql, records, options), options);
+  return planSourceMerge(
+    sql,
+    await createRecordsSource(sql, records, options),
+    options,
+    onProgress,
+  );
 }
 
 /** `records` must be valid: ids are unique, and every reference names a record of `records`. */

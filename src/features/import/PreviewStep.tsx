@@ -66,13 +66,17 @@ export function PreviewStep(props: PreviewStepProps) {
   const { summary, dayRange } = preview;
   const hasPreferenceChanges = Object.keys(preview.preferencePlan.changes).length > 0;
   const hasDifferingRecords = summary.differingCount > 0;
-  if (!summary.hasChanges && !hasPreferenceChanges && !hasDifferingRecords)
-    return <NothingNew {...props} />;
-
   const { source, unknownMoods, notices } = content;
+  const hasChoices = hasPreferenceChanges || hasDifferingRecords || unknownMoods.length > 0;
+  if (!summary.hasChanges && !hasChoices) return <NothingNew {...props} />;
+
+  const hasChangedFace = [...preview.previousScoresByLabel].some(
+    ([label, score]) => choices.scoresByLabel.get(label) !== score,
+  );
   const unscoredCount = unknownMoods.length - choices.scoresByLabel.size;
   const hasChosenChanges =
     summary.hasChanges ||
+    hasChangedFace ||
     choices.addsDifferingVersions ||
     (hasPreferenceChanges && choices.restoresPreferences);
   const canImport = unscoredCount === 0 && hasChosenChanges;
@@ -97,6 +101,9 @@ export function PreviewStep(props: PreviewStepProps) {
           scoresByLabel={choices.scoresByLabel}
           onChange={(scoresByLabel) => onChangeChoices({ scoresByLabel })}
         />
+      )}
+      {preview.previousScoresByLabel.size > 0 && (
+        <Footnote icon="time-outline" text={t('importing.unknownMoods.previousFaces')} />
       )}
       <SummaryCard summary={summary} />
       {hasDifferingRecords && (

@@ -10,11 +10,10 @@ import type { Transaction } from '@/db/write';
 import type { DayRange } from '@/domain/day';
 import type { ExportedRecords } from '@/domain/exportFormat';
 import type { Moment } from '@/domain/moment';
-import type { MoodScore } from '@/domain/records';
 import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { applyMoodScores } from './applyMoodScores';
+import { applyMoodScores, readPreviousScores, type ScoresByLabel } from './moodScores';
 import type { ImportContent } from './readImportFile';
 
 export interface ImportPreview {
@@ -22,13 +21,15 @@ export interface ImportPreview {
   /** The days of the file's records, or null when it has none. */
   dayRange: DayRange | null;
   preferencePlan: PreferencePlan;
+  /** The faces that an earlier import chose. `summary` assumes that they stay. */
+  previousScoresByLabel: ScoresByLabel;
 }
 
 export interface ImportChoices {
   restoresPreferences: boolean;
   addsDifferingVersions: boolean;
   /** Must hold every label of the content's `unknownMoods`. */
-  scoresByLabel: ReadonlyMap<string, MoodScore>;
+  scoresByLabel: ScoresByLabel;
 }
 
 export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
@@ -54,13 +55,16 @@ export async function previewImport(
   sql: SqlExecutor,
   content: ImportContent,
   now: Moment,
+  onProgress?: ProgressListener,
 ): Promise<ImportPreview> {
   const { conflictRule } = content.source;
-  const summary = await planMerge(sql, content.records, { conflictRule, now });
+  const previousScoresByLabel = await readPreviousScores(sql, content);
+  const records = applyMoodScores(content, previousScoresByLabel);
+  const summary = await planMerge(sql, records, { conflictRule, now }, onProgress);
   const preferencePlan = content.preferences
     ? await planPreferences(sql, content.preferences)
     : NO_PREFERENCE_CHANGES;
-  return { summary, dayRange: findDayRange(content.records), preferencePlan };
+  return { summary, dayRange: findDayRange(records), preferencePlan, previousScoresByLabel };
 }
 
 export async function importContent(
@@ -69,6 +73,10 @@ export async function importContent(
   { restoresPreferences, addsDifferingVersions, scoresByLabel }: ImportChoices,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
+  const unscoredIndex = content.unknownMoods.findIndex(({ label }) => !scoresByLabel.has(label));
+  if (unscoredIndex >= 0) {
+    throw new Error(`scoresByLabel has no score for unknownMoods[${unscoredIndex}].`);
+  }
   if (restoresPreferences && content.preferences) {
     const { changes } = await planPreferences(transaction, content.preferences);
     await updateSettings(transaction, changes);

@@ -6,8 +6,11 @@ import { useJournal } from '@/hooks/JournalContext';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTaskProgress } from '@/hooks/useTaskProgress';
+import type { ProgressListener } from '@/lib/batches';
 import { CancelledError } from '@/lib/cancellableProgress';
+import { splitProgress } from '@/lib/splitProgress';
 import { getCurrentMoment } from '@/services/clock';
+import type { PickedFile } from '@/services/importFiles';
 import { useServices } from '@/services/ServicesContext';
 
 import {
@@ -17,8 +20,8 @@ import {
   type ImportChoices,
   type ImportPreview,
 } from './importContent';
-import { readImportFile, type ImportContent } from './readImportFile';
 import { ImportFileError, type ImportErrorDetails } from './importFileError';
+import { readImportFile, type ImportContent } from './readImportFile';
 
 export interface PreviewState {
   step: 'preview';
@@ -44,7 +47,7 @@ export type ImportState =
 export function useImportFlow() {
   const services = useServices();
   const { haptics, importFiles, reminders, reportError } = services;
-  const { database } = useJournal();
+  const { database, temporaryFiles } = useJournal();
   const write = useWrite();
   const [state, setState] = useState<ImportState>({ step: 'start' });
   const { fraction, startTask, cancelTask } = useTaskProgress();
@@ -54,23 +57,33 @@ export function useImportFlow() {
     setState({ step: 'error', details });
   }
 
-  async function showPreview(fileName: string, content: ImportContent): Promise<void> {
+  async function readPreview(content: ImportContent, onProgress: ProgressListener) {
+    const now = getCurrentMoment(services.clock);
     try {
-      const now = getCurrentMoment(services.clock);
-      const preview = await database.read((sql) => previewImport(sql, content, now));
-      setState({ step: 'preview', fileName, content, preview, choices: DEFAULT_IMPORT_CHOICES });
+      return await database.read((sql) => previewImport(sql, content, now, onProgress));
     } catch (error) {
+      if (error instanceof CancelledError) throw error;
       reportError(error, 'previewImport');
-      showError({ cause: 'journalUnreadable' });
+      throw new ImportFileError({ cause: 'journalUnreadable' });
     }
+  }
+
+  async function showPreview(file: PickedFile): Promise<void> {
+    setState({ step: 'reading' });
+    const [reportReading, reportPlanning] = splitProgress(startTask(), 0.7);
+    const content = await readImportFile(file, services, reportReading);
+    const preview = await readPreview(content, reportPlanning);
+    const choices = { ...DEFAULT_IMPORT_CHOICES, scoresByLabel: preview.previousScoresByLabel };
+    setState({ step: 'preview', fileName: file.name, content, preview, choices });
   }
 
   const chooseFile = useSingleFlight(async () => {
     try {
-      const file = await importFiles.pickFile();
-      if (!file) return;
-      setState({ step: 'reading' });
-      await showPreview(file.name, await readImportFile(file, services, startTask()));
+      // The return from Android's picker is a foreground, which deletes expired temporary files.
+      await temporaryFiles.keepDuring(async () => {
+        const file = await importFiles.pickFile();
+        if (file) await showPreview(file);
+      });
     } catch (error) {
       if (error instanceof CancelledError) return setState({ step: 'start' });
       if (error instanceof ImportFileError) return showError(error.details);

@@ -29,7 +29,7 @@ export const importErrors = {
           'يلزم ملف JSON من مكنون أو CSV من Daylio. أما ما يصدّره مكنون بصيغة CSV أو PDF فللقراءة فقط.',
       },
       pdfFile: {
-        title: 'هذا ملف PDF، وهو للقراءة فقط',
+        title: 'لا يمكن استيراد ملف PDF',
         message: 'ليس نسخة من مكنون ولا سجلًّا من Daylio. يلزم ملف JSON من مكنون أو CSV من Daylio.',
       },
       imageFile: {
@@ -172,13 +172,13 @@ export const importErrors = {
           'Choose a Maknun JSON file or a Daylio CSV file. Maknun’s own CSV and PDF are only for reading.',
       },
       pdfFile: {
-        title: 'This is a PDF, which is only for reading',
+        title: 'A PDF can’t be imported',
         message:
           'It isn’t a Maknun backup or a Daylio history. Choose a Maknun JSON file or a Daylio CSV file.',
       },
       imageFile: {
-        title: 'This is an image, not a journal file',
-        message: 'Choose a Maknun JSON file or a Daylio CSV file.',
+        title: 'An image can’t be imported',
+        message: 'It isn’t a journal file. Choose a Maknun JSON file or a Daylio CSV file.',
       },
       zipFile: {
         title: 'This is a zip archive',

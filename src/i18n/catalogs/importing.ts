@@ -63,6 +63,7 @@ export const importing = {
       remaining_many: 'بقيت {{count}} حالة دون تحديد',
       remaining_other: 'بقيت {{count}} حالة دون تحديد',
       others: 'بقية الحالات ({{number}})',
+      previousFaces: 'الوجوه المحدّدة من استيراد سابق. تغيير وجه يصحّح ما استُورد به، إلا ما عُدّل هنا.',
       showMore: 'عرض حالات أخرى',
     },
     notices: {
@@ -139,6 +140,8 @@ export const importing = {
       remaining_one: '{{count}} mood still needs a face',
       remaining_other: '{{count}} moods still need a face',
       others: 'All other moods ({{number}})',
+      previousFaces:
+        'Faces from your earlier import are selected. Changing one corrects the logs imported with it, except those edited here.',
       showMore: 'Show more moods',
     },
     notices: {

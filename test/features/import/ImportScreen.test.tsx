@@ -1,8 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSettings } from '@/db/settings';
 
 import { buildDaylioCsv, createFile, DAYLIO_HEADER, readFixture } from './files';
+import { chooseFace, openImportScreen, previewFile } from './importScreenActions';
 import {
   enterPasscode,
   flushPendingWork,
@@ -17,25 +18,6 @@ import { readExportedRecords } from '../../support/exportedRecords';
 import { takeReportedOperations } from '../../support/reportedErrors';
 
 const exportText = readFixture('export-v1.json').replace('"ar"', '"en"');
-
-async function openImportScreen(): Promise<Device> {
-  const device = await openApp();
-  await openTab('Settings');
-  await press('Import');
-  return device;
-}
-
-async function previewFile(text: string): Promise<Device> {
-  const device = await openImportScreen();
-  device.importFiles.setNextFile('history', text);
-  await press('Choose a file');
-  return device;
-}
-
-async function chooseFace(moodLabel: string, faceName: string): Promise<void> {
-  fireEvent.press(within(screen.getByLabelText(moodLabel)).getByRole('radio', { name: faceName }));
-  await flushPendingWork();
-}
 
 async function countMoodLogs(device: Device): Promise<number> {
   return (await readDatabase(device, readExportedRecords)).moodLogs.length;

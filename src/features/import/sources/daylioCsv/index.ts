@@ -1,12 +1,12 @@
 import { MAX_CSV_IMPORT_BYTE_COUNT } from '@/domain/importLimits';
 import { TEXT_LIMITS } from '@/domain/records';
+import { splitProgress } from '@/lib/splitProgress';
 
 import { convertDaylioRows } from './convertDaylioRows';
 import { readDaylioTable, type DaylioTable } from './daylioTable';
 import { ImportFileError } from '../../importFileError';
 import type { ImportNotice, ImportSource } from '../importSource';
 import { readFileText } from '../readFileText';
-import { splitProgress } from '../splitProgress';
 
 const HEADER_CELL = /full.{0,3}date|activities/i;
 

@@ -1,9 +1,9 @@
 import { MAX_JSON_IMPORT_BYTE_COUNT } from '@/domain/importLimits';
+import { splitProgress } from '@/lib/splitProgress';
 
 import { parseJson, parseJsonExport } from './parseJsonExport';
 import type { ImportSource } from '../importSource';
 import { readFileText } from '../readFileText';
-import { splitProgress } from '../splitProgress';
 
 export const maknunJsonSource: ImportSource = {
   id: 'maknunJson',

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '@/lib/batches';
+import type { ProgressListener } from './batches';
 
 /** Returns listeners for two consecutive steps, the first of which ends at `boundaryFraction`. */
 export function splitProgress(
