@@ -29,7 +29,6 @@ export function createFakeExportFiles() {
           files.set(fileName, chunks);
           return fileName;
         },
-        discard: async () => void files.delete(partialUri),
       };
     },
     readAssetBase64: async (assetId: number) => btoa(`asset ${assetId}`),

@@ -2,8 +2,10 @@ import type { ProgressListener } from '@/lib/batches';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { DatabaseFile, SqlConnection, SqlExecutor } from '@/services/databaseFile';
 
+import { fallBackOnDamage } from './damage';
 import { MIGRATIONS } from './migrations';
 import { getSchemaVersion, runMigrations } from './migrations/runMigrations';
+import { createReopeningConnection } from './reopeningConnection';
 import { runTransaction } from './transaction';
 
 /**
@@ -12,7 +14,7 @@ import { runTransaction } from './transaction';
  */
 export interface Database {
   read<Result>(task: (sql: SqlExecutor) => Promise<Result>): Promise<Result>;
-  /** Commits when `task` resolves and rolls back when it rejects. */
+  /** Commits when `task` resolves and rolls back when it rejects. After damage, `task` runs once more. */
   transact<Result>(task: (sql: SqlExecutor) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
@@ -45,12 +47,11 @@ async function prepareConnection(connection: SqlConnection, options: OpenOptions
   await runMigrations(connection, MIGRATIONS, options.onProgress);
 }
 
-/** Opens the file and migrates it. A file from a newer version is left unchanged. */
-export async function openDatabase(
+async function openConnection(
   file: DatabaseFile,
   keyHex: string,
   options: OpenOptions = {},
-): Promise<Database> {
+): Promise<SqlConnection> {
   const connection = await file.open(keyHex);
   try {
     await prepareConnection(connection, options);
@@ -58,11 +59,26 @@ export async function openDatabase(
     await connection.close();
     throw error;
   }
+  return connection;
+}
 
+/** Opens the file and migrates it. A file from a newer version is left unchanged. */
+export async function openDatabase(
+  file: DatabaseFile,
+  keyHex: string,
+  options?: OpenOptions,
+): Promise<Database> {
+  const connection = createReopeningConnection(await openConnection(file, keyHex, options), () =>
+    openConnection(file, keyHex),
+  );
   const enqueue = createTaskQueue();
   return {
     read: (task) => enqueue(() => task(connection)),
-    transact: (task) => enqueue(() => runTransaction(connection, task)),
+    transact(task) {
+      const commit = () => runTransaction(connection, task);
+      // Damage that an earlier read met can fail the first attempt, which then has rolled back.
+      return enqueue(() => fallBackOnDamage(commit, commit));
+    },
     close: () => enqueue(() => connection.close()),
   };
 }

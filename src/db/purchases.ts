@@ -1,4 +1,9 @@
-import { PREMIUM_PRODUCT_ID, type Purchase, type PurchaseState } from '@/domain/purchase';
+import {
+  NO_PURCHASE,
+  PREMIUM_PRODUCT_ID,
+  type Purchase,
+  type PurchaseState,
+} from '@/domain/purchase';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -26,7 +31,7 @@ const PURCHASE_TABLE: Table<Purchase> = {
 
 export async function getPremiumPurchase(sql: SqlExecutor): Promise<Purchase> {
   const purchase = await findRow(sql, PURCHASE_TABLE, PREMIUM_PRODUCT_ID);
-  return purchase ?? { productId: PREMIUM_PRODUCT_ID, state: 'none', verifiedAt: null };
+  return purchase ?? NO_PURCHASE;
 }
 
 export function savePurchase(sql: SqlExecutor, purchase: Purchase): Promise<void> {

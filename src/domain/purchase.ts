@@ -11,6 +11,12 @@ export interface Purchase {
   verifiedAt: number | null;
 }
 
+export const NO_PURCHASE: Purchase = {
+  productId: PREMIUM_PRODUCT_ID,
+  state: 'none',
+  verifiedAt: null,
+};
+
 /**
  * Neither store reports a declined payment or approval, so `pending` expires after a day unless the
  * store reports it again. `owned` never expires.

@@ -55,7 +55,6 @@ export const exportFiles: ExportFiles = {
     return {
       append: async (content) => appendContent(partialFile, content),
       commit: () => moveToExportDirectory(partialFile.uri, fileName),
-      discard: async () => deleteIfExists(partialFile),
     };
   },
 

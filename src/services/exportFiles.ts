@@ -4,8 +4,6 @@ export interface ExportFileWriter {
   append(content: string | Uint8Array): Promise<void>;
   /** Closes the file, moves it to its final name and resolves to its URI. */
   commit(): Promise<string>;
-  /** Closes and deletes the partial file. */
-  discard(): Promise<void>;
 }
 
 export interface ExportFiles {

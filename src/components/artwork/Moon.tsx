@@ -33,3 +33,25 @@ export function Moon({ hijriDayOfMonth, size }: { hijriDayOfMonth: number; size:
     </DecorativeSvg>
   );
 }
+
+/** The phase alone, for a card's surface. */
+export function MoonIcon({ hijriDayOfMonth, size }: { hijriDayOfMonth: number; size: number }) {
+  const { colors } = useTheme();
+  const { illuminatedFraction, rotationDegrees } = getMoonPhase(hijriDayOfMonth);
+  return (
+    <DecorativeSvg
+      width={size}
+      height={size}
+      viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}
+    >
+      <G fill={colors.accent}>
+        <Circle r={RADIUS} opacity={0.16} />
+        <Path
+          d={buildLitPath(illuminatedFraction)}
+          transform={`rotate(${rotationDegrees})`}
+          opacity={0.8}
+        />
+      </G>
+    </DecorativeSvg>
+  );
+}

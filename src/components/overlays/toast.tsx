@@ -51,8 +51,14 @@ function Toast({ message, isError = false, action }: ToastOptions) {
   );
 }
 
+const SAVE_ERROR_KEYS = {
+  diskFull: 'common.diskFullError',
+  corrupt: 'common.damagedError',
+  other: 'common.saveError',
+} as const;
+
 export function getSaveErrorKey(error: unknown) {
-  return classifyStorageError(error) === 'diskFull' ? 'common.diskFullError' : 'common.saveError';
+  return SAVE_ERROR_KEYS[classifyStorageError(error)];
 }
 
 function SaveErrorToast({ error }: { error: unknown }) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { classifyStorageError } from '@/domain/storageFailure';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Illustration, type IllustrationName } from '../artwork/Illustration';
@@ -31,13 +32,14 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
   );
 }
 
-export function ErrorState({ onRetry }: { onRetry: () => unknown }) {
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
+  const isDamaged = classifyStorageError(error) === 'corrupt';
   return (
     <EmptyState
       illustration="warning"
-      title={t('common.loadErrorTitle')}
-      message={t('common.loadErrorMessage')}
+      title={t(isDamaged ? 'common.damagedTitle' : 'common.loadErrorTitle')}
+      message={t(isDamaged ? 'common.damagedMessage' : 'common.loadErrorMessage')}
     >
       <Button label={t('common.retry')} variant="secondary" icon="refresh" onPress={onRetry} />
     </EmptyState>

@@ -11,6 +11,6 @@ interface QueryContentProps<Data> {
 /** Shows the loading state, the error state with a retry, or `children` for the loaded data. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>) {
   if (query.isPending) return <LoadingState />;
-  if (query.isError) return <ErrorState onRetry={query.refetch} />;
+  if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return children(query.data);
 }

@@ -34,7 +34,9 @@ function ExportContent() {
           message={t('exporting.runningMessage')}
           fraction={fraction}
           // After the last record the system renders the PDF, and it reports no progress.
-          finalStepLabel={request.format === 'pdf' ? t('exporting.renderingPages') : undefined}
+          finalStepLabel={
+            state.request.format === 'pdf' ? t('exporting.renderingPages') : undefined
+          }
           onCancel={resetExport}
         />
       );
@@ -44,7 +46,8 @@ function ExportContent() {
       return (
         <FailureView
           error={state.error}
-          onRetry={() => startExport(state.request)}
+          request={state.request}
+          onExport={startExport}
           onBack={resetExport}
         />
       );

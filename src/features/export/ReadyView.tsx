@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/status/EmptyState';
 import { TEMPORARY_FILE_LIFETIME_MINUTES } from '@/session/temporaryFiles';
 
 import type { ExportFile } from './createExportFile';
+import { ExportWarnings } from './ExportWarnings';
 import { FORMAT_ICONS } from './FormatPicker';
 import { useShareFile } from './useShareFile';
 
@@ -25,6 +26,7 @@ export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => vo
 
   return (
     <ScreenScrollWithFooter footer={footer}>
+      {file.limitations && <ExportWarnings limitations={file.limitations} />}
       <EmptyState
         illustration={file.format === 'pdf' ? 'book' : 'box'}
         title={t('exporting.readyTitle')}

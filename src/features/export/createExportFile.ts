@@ -1,5 +1,7 @@
 import type { Database } from '@/db/database';
+import type { ExportDamage } from '@/db/exportCollections';
 import type { DayKey, DayRange } from '@/domain/day';
+import { MAX_JSON_IMPORT_BYTE_COUNT } from '@/domain/importLimits';
 import type { ProgressListener } from '@/lib/batches';
 import { getCurrentMoment } from '@/services/clock';
 import type { Services } from '@/services/services';
@@ -7,7 +9,7 @@ import { FONT_FILES } from '@/theme/fonts';
 
 import { buildPdfHtml, type PdfHtmlResult, type PdfOptions } from './pdf/buildPdfHtml';
 import { writeCsvExport } from './writeCsvExport';
-import { writeJsonExport } from './writeJsonExport';
+import { writeJsonExport, type JsonExportResult } from './writeJsonExport';
 
 export const FILE_FORMATS = ['json', 'pdf', 'csv'] as const;
 export type FileFormat = (typeof FILE_FORMATS)[number];
@@ -20,10 +22,16 @@ export interface ExportRequest {
   range?: DayRange;
 }
 
+/** The reasons why a JSON export cannot restore the whole journal. */
+export interface ExportLimitations extends ExportDamage {
+  isTooLargeToImport: boolean;
+}
+
 export interface ExportFile {
   format: FileFormat;
   name: string;
   uri: string;
+  limitations?: ExportLimitations;
 }
 
 export type ExportResult =
@@ -33,6 +41,11 @@ type ExportServices = Pick<Services, 'clock' | 'deviceLocale' | 'exportFiles' | 
 
 function buildFileName({ format, range }: ExportRequest, today: DayKey): string {
   return `maknun-${range ? `${range.firstDay}-to-${range.lastDay}` : today}.${format}`;
+}
+
+function findLimitations({ byteCount, damage }: JsonExportResult): ExportLimitations | undefined {
+  const limitations = { ...damage, isTooLargeToImport: byteCount > MAX_JSON_IMPORT_BYTE_COUNT };
+  return Object.values(limitations).some(Boolean) ? limitations : undefined;
 }
 
 async function buildHtml(
@@ -68,10 +81,16 @@ async function writeFile(
   }
 
   const writer = await exportFiles.createWriter(name);
-  const uri = await (format === 'json'
-    ? writeJsonExport(database, writer, { exportedAt: now.timestamp, onProgress })
-    : writeCsvExport(database, writer, onProgress));
-  return { status: 'ready', file: { format, name, uri } };
+  if (format === 'csv') {
+    const uri = await writeCsvExport(database, writer, onProgress);
+    return { status: 'ready', file: { format, name, uri } };
+  }
+
+  const result = await writeJsonExport(database, writer, { exportedAt: now.timestamp, onProgress });
+  return {
+    status: 'ready',
+    file: { format, name, uri: result.uri, limitations: findLimitations(result) },
+  };
 }
 
 /** Replaces earlier exports with a new file. A failed or cancelled export leaves no file. */

@@ -1,3 +1,4 @@
+import { verifyEarlierReads } from '@/db/damage';
 import { readPrintablePage, type PrintableRecord } from '@/db/exportRecords';
 import { listTags } from '@/db/tags';
 import { MAX_DAY, MIN_DAY, type DayRange } from '@/domain/day';
@@ -26,7 +27,8 @@ export async function readRecordPages(
   let page = await readPrintablePage(sql, range);
   while (page.records.length > 0) {
     await onPage(page.records.map(attachTags));
-    if (!page.nextKey) return;
+    if (!page.nextKey) break;
     page = await readPrintablePage(sql, range, page.nextKey);
   }
+  await verifyEarlierReads(sql);
 }

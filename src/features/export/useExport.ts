@@ -11,7 +11,7 @@ import { createExportFile, type ExportRequest, type ExportResult } from './creat
 
 export type ExportState =
   | { status: 'idle' }
-  | { status: 'running' }
+  | { status: 'running'; request: ExportRequest }
   | { status: 'failed'; request: ExportRequest; error: unknown }
   | ExportResult;
 
@@ -48,7 +48,7 @@ export function useExport() {
   );
 
   function getState(): ExportState {
-    if (mutation.isPending) return { status: 'running' };
+    if (mutation.isPending) return { status: 'running', request: mutation.variables.request };
     if (mutation.isError) {
       return { status: 'failed', request: mutation.variables.request, error: mutation.error };
     }

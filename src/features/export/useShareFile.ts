@@ -32,12 +32,15 @@ export function useShareFile(file: ExportFile): () => void {
       showToast({ message: t('exporting.shareError'), isError: true });
       return;
     }
-    // Only JSON can be restored, so the other formats must not look like a backup in Settings.
-    if (file.format === 'json') updateSettings({ lastExportedAt: clock.getTimestamp() });
+    // Settings must not show a file as a backup unless it can restore the whole journal.
+    if (file.format === 'json' && !file.limitations) {
+      updateSettings({ lastExportedAt: clock.getTimestamp() });
+    }
   });
 
   const shareFileOnce = useEffectEvent(() => {
-    if (hasOpenedRef.current) return;
+    // The sheet would cover the warning about a file with limitations.
+    if (hasOpenedRef.current || file.limitations) return;
     hasOpenedRef.current = true;
     shareFile();
   });

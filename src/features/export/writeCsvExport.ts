@@ -11,7 +11,6 @@ import type { SqlExecutor } from '@/services/databaseFile';
 import type { ExportFileWriter } from '@/services/exportFiles';
 
 import { ALL_DAYS, readRecordPages, type TaggedRecord } from './readRecordPages';
-import { writeAtomically } from './writeAtomically';
 
 const COLUMN_NAMES = [
   'record_type',
@@ -83,10 +82,11 @@ async function writeTable(
 }
 
 /** Writes the entries and mood logs from one snapshot, commits the file and resolves to its URI. */
-export function writeCsvExport(
+export async function writeCsvExport(
   database: Database,
   writer: ExportFileWriter,
   onProgress?: ProgressListener,
 ): Promise<string> {
-  return writeAtomically(writer, () => database.read((sql) => writeTable(sql, writer, onProgress)));
+  await database.read((sql) => writeTable(sql, writer, onProgress));
+  return writer.commit();
 }

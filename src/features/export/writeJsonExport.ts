@@ -1,5 +1,7 @@
+import { fallBackOnDamage } from '@/db/damage';
 import type { Database } from '@/db/database';
-import { COLLECTION_NAMES, countStoredRecords, readJsonPage } from '@/db/exportJson';
+import { countStoredRecords, readCollection, type ExportDamage } from '@/db/exportCollections';
+import { COLLECTION_NAMES } from '@/db/exportJson';
 import { getPremiumPurchase } from '@/db/purchases';
 import { getSettings } from '@/db/settings';
 import {
@@ -9,11 +11,12 @@ import {
   preferencesSchema,
   type ExportHeader,
 } from '@/domain/exportFormat';
+import { NO_PURCHASE } from '@/domain/purchase';
+import { getRetentionCutoff } from '@/domain/retention';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { ExportFileWriter } from '@/services/exportFiles';
-
-import { writeAtomically } from './writeAtomically';
 
 export interface JsonExportOptions {
   /** Milliseconds since the Unix epoch. */
@@ -21,14 +24,28 @@ export interface JsonExportOptions {
   onProgress?: ProgressListener;
 }
 
+export interface JsonExportResult {
+  uri: string;
+  byteCount: number;
+  damage: ExportDamage;
+}
+
 async function readHeader(sql: SqlExecutor, exportedAt: number): Promise<ExportHeader> {
-  const purchase = await getPremiumPurchase(sql);
+  // The records matter more than the header, so damage to it does not stop the export.
+  const settings = await fallBackOnDamage(
+    () => getSettings(sql),
+    () => DEFAULT_SETTINGS,
+  );
+  const purchase = await fallBackOnDamage(
+    () => getPremiumPurchase(sql),
+    () => NO_PURCHASE,
+  );
   return {
     format: EXPORT_FORMAT,
     formatVersion: EXPORT_FORMAT_VERSION,
     exportedAt: formatInstant(exportedAt),
     // Parsing drops every field that the schema does not name, the lock settings among them.
-    settings: preferencesSchema.parse(await getSettings(sql)),
+    settings: preferencesSchema.parse(settings),
     purchase: {
       ...purchase,
       verifiedAt: purchase.verifiedAt === null ? null : formatInstant(purchase.verifiedAt),
@@ -39,35 +56,51 @@ async function readHeader(sql: SqlExecutor, exportedAt: number): Promise<ExportH
 async function writeDocument(
   sql: SqlExecutor,
   writer: ExportFileWriter,
-  options: JsonExportOptions,
-): Promise<void> {
-  const reportPage = createProgressCounter(await countStoredRecords(sql), options.onProgress);
-  const headerJson = JSON.stringify(await readHeader(sql, options.exportedAt));
+  { exportedAt, onProgress }: JsonExportOptions,
+): Promise<Omit<JsonExportResult, 'uri'>> {
+  const reportPage = createProgressCounter(await countStoredRecords(sql), onProgress);
+  const retentionCutoff = getRetentionCutoff(exportedAt);
+  const damage = { unreadableCount: 0, incompleteCount: 0 };
+  let byteCount = 0;
+
+  /** Every string that this function receives is ASCII. */
+  function appendContent(content: string | Uint8Array): Promise<void> {
+    byteCount += content.length;
+    return writer.append(content);
+  }
+
+  const headerJson = JSON.stringify(await readHeader(sql, exportedAt));
   // Without its closing brace, so that the collections join the same object.
-  await writer.append(headerJson.slice(0, -1));
+  await appendContent(headerJson.slice(0, -1));
 
   for (const name of COLLECTION_NAMES) {
-    await writer.append(`,\n"${name}":[\n`);
-    let page = await readJsonPage(sql, name);
-    while (page) {
-      await writer.append(page.json);
-      await reportPage(page.recordCount);
-      page = await readJsonPage(sql, name, page.lastKey);
-      if (page) await writer.append(',\n');
-    }
-    await writer.append('\n]');
+    await appendContent(`,\n"${name}":[\n`);
+    let isFirstPage = true;
+    await readCollection(sql, name, {
+      retentionCutoff,
+      damage,
+      async onPage(page) {
+        if (!isFirstPage) await appendContent(',\n');
+        isFirstPage = false;
+        await appendContent(page.json);
+        await reportPage(page.recordCount);
+      },
+    });
+    await appendContent('\n]');
   }
-  await writer.append('}\n');
+  await appendContent('}\n');
+  return { byteCount, damage };
 }
 
 /**
- * Writes the whole journal, commits the file and resolves to its URI. All pages are read in one
- * database task, so no write can come between them.
+ * Writes every record that is readable and has not expired, and commits the file. All pages are read
+ * in one database task, so no write can come between them.
  */
-export function writeJsonExport(
+export async function writeJsonExport(
   database: Database,
   writer: ExportFileWriter,
   options: JsonExportOptions,
-): Promise<string> {
-  return writeAtomically(writer, () => database.read((sql) => writeDocument(sql, writer, options)));
+): Promise<JsonExportResult> {
+  const result = await database.read((sql) => writeDocument(sql, writer, options));
+  return { ...result, uri: await writer.commit() };
 }

@@ -23,7 +23,7 @@ afterEach(() => journal.database.close());
 async function exportJson(options = {}) {
   const exportFiles = createFakeExportFiles();
   const writer = await exportFiles.createWriter('journal.json');
-  const uri = await writeJsonExport(journal.database, writer, { exportedAt: 0, ...options });
+  const { uri } = await writeJsonExport(journal.database, writer, { exportedAt: 0, ...options });
   return JSON.parse(exportFiles.files.get(uri).join(''));
 }
 

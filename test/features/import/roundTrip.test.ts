@@ -80,7 +80,7 @@ async function openJournal(now: string, content?: Generated<typeof journalArbitr
 async function exportText({ database }: TestDatabase): Promise<string> {
   const exportFiles = createFakeExportFiles();
   const writer = await exportFiles.createWriter('journal.json');
-  const uri = await writeJsonExport(database, writer, { exportedAt: 0 });
+  const { uri } = await writeJsonExport(database, writer, { exportedAt: 0 });
   return exportFiles.files.get(uri)!.join('');
 }
 

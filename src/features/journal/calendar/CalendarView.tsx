@@ -40,7 +40,7 @@ export function CalendarView() {
       <Card className={`gap-2 py-3 ${width < MIN_WIDTH_WITH_GUTTER ? '-mx-4 px-px' : 'px-2.5'}`}>
         <MonthHeader month={month} today={today} onPickDay={setPickedDay} />
         {query.isError ? (
-          <ErrorState onRetry={query.refetch} />
+          <ErrorState error={query.error} onRetry={query.refetch} />
         ) : (
           <MonthGrid
             month={month}

@@ -72,7 +72,9 @@ export function EntryList({ query, pages, searchTerms }: EntryListProps) {
         // The padding lets the last card scroll clear of the floating button.
         <View className="pb-20">
           {query.isFetchingNextPage && <LoadingState />}
-          {query.isFetchNextPageError && !isFetching && <ErrorState onRetry={fetchNextPage} />}
+          {query.isFetchNextPageError && !isFetching && (
+            <ErrorState error={query.error} onRetry={fetchNextPage} />
+          )}
         </View>
       }
     />

@@ -25,7 +25,7 @@ export function EntryResults({ query, onClearFilter }: EntryResultsProps) {
   if (query.isError && !query.isFetchNextPageError) {
     return (
       <ScreenScroll>
-        <ErrorState onRetry={query.refetch} />
+        <ErrorState error={query.error} onRetry={query.refetch} />
       </ScreenScroll>
     );
   }
