@@ -13,7 +13,7 @@ import {
 /** What an export lacks because the database is damaged. */
 export interface ExportDamage {
   unreadableCount: number;
-  /** Records that are in the export without their tags or their mood. */
+  /** Exported records whose tags or mood, if they had any, could not be read. */
   incompleteCount: number;
 }
 
