@@ -66,10 +66,9 @@ beforeEach(() => {
     numberOfPages: 2,
   }));
   const localUri = writeFile(new File(Paths.document, 'font.ttf'), 'font');
-  jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: async () => ({ localUri }) });
+  const asset = { localUri, downloaded: true, downloadAsync: async () => asset };
+  jest.spyOn(Asset, 'fromModule').mockReturnValue(asset);
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['JSON', /Full backup/, 'maknun-2027-02-12.json', 'application/json'],
@@ -138,7 +137,7 @@ test.each([
   const writeBytes = () => {
     throw new Error(message);
   };
-  jest.spyOn(File.prototype, 'open').mockReturnValue({ writeBytes, close: () => undefined });
+  jest.spyOn(File.prototype, 'open').mockReturnValueOnce({ writeBytes, close: () => undefined });
 
   await startExport('JSON');
 
