@@ -15,5 +15,7 @@ function findChromium(): string {
 }
 
 export function launchBrowser(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  // Without a GPU, Chromium's emulation of one is slower than its software renderer.
+  const args = ['--disable-quic', '--disable-gpu'];
+  return chromium.launch({ executablePath: findChromium(), args });
 }
