@@ -43,6 +43,16 @@ function describeError(error: unknown): Omit<ErrorRecord, 'timestamp' | 'operati
   return { errorName: error.name, codes: listCodes(error), stackFrames: listStackFrames(error) };
 }
 
+/** Keeps the newest record of each failure, so that one that repeats does not displace the others. */
+function trimRecords(records: ErrorRecord[]): ErrorRecord[] {
+  const keys = records.map(({ operation, errorName, codes }) =>
+    [operation, errorName, codes].join(),
+  );
+  return records
+    .filter((_record, index) => keys.indexOf(keys[index] ?? '') === index)
+    .slice(0, MAX_RECORD_COUNT);
+}
+
 /** Keeps the most recent errors in memory, and in `storage` for the next launch. */
 export function createErrorLog(
   storage: KeyValueStorage,
@@ -53,7 +63,7 @@ export function createErrorLog(
 
   function addRecord(error: unknown, operation: string): void {
     const record = { timestamp: clock.getTimestamp(), operation, ...describeError(error) };
-    unstoredRecords = [record, ...unstoredRecords].slice(0, MAX_RECORD_COUNT);
+    unstoredRecords = trimRecords([record, ...unstoredRecords]);
   }
 
   async function readStoredRecords(): Promise<ErrorRecord[]> {
@@ -69,15 +79,13 @@ export function createErrorLog(
   async function storeRecords(): Promise<ErrorRecord[]> {
     const storedRecords = await readStoredRecords();
     const newRecords = unstoredRecords;
-    const records = [...newRecords, ...storedRecords].slice(0, MAX_RECORD_COUNT);
+    const records = trimRecords([...newRecords, ...storedRecords]);
     if (newRecords.length === 0) return records;
     try {
       await storage.setItem(STORAGE_KEY, JSON.stringify(records));
       unstoredRecords = unstoredRecords.filter((record) => !newRecords.includes(record));
     } catch (error) {
-      if (!newRecords.some(({ operation }) => operation === 'writeErrorLog')) {
-        addRecord(error, 'writeErrorLog');
-      }
+      addRecord(error, 'writeErrorLog');
     }
     return records;
   }

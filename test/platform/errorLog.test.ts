@@ -32,6 +32,15 @@ test('only the newest 20 records are kept', async () => {
   ]);
 });
 
+test('a failure that repeats is listed once', async () => {
+  const { reportError, listOperations } = createLog();
+  reportError(new Error(), 'saveDraft');
+
+  for (let index = 0; index < 25; index += 1) reportError(new Error(), 'queryPurchase');
+
+  expect(await listOperations()).toEqual(['queryPurchase', 'saveDraft']);
+});
+
 test.each([
   ['a message', new SyntaxError('Unexpected token in "my secret"')],
   [
