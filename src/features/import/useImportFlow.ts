@@ -90,7 +90,7 @@ export function useImportFlow() {
       reportError(error, 'readImportFile');
       showError({ cause: 'unreadable' });
     } finally {
-      // The picker's copy is not encrypted. The next launch deletes it if this fails.
+      // The picker's copy is not encrypted. If this fails, it expires like an export.
       await importFiles.deleteAll();
     }
   });

@@ -173,3 +173,11 @@ test('short lines count toward the page limit', async () => {
 
   expect((await buildPdf()).status).toBe('tooLarge');
 });
+
+test('a paragraph takes the direction of most of its letters', async () => {
+  const html = await buildHtml((transaction) =>
+    addEntry(transaction, { body: 'OK اليوم كان جميلًا.' }),
+  );
+
+  expect(html).toMatch(/<p dir="rtl"[^>]*>OK /);
+});

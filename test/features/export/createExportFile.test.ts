@@ -3,6 +3,7 @@ import { CancelledError, createCancellableListener } from '@/lib/cancellableProg
 
 import { addDailyEntries } from './addDailyEntries';
 import { createFakeServices } from '../../../dev/fakes';
+import { addEntry } from '../../support/records';
 import { recordReportedError } from '../../support/reportedErrors';
 import { openTestDatabase } from '../../support/testDatabase';
 
@@ -94,4 +95,15 @@ test('an export over 50 MB reports progress and is written in chunks under 2 MB'
   expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeGreaterThan(50e6);
   expect(Math.max(...byteCounts)).toBeLessThan(2e6);
   expect(onProgress.mock.calls.length).toBeGreaterThan(20);
+});
+
+test.each(['json', 'csv', 'pdf'])('a %s export holds records of the far future', async (format) => {
+  await journal.write(async (transaction) => {
+    await addEntry(transaction, { day: '5025-06-01', body: 'In 5025' });
+    await addEntry(transaction, { day: '9999-12-31', body: 'In 9999' });
+  });
+
+  const { file } = await exportFile(format);
+
+  expect(services.exportFiles.files.get(file.uri).join('')).toMatch(/In 5025.*In 9999/s);
 });
