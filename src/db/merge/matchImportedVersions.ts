@@ -20,8 +20,23 @@ import { TAG_TABLE } from '../tags';
 
 /** An id that an import derived from a row's content is a version 8 UUID. */
 const HAS_DERIVED_ID = `id LIKE '________-____-8%'`;
+const PAGE_SIZE = 1_000;
 
 const MARKUP_OR_NON_ALPHANUMERIC = /&#?\w{1,8};|<\/?\w{1,8}\s?\/?>|[^\p{L}\p{N}]/gu;
+
+/** Reads by pages, because one result for a long history takes several times the memory of its rows. */
+async function selectImportedVersions(sql: SqlExecutor): Promise<Version[]> {
+  const [row] = await sql.query<{ maxRowId: number }>(
+    `SELECT max(ifnull((SELECT max(rowid) FROM entries), 0),
+       ifnull((SELECT max(rowid) FROM mood_logs), 0)) AS maxRowId`,
+  );
+  const condition = `rowid > ? AND rowid <= ? AND ${HAS_DERIVED_ID}`;
+  const versions: Version[] = [];
+  for (let rowId = 0; rowId < (row?.maxRowId ?? 0); rowId += PAGE_SIZE) {
+    versions.push(...(await selectVersions(sql, condition, [rowId, rowId + PAGE_SIZE])));
+  }
+  return versions;
+}
 
 /** An import sets `updatedAt` to the record's own time, and a corrected score adds a millisecond. */
 export function isUneditedImport(version: Version): boolean {
@@ -118,7 +133,7 @@ export async function matchImportedVersions(
   tags: ExportedTag[],
   fileVersions: Version[],
 ): Promise<{ tags: ExportedTag[]; versions: Version[] }> {
-  const pairs = pairVersions(fileVersions, await selectVersions(sql, HAS_DERIVED_ID));
+  const pairs = pairVersions(fileVersions, await selectImportedVersions(sql));
   if (pairs.size === 0) return { tags, versions: fileVersions };
 
   const versions = fileVersions.map((version) => {
@@ -135,7 +150,7 @@ export async function readStoredScores(
   sql: SqlExecutor,
   records: ExportedRecords,
 ): Promise<Map<string, MoodScore>> {
-  const pairs = pairVersions(listVersions(records), await selectVersions(sql, HAS_DERIVED_ID));
+  const pairs = pairVersions(listVersions(records), await selectImportedVersions(sql));
   const scoresByLogId = new Map<string, MoodScore>();
   for (const [{ moodLog }, { moodLog: storedLog }] of pairs) {
     if (moodLog && storedLog) scoresByLogId.set(moodLog.id, storedLog.score);
