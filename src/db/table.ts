@@ -95,9 +95,10 @@ export async function queryWithTuples(
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / firstTuple.length);
   for (let startIndex = 0; startIndex < tuples.length; startIndex += batchSize) {
     const batch = tuples.slice(startIndex, startIndex + batchSize);
+    // `flat` takes several times as long.
     await sql.query(
       buildStatement(`(VALUES ${batch.map(() => placeholders).join()})`),
-      batch.flat(),
+      ([] as SqlValue[]).concat(...batch),
     );
   }
 }

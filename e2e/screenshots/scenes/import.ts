@@ -38,7 +38,35 @@ async function chooseFile(
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
+/** Has a later version of one entry of the fixture, and an earlier version of another. */
+function buildConflictingExport(): string {
+  const journal = JSON.parse(exportText);
+  Object.assign(journal.entries[0], { body: 'Later', updatedAt: '2027-02-11T00:00:00.000Z' });
+  Object.assign(journal.entries[1], { body: 'Earlier', updatedAt: '2027-02-09T00:00:00.000Z' });
+  return JSON.stringify(journal);
+}
+
 export const scenes: Scene[] = [
+  {
+    name: 'import-conflicts',
+    options: { journal: 'empty' },
+    async run(phone, capture) {
+      const { page, t, pressControl, unlock, openTab } = phone;
+      await unlock();
+      await openTab('Settings');
+      await pressControl(t('importing.title'));
+      await chooseFile(phone, t('importing.chooseFile'), 'maknun.json', exportText);
+      await page.getByRole('switch', { name: t('importing.preferences.label') }).click();
+      await pressControl(t('importing.confirm'));
+      await page.getByText(t('importing.done.title'), { exact: true }).waitFor();
+
+      await pressControl(t('common.back'));
+      await pressControl(t('importing.title'));
+      await chooseFile(phone, t('importing.chooseFile'), 'maknun.json', buildConflictingExport());
+      await page.getByText(t('importing.differing.label')).waitFor();
+      await capture('preview');
+    },
+  },
   {
     name: 'import',
     options: { journal: 'empty' },
