@@ -19,7 +19,8 @@ function encodeChunk(chunk: string): string {
   const codes = new Array<number>(chunk.length);
   for (let index = 0; index < chunk.length; index += 1) {
     const code = chunk.charCodeAt(index);
-    codes[index] = code < FIRST_LETTER_CODE ? code : (ASCII_CODES[code - FIRST_LETTER_CODE] ?? code);
+    codes[index] =
+      code < FIRST_LETTER_CODE ? code : (ASCII_CODES[code - FIRST_LETTER_CODE] ?? code);
   }
   return String.fromCharCode(...codes);
 }

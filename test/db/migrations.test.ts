@@ -21,7 +21,9 @@ import { openTestDatabase, TEST_KEY_HEX } from '../support/testDatabase';
 
 // Version 1.0.0 wrote this database and its export. They are never regenerated.
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/journal-v1');
-const releasedExport: JournalExport = JSON.parse(readFileSync(path.join(FIXTURE_DIRECTORY, 'export.json'), 'utf8'));
+const releasedExport: JournalExport = JSON.parse(
+  readFileSync(path.join(FIXTURE_DIRECTORY, 'export.json'), 'utf8'),
+);
 
 const findTagId = (name: string) => releasedExport.tags.find((tag) => tag.name === name)?.id;
 
@@ -35,7 +37,9 @@ const openReleasedConnection = () => copyReleasedFile().file.open(TEST_KEY_HEX);
 const openMigratedDatabase = () => openDatabase(copyReleasedFile().file, TEST_KEY_HEX);
 
 const readSchema = (sql: SqlExecutor) =>
-  sql.query<{ name: string; type: string }>('SELECT type, name, sql FROM sqlite_schema ORDER BY name');
+  sql.query<{ name: string; type: string }>(
+    'SELECT type, name, sql FROM sqlite_schema ORDER BY name',
+  );
 
 async function readEveryTable(sql: SqlExecutor) {
   const schema = await readSchema(sql);
@@ -59,7 +63,9 @@ describe.each([
     async () => {
       const { read, write } = await openTestDatabase();
       const records = journalExportSchema.parse(upgradeExport(releasedExport));
-      await write((transaction) => mergeRecords(transaction, records, { conflictRule: 'newerWins' }));
+      await write((transaction) =>
+        mergeRecords(transaction, records, { conflictRule: 'newerWins' }),
+      );
       return read(readExportedRecords);
     },
   ],
@@ -71,7 +77,9 @@ describe.each([
     for (const record of releasedExport[name]) {
       const storedRecord = records[name].find(({ id }) => id === record.id);
       const { tagIds = [], ...fields } = { tagIds: undefined, ...record };
-      const expectedTagIds = tagIds.map((id) => (id === findTagId('Wo\u200brk') ? findTagId('Work') : id));
+      const expectedTagIds = tagIds.map((id) =>
+        id === findTagId('Wo\u200brk') ? findTagId('Work') : id,
+      );
       expect(storedRecord).toMatchObject(fields);
       expect(new Set({ tagIds: [], ...storedRecord }.tagIds)).toEqual(new Set(expectedTagIds));
     }
@@ -112,7 +120,9 @@ describe('a migrated database', () => {
     const readActiveDays = (sql: SqlExecutor) => sql.query('SELECT * FROM active_days');
     const { read } = await openMigratedDatabase();
 
-    expect(await read(readActiveDays)).toEqual(await readActiveDays(await openReleasedConnection()));
+    expect(await read(readActiveDays)).toEqual(
+      await readActiveDays(await openReleasedConnection()),
+    );
   });
 
   test('stores an entry without a body', async () => {
@@ -144,7 +154,9 @@ describe('a migration', () => {
   test('reports progress from 0 to 1', async () => {
     const fractions: number[] = [];
 
-    await openDatabase(copyReleasedFile().file, TEST_KEY_HEX, { onProgress: (fraction) => void fractions.push(fraction) });
+    await openDatabase(copyReleasedFile().file, TEST_KEY_HEX, {
+      onProgress: (fraction) => void fractions.push(fraction),
+    });
 
     expect([fractions.at(0), fractions.at(-1)]).toEqual([0, 1]);
   });
@@ -154,7 +166,9 @@ describe('a migration', () => {
     const expectedTables = await readEveryTable(connection);
     const deleteTags = (sql: SqlExecutor) => sql.execute('DELETE FROM tags');
 
-    await expect(runMigrations(connection, [...MIGRATIONS, deleteTags])).rejects.toThrow('references a missing tags row');
+    await expect(runMigrations(connection, [...MIGRATIONS, deleteTags])).rejects.toThrow(
+      'references a missing tags row',
+    );
 
     expect(await readEveryTable(connection)).toEqual(expectedTables);
   });

@@ -6,12 +6,26 @@ import { listColumns, type Table } from '@/db/table';
 import { TAG_TABLE } from '@/db/tags';
 
 import { openMergeDatabase } from './merge/openMergeDatabase';
-import { buildEntry, buildMoodLog, buildNote, buildRecords, buildTag, RECENT } from '../support/exportedRecords';
+import {
+  buildEntry,
+  buildMoodLog,
+  buildNote,
+  buildRecords,
+  buildTag,
+  RECENT,
+} from '../support/exportedRecords';
 import { addEntry } from '../support/records';
 
 const RECORDS = buildRecords({
   tags: [
-    buildTag({ emoji: '🌙', kind: 'feeling', archived: true, starterKey: 'calm', formerNames: ['Old'], formerIds: ['old'] }),
+    buildTag({
+      emoji: '🌙',
+      kind: 'feeling',
+      archived: true,
+      starterKey: 'calm',
+      formerNames: ['Old'],
+      formerIds: ['old'],
+    }),
   ],
   moodLogs: [
     buildMoodLog({ tagIds: ['tag'] }),
@@ -27,10 +41,16 @@ test.each<Table<never>>([TAG_TABLE, MOOD_LOG_TABLE, ENTRY_TABLE, GRATITUDE_NOTE_
     const { read } = await openMergeDatabase();
 
     const columns = await read((sql) =>
-      sql.query<{ name: string }>(`SELECT name FROM pragma_table_info(?) WHERE name != 'row_id'`, [table.name]),
+      sql.query<{ name: string }>(`SELECT name FROM pragma_table_info(?) WHERE name != 'row_id'`, [
+        table.name,
+      ]),
     );
 
-    expect(listColumns(table).map(({ name }) => name).sort()).toEqual(columns.map(({ name }) => name).sort());
+    expect(
+      listColumns(table)
+        .map(({ name }) => name)
+        .sort(),
+    ).toEqual(columns.map(({ name }) => name).sort());
   },
 );
 
@@ -54,5 +74,8 @@ test('saving the content of a favorite entry keeps it a favorite', async () => {
 
   await write((transaction) => saveEntry(transaction, { ...entry, body: 'Edited' }));
 
-  expect(await read((sql) => findEntry(sql, entry.id))).toMatchObject({ body: 'Edited', isFavorite: true });
+  expect(await read((sql) => findEntry(sql, entry.id))).toMatchObject({
+    body: 'Edited',
+    isFavorite: true,
+  });
 });

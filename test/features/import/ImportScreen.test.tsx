@@ -284,7 +284,7 @@ describe('a file with another version of a stored entry', () => {
       updatedAt: '2027-02-09T00:00:00.000Z',
     });
 
-    await press(/Add the file’s version too/);
+    await press(/Add the file’s version too/, 'switch');
     await press('Import');
 
     const { entries } = await readDatabase(device, readExportedRecords);
