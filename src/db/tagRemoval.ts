@@ -1,4 +1,5 @@
 import type { ExportedTag } from '@/domain/exportFormat';
+import type { SqlExecutor } from '@/services/databaseFile';
 
 import { upsertRows } from './table';
 import { LINK_TABLES } from './tagLinks';
@@ -33,4 +34,14 @@ export async function mergeTags(
     formerIds: [...target.formerIds, ...source.formerIds, source.id],
     formerNames: [...new Set([...target.formerNames, ...source.formerNames, source.name])],
   }));
+}
+
+/** Updates ids that were kept outside the database: a merged tag becomes its target, a deleted one goes. */
+export async function resolveTagIds(sql: SqlExecutor, tagIds: string[]): Promise<string[]> {
+  const rows = await sql.query<{ id: string }>(
+    `SELECT DISTINCT tags.id FROM json_each(?) AS kept, tags
+     WHERE tags.id = kept.value OR kept.value IN (SELECT value FROM json_each(former_ids))`,
+    [JSON.stringify(tagIds)],
+  );
+  return rows.map(({ id }) => id);
 }

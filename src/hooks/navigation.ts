@@ -18,7 +18,13 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Entry: { entryId: string };
   /** Edits `entryId`, or resumes the draft `draftKey`, or starts a new entry dated `day` or now. */
-  EntryEditor: { entryId?: string; caretIndex?: number; draftKey?: string; day?: DayKey };
+  EntryEditor: {
+    entryId?: string;
+    caretIndex?: number;
+    draftKey?: string;
+    day?: DayKey;
+    prompt?: string;
+  };
   Gratitude: { day: DayKey };
   OnThisDay: { calendar: Calendar };
   Tags: undefined;

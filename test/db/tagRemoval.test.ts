@@ -1,5 +1,5 @@
 import { softDeleteRecord } from '@/db/deletion';
-import { deleteUnusedTag, mergeTags } from '@/db/tagRemoval';
+import { deleteUnusedTag, mergeTags, resolveTagIds } from '@/db/tagRemoval';
 import { createTag, getTagRow } from '@/db/tags';
 import { countTagUses, getRecentTagUsage } from '@/db/tagUsage';
 
@@ -34,6 +34,14 @@ test('the target of a merge remembers the id and name of the source', async () =
     formerIds: [sourceId],
     formerNames: ['Job'],
   });
+});
+
+test('a draft’s id of a merged tag resolves to the target', async () => {
+  const { write, read, sourceId, targetId } = await openJournal();
+
+  await write((transaction) => mergeTags(transaction, { sourceId, targetId }));
+
+  expect(await read((sql) => resolveTagIds(sql, [sourceId, 'unknown']))).toEqual([targetId]);
 });
 
 test('a tag of a record in Recently deleted cannot be deleted', async () => {

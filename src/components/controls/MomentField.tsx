@@ -19,11 +19,13 @@ import { DatePair, InlineDivider } from '../text/DatePair';
 interface MomentFieldProps {
   day: DayKey;
   time: TimeOfDay;
+  /** Shown when a future moment is refused. */
+  futureMessage: string;
   onChange: (moment: Moment) => void;
 }
 
 /** Shows a record's date and time, and changes either one. It refuses a future moment. */
-export function MomentField({ day, time, onChange }: MomentFieldProps) {
+export function MomentField({ day, time, futureMessage, onChange }: MomentFieldProps) {
   const { t } = useTranslation();
   const { formatDatePair, formatList, formatTime } = useLocale();
   const { clock } = useServices();
@@ -32,7 +34,7 @@ export function MomentField({ day, time, onChange }: MomentFieldProps) {
   const timePrompt = useOverlayState();
 
   function refuseFutureMoment() {
-    showToast({ message: t('editor.futureMoment'), isError: true });
+    showToast({ message: futureMessage, isError: true });
   }
 
   function changeDay(nextDay: DayKey) {

@@ -56,7 +56,8 @@ export function useToastOffset(): number {
   const keyboardHeight = useKeyboardState((state) => state.height);
   const { footers, tapPageY } = usePositionStore();
 
-  const offset = keyboardHeight + (footers.at(-1)?.clearance ?? insets.bottom) + TOAST_GAP;
+  const clearance = Math.max(footers.at(-1)?.clearance ?? 0, insets.bottom);
+  const offset = keyboardHeight + clearance + TOAST_GAP;
   if (tapPageY === undefined) return offset;
   const tapOffset = windowHeight - tapPageY;
   const isTapCovered = tapOffset > offset && tapOffset - CONTROL_EXTENT < offset + TOAST_HEIGHT;

@@ -23,9 +23,17 @@ const CARET_CLEARANCE = 150;
 
 interface EntryEditorProps extends EditorContent {
   caretIndex?: number;
+  /** The placeholder of the body. */
+  prompt?: string;
 }
 
-export function EntryEditor({ draftKey, initialForm, savedEntry, caretIndex }: EntryEditorProps) {
+export function EntryEditor({
+  draftKey,
+  initialForm,
+  savedEntry,
+  caretIndex,
+  prompt,
+}: EntryEditorProps) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const insets = useSafeAreaInsets();
@@ -60,7 +68,7 @@ export function EntryEditor({ draftKey, initialForm, savedEntry, caretIndex }: E
         >
           <EntryMomentField store={store} />
           <TitleField store={store} />
-          <BodyField store={store} caretIndex={caretIndex} />
+          <BodyField store={store} caretIndex={caretIndex} prompt={prompt} />
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <EntryToolbar store={store} autosave={autosave} />

@@ -26,7 +26,14 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>) {
     queryFn: () => loadEditorContent(journal, services, route.params),
   });
 
-  if (query.data) return <EntryEditor {...query.data} caretIndex={route.params.caretIndex} />;
+  if (query.data)
+    return (
+      <EntryEditor
+        {...query.data}
+        caretIndex={route.params.caretIndex}
+        prompt={route.params.prompt}
+      />
+    );
   return (
     <StackScreen title={t('editor.entry')} isEditor>
       <QueryContent query={query}>

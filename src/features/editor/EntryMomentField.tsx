@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,6 +15,7 @@ import { useServices } from '@/services/ServicesContext';
 import { isFollowingClock, type EntryStore } from './entryStore';
 
 export function EntryMomentField({ store }: { store: EntryStore }) {
+  const { t } = useTranslation();
   const { clock } = useServices();
   const today = useToday();
   const currentTime = useClockValue(getTimeOfDay);
@@ -36,6 +38,7 @@ export function EntryMomentField({ store }: { store: EntryStore }) {
       <MomentField
         day={day}
         time={fixedMoment ? getTimeOfDay(fixedMoment) : currentTime}
+        futureMessage={t('editor.futureMoment')}
         onChange={setMoment}
       />
       {isUndated && yesterday && (

@@ -36,9 +36,11 @@ interface BodyFieldProps {
   store: EntryStore;
   /** The caret's initial index. Defaults to the end of the text. */
   caretIndex?: number;
+  /** The placeholder of the body. */
+  prompt?: string;
 }
 
-export function BodyField({ store, caretIndex }: BodyFieldProps) {
+export function BodyField({ store, caretIndex, prompt }: BodyFieldProps) {
   const { t } = useTranslation();
   const isLocked = useIsLocked();
   const body = useStore(store, (entry) => entry.body);
@@ -54,7 +56,7 @@ export function BodyField({ store, caretIndex }: BodyFieldProps) {
       scrollEnabled={false}
       variant="journal"
       label={t('editor.body')}
-      placeholder={t('editor.bodyPlaceholder')}
+      placeholder={prompt ?? t('editor.bodyPlaceholder')}
       value={body}
       selection={selection}
       onFocus={() => setSelection(undefined)}

@@ -1,4 +1,5 @@
 import { findEntry } from '@/db/entries';
+import { resolveTagIds } from '@/db/tagRemoval';
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay } from '@/domain/moment';
 import type { Entry } from '@/domain/records';
@@ -44,5 +45,7 @@ export async function loadEditorContent(
   if (savedEntryId === undefined) return null;
   const savedEntry = await journal.database.read((sql) => findEntry(sql, savedEntryId));
   const entry = draft?.entry ?? savedEntry;
-  return entry && { draftKey, initialForm: { ...entry, isMomentAutomatic: false }, savedEntry };
+  if (!entry) return null;
+  const tagIds = await journal.database.read((sql) => resolveTagIds(sql, entry.tagIds));
+  return { draftKey, initialForm: { ...entry, tagIds, isMomentAutomatic: false }, savedEntry };
 }

@@ -99,6 +99,7 @@ export function MoodLogForm({ ref, initialLog, isNew, onClose, onOpenEntry }: Mo
       <MomentField
         day={moment.day}
         time={getTimeOfDay(moment)}
+        futureMessage={t('mood.futureMoment')}
         onChange={(nextMoment) => autosave.changeFields({ moment: nextMoment })}
       />
       {!isNew && (

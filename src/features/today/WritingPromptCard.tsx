@@ -51,7 +51,7 @@ export function WritingPromptCard({ today }: { today: DayKey }) {
           label={t('common.write')}
           icon="create-outline"
           size="small"
-          onPress={() => navigation.navigate('EntryEditor', {})}
+          onPress={() => navigation.navigate('EntryEditor', { prompt })}
         />
       </View>
     </Card>

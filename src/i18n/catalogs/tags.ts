@@ -26,7 +26,7 @@ export const tags = {
     useCount: 'مرات الاستخدام: {{value}}',
     deletedToast: 'حُذف الوسم «{{name}}»',
     merge: 'دمج',
-    mergeTitle: 'دمج «{{name}}» في وسم آخر',
+    mergeTitle: 'دمج «{{name}}»',
     mergeExplanation:
       'ينتقل كل ما وُسم بـ«{{name}}» إلى الوسم المختار، ثم يُحذف «{{name}}». لا يمكن التراجع عن الدمج.',
     mergeInto: 'دمج في «{{name}}»',
@@ -83,7 +83,7 @@ export const tags = {
     useCount: 'Times used: {{value}}',
     deletedToast: '“{{name}}” deleted',
     merge: 'Merge',
-    mergeTitle: 'Merge “{{name}}” into another tag',
+    mergeTitle: 'Merge “{{name}}”',
     mergeExplanation:
       'Everything tagged “{{name}}” gets the tag that you choose, and “{{name}}” is removed. This can’t be undone.',
     mergeInto: 'Merge into “{{name}}”',

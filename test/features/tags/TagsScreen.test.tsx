@@ -4,7 +4,7 @@ import { listTags, setTagArchived } from '@/db/tags';
 
 import { advanceTime, openTab, press, typeText } from '../../support/app';
 import { readDatabase } from '../../support/device';
-import { addMoodLog } from '../../support/records';
+import { addEntry, addMoodLog } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
 import { openInterceptedApp } from '../../support/storageCalls';
 import { tapInPosition } from '../../support/taps';
@@ -231,4 +231,21 @@ test('an unused tag can be deleted, with Undo', async () => {
 
   await press('Undo');
   expect(screen.getByLabelText('Edit Work')).toBeOnTheScreen();
+});
+
+test('a deleted tag leaves the Journal’s filter', async () => {
+  await openInterceptedApp({ seed: (transaction) => addEntry(transaction) });
+  await openTab('Journal');
+  await press('Tags');
+  await press('Work', 'checkbox');
+  await press('Done');
+  await openTab('Settings');
+  await press('Tags');
+  await press('Edit Work');
+
+  await press('Delete');
+  await press('Back');
+  await openTab('Journal');
+
+  expect(screen.getByText('Entry body')).toBeOnTheScreen();
 });

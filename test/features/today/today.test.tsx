@@ -76,4 +76,13 @@ describe('the writing prompt', () => {
 
     expect(prompts.size).toBe(40);
   });
+
+  test('Write carries the prompt into the editor', async () => {
+    await openApp();
+    const prompt = getPrompt();
+
+    await press('Write');
+
+    expect(screen.getByPlaceholderText(prompt)).toBeVisible();
+  });
 });

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/status/QueryContent';
@@ -16,6 +17,11 @@ export function TagFilter({ tagIds, onChange }: TagFilterProps) {
   const { t } = useTranslation();
   const tagsQuery = useTagsQuery();
   const selectedTags = useTagsById(tagIds);
+
+  // A tag that was merged or deleted would filter out every record with no chip to show why.
+  useEffect(() => {
+    if (selectedTags.length < tagIds.length) onChange(selectedTags.map((tag) => tag.id));
+  }, [selectedTags, tagIds, onChange]);
 
   return (
     <FilterChip
