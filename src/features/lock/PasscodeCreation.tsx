@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/text/AppText';
 import { useServices } from '@/services/ServicesContext';
 
+import { KeypadScreen } from './KeypadScreen';
 import { PasscodeHeading } from './PasscodeHeading';
 import { PasscodePad } from './PasscodePad';
-import { KeypadScreen } from './KeypadScreen';
 
 interface PasscodeCreationProps {
   title: string;
