@@ -14,6 +14,8 @@ export interface LockoutRecord {
   startUptimeMilliseconds: number;
   /** The wall clock at the most recent attempts, oldest first. */
   attemptTimestamps?: number[];
+  /** The last attempt was counted, but its result was not stored. It may have been correct. */
+  isLastAttemptPending?: boolean;
   /** Whether the wall clock has measured a reboot since the last successful unlock. */
   hasUsedWallClock?: boolean;
 }

@@ -42,7 +42,7 @@ export function createPasscodeGuard(services: Services): PasscodeGuard {
     return { timestamp: clock.getTimestamp(), uptimeMilliseconds: clock.getUptimeMilliseconds() };
   }
 
-  function relaxLockout(record: LockoutRecord): Promise<void> {
+  function tryWriteLockout(record: LockoutRecord): Promise<void> {
     return secrets.lockout
       .write(record)
       .catch((error: unknown) => reportError(error, 'updateLockout'));
@@ -58,7 +58,7 @@ export function createPasscodeGuard(services: Services): PasscodeGuard {
     const storedRecord = (await secrets.lockout.read()) ?? NO_FAILED_ATTEMPTS;
     const now = readClocks();
     const record = reconcileLockout(storedRecord, now);
-    if (record !== storedRecord) await relaxLockout(record);
+    if (record !== storedRecord) await tryWriteLockout(record);
     return { record, remainingSeconds: getRemainingLockoutSeconds(record, now.uptimeMilliseconds) };
   }
 
@@ -70,9 +70,13 @@ export function createPasscodeGuard(services: Services): PasscodeGuard {
     if (!record) throw new Error('Secure storage has no passcode record.');
 
     // The attempt is stored before the comparison, so killing the app cannot undo it.
-    await secrets.lockout.write(addFailedAttempt(lockout.record, readClocks()));
-    if (!(await matchesPasscodeRecord(cryptography, passcode, record))) return false;
-    await relaxLockout(NO_FAILED_ATTEMPTS);
+    const failedRecord = addFailedAttempt(lockout.record, readClocks());
+    await secrets.lockout.write({ ...failedRecord, isLastAttemptPending: true });
+    if (!(await matchesPasscodeRecord(cryptography, passcode, record))) {
+      await tryWriteLockout({ ...failedRecord, isLastAttemptPending: false });
+      return false;
+    }
+    await tryWriteLockout(NO_FAILED_ATTEMPTS);
     await postponePasscodeCheck();
     return true;
   }
@@ -97,7 +101,7 @@ export function createPasscodeGuard(services: Services): PasscodeGuard {
     readLockout: () => enqueue(readLockout),
     verifyPasscode: (passcode) => enqueue(() => verifyPasscode(passcode)),
     savePasscode: (passcode) => enqueue(() => savePasscode(passcode)),
-    clearFailedAttempts: () => enqueue(() => relaxLockout(NO_FAILED_ATTEMPTS)),
+    clearFailedAttempts: () => enqueue(() => tryWriteLockout(NO_FAILED_ATTEMPTS)),
     isPasscodeCheckDue,
     postponePasscodeCheck,
   };

@@ -17,6 +17,7 @@ const lockoutRecordSchema: ZodType<LockoutRecord> = z.object({
   failedAttemptCount: z.int().nonnegative(),
   startUptimeMilliseconds: z.number(),
   attemptTimestamps: z.array(z.number()).optional(),
+  isLastAttemptPending: z.boolean().optional(),
   hasUsedWallClock: z.boolean().optional(),
 });
 

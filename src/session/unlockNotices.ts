@@ -26,15 +26,16 @@ export function createUnlockNotices(clock: Clock) {
   }
 
   /** `record` is the lockout as it was before the successful attempt. */
-  function addFailedAttempts({ failedAttemptCount, attemptTimestamps }: LockoutRecord): void {
+  function addFailedAttempts(record: LockoutRecord): void {
     const windowStart = clock.getUptimeMilliseconds() - TYPO_WINDOW_MILLISECONDS;
     const typoCount = foregroundAttemptUptimes.filter((uptime) => uptime >= windowStart).length;
-    const count = failedAttemptCount - typoCount;
+    const ignoredCount = Math.max(typoCount, record.isLastAttemptPending ? 1 : 0);
+    const count = record.failedAttemptCount - ignoredCount;
     if (count <= 0) return;
     addNotice({
       type: 'failedAttempts',
       count,
-      lastTimestamp: attemptTimestamps?.at(-1 - typoCount),
+      lastTimestamp: record.attemptTimestamps?.at(-1 - ignoredCount),
     });
   }
 
