@@ -5,8 +5,8 @@ import { StackScreen } from '@/components/layout/Screen';
 import { ProgressView } from '@/components/status/ProgressView';
 
 import { DoneStep } from './DoneStep';
-import { PreviewStep } from './PreviewStep';
 import { ErrorStep } from './ErrorStep';
+import { PreviewStep } from './PreviewStep';
 import { StartStep } from './StartStep';
 import { useImportFlow } from './useImportFlow';
 
