@@ -42,7 +42,7 @@ test('a body over the limit is refused, not cut', async () => {
 });
 
 test('the timeline lists an entry with a mood once, newest first', async () => {
-  const { read, write, today } = await openTestDatabase();
+  const { read, write } = await openTestDatabase();
   await write((transaction) => addEntry(transaction, { moodScore: 5, time: '09:00' }));
   await write((transaction) => addMoodLog(transaction, { score: 2, time: '10:00' }));
 
