@@ -60,11 +60,16 @@ function pairVersions(versions: Version[], storedVersions: Version[]): Map<Versi
   const pairs = new Map<Version, Version>();
   const unpairedVersions = new Set(storedVersions);
 
-  function pairByKey(getKey: (version: Version) => string, canPair = (_stored: Version) => true) {
-    const candidatesByKey = groupItems([...unpairedVersions].filter(canPair), getKey);
+  function pairByKey(
+    getKey: (version: Version) => string | number,
+    canPair: (version: Version, stored: Version) => boolean = () => true,
+  ) {
+    const candidatesByKey = groupItems([...unpairedVersions], getKey);
     if (candidatesByKey.size === 0) return;
     for (const version of versions.filter((other) => !pairs.has(other))) {
-      const stored = candidatesByKey.get(getKey(version))?.shift();
+      const candidates = candidatesByKey.get(getKey(version)) ?? [];
+      const index = candidates.findIndex((candidate) => canPair(version, candidate));
+      const [stored] = index >= 0 ? candidates.splice(index, 1) : [];
       if (!stored) continue;
       pairs.set(version, stored);
       unpairedVersions.delete(stored);
@@ -72,11 +77,12 @@ function pairVersions(versions: Version[], storedVersions: Version[]): Map<Versi
   }
 
   pairByKey((version) => getMainRow(version).id);
-  pairByKey((version) => `${getLocalMinute(version)} ${buildTextKey(version)}`);
+  // The key has only the length of the text, so that the keys do not hold a copy of every text.
   pairByKey(
-    (version) => `${getLocalMinute(version)}`,
-    (stored) => !isUneditedImport(stored),
+    (version) => `${getLocalMinute(version)} ${buildTextKey(version).length}`,
+    (version, stored) => buildTextKey(version) === buildTextKey(stored),
   );
+  pairByKey(getLocalMinute, (_version, stored) => !isUneditedImport(stored));
   return pairs;
 }
 
