@@ -1,7 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
 import { DOUBLE_TAP_MILLISECONDS } from '@/components/controls/taps';
-import type { Language, ThemeId } from '@/domain/settings';
+import { getDigitSet, type Language, type ThemeId } from '@/domain/settings';
 import { createI18n } from '@/i18n/createI18n';
 import { localizeDigits } from '@/i18n/numbers';
 
@@ -30,6 +30,7 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 function createPhone(page: Page, language: Language) {
   const { t } = createI18n(language);
+  const digitSet = getDigitSet(language, 'arabicIndic');
   type Role = Parameters<Page['getByRole']>[0];
 
   /** `name` matches a whole accessible name, or else a part of one. */
@@ -48,7 +49,7 @@ function createPhone(page: Page, language: Language) {
 
   async function enterPasscode(passcode: string) {
     await page.getByRole('status', { name: t('lock.progress', { value: 0, limit: 6 }) }).waitFor();
-    for (const digit of localizeDigits(passcode, language)) await clickControl(digit);
+    for (const digit of localizeDigits(passcode, digitSet)) await clickControl(digit);
   }
 
   return {

@@ -6,11 +6,12 @@ import {
   type Calendar,
 } from './calendar';
 import { addDays, listDays, type DayKey } from './day';
+import type { Adjustments } from './hijri';
 
 export interface AnniversaryOptions {
   today: DayKey;
   calendar: Calendar;
-  hijriOffset: number;
+  adjustments: Adjustments;
   /** No day before this one is listed. */
   earliestDay: DayKey;
 }
@@ -20,19 +21,19 @@ export interface AnniversaryOptions {
  * The last day of a month also lists the days that this year lacks: 29 February and Hijri day 30.
  */
 export function listAnniversaryDays(options: AnniversaryOptions): DayKey[] {
-  const { today, calendar, hijriOffset, earliestDay } = options;
-  const currentMonth = getMonthRange(today, calendar, hijriOffset);
-  const dayIndex = getCalendarDate(today, calendar, hijriOffset).day - 1;
+  const { today, calendar, adjustments, earliestDay } = options;
+  const currentMonth = getMonthRange(today, calendar, adjustments);
+  const dayIndex = getCalendarDate(today, calendar, adjustments).day - 1;
 
   const anniversaryDays: DayKey[] = [];
-  let month = addMonths(currentMonth, -MONTHS_PER_YEAR, calendar, hijriOffset);
+  let month = addMonths(currentMonth, -MONTHS_PER_YEAR, calendar, adjustments);
   while (month.lastDay >= earliestDay) {
     const firstDay = addDays(month.firstDay, dayIndex);
     if (firstDay <= month.lastDay) {
       const lastDay = today === currentMonth.lastDay ? month.lastDay : firstDay;
       anniversaryDays.push(...listDays({ firstDay, lastDay }).reverse());
     }
-    month = addMonths(month, -MONTHS_PER_YEAR, calendar, hijriOffset);
+    month = addMonths(month, -MONTHS_PER_YEAR, calendar, adjustments);
   }
   return anniversaryDays.filter((day) => day >= earliestDay);
 }

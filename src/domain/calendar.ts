@@ -10,14 +10,15 @@ import {
   type DayKey,
   type DayRange,
 } from './day';
-import { convertToHijri } from './hijri';
+import { convertToAdjustedHijri, type Adjustments } from './hijri';
+import { MEAN_DAYS_PER_HIJRI_MONTH } from './ummAlQura';
 
 export const CALENDARS = ['hijri', 'gregorian'] as const;
 export type Calendar = (typeof CALENDARS)[number];
 
-export const MONTHS_PER_YEAR = 12;
+export { MONTHS_PER_YEAR } from './ummAlQura';
 
-const MEAN_DAYS_PER_MONTH = { hijri: 29.530588, gregorian: 30.436875 };
+const MEAN_DAYS_PER_MONTH = { hijri: MEAN_DAYS_PER_HIJRI_MONTH, gregorian: 30.436875 };
 
 export function getOtherCalendar(calendar: Calendar): Calendar {
   return calendar === 'hijri' ? 'gregorian' : 'hijri';
@@ -26,9 +27,9 @@ export function getOtherCalendar(calendar: Calendar): Calendar {
 export function getCalendarDate(
   day: DayKey,
   calendar: Calendar,
-  hijriOffset: number,
+  adjustments: Adjustments,
 ): CalendarDate {
-  return calendar === 'hijri' ? convertToHijri(day, hijriOffset) : parseDayKey(day);
+  return calendar === 'hijri' ? convertToAdjustedHijri(day, adjustments) : parseDayKey(day);
 }
 
 /** Returns the difference between the `calendar` year numbers of two days. */
@@ -36,16 +37,16 @@ export function countYearsBetween(
   firstDay: DayKey,
   lastDay: DayKey,
   calendar: Calendar,
-  hijriOffset: number,
+  adjustments: Adjustments,
 ): number {
-  const getYear = (day: DayKey) => getCalendarDate(day, calendar, hijriOffset).year;
+  const getYear = (day: DayKey) => getCalendarDate(day, calendar, adjustments).year;
   return getYear(lastDay) - getYear(firstDay);
 }
 
 /** Returns the first and last day of the `calendar` month that contains `day`. */
-export function getMonthRange(day: DayKey, calendar: Calendar, hijriOffset: number): DayRange {
+export function getMonthRange(day: DayKey, calendar: Calendar, adjustments: Adjustments): DayRange {
   const getFirstDayOfMonth = (dayInMonth: DayKey) =>
-    addDays(dayInMonth, 1 - getCalendarDate(dayInMonth, calendar, hijriOffset).day);
+    addDays(dayInMonth, 1 - getCalendarDate(dayInMonth, calendar, adjustments).day);
 
   const firstDay = getFirstDayOfMonth(day);
   if (countDaysBetween(firstDay, MAX_DAY) < 31) {
@@ -66,11 +67,11 @@ export function addMonths(
   month: DayRange,
   monthCount: number,
   calendar: Calendar,
-  hijriOffset: number,
+  adjustments: Adjustments,
 ): DayRange {
   // Month starts stay within a few days of their mean, so an estimate of day 15 is in the month.
   const dayCount = 14 + Math.round(monthCount * MEAN_DAYS_PER_MONTH[calendar]);
-  return getMonthRange(addDays(month.firstDay, dayCount), calendar, hijriOffset);
+  return getMonthRange(addDays(month.firstDay, dayCount), calendar, adjustments);
 }
 
 /** Splits `month` into rows of seven cells. A cell outside the month is null. */

@@ -40,7 +40,7 @@ export interface Settings {
   language: Language;
   /** Applies to every date before the first of `hijriAdjustments`. */
   hijriOffset: HijriOffset;
-  /** Ascending by month. */
+  /** Ascending by month. Calendar functions take `listAdjustments(settings)`, not this field. */
   hijriAdjustments: HijriAdjustment[];
   primaryCalendar: Calendar;
   /** The digits that are shown in Arabic. */
@@ -74,6 +74,10 @@ export const DEFAULT_SETTINGS: Readonly<Settings> = {
   iconId: 'default',
   lastExportedAt: null,
 };
+
+export function getDigitSet(language: Language, arabicDigits: DigitSet): DigitSet {
+  return language === 'ar' ? arabicDigits : 'western';
+}
 
 export function getLayoutDirection(language: Language): Direction {
   return language === 'ar' ? 'rtl' : 'ltr';

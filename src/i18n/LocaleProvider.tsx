@@ -1,13 +1,13 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { getLayoutDirection, type Language, type Settings } from '@/domain/settings';
+import { getLayoutDirection, type Language } from '@/domain/settings';
 import type { Direction } from '@/domain/text';
 import { createRequiredContext } from '@/services/requiredContext';
 import { useServices } from '@/services/ServicesContext';
 
 import { createI18n } from './createI18n';
-import { createFormatter, type Formatter } from './formatter';
+import { createFormatter, type Formatter, type LocaleSettings } from './formatter';
 
 interface Locale extends Formatter {
   language: Language;
@@ -18,24 +18,45 @@ const [LocaleContext, useLocale] = createRequiredContext<Locale>('LocaleContext'
 export { useLocale };
 
 interface LocaleProviderProps {
-  settings: Pick<Settings, 'language' | 'primaryCalendar' | 'hijriOffset'>;
+  settings: LocaleSettings;
   children: ReactNode;
 }
 
 export function LocaleProvider({ settings, children }: LocaleProviderProps) {
-  const { language, primaryCalendar, hijriOffset } = settings;
+  const { language, primaryCalendar, hijriOffset, hijriAdjustments, arabicDigits, monthNameSet } =
+    settings;
   const { deviceLocale } = useServices();
   const direction = getLayoutDirection(language);
   const uses24HourClock = deviceLocale.uses24HourClock();
+  const regionCode = deviceLocale.getRegionCode();
 
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const i18n = useMemo(() => createI18n(language, arabicDigits), [language, arabicDigits]);
   const locale = useMemo(
     () => ({
       language,
       direction,
-      ...createFormatter({ language, primaryCalendar, hijriOffset, uses24HourClock }),
+      ...createFormatter({
+        language,
+        primaryCalendar,
+        hijriOffset,
+        hijriAdjustments,
+        arabicDigits,
+        monthNameSet,
+        uses24HourClock,
+        regionCode,
+      }),
     }),
-    [language, direction, primaryCalendar, hijriOffset, uses24HourClock],
+    [
+      language,
+      direction,
+      primaryCalendar,
+      hijriOffset,
+      hijriAdjustments,
+      arabicDigits,
+      monthNameSet,
+      uses24HourClock,
+      regionCode,
+    ],
   );
 
   useEffect(() => deviceLocale.setNativeDirection(direction), [deviceLocale, direction]);

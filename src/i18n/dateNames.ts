@@ -1,3 +1,64 @@
+import type { Language, MonthNameSet } from '@/domain/settings';
+
+const ARABIC_GREGORIAN_MONTHS: Record<MonthNameSet, string[]> = {
+  gulfEgypt: [
+    'يناير',
+    'فبراير',
+    'مارس',
+    'أبريل',
+    'مايو',
+    'يونيو',
+    'يوليو',
+    'أغسطس',
+    'سبتمبر',
+    'أكتوبر',
+    'نوفمبر',
+    'ديسمبر',
+  ],
+  levantIraq: [
+    'كانون الثاني',
+    'شباط',
+    'آذار',
+    'نيسان',
+    'أيار',
+    'حزيران',
+    'تموز',
+    'آب',
+    'أيلول',
+    'تشرين الأول',
+    'تشرين الثاني',
+    'كانون الأول',
+  ],
+  morocco: [
+    'يناير',
+    'فبراير',
+    'مارس',
+    'أبريل',
+    'ماي',
+    'يونيو',
+    'يوليوز',
+    'غشت',
+    'شتنبر',
+    'أكتوبر',
+    'نونبر',
+    'دجنبر',
+  ],
+  algeriaTunisia: [
+    'جانفي',
+    'فيفري',
+    'مارس',
+    'أفريل',
+    'ماي',
+    'جوان',
+    'جويلية',
+    'أوت',
+    'سبتمبر',
+    'أكتوبر',
+    'نوفمبر',
+    'ديسمبر',
+  ],
+};
+
 const ar = {
   months: {
     hijri: [
@@ -14,20 +75,6 @@ const ar = {
       'ذو القعدة',
       'ذو الحجة',
     ],
-    gregorian: [
-      'يناير',
-      'فبراير',
-      'مارس',
-      'أبريل',
-      'مايو',
-      'يونيو',
-      'يوليو',
-      'أغسطس',
-      'سبتمبر',
-      'أكتوبر',
-      'نوفمبر',
-      'ديسمبر',
-    ],
   },
   weekdays: {
     long: ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت'],
@@ -38,7 +85,7 @@ const ar = {
   comma: '، ',
 };
 
-const en: typeof ar = {
+const en = {
   months: {
     hijri: [
       'Muharram',
@@ -78,4 +125,7 @@ const en: typeof ar = {
   comma: ', ',
 };
 
-export const DATE_NAMES = { ar, en };
+export function getDateNames(language: Language, monthNameSet: MonthNameSet): typeof en {
+  if (language === 'en') return en;
+  return { ...ar, months: { ...ar.months, gregorian: ARABIC_GREGORIAN_MONTHS[monthNameSet] } };
+}

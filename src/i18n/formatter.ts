@@ -1,17 +1,20 @@
-import { getOtherCalendar, type Calendar } from '@/domain/calendar';
-import { getWeekdayIndex, parseDayKey, type CalendarDate, type DayKey } from '@/domain/day';
-import { convertToHijri } from '@/domain/hijri';
+import { getCalendarDate, getOtherCalendar, type Calendar } from '@/domain/calendar';
+import { getWeekdayIndex, type DayKey } from '@/domain/day';
+import { listAdjustments, type HijriSettings } from '@/domain/hijriSettings';
 import { parseTimeOfDay, type TimeOfDay } from '@/domain/moment';
-import type { Settings } from '@/domain/settings';
+import { getDigitSet, type Settings } from '@/domain/settings';
 
-import { DATE_NAMES } from './dateNames';
+import { getDateNames } from './dateNames';
 import { formatNumber, localizeDigits } from './numbers';
+import { getRegionMonthNameSet } from './regions';
 
-export interface FormatterOptions extends Pick<
-  Settings,
-  'language' | 'primaryCalendar' | 'hijriOffset'
-> {
+export type LocaleSettings = HijriSettings &
+  Pick<Settings, 'language' | 'primaryCalendar' | 'arabicDigits' | 'monthNameSet'>;
+
+export interface FormatterOptions extends LocaleSettings {
   uses24HourClock: boolean;
+  /** Decides the month names while `monthNameSet` is null. */
+  regionCode: string | null;
 }
 
 export interface DateFormat {
@@ -24,23 +27,17 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 /** Formats numbers, dates and times from our own tables, so both platforms give the same text. */
 export function createFormatter(options: FormatterOptions) {
-  const { language, primaryCalendar, hijriOffset, uses24HourClock } = options;
-  const names = DATE_NAMES[language];
-  const hijriDates = new Map<DayKey, CalendarDate>();
-
-  /** Each conversion is a native call on a phone, and lists and widgets repeat their days. */
-  function getHijriDate(day: DayKey): CalendarDate {
-    const date = hijriDates.get(day) ?? convertToHijri(day, hijriOffset);
-    hijriDates.set(day, date);
-    return date;
-  }
+  const { language, primaryCalendar, monthNameSet, regionCode, uses24HourClock } = options;
+  const names = getDateNames(language, monthNameSet ?? getRegionMonthNameSet(regionCode));
+  const digitSet = getDigitSet(language, options.arabicDigits);
+  const adjustments = listAdjustments(options);
 
   function formatDateParts(day: DayKey, calendar: Calendar) {
-    const date = calendar === 'hijri' ? getHijriDate(day) : parseDayKey(day);
+    const date = getCalendarDate(day, calendar, adjustments);
     return {
-      dayOfMonth: localizeDigits(String(date.day), language),
+      dayOfMonth: localizeDigits(String(date.day), digitSet),
       month: names.months[calendar][date.month - 1] ?? '',
-      year: localizeDigits(String(date.year), language),
+      year: localizeDigits(String(date.year), digitSet),
     };
   }
 
@@ -73,16 +70,19 @@ export function createFormatter(options: FormatterOptions) {
   }
 
   function formatTime(time: TimeOfDay): string {
-    if (uses24HourClock) return localizeDigits(time, language);
+    if (uses24HourClock) return localizeDigits(time, digitSet);
     const { hour } = parseTimeOfDay(time);
     const period = hour < 12 ? names.beforeNoon : names.afterNoon;
-    return localizeDigits(`${hour % 12 || 12}${time.slice(2)} ${period}`, language);
+    return localizeDigits(`${hour % 12 || 12}${time.slice(2)} ${period}`, digitSet);
   }
 
   return {
+    primaryCalendar,
+    adjustments,
+    digitSet,
     formatNumber: (value: number, fractionDigitCount?: number) =>
-      formatNumber(value, language, fractionDigitCount),
-    getHijriDate,
+      formatNumber(value, digitSet, fractionDigitCount),
+    getHijriDate: (day: DayKey) => getCalendarDate(day, 'hijri', adjustments),
     formatList,
     formatDateParts,
     formatWeekday,

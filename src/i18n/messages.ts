@@ -3,6 +3,7 @@ import type { Language } from '@/domain/settings';
 import { about } from './catalogs/about';
 import { appearance } from './catalogs/appearance';
 import { common } from './catalogs/common';
+import { dates } from './catalogs/dates';
 import { deleted } from './catalogs/deleted';
 import { editor } from './catalogs/editor';
 import { errorLog } from './catalogs/errorLog';
@@ -29,6 +30,7 @@ const CATALOGS = {
   about,
   appearance,
   common,
+  dates,
   deleted,
   editor,
   errorLog,

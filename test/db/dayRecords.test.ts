@@ -56,7 +56,7 @@ describe('listCalendarDays', () => {
 
 describe('readAnniversaryPage', () => {
   async function readRecords() {
-    const options = { today: journal.today, calendar: 'gregorian', hijriOffset: 0 };
+    const options = { today: journal.today, calendar: 'gregorian', adjustments: [] };
     return (await journal.read((sql) => readAnniversaryPage(sql, options))).records;
   }
 
@@ -83,7 +83,7 @@ test('findFeaturedRecord finds the newest entry when several records match', asy
   await addRecord(addEntry, { day: '2025-02-12', time: '08:00' });
   const { id } = await addRecord(addEntry, { day: '2025-02-12', time: '09:00' });
   await addRecord(addMoodLog, { day: DAY });
-  const options = { today: journal.today, calendar: 'gregorian', hijriOffset: 0 };
+  const options = { today: journal.today, calendar: 'gregorian', adjustments: [] };
 
   expect(await journal.read((sql) => findFeaturedRecord(sql, options))).toMatchObject({ id });
 });

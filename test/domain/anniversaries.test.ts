@@ -3,13 +3,16 @@ import fc from 'fast-check';
 import { listAnniversaryDays } from '@/domain/anniversaries';
 import { CALENDARS, getCalendarDate } from '@/domain/calendar';
 import { addDays, listDays } from '@/domain/day';
+import { createAllDatesAdjustment } from '@/domain/hijri';
+
+import { adjustmentsArbitrary } from './adjustmentsArbitrary';
 
 function listGregorianDays(today, earliestDay) {
-  return listAnniversaryDays({ today, calendar: 'gregorian', hijriOffset: 0, earliestDay });
+  return listAnniversaryDays({ today, calendar: 'gregorian', adjustments: [], earliestDay });
 }
 
-function listHijriDays(today, earliestDay, hijriOffset = 0) {
-  return listAnniversaryDays({ today, calendar: 'hijri', hijriOffset, earliestDay });
+function listHijriDays(today, earliestDay, adjustments = []) {
+  return listAnniversaryDays({ today, calendar: 'hijri', adjustments, earliestDay });
 }
 
 test('lists the same Gregorian date of each earlier year, newest first', () => {
@@ -48,25 +51,34 @@ test('does not list 30 Ramadan 1445 on 1 Shawwal 1446', () => {
   expect(listHijriDays('2025-03-30', '2024-01-01')).toEqual(['2024-04-10']);
 });
 
-test('applies hijriOffset to today and to the earlier years', () => {
-  expect(listHijriDays('2025-03-28', '2024-01-01', 1)).toEqual(['2024-04-08', '2024-04-07']);
+test('applies an offset of all dates to today and to the earlier years', () => {
+  expect(listHijriDays('2025-03-28', '2024-01-01', [createAllDatesAdjustment(1)])).toEqual([
+    '2024-04-08',
+    '2024-04-07',
+  ]);
+});
+
+test('keeps the Eid of an earlier year when the offset holds from this year on', () => {
+  const adjustments = [{ year: 1446, month: 10, offset: -1 }];
+
+  expect(listHijriDays('2025-03-31', '2024-01-01', adjustments)).toEqual(['2024-04-10']);
 });
 
 test('every day has exactly one anniversary in the following year', () => {
   fc.assert(
     fc.property(
-      fc.integer({ min: 0, max: 20_000 }),
+      fc.integer({ min: 0, max: 2_000 }),
       fc.constantFrom(...CALENDARS),
-      fc.integer({ min: -2, max: 2 }),
-      (dayOffset, calendar, hijriOffset) => {
-        const day = addDays('1990-01-01', dayOffset);
+      adjustmentsArbitrary,
+      (dayOffset, calendar, adjustments) => {
+        const day = addDays('2023-01-01', dayOffset);
         const candidates = listDays({ firstDay: addDays(day, 350), lastDay: addDays(day, 370) });
         const anniversaries = candidates.filter((today) =>
-          listAnniversaryDays({ today, calendar, hijriOffset, earliestDay: day }).includes(day),
+          listAnniversaryDays({ today, calendar, adjustments, earliestDay: day }).includes(day),
         );
-        const { year, month } = getCalendarDate(day, calendar, hijriOffset);
+        const { year, month } = getCalendarDate(day, calendar, adjustments);
         expect(
-          anniversaries.map((today) => getCalendarDate(today, calendar, hijriOffset)),
+          anniversaries.map((today) => getCalendarDate(today, calendar, adjustments)),
         ).toMatchObject([{ year: year + 1, month }]);
       },
     ),

@@ -10,11 +10,11 @@ describe('getMonthRange', () => {
     ['a 30-day Hijri month', '2024-03-11', 'hijri', RAMADAN_1445],
     ['February of a leap year', '2024-02-10', 'gregorian', FEBRUARY_2024],
   ] as const)('spans %s', (_title, day, calendar, expectedRange) => {
-    expect(getMonthRange(day, calendar, 0)).toEqual(expectedRange);
+    expect(getMonthRange(day, calendar, [])).toEqual(expectedRange);
   });
 
-  test('starts a Hijri month one day earlier at hijriOffset 1', () => {
-    expect(getMonthRange('2025-03-10', 'hijri', 1)).toEqual({
+  test('starts a Hijri month one day earlier at an offset of 1', () => {
+    expect(getMonthRange('2025-03-10', 'hijri', [{ year: 1446, month: 1, offset: 1 }])).toEqual({
       firstDay: '2025-02-28',
       lastDay: '2025-03-28',
     });
@@ -23,11 +23,11 @@ describe('getMonthRange', () => {
 
 describe('addMonths', () => {
   test('moves back twelve Hijri months to the same month', () => {
-    expect(addMonths(RAMADAN_1446, -12, 'hijri', 0)).toEqual(RAMADAN_1445);
+    expect(addMonths(RAMADAN_1446, -12, 'hijri', [])).toEqual(RAMADAN_1445);
   });
 
   test('does not drift over a century', () => {
-    expect(addMonths(FEBRUARY_2024, -1201, 'gregorian', 0)).toEqual({
+    expect(addMonths(FEBRUARY_2024, -1201, 'gregorian', [])).toEqual({
       firstDay: '1924-01-01',
       lastDay: '1924-01-31',
     });
@@ -35,7 +35,7 @@ describe('addMonths', () => {
 });
 
 test('countYearsBetween counts in the given calendar', () => {
-  expect(countYearsBetween('2008-01-10', '2008-12-29', 'hijri', 0)).toBe(1);
+  expect(countYearsBetween('2008-01-10', '2008-12-29', 'hijri', [])).toBe(1);
 });
 
 describe('listMonthWeeks', () => {

@@ -53,3 +53,16 @@ test.each([
 test('an interpolated string keeps its own digits and markup', () => {
   expect(createI18n('ar').t('tags.edit', { name: '<5 & 6>' })).toBe('تعديل <5 & 6>');
 });
+
+test('no message has an Arabic-Indic numeral when the digits are Western', () => {
+  const translation = createI18n('ar', 'western').getResourceBundle('ar', 'translation');
+
+  expect(listMessages(translation).filter(([, text]) => /[٠-٬]/.test(text))).toEqual([]);
+});
+
+test('Western digits apply to a count and not to interpolated text', () => {
+  const { t } = createI18n('ar', 'western');
+
+  expect(t('common.dayCount', { count: 11 })).toBe('11 يومًا');
+  expect(t('tags.edit', { name: '٥' })).toBe('تعديل ٥');
+});

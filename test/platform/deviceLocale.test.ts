@@ -1,4 +1,4 @@
-import { getCalendars, Weekday } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { I18nManager } from 'react-native';
 
 import { deviceLocale } from '@/platform/deviceLocale';
@@ -6,7 +6,14 @@ import { deviceLocale } from '@/platform/deviceLocale';
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getCalendars: jest.fn(),
+  getLocales: jest.fn(),
 }));
+
+test('reads the region of the first preferred locale', () => {
+  getLocales.mockReturnValue([{ regionCode: 'MA' }, { regionCode: 'FR' }]);
+
+  expect(deviceLocale.getRegionCode()).toBe('MA');
+});
 
 test.each([
   [Weekday.SUNDAY, 0],

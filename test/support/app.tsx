@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
-import type { Language } from '@/domain/settings';
+import { getDigitSet, type Language } from '@/domain/settings';
 import { localizeDigits } from '@/i18n/numbers';
 import type { AppStatus } from '@/services/appState';
 
@@ -49,7 +49,7 @@ export function openTab(name: string): Promise<void> {
 }
 
 export async function enterPasscode(passcode = TEST_PASSCODE, language: Language = 'en') {
-  for (const digit of localizeDigits(passcode, language)) {
+  for (const digit of localizeDigits(passcode, getDigitSet(language, 'arabicIndic'))) {
     fireEvent.press(await screen.findByLabelText(digit));
   }
   await flushPendingWork();

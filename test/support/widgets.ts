@@ -43,7 +43,7 @@ export function buildTestSnapshots(options: SnapshotOptions = {}) {
     timestamp: Date.parse(today),
     activity: { streak, laterActiveDays, dailyMoods },
     settings,
-    formatter: createFormatter({ ...settings, uses24HourClock: false }),
-    t: createI18n(settings.language).t,
+    formatter: createFormatter({ ...settings, uses24HourClock: false, regionCode: null }),
+    t: createI18n(settings.language, settings.arabicDigits).t,
   });
 }

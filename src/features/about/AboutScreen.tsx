@@ -37,7 +37,7 @@ const CATEGORY_ICONS: Record<NoticeCategory, IconName> = {
 
 function AppIdentity() {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const { digitSet } = useLocale();
   const { appShell } = useServices();
   const version = appShell.version.replaceAll('.', t('about.versionSeparator'));
   return (
@@ -47,7 +47,7 @@ function AppIdentity() {
         {t('common.appName')}
       </AppText>
       <AppText variant="caption" color="textSubtle" align="center">
-        {t('about.version', { version: localizeDigits(version, language) })}
+        {t('about.version', { version: localizeDigits(version, digitSet) })}
       </AppText>
     </View>
   );

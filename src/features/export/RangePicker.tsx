@@ -10,7 +10,6 @@ import { getMonthRange } from '@/domain/calendar';
 import type { DayKey, DayRange } from '@/domain/day';
 import { useToday } from '@/hooks/useClock';
 import { useOverlayState } from '@/hooks/useOverlayState';
-import { useSettings } from '@/hooks/useSettings';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 interface DayFieldProps {
@@ -65,9 +64,9 @@ interface RangePickerProps {
 /** Moving one end past the other moves both, so the range is never reversed. */
 export function RangePicker({ range, onChange }: RangePickerProps) {
   const { t } = useTranslation();
-  const { primaryCalendar, hijriOffset } = useSettings();
+  const { primaryCalendar, adjustments } = useLocale();
   const today = useToday();
-  const monthToDate = { ...getMonthRange(today, primaryCalendar, hijriOffset), lastDay: today };
+  const monthToDate = { ...getMonthRange(today, primaryCalendar, adjustments), lastDay: today };
 
   return (
     <View className="gap-2">

@@ -58,8 +58,7 @@ async function buildHtml(
     naskhSemibold: await exportFiles.readAssetBase64(FONT_FILES.naskhSemibold),
     sans: await exportFiles.readAssetBase64(FONT_FILES.sans),
   };
-  const uses24HourClock = deviceLocale.uses24HourClock();
-  return buildPdfHtml(database, { ...options, fonts, uses24HourClock });
+  return buildPdfHtml(database, { ...options, fonts, deviceLocale });
 }
 
 async function writeFile(

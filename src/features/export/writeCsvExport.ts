@@ -4,7 +4,8 @@ import type { Database } from '@/db/database';
 import { countRecords } from '@/db/exportRecords';
 import { getSettings } from '@/db/settings';
 import type { DayKey } from '@/domain/day';
-import { convertToHijri } from '@/domain/hijri';
+import { convertToAdjustedHijri, type Adjustments } from '@/domain/hijri';
+import { listAdjustments } from '@/domain/hijriSettings';
 import { getTimeOfDay } from '@/domain/moment';
 import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
@@ -41,19 +42,16 @@ function formatLines(rows: unknown[][]): string {
   return lines + LINE_ENDING;
 }
 
-function formatHijriDate(day: DayKey, hijriOffset: number): string {
-  const date = convertToHijri(day, hijriOffset);
+function formatHijriDate(day: DayKey, adjustments: Adjustments): string {
+  const date = convertToAdjustedHijri(day, adjustments);
   return [date.year, date.month, date.day].map((part) => String(part).padStart(2, '0')).join('-');
 }
 
-function buildRows(records: TaggedRecord[], hijriOffset: number): unknown[][] {
-  // Intl is slow on a phone, so each day is converted once.
-  const days = [...new Set(records.map((record) => record.moment.day))];
-  const hijriDates = new Map(days.map((day) => [day, formatHijriDate(day, hijriOffset)]));
+function buildRows(records: TaggedRecord[], adjustments: Adjustments): unknown[][] {
   return records.map(({ type, moment, moodScore, tags, title, body, id }) => [
     RECORD_TYPES[type],
     moment.day,
-    hijriDates.get(moment.day),
+    formatHijriDate(moment.day, adjustments),
     getTimeOfDay(moment),
     moment.utcOffsetMinutes,
     moodScore,
@@ -69,14 +67,14 @@ async function writeTable(
   writer: ExportFileWriter,
   onProgress?: ProgressListener,
 ) {
-  const { hijriOffset } = await getSettings(sql);
+  const adjustments = listAdjustments(await getSettings(sql));
   const { entryCount, moodLogCount } = await countRecords(sql);
   const reportPage = createProgressCounter(entryCount + moodLogCount, onProgress);
 
   // Without the byte order mark, Excel reads Arabic text in a legacy encoding.
   await writer.append(Papa.BYTE_ORDER_MARK + formatLines([COLUMN_NAMES]));
   await readRecordPages(sql, ALL_DAYS, async (records) => {
-    await writer.append(formatLines(buildRows(records, hijriOffset)));
+    await writer.append(formatLines(buildRows(records, adjustments)));
     await reportPage(records.length);
   });
 }

@@ -24,7 +24,7 @@ function formatCountdown(seconds: number): string {
 /** Asks for the current passcode, and counts down a lockout. */
 export function PasscodeCheck({ prompt, extraKey, verifyPasscode }: PasscodeCheckProps) {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const { digitSet } = useLocale();
   const { appState, reportError } = useServices();
   const { passcodeGuard } = useSession();
   const [lockoutSeconds, setLockoutSeconds] = useState(0);
@@ -75,7 +75,7 @@ export function PasscodeCheck({ prompt, extraKey, verifyPasscode }: PasscodeChec
     return false;
   }
 
-  const time = localizeDigits(formatCountdown(lockoutSeconds), language);
+  const time = localizeDigits(formatCountdown(lockoutSeconds), digitSet);
   const failureMessage = failure && t(`lock.${failure}`);
   return (
     <PasscodePad

@@ -8,7 +8,6 @@ import { countYearsBetween, type Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
 import { RecordList, type RecordListRow } from '@/features/journal';
-import { useSettings } from '@/hooks/useSettings';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 function YearHeading({ yearCount, year }: { yearCount: number; year: string }) {
@@ -35,8 +34,7 @@ interface AnniversaryListProps {
 
 /** Groups the loaded records by their year in `calendar`. */
 export function AnniversaryList({ query, today, calendar }: AnniversaryListProps) {
-  const { hijriOffset } = useSettings();
-  const { formatDateParts } = useLocale();
+  const { adjustments, formatDateParts } = useLocale();
 
   const rows: RecordListRow[] = [];
   let previousYear: string | undefined;
@@ -44,7 +42,7 @@ export function AnniversaryList({ query, today, calendar }: AnniversaryListProps
     const day = getRecordDay(record);
     const { year } = formatDateParts(day, calendar);
     if (year !== previousYear) {
-      const yearCount = countYearsBetween(day, today, calendar, hijriOffset);
+      const yearCount = countYearsBetween(day, today, calendar, adjustments);
       rows.push({
         type: 'heading',
         id: year,

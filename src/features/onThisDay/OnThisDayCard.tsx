@@ -8,7 +8,7 @@ import type { DayKey } from '@/domain/day';
 import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
 import { createSingleLineExcerpt } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useSettings } from '@/hooks/useSettings';
+import { useLocale } from '@/i18n/LocaleProvider';
 
 import { useFeaturedRecord } from './useAnniversaryRecords';
 
@@ -27,7 +27,7 @@ function describeRecord(record: DayRecord, t: TFunction): string {
 export function OnThisDayCard({ today }: { today: DayKey }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { primaryCalendar, hijriOffset } = useSettings();
+  const { primaryCalendar, adjustments } = useLocale();
   const otherCalendar = getOtherCalendar(primaryCalendar);
   const { data: primaryRecord } = useFeaturedRecord(today, primaryCalendar);
   const { data: otherRecord } = useFeaturedRecord(today, otherCalendar);
@@ -40,7 +40,7 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
   if (!record) return null;
 
   const calendar = record === primaryRecord ? primaryCalendar : otherCalendar;
-  const yearCount = countYearsBetween(getRecordDay(record), today, calendar, hijriOffset);
+  const yearCount = countYearsBetween(getRecordDay(record), today, calendar, adjustments);
   return (
     <LinkCard
       icon="time"

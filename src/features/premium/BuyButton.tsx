@@ -24,7 +24,7 @@ function PriceError({ onRetry }: { onRetry: () => void }) {
 /** Offers the purchase only with the store's current price, which is requested at each mount. */
 export function BuyButton({ flow }: { flow: PurchaseFlow }) {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const { digitSet } = useLocale();
   const { purchases } = useServices();
   // Still enabled while pending, because no store reports a declined request.
   const variant = usePurchaseState() === 'pending' ? 'secondary' : 'primary';
@@ -39,7 +39,7 @@ export function BuyButton({ flow }: { flow: PurchaseFlow }) {
     <Button
       label={
         product
-          ? t('premium.buy', { price: formatPrice(product.localizedPrice, language) })
+          ? t('premium.buy', { price: formatPrice(product.localizedPrice, digitSet) })
           : t('premium.loadingPrice')
       }
       variant={product ? variant : 'secondary'}

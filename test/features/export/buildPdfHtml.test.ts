@@ -6,6 +6,7 @@ import { listDays } from '@/domain/day';
 import { buildPdfHtml } from '@/features/export/pdf/buildPdfHtml';
 
 import { addDailyEntries } from './addDailyEntries';
+import { createFakeDeviceLocale } from '../../../dev/fakes/deviceLocale';
 import { addEntry, addMoodLog } from '../../support/records';
 import { openTestDatabase } from '../../support/testDatabase';
 
@@ -21,7 +22,8 @@ beforeEach(async () => {
 afterEach(() => journal.database.close());
 
 function buildPdf(range) {
-  return buildPdfHtml(journal.database, { fonts, uses24HourClock: true, range });
+  const deviceLocale = { ...createFakeDeviceLocale(), uses24HourClock: () => true };
+  return buildPdfHtml(journal.database, { fonts, deviceLocale, range });
 }
 
 async function buildHtml(seed, range) {

@@ -9,9 +9,12 @@ test.each([
   ['JOD 5.490', 'JOD ٥٫٤٩٠'],
   ['2.490 د.ك.', '٢٫٤٩٠ د.ك.'],
 ])('writes %s in Arabic as %s', (storePrice, expectedPrice) => {
-  expect(formatPrice(storePrice, 'ar')).toBe(expectedPrice);
+  expect(formatPrice(storePrice, 'arabicIndic')).toBe(expectedPrice);
 });
 
-test('leaves the price unchanged in English', () => {
-  expect(formatPrice('$7.99', 'en')).toBe('$7.99');
+test.each([
+  ['$7.99', '$7.99'],
+  ['٢٩٫٩٩ ر.س.', '29.99 ر.س.'],
+])('writes %s with Western digits as %s', (storePrice, expectedPrice) => {
+  expect(formatPrice(storePrice, 'western')).toBe(expectedPrice);
 });

@@ -5,6 +5,7 @@ import { getSettings } from '@/db/settings';
 import type { DayKey, DayRange } from '@/domain/day';
 import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
+import type { DeviceLocale } from '@/services/deviceLocale';
 
 import { ALL_DAYS, readRecordPages } from '../readRecordPages';
 import { renderSymbols } from './artwork';
@@ -20,7 +21,7 @@ export interface PdfOptions {
   /** Defaults to the whole journal. */
   range?: DayRange;
   fonts: PdfFonts;
-  uses24HourClock: boolean;
+  deviceLocale: DeviceLocale;
   onProgress?: ProgressListener;
 }
 
@@ -46,7 +47,7 @@ async function renderDocument(
   daySizes: DaySize[],
   options: PdfOptions,
 ): Promise<Markup> {
-  const context = createPdfContext(await getSettings(sql), options.uses24HourClock);
+  const context = createPdfContext(await getSettings(sql), options.deviceLocale);
   const counts = sumCounts(daySizes);
   const reportPage = createProgressCounter(
     counts.entryCount + counts.moodLogCount,

@@ -9,7 +9,7 @@ import { getMonthRange } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { useToday } from '@/hooks/useClock';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
-import { useSettings } from '@/hooks/useSettings';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 
 import { MonthGrid } from './MonthGrid';
@@ -23,11 +23,11 @@ export function CalendarView() {
   const today = useToday();
   const { haptics } = useServices();
   const { width } = useWindowDimensions();
-  const { primaryCalendar, hijriOffset } = useSettings();
+  const { primaryCalendar, adjustments } = useLocale();
   // Until the user picks a day, the selection follows today across midnight.
   const [pickedDay, setPickedDay] = useState<DayKey | null>(null);
   const selectedDay = pickedDay ?? today;
-  const month = getMonthRange(selectedDay, primaryCalendar, hijriOffset);
+  const month = getMonthRange(selectedDay, primaryCalendar, adjustments);
   const query = useScreenQuery(['calendarDays', month], (sql) => listCalendarDays(sql, month));
 
   function selectDay(day: DayKey) {

@@ -10,7 +10,7 @@ import { addMonths, getMonthRange } from '@/domain/calendar';
 import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useOverlayState } from '@/hooks/useOverlayState';
-import { useSettings } from '@/hooks/useSettings';
+import { useLocale } from '@/i18n/LocaleProvider';
 
 import { MonthPicker } from './MonthPicker';
 import { PeriodStepper } from './PeriodStepper';
@@ -26,16 +26,16 @@ interface MonthHeaderProps {
 /** The month's name, which opens the month picker, between the previous and next buttons. */
 export function MonthHeader({ month, today, onPickDay }: MonthHeaderProps) {
   const { t } = useTranslation();
-  const { primaryCalendar, hijriOffset } = useSettings();
+  const { primaryCalendar, adjustments } = useLocale();
   const { title, subtitle } = useMonthTitles(month);
   const pickerSheet = useOverlayState();
-  const currentMonth = getMonthRange(today, primaryCalendar, hijriOffset);
+  const currentMonth = getMonthRange(today, primaryCalendar, adjustments);
   const { data: adjacentDays } = useScreenQuery(['adjacentDays', month], (sql) =>
     findAdjacentDays(sql, month),
   );
   const isPast = month.lastDay < today;
   const isFuture = month.firstDay > today;
-  const previousMonth = addMonths(month, -1, primaryCalendar, hijriOffset);
+  const previousMonth = addMonths(month, -1, primaryCalendar, adjustments);
 
   function showMonth({ firstDay, lastDay }: DayRange) {
     onPickDay(lastDay < today ? firstDay : null);
@@ -44,7 +44,7 @@ export function MonthHeader({ month, today, onPickDay }: MonthHeaderProps) {
   /** After the current month, only the months that have a record are shown. */
   function stepMonth(stepCount: number) {
     if (isPast || (!isFuture && stepCount < 0)) {
-      return showMonth(addMonths(month, stepCount, primaryCalendar, hijriOffset));
+      return showMonth(addMonths(month, stepCount, primaryCalendar, adjustments));
     }
     const day = stepCount > 0 ? adjacentDays?.nextDay : adjacentDays?.previousDay;
     onPickDay(day && day > currentMonth.lastDay ? day : null);

@@ -7,7 +7,6 @@ import { SheetBody } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
 import { addMonths, getCalendarDate, getMonthRange, MONTHS_PER_YEAR } from '@/domain/calendar';
 import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
-import { useSettings } from '@/hooks/useSettings';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { PeriodStepper } from './PeriodStepper';
@@ -21,18 +20,17 @@ interface MonthPickerProps {
 /** The content of a sheet that offers the twelve months of any year up to the current one. */
 export function MonthPicker({ selectedMonth, today, onSelect }: MonthPickerProps) {
   const { t } = useTranslation();
-  const { primaryCalendar, hijriOffset } = useSettings();
-  const { formatDateParts } = useLocale();
+  const { primaryCalendar, adjustments, formatDateParts } = useLocale();
   const [yearOffset, setYearOffset] = useState(0);
 
   const selectedIndex =
-    getCalendarDate(selectedMonth.firstDay, primaryCalendar, hijriOffset).month - 1;
+    getCalendarDate(selectedMonth.firstDay, primaryCalendar, adjustments).month - 1;
   const getMonthAt = (monthIndex: number) =>
     addMonths(
       selectedMonth,
       yearOffset * MONTHS_PER_YEAR + monthIndex - selectedIndex,
       primaryCalendar,
-      hijriOffset,
+      adjustments,
     );
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => getMonthAt(monthIndex));
   const { firstDay } = getMonthAt(0);
@@ -44,7 +42,7 @@ export function MonthPicker({ selectedMonth, today, onSelect }: MonthPickerProps
         <Button
           label={t('journal.currentMonth')}
           variant="plain"
-          onPress={() => onSelect(getMonthRange(today, primaryCalendar, hijriOffset))}
+          onPress={() => onSelect(getMonthRange(today, primaryCalendar, adjustments))}
         />
       }
     >

@@ -6,8 +6,9 @@ import { AppText } from '@/components/text/AppText';
 import type { EntryPage } from '@/db/entryPages';
 import { getMonthRange, type Calendar } from '@/domain/calendar';
 import type { DayRange } from '@/domain/day';
+import type { Adjustments } from '@/domain/hijri';
 import type { SearchTerms } from '@/domain/search';
-import { useSettings } from '@/hooks/useSettings';
+import { useLocale } from '@/i18n/LocaleProvider';
 
 import type { EntryPagesQuery } from './useEntryPages';
 import { RecordList, type RecordListRow } from '../records/RecordList';
@@ -27,12 +28,16 @@ function MonthHeading({ month }: { month: DayRange }) {
   );
 }
 
-function buildRows(pages: EntryPage[], calendar: Calendar, hijriOffset: number): RecordListRow[] {
+function buildRows(
+  pages: EntryPage[],
+  calendar: Calendar,
+  adjustments: Adjustments,
+): RecordListRow[] {
   const rows: RecordListRow[] = [];
   let month: DayRange | undefined;
   for (const entry of pages.flatMap((page) => page.entries)) {
     if (!month || entry.moment.day < month.firstDay) {
-      month = getMonthRange(entry.moment.day, calendar, hijriOffset);
+      month = getMonthRange(entry.moment.day, calendar, adjustments);
       rows.push({ type: 'heading', id: month.firstDay, content: <MonthHeading month={month} /> });
     }
     rows.push({ type: 'entry', ...entry });
@@ -48,10 +53,10 @@ interface EntryListProps {
 
 /** The loaded entries under month headings. Reaching the end loads the next page. */
 export function EntryList({ query, pages, searchTerms }: EntryListProps) {
-  const { primaryCalendar, hijriOffset } = useSettings();
+  const { primaryCalendar, adjustments } = useLocale();
   const rows = useMemo(
-    () => buildRows(pages, primaryCalendar, hijriOffset),
-    [pages, primaryCalendar, hijriOffset],
+    () => buildRows(pages, primaryCalendar, adjustments),
+    [pages, primaryCalendar, adjustments],
   );
 
   // FlashList reports each end once. Keeping the request as state lets it wait for a reload in
