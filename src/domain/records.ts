@@ -62,7 +62,17 @@ export interface GratitudeNote {
   items: GratitudeItems;
 }
 
-/** Rounds a mean of scores half up to the nearest score. */
+/** Above the floating-point error of a mean, and below any real distance from a half. */
+const HALF_TOLERANCE = 1e-11;
+
+/** Rounds a mean, or a difference of means, to 1 decimal place. A half goes away from zero. */
+export function roundToTenths(value: number): number {
+  const tenths = Math.round(Math.abs(value) * 10 + HALF_TOLERANCE);
+  return (value < 0 && tenths > 0 ? -tenths : tenths) / 10;
+}
+
+/** Rounds half up from the mean as it is shown, so that 3.5 has the same face everywhere. */
 export function roundMoodScore(meanScore: number): MoodScore {
-  return MOOD_SCORES.findLast((score) => meanScore >= score - 0.5) ?? 1;
+  const shownMean = roundToTenths(meanScore);
+  return MOOD_SCORES.findLast((score) => shownMean >= score - 0.5) ?? 1;
 }

@@ -14,10 +14,10 @@ const ADD_SETTINGS = `
   ALTER TABLE settings ADD COLUMN has_starter_feelings INTEGER NOT NULL DEFAULT 0;
 `;
 
-// With `timestamp`, the index gives the logs in the order of a list.
+// With `timestamp`, the index gives the logs in the order of a list. The rest covers Insights.
 const REPLACE_MOOD_LOG_INDEX = `
   DROP INDEX mood_logs_by_day;
-  CREATE INDEX mood_logs_by_day ON mood_logs (deleted_at, day, timestamp, score);
+  CREATE INDEX mood_logs_by_day ON mood_logs (deleted_at, day, timestamp, score, utc_offset_minutes);
 `;
 
 // `former_names` and `former_ids` are JSON arrays of strings.

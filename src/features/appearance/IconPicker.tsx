@@ -14,7 +14,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
 
 import { AppearanceOption, LockBadge } from './AppearanceOption';
-import { AppIconImage } from './AppIconImage';
+import { AppIconImage } from '@/components/artwork/AppIconImage';
 import { IconPreview } from './IconPreview';
 import { useChangeAppIcon } from './useAppIcon';
 

@@ -8,7 +8,7 @@ import { AppText } from '@/components/text/AppText';
 import type { IconId } from '@/domain/settings';
 import { useIsPremium } from '@/features/premium';
 
-import { AppIconImage } from './AppIconImage';
+import { AppIconImage } from '@/components/artwork/AppIconImage';
 
 interface IconPreviewProps {
   iconId: IconId;
