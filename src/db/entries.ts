@@ -5,8 +5,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 import { mapBoolean, mapInstant, mapReference, mapValue } from './columns';
 import { MOOD_LOG_TABLE, saveMoodLog } from './moodLogs';
-import { buildEntrySearchText } from './searchText';
-import { findRow, queryWithTuples, upsertRows, type Table } from './table';
+import { findRow, upsertRows, type Table } from './table';
 import { buildTagIdsExpression, replaceTagLinks } from './tagLinks';
 import { getNextEditTime, type Transaction } from './write';
 
@@ -33,12 +32,6 @@ export const ENTRY_TABLE: Table<ExportedEntry> = {
 export async function upsertEntries(sql: SqlExecutor, rows: ExportedEntry[]): Promise<void> {
   await upsertRows(sql, ENTRY_TABLE, rows);
   await replaceTagLinks(sql, 'entries', rows);
-  await queryWithTuples(
-    sql,
-    rows.map((row) => [row.id, buildEntrySearchText(row)]),
-    (valuesClause) => `REPLACE INTO entry_search (entry_row_id, encoded_text)
-      SELECT row_id, column2 FROM ${valuesClause} CROSS JOIN entries ON id = column1`,
-  );
 }
 
 /** Resolves to null when the entry does not exist or is deleted. */

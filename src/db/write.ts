@@ -5,6 +5,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 import type { Services } from '@/services/services';
 
 import type { Database } from './database';
+import { updateSearchIndex } from './search';
 import { refreshStreakCache } from './streaks';
 
 /** What a repository needs to write: the open transaction, its time, and a source of ids. */
@@ -15,7 +16,7 @@ export interface Transaction extends SqlExecutor {
 
 export type WriteServices = Pick<Services, 'clock' | 'cryptography'>;
 
-/** The only write path: runs `task` and refreshes the streak cache in one transaction. */
+/** The only write path: runs `task` and updates the word index and streak cache in one transaction. */
 export function commitWrite<Result>(
   database: Database,
   { clock, cryptography }: WriteServices,
@@ -24,6 +25,7 @@ export function commitWrite<Result>(
   const now = getCurrentMoment(clock);
   return database.transact(async (sql) => {
     const result = await task({ ...sql, now, createId: cryptography.createUuid });
+    await updateSearchIndex(sql);
     await refreshStreakCache(sql, now.day);
     return result;
   });

@@ -1,55 +1,77 @@
-import { normalizeUnicode } from '@/lib/normalizeUnicode';
+import { listReadings, listWordStarts, MIN_STEM_LENGTH, type Reading } from './searchAffixes';
+import { TWO_LETTER_WORDS } from './searchLexicon';
+import { foldCharacters, parseWords, type Word } from './searchWords';
+import { countCharacters, sanitizeText } from './text';
 
-import { sanitizeText } from './text';
+/** A word of this many letters always matches as the start of a longer word too. */
+const MIN_START_LENGTH = 4;
 
-const TATWEEL = '\u0640';
-const DIRECTION_MARKS = '\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069';
-const LATIN_DIACRITICS = '\u0300-\u036f';
-const ARABIC_DIACRITICS = '\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed';
-const IGNORED_CHARACTERS = new RegExp(
-  `[${LATIN_DIACRITICS}${ARABIC_DIACRITICS}${DIRECTION_MARKS}${TATWEEL}]`,
-  'g',
-);
+const QUOTED_TEXT = /["“”„«»]([^"“”„«»]*)["“”„«»]/;
 
-/** The definite article, followed by a stem of at least two letters. */
-const DEFINITE_ARTICLE = /^[اٱ]ل(?=..)/;
+const TWO_LETTER_STEMS = new Set(parseWords(TWO_LETTER_WORDS).flat());
 
-/** Without its article this word would be له, which matches unrelated text. */
-const NAME_OF_GOD = 'الله';
-
-function convertToAsciiDigits(text: string): string {
-  // The Arabic-Indic (U+0660) and Eastern Arabic-Indic (U+06F0) blocks both start at a multiple of 16.
-  return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+/** One word of a query. */
+export interface SearchTerm {
+  /** A word matches when it has one of these stems, or one of `starts`. */
+  stems: string[];
+  starts: string[];
+  /** For a short word, the `starts` to use when the journal has no match without them. */
+  fallbackStarts: string[];
 }
 
-/** Folds the spelling differences that a search and tag-name uniqueness ignore. */
+/** Terms that must be adjacent. A word outside quotes is a phrase of one term. */
+export type SearchPhrase = SearchTerm[];
+
+/** A record matches when it has every phrase. */
+export type SearchTerms = SearchPhrase[];
+
+/** Folds the spelling differences that a comparison of typed text ignores. */
 export function normalizeSearchText(text: string): string {
-  // NFKD splits أ, إ and آ into ا and a diacritic.
-  const letters = normalizeUnicode(text, 'NFKD').replace(IGNORED_CHARACTERS, '');
-  return convertToAsciiDigits(letters)
-    .replaceAll('ٱ', 'ا')
-    .replaceAll('ى', 'ي')
-    .replaceAll('ة', 'ه')
-    .toLowerCase();
+  return foldCharacters(text).replaceAll('\u0654', '').replaceAll('ة', 'ه');
 }
 
-function listWordAlternatives(word: string): string[] {
-  if (normalizeSearchText(word) === NAME_OF_GOD) return [NAME_OF_GOD, 'لله'];
-  const stem = word.replace(DEFINITE_ARTICLE, '');
-  const spellings = /.ة$/.test(stem) ? [stem, `${stem.slice(0, -1)}ت`] : [stem];
-  return spellings.map(normalizeSearchText);
+/** Removing one letter from most three-letter words leaves no word. */
+function isPlausible({ stem, hasAffix, hasArticle }: Reading): boolean {
+  return stem.length > MIN_STEM_LENGTH || !hasAffix || hasArticle || TWO_LETTER_STEMS.has(stem);
 }
 
-/** One group of normalized alternatives per word of a query. */
-export type SearchTerms = string[][];
+function createTerm(word: Word): SearchTerm {
+  const readings = word.map((spelling) => listReadings(spelling).filter(isPlausible));
+  const stems = [...new Set(readings.flat().map(({ stem }) => stem))];
+  // Without its final hamza, أسماء would start أسماك.
+  const hasFinalHamza = word.some((spelling) => spelling.endsWith('ء'));
+  const allStarts = [...new Set(readings.flatMap(listWordStarts))].filter(
+    (start) => !hasFinalHamza || start.endsWith('ء'),
+  );
+  const starts = allStarts.filter((start) => countCharacters(start) >= MIN_START_LENGTH);
+  return { stems, starts, fallbackStarts: starts.length === 0 ? allStarts : [] };
+}
 
-/**
- * Returns one group of normalized alternatives per word of `query`. Text matches when its
- * normalized form contains one alternative of every group.
- */
+/** Returns no phrase for a `query` without words. A quote that is not closed is punctuation. */
 export function parseSearchQuery(query: string): SearchTerms {
-  // Hamza stays composed here, so that the أل of ألوان is not read as the article.
-  const words =
-    sanitizeText(query).normalize('NFKC').replace(IGNORED_CHARACTERS, '').match(/\S+/g) ?? [];
-  return words.map(listWordAlternatives);
+  // `split` puts the text between quotes at the odd indexes.
+  return sanitizeText(query)
+    .split(QUOTED_TEXT)
+    .flatMap((text, index) => {
+      const terms = parseWords(text).map(createTerm);
+      return index % 2 === 1 ? [terms] : terms.map((term) => [term]);
+    })
+    .filter((phrase) => phrase.length > 0);
+}
+
+export function hasSearchWords(query: string): boolean {
+  return parseSearchQuery(query).length > 0;
+}
+
+/** Whether one spelling of a word in the journal matches `term`. */
+export function matchesTerm(spelling: string, { stems, starts }: SearchTerm): boolean {
+  // Most words fail this cheap test. A suffix can change the last letter of a stem, and ل its first.
+  const hasMiddleOf = (part: string) => spelling.includes(part.slice(Number(part.length > 3), -1));
+  if (!stems.some(hasMiddleOf) && !starts.some(hasMiddleOf)) return false;
+
+  const readings = listReadings(spelling);
+  return (
+    readings.some(({ stem }) => stems.includes(stem)) ||
+    listWordStarts(readings).some((base) => starts.some((start) => base.startsWith(start)))
+  );
 }

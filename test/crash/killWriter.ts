@@ -38,10 +38,11 @@ async function verifyFile(filePath: string, acknowledgedIds: string[]): Promise<
     const [counts] = await sql.query(
       `SELECT (SELECT count(*) FROM json_each(?) WHERE value NOT IN (SELECT id FROM entries)) AS lost,
          (SELECT count(*) FROM mood_logs) - (SELECT count(*) FROM entries) AS extraMoodLogs,
-         (SELECT count(*) FROM entries) - (SELECT count(*) FROM entry_search) AS missingSearchRows`,
+         (SELECT count(*) FROM entries) - (SELECT count(DISTINCT value)
+           FROM search_words, json_each('[' || record_numbers || ']')) AS unindexedEntries`,
       [JSON.stringify(acknowledgedIds)],
     );
-    assert.deepEqual(counts, { lost: 0, extraMoodLogs: 0, missingSearchRows: 0 });
+    assert.deepEqual(counts, { lost: 0, extraMoodLogs: 0, unindexedEntries: 0 });
   });
   await database.close();
 }

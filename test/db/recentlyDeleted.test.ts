@@ -64,7 +64,7 @@ describe.each(['entry', 'moodLog'])('a deleted %s', (type) => {
   });
 });
 
-test.each(['entries', 'entry_search', 'entry_tags', 'mood_logs', 'mood_log_tags'])(
+test.each(['entries', 'search_words', 'entry_tags', 'mood_logs', 'mood_log_tags'])(
   'purging an expired entry leaves no row in %s',
   async (table) => {
     await journal.write((transaction) => createTag(transaction, { name: 'Work', emoji: null }));

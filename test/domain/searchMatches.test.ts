@@ -1,42 +1,73 @@
 import { parseSearchQuery } from '@/domain/search';
-import { createMatchExcerpt, splitAtMatches } from '@/domain/searchMatches';
+import { createExcerptBuilder, splitAtMatches } from '@/domain/searchMatches';
 
-describe('createMatchExcerpt', () => {
-  const terms = parseSearchQuery('match');
+const FILLER = 'filler '.repeat(50);
 
-  test('starts three words before a late match', () => {
-    const text = `${'filler '.repeat(200)}one two three match four`;
-    expect(createMatchExcerpt(text, terms)).toBe('…one two three match four');
+const buildExcerpt = (text, query) => createExcerptBuilder(parseSearchQuery(query))(text);
+
+function listHighlights(text, query) {
+  return splitAtMatches(text, parseSearchQuery(query))
+    .filter((segment) => segment.isMatch)
+    .map((segment) => segment.text);
+}
+
+describe('an excerpt', () => {
+  test('is the whole of a short text, on one line', () => {
+    expect(buildExcerpt('one\n\nmatch\ntwo', 'match')).toBe('one match two');
   });
 
-  test('starts at the beginning when the match is near it', () => {
-    expect(createMatchExcerpt('one\n\nmatch two', terms)).toBe('one match two');
+  test('starts a few words before the first match', () => {
+    expect(buildExcerpt(`${FILLER}we made tea`, 'tea')).toBe('…filler filler we made tea');
   });
 
-  test('starts at the beginning when nothing matches', () => {
-    expect(createMatchExcerpt('one two three four five', terms)).toBe('one two three four five');
+  test('ends at a word, with an ellipsis', () => {
+    expect(buildExcerpt(`tea ${FILLER}`, 'tea')).toMatch(/^tea( filler){10}…$/);
   });
 
-  test('keeps the diacritics of the original text', () => {
-    const excerpt = createMatchExcerpt('في يوم جميل زارنا صديقنا أَحْمَد', parseSearchQuery('احمد'));
-    expect(excerpt).toBe('…جميل زارنا صديقنا أَحْمَد');
+  test('keeps the start of a text without a match', () => {
+    expect(buildExcerpt(`first ${FILLER}`, 'tea')).toMatch(/^first filler/);
+  });
+
+  test('is unchanged when it is built again', () => {
+    const excerpt = buildExcerpt(`${FILLER}tea ${FILLER}`, 'tea');
+    expect(buildExcerpt(excerpt, 'tea')).toBe(excerpt);
+  });
+
+  test.each([
+    ['a vocalized word', `${FILLER}أَحْمَد ${FILLER}`, 'احمد', 'أَحْمَد'],
+    ['a word after a long word', `${'x'.repeat(500)} tea`, 'tea', 'tea'],
+    ['a word in text without spaces', `${'filler,'.repeat(50)}tea,more`, 'tea', 'tea'],
+    [
+      'a phrase after its separate words',
+      `new ${FILLER}job ${FILLER}new job`,
+      '"new job"',
+      'new job',
+    ],
+    ['an emoji after many others', `${'🌙'.repeat(100)}❤️`, '❤', '❤️'],
+  ])('shows %s', (_title, text, query, expectedMatch) => {
+    const excerpt = buildExcerpt(text, query);
+    expect(listHighlights(excerpt, query)).toEqual([expectedMatch]);
+    expect(excerpt.length).toBeLessThanOrEqual(80);
   });
 });
 
-describe('splitAtMatches', () => {
-  test('marks the whole word, so that its letters stay joined', () => {
-    expect(splitAtMatches('مررت بمدرستي القديمة', parseSearchQuery('مدرسة'))).toEqual([
-      { text: 'مررت ', isMatch: false },
-      { text: 'بمدرستي', isMatch: true },
-      { text: ' القديمة', isMatch: false },
-    ]);
+describe('highlights', () => {
+  test.each([
+    ['a whole word with its affixes', 'مررت بمدرستي القديمة', 'مدرسة', ['بمدرستي']],
+    ['each word of the query', 'Tea and bread', 'bread tea', ['Tea', 'bread']],
+    ['no punctuation', '(tea), then', 'tea', ['tea']],
+    ['no substring', 'في المساء شعرت بالألم', 'ألم', ['بالألم']],
+    ['a phrase only where it is adjacent', 'a job, a new job', '"new job"', ['new job']],
+    ['a word with a curly apostrophe', 'I can’t go', "can't", ['can’t']],
+    ['a whole emoji sequence', 'we 👨‍👩‍👧 ate', '👧', ['👨‍👩‍👧']],
+    ['an emoji with its skin tone', 'ok👍🏽', '👍', ['👍🏽']],
+  ])('cover %s', (_title, text, query, expectedHighlights) => {
+    expect(listHighlights(text, query)).toEqual(expectedHighlights);
   });
 
-  test('marks every word of the query', () => {
-    const segments = splitAtMatches('Tea and bread', parseSearchQuery('bread tea'));
-    expect(segments.filter(({ isMatch }) => isMatch).map(({ text }) => text)).toEqual([
-      'Tea',
-      'bread',
-    ]);
+  test('leave the text as it was written', () => {
+    const text = '«جمـــيل»‏ ٢٠٢٥، Café ❤️ ﷺ';
+    const segments = splitAtMatches(text, parseSearchQuery('جميل 2025'));
+    expect(segments.map((segment) => segment.text).join('')).toBe(text);
   });
 });

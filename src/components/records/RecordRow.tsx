@@ -6,7 +6,7 @@ import type { DayRecord, EntrySummary } from '@/domain/dayRecords';
 import { getTimeOfDay, type Moment } from '@/domain/moment';
 import type { GratitudeNote, MoodLog } from '@/domain/records';
 import type { SearchTerms } from '@/domain/search';
-import { createSingleLineExcerpt } from '@/domain/text';
+import { isBlank } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { TagPills } from './TagPills';
@@ -58,7 +58,7 @@ function Headline({ moment, children }: { moment?: Moment; children: ReactNode }
 }
 
 function Excerpt({ text, searchTerms }: { text: string; searchTerms: SearchTerms }) {
-  if (text === '') return null;
+  if (isBlank(text)) return null;
   return (
     <HighlightedText
       variant="preview"
@@ -81,7 +81,7 @@ function FavoriteMark() {
 
 function EntryContent({ record, searchTerms }: ContentProps<EntrySummary>) {
   const { title, preview, moment, tagIds, isFavorite } = record;
-  const excerpt = <Excerpt text={createSingleLineExcerpt(preview)} searchTerms={searchTerms} />;
+  const excerpt = <Excerpt text={preview} searchTerms={searchTerms} />;
   return (
     <>
       <Headline moment={moment}>
@@ -121,7 +121,7 @@ function MoodLogContent({ record, searchTerms }: ContentProps<MoodLog>) {
           <TagPills tagIds={record.tagIds} />
         </View>
       </Headline>
-      <Excerpt text={createSingleLineExcerpt(record.note ?? '')} searchTerms={searchTerms} />
+      <Excerpt text={record.note ?? ''} searchTerms={searchTerms} />
     </>
   );
 }
@@ -134,7 +134,7 @@ function GratitudeNoteContent({ record, searchTerms }: ContentProps<GratitudeNot
         <AppText variant="headline">{t('journal.gratitudeNote')}</AppText>
       </Headline>
       {record.items.map((item, index) => (
-        <Excerpt key={index} text={createSingleLineExcerpt(item)} searchTerms={searchTerms} />
+        <Excerpt key={index} text={item} searchTerms={searchTerms} />
       ))}
     </>
   );

@@ -1,7 +1,9 @@
+import { useMemo } from 'react';
 import { Text } from 'react-native';
 
 import type { SearchTerms } from '@/domain/search';
-import { splitAtMatches } from '@/domain/searchMatches';
+import { createExcerptBuilder, splitAtMatches } from '@/domain/searchMatches';
+import { createSingleLineExcerpt } from '@/domain/text';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import type { AppTextProps } from './AppText';
@@ -12,19 +14,35 @@ interface HighlightedTextProps extends AppTextProps {
   searchTerms: SearchTerms;
 }
 
-/** The user's text, with each word that matches `searchTerms` highlighted. */
-export function HighlightedText({ searchTerms, ...textProps }: HighlightedTextProps) {
+/**
+ * The start of the user's text, or the part around its first match with each match highlighted.
+ * That part is short and ignores `numberOfLines`, which could hide the match at a large text size.
+ */
+export function HighlightedText({ text, searchTerms, ...textProps }: HighlightedTextProps) {
   const { colors } = useTheme();
-  if (searchTerms.length === 0) return <UserText {...textProps} />;
+  const segments = useMemo(
+    () =>
+      searchTerms.length > 0
+        ? splitAtMatches(createExcerptBuilder(searchTerms)(text), searchTerms)
+        : [],
+    [text, searchTerms],
+  );
+  if (!segments.some(({ isMatch }) => isMatch)) {
+    return <UserText {...textProps} text={createSingleLineExcerpt(text)} />;
+  }
   return (
-    <UserText {...textProps}>
-      {splitAtMatches(textProps.text, searchTerms).map(({ text, isMatch }, index) =>
-        isMatch ? (
+    <UserText
+      {...textProps}
+      text={segments.map((segment) => segment.text).join('')}
+      numberOfLines={undefined}
+    >
+      {segments.map((segment, index) =>
+        segment.isMatch ? (
           <Text key={index} style={{ backgroundColor: colors.moon, color: colors.onMood }}>
-            {text}
+            {segment.text}
           </Text>
         ) : (
-          text
+          segment.text
         ),
       )}
     </UserText>

@@ -10,4 +10,4 @@ export {
   type Page,
 } from './recordPages';
 export { IS_STANDALONE_MOOD_LOG, type RecordRow } from './recordSources';
-export type { RecordQuery } from './selectRecordRows';
+export { countRecords, type RecordQuery } from './selectRecordRows';

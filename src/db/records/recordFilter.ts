@@ -1,11 +1,10 @@
 import type { DayKey, DayRange } from '@/domain/day';
 import type { RecordType } from '@/domain/dayRecords';
 import type { MoodScore } from '@/domain/records';
-import type { SearchTerms } from '@/domain/search';
 import type { SqlValue } from '@/services/databaseFile';
 
-import type { RecordSource } from './recordSources';
-import { encodeSearchText } from '../searchText';
+import { RECORD_SOURCES, type RecordSource } from './recordSources';
+import { buildNumberCondition, type SearchMatches } from '../search';
 import { LINK_TABLES } from '../tagLinks';
 
 /** A record must meet every field that is given, and one value of a list. No record meets `[]`. */
@@ -17,8 +16,8 @@ export interface RecordFilter {
   tagIds?: string[];
   moodScores?: MoodScore[];
   isFavorite?: true;
-  /** Only entries are searched. */
-  searchTerms?: SearchTerms;
+  /** From `findMatches` in the same task. An entry's `preview` is then the text around its match. */
+  matches?: SearchMatches;
   /** Selects the records that were deleted after this timestamp, in place of the live ones. */
   deletedAfter?: number;
 }
@@ -54,20 +53,18 @@ function buildTagCondition({ table }: RecordSource, tagIds: string[]): Condition
   };
 }
 
-function buildSearchCondition({ table }: RecordSource, searchTerms: SearchTerms): Condition {
-  if (table !== 'entries') return NEVER;
-  const groups = searchTerms.map((group) => group.map(() => 'instr(encoded_text, ?)').join(' OR '));
+function buildSearchCondition(type: RecordType, { numbersByType }: SearchMatches): Condition {
   return {
-    expression: `EXISTS (SELECT 1 FROM entry_search WHERE entry_row_id = entries.row_id
-      AND (${groups.join(') AND (')}))`,
-    parameters: searchTerms.flat().map(encodeSearchText),
+    expression: buildNumberCondition(type),
+    parameters: [JSON.stringify(numbersByType[type])],
   };
 }
 
 /** Covers every field but `types`, which chooses the sources, and `range`, which bounds the keys. */
-export function buildFilterConditions(source: RecordSource, filter: RecordFilter): Condition[] {
+export function buildFilterConditions(type: RecordType, filter: RecordFilter): Condition[] {
+  const source = RECORD_SOURCES[type];
   const { columns } = source;
-  const { days, ids, tagIds, moodScores, isFavorite, searchTerms, deletedAfter } = filter;
+  const { days, ids, tagIds, moodScores, isFavorite, matches, deletedAfter } = filter;
   return [
     buildDeletionCondition(source, deletedAfter),
     days && buildListCondition(columns.day, days),
@@ -75,6 +72,6 @@ export function buildFilterConditions(source: RecordSource, filter: RecordFilter
     isFavorite && { expression: columns.isFavorite, parameters: [] },
     tagIds && buildTagCondition(source, tagIds),
     moodScores && buildListCondition(columns.moodScore, moodScores),
-    searchTerms && buildSearchCondition(source, searchTerms),
+    matches && buildSearchCondition(type, matches),
   ].filter((condition) => condition !== undefined);
 }

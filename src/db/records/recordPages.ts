@@ -1,6 +1,7 @@
 import type { DayKey } from '@/domain/day';
 import type { DayRecord, TimedRecord } from '@/domain/dayRecords';
 import type { GratitudeItems } from '@/domain/records';
+import { createExcerptBuilder } from '@/domain/searchMatches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import type { RecordKey } from './recordKeys';
@@ -38,8 +39,15 @@ function parseRecord(row: RecordRow): DayRecord {
   return { type, id, day, items: JSON.parse(text) as GratitudeItems };
 }
 
+function createRecordParser({ matches }: RecordQuery): (row: RecordRow) => DayRecord {
+  if (!matches) return parseRecord;
+  const buildExcerpt = createExcerptBuilder(matches.terms);
+  return (row) =>
+    parseRecord(row.type === 'entry' ? { ...row, text: buildExcerpt(row.text) } : row);
+}
+
 export async function listRecords(sql: SqlExecutor, query: RecordQuery): Promise<DayRecord[]> {
-  return (await selectRecordRows(sql, query)).map(parseRecord);
+  return (await selectRecordRows(sql, query)).map(createRecordParser(query));
 }
 
 /** Reads one row beyond `query.limit`, which tells whether another page follows. */
@@ -57,7 +65,7 @@ export async function readPage<Item>(
 }
 
 export function readRecordPage(sql: SqlExecutor, query: RecordQuery): Promise<Page<DayRecord>> {
-  return readPage(sql, query, parseRecord);
+  return readPage(sql, query, createRecordParser(query));
 }
 
 export function readDayPage(

@@ -26,6 +26,8 @@ export interface RecordQuery extends RecordFilter {
   hasWholeBody?: boolean;
 }
 
+type BoundedFilter = Omit<RecordQuery, 'limit'>;
+
 /** The fields that order the list, which are also the leading columns of each table's index. */
 function listKeyFields({ deletedAfter }: RecordFilter): (keyof RecordKey)[] {
   return deletedAfter === undefined
@@ -33,7 +35,7 @@ function listKeyFields({ deletedAfter }: RecordFilter): (keyof RecordKey)[] {
     : ['deletedAt', 'day', 'timestamp', 'id'];
 }
 
-function buildKeyConditions({ columns }: RecordSource, query: RecordQuery): Condition[] {
+function buildKeyConditions({ columns }: RecordSource, query: BoundedFilter): Condition[] {
   const fields = listKeyFields(query);
   const keyColumns = fields.map((field) => columns[field]).join(', ');
   const buildComparison = (operator: '<' | '>', key: RecordKey): Condition => ({
@@ -50,26 +52,51 @@ function buildKeyConditions({ columns }: RecordSource, query: RecordQuery): Cond
   ].filter((condition) => condition !== undefined);
 }
 
-function buildSelect(type: RecordType, query: RecordQuery): Condition {
+/** Up to this many matches are looked up and sorted. For more, scanning the index by day is faster. */
+const MAX_SORTED_MATCH_COUNT = 300;
+
+function buildSelect(type: RecordType, query: BoundedFilter, resultColumns: string): Condition {
   const source = RECORD_SOURCES[type];
-  const text = type === 'entry' && !query.hasWholeBody ? ENTRY_PREVIEW : source.columns.text;
-  const columns = Object.entries({ ...source.columns, text }).map(
-    ([name, expression]) => `${expression} AS ${name}`,
-  );
-  const conditions = [
-    ...buildKeyConditions(source, query),
-    ...buildFilterConditions(source, query),
-  ];
+  const conditions = [...buildKeyConditions(source, query), ...buildFilterConditions(type, query)];
+  const matchCount = query.matches?.numbersByType[type].length ?? Infinity;
+  // NOT INDEXED still allows a lookup by rowid. The only index of gratitude notes serves both ways.
+  const isLookup = matchCount <= MAX_SORTED_MATCH_COUNT && type !== 'gratitudeNote';
   return {
-    expression: `SELECT '${type}' AS type, ${columns.join(', ')} FROM ${source.table}
+    expression: `SELECT ${resultColumns} FROM ${source.table} ${isLookup ? 'NOT INDEXED' : ''}
       WHERE ${conditions.map(({ expression }) => expression).join(' AND ')} AND ${source.condition}`,
     parameters: conditions.flatMap(({ parameters }) => parameters),
   };
 }
 
+function buildRowColumns(type: RecordType, { hasWholeBody, matches }: RecordQuery): string {
+  const { columns } = RECORD_SOURCES[type];
+  // A match can be anywhere in the body.
+  const text = type === 'entry' && !hasWholeBody && !matches ? ENTRY_PREVIEW : columns.text;
+  return Object.entries({ type: `'${type}'`, ...columns, text })
+    .map(([name, expression]) => `${expression} AS ${name}`)
+    .join(', ');
+}
+
+/** Leaves out the types that a search did not match. */
+function listTypes({ types = RECORD_TYPES, matches }: RecordFilter): RecordType[] {
+  return types.filter((type) => !matches || matches.numbersByType[type].length > 0);
+}
+
+export async function countRecords(sql: SqlExecutor, filter: RecordFilter): Promise<number> {
+  const selects = listTypes(filter).map((type) => buildSelect(type, filter, 'count(*) AS count'));
+  if (selects.length === 0) return 0;
+  const rows = await sql.query<{ count: number }>(
+    selects.map(({ expression }) => expression).join(' UNION ALL '),
+    selects.flatMap(({ parameters }) => parameters),
+  );
+  return rows.reduce((total, { count }) => total + count, 0);
+}
+
 /** The one query behind every list of records. SQLite merges the tables' indexes up to `limit`. */
 export async function selectRecordRows(sql: SqlExecutor, query: RecordQuery): Promise<RecordRow[]> {
-  const selects = (query.types ?? RECORD_TYPES).map((type) => buildSelect(type, query));
+  const selects = listTypes(query).map((type) =>
+    buildSelect(type, query, buildRowColumns(type, query)),
+  );
   if (selects.length === 0) return [];
   const direction = query.order === 'oldestFirst' ? 'ASC' : 'DESC';
   const sortTerms = listKeyFields(query).map((field) => `${field} ${direction}`);

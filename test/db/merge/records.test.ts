@@ -1,5 +1,4 @@
 import { mergeRecords } from '@/db/merge';
-import { encodeSearchText } from '@/db/searchText';
 
 import { openMergeDatabase } from './openMergeDatabase';
 import {
@@ -158,15 +157,13 @@ describe('the mood log that an entry owns', () => {
   });
 });
 
-test('a replaced entry has only its new search text', async () => {
+test('a replaced entry has only its new words in the index', async () => {
   const journal = await openMergeDatabase({ entries: [buildEntry()] });
 
   await journal.merge({ entries: [buildEntry({ title: 'Eid', body: 'أَحْمَد', updatedAt: LATER })] });
 
-  const rows = await journal.read((sql) =>
-    sql.query('SELECT encoded_text FROM entry_search WHERE entry_row_id = 1'),
-  );
-  expect(rows).toEqual([{ encoded_text: encodeSearchText('eid\nاحمد') }]);
+  const rows = await journal.read((sql) => sql.query('SELECT word FROM search_words'));
+  expect(rows).toEqual([{ word: 'eid' }, { word: 'احمد' }]);
 });
 
 test('a blank mood note is stored as no note', async () => {

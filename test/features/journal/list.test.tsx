@@ -170,7 +170,7 @@ describe('search and filters', () => {
   test('the matching word is highlighted', async () => {
     await openJournal();
     await typeText(SEARCH_LABEL, 'BREA');
-    expect(screen.getByText('bread.').props.style).toHaveProperty('backgroundColor');
+    expect(screen.getByText('bread').props.style).toHaveProperty('backgroundColor');
   });
 
   test('a search without results shows the no-match state', async () => {

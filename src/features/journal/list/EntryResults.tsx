@@ -53,7 +53,7 @@ export function EntryResults({ query, onClearFilter }: EntryResultsProps) {
         key={JSON.stringify(firstPage.filter)}
         query={query}
         pages={pages}
-        searchTerms={firstPage.filter.searchTerms}
+        searchTerms={firstPage.searchTerms}
       />
       <WriteButton onPress={() => navigation.navigate('EntryEditor', {})} />
     </>

@@ -7,7 +7,7 @@ import { ScreenScroll } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/status/EmptyState';
 import type { EntryFilter } from '@/db/entryPages';
 import type { MoodScore } from '@/domain/records';
-import { parseSearchQuery } from '@/domain/search';
+import { hasSearchWords } from '@/domain/search';
 import { useAppNavigation } from '@/hooks/navigation';
 
 import { EntryResults } from './EntryResults';
@@ -16,8 +16,8 @@ import { SearchField } from './SearchField';
 import { TagFilter } from './TagFilter';
 import { useEntryPages } from './useEntryPages';
 
-function isFilterEmpty({ searchTerms, tagIds, moodScores }: EntryFilter): boolean {
-  return searchTerms.length === 0 && tagIds.length === 0 && moodScores.length === 0;
+function isFilterEmpty({ searchText, tagIds, moodScores }: EntryFilter): boolean {
+  return !hasSearchWords(searchText) && tagIds.length === 0 && moodScores.length === 0;
 }
 
 function EmptyJournal() {
@@ -45,7 +45,7 @@ export function ListView() {
   const [tagIds, setTagIds] = useState<string[]>([]);
   const [moodScores, setMoodScores] = useState<MoodScore[]>([]);
   const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const query = useEntryPages({ searchTerms: parseSearchQuery(searchText), tagIds, moodScores });
+  const query = useEntryPages({ searchText, tagIds, moodScores });
 
   function clearFilter() {
     setSearchText('');

@@ -20,8 +20,8 @@ export function useEntryPages(filter: EntryFilter) {
 
   return useInfiniteQuery({
     queryKey: [QUERY_NAME, filter],
-    queryFn: async ({ pageParam, signal }) => ({
-      ...(await readEntryPage(database, filter, pageParam, signal)),
+    queryFn: async ({ pageParam }) => ({
+      ...(await readEntryPage(database, filter, pageParam)),
       filter,
     }),
     initialPageParam: null as RecordKey | null,

@@ -1,0 +1,3 @@
+export { findMatches, type SearchMatches } from './findMatches';
+export { buildNumberCondition } from './searchSources';
+export { updateSearchIndex } from './updateSearchIndex';

@@ -1,0 +1,120 @@
+import type { RecordType } from '@/domain/dayRecords';
+import { parseTokens, splitTokens } from '@/domain/searchWords';
+import { createProgressCounter, type ProgressListener } from '@/lib/batches';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+import { selectRecordTexts, visitTextPages, type RecordText } from './recordTexts';
+
+/** A row of `search_words` covers this many record numbers, which bounds what one save rewrites. */
+const BLOCK_SIZE = 2_048;
+
+/** The changed records of one type and block. */
+interface ChangedBlock {
+  type: RecordType;
+  block: number;
+  numbers: number[];
+}
+
+const ADD_NUMBERS = `
+  INSERT INTO search_words (word, record_type, block, record_numbers)
+  SELECT key, ?, ?, value FROM json_each(?) WHERE true
+  ON CONFLICT DO UPDATE SET record_numbers = record_numbers || ',' || excluded.record_numbers`;
+
+const IS_AFFECTED_ROW =
+  'record_type = ? AND block = ? AND word IN (SELECT value FROM json_each(?))';
+
+const REMOVE_NUMBERS = `
+  UPDATE search_words SET record_numbers = (
+    SELECT coalesce(group_concat(value), '') FROM json_each('[' || record_numbers || ']')
+    WHERE value NOT IN (SELECT value FROM json_each(?))
+  ) WHERE ${IS_AFFECTED_ROW}`;
+
+const DELETE_EMPTY_ROWS = `DELETE FROM search_words WHERE record_numbers = '' AND ${IS_AFFECTED_ROW}`;
+
+/**
+ * Resolves to each spelling in the texts, with the numbers of its records joined by commas. A number
+ * can repeat. Only the distinct tokens are analysed.
+ */
+async function collectWords(
+  numbers: number[],
+  readPage: (numbersJson: string) => Promise<RecordText[]>,
+): Promise<Map<string, string>> {
+  const numbersByToken = new Map<string, number[]>();
+  await visitTextPages(numbers, readPage, (text, number) => {
+    for (const token of splitTokens(text)) {
+      const tokenNumbers = numbersByToken.get(token);
+      if (!tokenNumbers) numbersByToken.set(token, [number]);
+      else if (tokenNumbers[tokenNumbers.length - 1] !== number) tokenNumbers.push(number);
+    }
+  });
+
+  const wordsByIndex = parseTokens([...numbersByToken.keys()]);
+  const numbersBySpelling = new Map<string, string>();
+  [...numbersByToken.values()].forEach((tokenNumbers, index) => {
+    const joinedNumbers = tokenNumbers.join();
+    for (const word of wordsByIndex[index] ?? []) {
+      for (const spelling of word) {
+        const earlierNumbers = numbersBySpelling.get(spelling);
+        numbersBySpelling.set(
+          spelling,
+          earlierNumbers ? `${earlierNumbers},${joinedNumbers}` : joinedNumbers,
+        );
+      }
+    }
+  });
+  return numbersBySpelling;
+}
+
+async function removeIndexedWords(sql: SqlExecutor, { type, block, numbers }: ChangedBlock) {
+  const words = await collectWords(numbers, (numbersJson) =>
+    sql.query<RecordText>(
+      `SELECT record_number AS number, indexed_text AS text FROM search_changes
+       WHERE record_type = ? AND record_number IN (SELECT value FROM json_each(?))
+         AND indexed_text IS NOT NULL`,
+      [type, numbersJson],
+    ),
+  );
+  if (words.size === 0) return;
+  const rowParameters = [type, block, JSON.stringify([...words.keys()])];
+  await sql.query(REMOVE_NUMBERS, [JSON.stringify(numbers), ...rowParameters]);
+  await sql.query(DELETE_EMPTY_ROWS, rowParameters);
+}
+
+async function addCurrentWords(sql: SqlExecutor, { type, block, numbers }: ChangedBlock) {
+  const words = await collectWords(numbers, (numbersJson) =>
+    selectRecordTexts(sql, type, numbersJson),
+  );
+  if (words.size === 0) return;
+  // A spelling has no character that JSON escapes. In the order of the table, inserts are faster.
+  const members = [...words.keys()].sort().map((word) => `"${word}":"${words.get(word)}"`);
+  await sql.query(ADD_NUMBERS, [type, block, `{${members.join()}}`]);
+}
+
+async function listChangedBlocks(sql: SqlExecutor): Promise<ChangedBlock[]> {
+  const rows = await sql.query<{ type: RecordType; block: number; numbersJson: string }>(
+    `SELECT record_type AS type, record_number / ${BLOCK_SIZE} AS block,
+       json_group_array(record_number) AS numbersJson
+     FROM search_changes GROUP BY type, block`,
+  );
+  return rows.map(({ numbersJson, ...row }) => ({
+    ...row,
+    numbers: JSON.parse(numbersJson) as number[],
+  }));
+}
+
+/** Indexes every record whose text triggers have queued in `search_changes`, and empties that table. */
+export async function updateSearchIndex(
+  sql: SqlExecutor,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const blocks = await listChangedBlocks(sql);
+  if (blocks.length === 0) return;
+  const recordCount = blocks.reduce((count, { numbers }) => count + numbers.length, 0);
+  const reportRecords = createProgressCounter(recordCount, onProgress);
+  for (const block of blocks) {
+    await removeIndexedWords(sql, block);
+    await addCurrentWords(sql, block);
+    await reportRecords(block.numbers.length);
+  }
+  await sql.execute('DELETE FROM search_changes');
+}

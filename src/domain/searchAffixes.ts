@@ -1,0 +1,115 @@
+import { INDIVISIBLE_WORDS } from './searchLexicon';
+import { parseWords } from './searchWords';
+
+const PREPOSITIONS = ['', 'ب', 'ك', 'ل'];
+const ARTICLES = ['ال', 'بال', 'كال', 'لل'];
+
+const PREFIX_FORMS = ['', 'و', 'ف'].flatMap((conjunction) =>
+  [...PREPOSITIONS, ...ARTICLES].map((particle) => ({
+    prefix: conjunction + particle,
+    hasArticle: ARTICLES.includes(particle),
+  })),
+);
+
+/** Includes the empty prefix. */
+export const PREFIXES = PREFIX_FORMS.map(({ prefix }) => prefix);
+
+export const MIN_STEM_LENGTH = 2;
+
+/** These end too many unrelated words to follow a stem of two letters. ا is the accusative ending. */
+const LONG_STEM_SUFFIXES = ['ني', 'كن', 'ا'];
+const SUFFIXES = ['ي', 'ك', 'ه', 'ها', 'هم', 'هن', 'هما', 'كم', 'كما', 'نا', "'s"].concat(
+  LONG_STEM_SUFFIXES,
+);
+
+/** Before a suffix, أب and أخ take a long vowel: أبوه, أخيك. */
+const STEMS_WITH_CASE_VOWEL = ['اب', 'اخ'];
+const CASE_VOWELS = ['و', 'ا', 'ي'];
+
+const NAME_OF_GOD = 'الله';
+/** The preposition ل replaces the article of الله. */
+const NAME_OF_GOD_AFTER_LAM = 'لله';
+
+/** One way to divide a word into a prefix, a stem and a suffix. */
+export interface Reading {
+  /** The word without its prefix. */
+  base: string;
+  /** The dictionary form of `base`, with a final ة as ه. */
+  stem: string;
+  hasAffix: boolean;
+  hasArticle: boolean;
+}
+
+const foldTaMarbuta = (word: string) => word.replace(/ة$/, 'ه');
+
+const INDIVISIBLE_STEMS = new Set(parseWords(INDIVISIBLE_WORDS).flat().map(foldTaMarbuta));
+
+/** Lists the stems that can be written as `form` before a suffix. */
+function listStemsOfBoundForm(form: string): string[] {
+  const [start, lastLetter] = [form.slice(0, -1), form.slice(-1)];
+  if (STEMS_WITH_CASE_VOWEL.includes(start) && CASE_VOWELS.includes(lastLetter)) return [start];
+  // مدرستي is from مدرسة, and ذكراه from ذكرى.
+  if (lastLetter === 'ت' && start.length >= MIN_STEM_LENGTH) return [form, `${start}ه`];
+  if (lastLetter === 'ا' && start.length > MIN_STEM_LENGTH) return [form, `${start}ي`];
+  return [form];
+}
+
+/** The inverse of `listStemsOfBoundForm`. */
+function listBoundForms(stem: string): string[] {
+  const start = stem.slice(0, -1);
+  if (STEMS_WITH_CASE_VOWEL.includes(stem))
+    return [stem, ...CASE_VOWELS.map((vowel) => stem + vowel)];
+  if (stem.endsWith('ه')) return [stem, `${start}ت`];
+  if (stem.endsWith('ي')) return [stem, `${start}ا`];
+  return [stem];
+}
+
+/** Lists every base that can have `stem`. */
+export function listBases(stem: string): string[] {
+  if (stem === NAME_OF_GOD) return [NAME_OF_GOD, NAME_OF_GOD_AFTER_LAM];
+  const suffixedForms = listBoundForms(stem).flatMap((form) =>
+    SUFFIXES.map((suffix) => form + suffix),
+  );
+  return [stem, stem.replace(/ه$/, 'ة'), ...suffixedForms];
+}
+
+function listStemsBeforeSuffix(base: string): string[] {
+  return SUFFIXES.filter((suffix) => {
+    const minStemLength = MIN_STEM_LENGTH + (LONG_STEM_SUFFIXES.includes(suffix) ? 1 : 0);
+    return base.endsWith(suffix) && base.length - suffix.length >= minStemLength;
+  }).flatMap((suffix) => listStemsOfBoundForm(base.slice(0, -suffix.length)));
+}
+
+/** Lists the readings without a suffix first. */
+function listPossibleReadings(word: string): Reading[] {
+  const readings = PREFIX_FORMS.filter(
+    ({ prefix }) =>
+      prefix === '' || (word.startsWith(prefix) && word.length - prefix.length >= MIN_STEM_LENGTH),
+  ).map(({ prefix, hasArticle }) => {
+    const rest = word.slice(prefix.length);
+    const base = rest === NAME_OF_GOD_AFTER_LAM ? NAME_OF_GOD : rest;
+    return { base, stem: foldTaMarbuta(base), hasAffix: prefix !== '', hasArticle };
+  });
+  // A word with the article takes no pronoun.
+  const suffixedReadings = readings
+    .filter(({ hasArticle }) => !hasArticle)
+    .flatMap((reading) =>
+      listStemsBeforeSuffix(reading.base).map((stem) => ({ ...reading, stem, hasAffix: true })),
+    );
+  return [...readings, ...suffixedReadings];
+}
+
+/** Lists the readings of one spelling. The longest indivisible stem excludes all the others. */
+export function listReadings(word: string): Reading[] {
+  const readings = listPossibleReadings(word);
+  const [knownReading] = readings
+    .filter(({ stem }) => INDIVISIBLE_STEMS.has(stem))
+    .sort((first, second) => second.stem.length - first.stem.length);
+  return knownReading ? [knownReading] : readings;
+}
+
+/** Lists the bases in which a word can start. An article is never part of one: الم does not start المساء. */
+export function listWordStarts(readings: Reading[]): string[] {
+  const articleReadings = readings.filter(({ hasArticle }) => hasArticle);
+  return (articleReadings.length > 0 ? articleReadings : readings).map(({ base }) => base);
+}
