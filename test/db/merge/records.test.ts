@@ -1,6 +1,7 @@
 import { mergeRecords } from '@/db/merge';
 
 import { openMergeDatabase } from './openMergeDatabase';
+import { searchJournal } from '../../../bench/search';
 import {
   buildEntry,
   buildMoodLog,
@@ -157,13 +158,13 @@ describe('the mood log that an entry owns', () => {
   });
 });
 
-test('a replaced entry has only its new words in the index', async () => {
+test('a replaced entry is found by its new words only', async () => {
   const journal = await openMergeDatabase({ entries: [buildEntry()] });
 
   await journal.merge({ entries: [buildEntry({ title: 'Eid', body: 'أَحْمَد', updatedAt: LATER })] });
 
-  const rows = await journal.read((sql) => sql.query('SELECT word FROM search_words'));
-  expect(rows).toEqual([{ word: 'eid' }, { word: 'احمد' }]);
+  expect(await searchJournal(journal, 'eid احمد')).toEqual([buildEntry().id]);
+  expect(await searchJournal(journal, buildEntry().body)).toEqual([]);
 });
 
 test('a blank mood note is stored as no note', async () => {

@@ -26,7 +26,7 @@ async function insertRecords(transaction) {
   await addEntry(transaction, {
     day: '2027-02-03',
     title: 'Meetings',
-    body: 'It was a long day until the tea came.',
+    body: 'The first meeting began at eight and the last ran over. It was a long day until the tea came.',
     moodScore: 2,
     tagNames: ['Work'],
   });
@@ -164,7 +164,7 @@ describe('search and filters', () => {
   test('the preview of a result starts near the match', async () => {
     await openJournal();
     await typeText(SEARCH_LABEL, 'tea');
-    expect(screen.getByText('…day until the tea came.')).toBeOnTheScreen();
+    expect(screen.getByText('…a long day until the tea came.')).toBeOnTheScreen();
   });
 
   test('the matching word is highlighted', async () => {
