@@ -27,8 +27,9 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 /** Formats numbers, dates and times from our own tables, so both platforms give the same text. */
 export function createFormatter(options: FormatterOptions) {
-  const { language, primaryCalendar, monthNameSet, regionCode, uses24HourClock } = options;
-  const names = getDateNames(language, monthNameSet ?? getRegionMonthNameSet(regionCode));
+  const { language, primaryCalendar, regionCode, uses24HourClock } = options;
+  const monthNameSet = options.monthNameSet ?? getRegionMonthNameSet(regionCode);
+  const names = getDateNames(language, monthNameSet);
   const digitSet = getDigitSet(language, options.arabicDigits);
   const adjustments = listAdjustments(options);
 
@@ -80,6 +81,7 @@ export function createFormatter(options: FormatterOptions) {
     primaryCalendar,
     adjustments,
     digitSet,
+    monthNameSet,
     formatNumber: (value: number, fractionDigitCount?: number) =>
       formatNumber(value, digitSet, fractionDigitCount),
     getHijriDate: (day: DayKey) => getCalendarDate(day, 'hijri', adjustments),

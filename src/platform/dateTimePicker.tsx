@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay, type TimeOfDay } from '@/domain/moment';
+import type { MonthNameSet } from '@/domain/settings';
 import { getMomentAt, resolveLocalTime } from '@/services/clock';
 import type { DateTimePicker, DateTimePickerProps } from '@/services/dateTimePicker';
 import type { ReportError } from '@/services/errorLog';
@@ -34,11 +35,19 @@ function formatValue(mode: DateTimePickerProps['mode'], date: Date): string {
   return mode === 'date' ? moment.day : getTimeOfDay(moment);
 }
 
-/** UIDatePicker takes its digits and its hour cycle only from the locale identifier. */
-function createLocaleIdentifier({ language, is24Hour }: DateTimePickerProps): string {
-  const hourCycle = is24Hour ? 'h23' : 'h12';
-  const numberingSystem = language === 'ar' ? 'arab' : 'latn';
-  return `${language}@hours=${hourCycle};numbers=${numberingSystem}`;
+const ARABIC_LOCALES: Record<MonthNameSet, string> = {
+  gulfEgypt: 'ar',
+  levantIraq: 'ar_JO',
+  morocco: 'ar_MA',
+  algeriaTunisia: 'ar_DZ',
+};
+
+/** UIDatePicker takes its month names, digits and hour cycle only from the locale identifier. */
+function createLocaleIdentifier(props: DateTimePickerProps): string {
+  const locale = props.language === 'ar' ? ARABIC_LOCALES[props.monthNameSet] : props.language;
+  const hourCycle = props.is24Hour ? 'h23' : 'h12';
+  const numberingSystem = props.digitSet === 'arabicIndic' ? 'arab' : 'latn';
+  return `${locale}@hours=${hourCycle};numbers=${numberingSystem}`;
 }
 
 function SpinnerPicker(props: DateTimePickerProps) {

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { DayKey } from '@/domain/day';
-import type { Language } from '@/domain/settings';
+import type { DigitSet, Language, MonthNameSet } from '@/domain/settings';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -9,6 +9,8 @@ export interface DateTimePickerProps {
   value: string;
   maxDay?: DayKey;
   language: Language;
+  digitSet: DigitSet;
+  monthNameSet: MonthNameSet;
   colorScheme: 'light' | 'dark';
   is24Hour: boolean;
   accessibilityLabel: string;

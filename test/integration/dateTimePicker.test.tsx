@@ -33,9 +33,12 @@ async function confirmValue(pickerModule, label, isoDateTime) {
 
 beforeEach(async () => {
   DeviceClock.getUtcOffsetSeconds.mockReturnValue(3 * 3_600);
-  device = await openAppWithAdapters(({ reportError }) => ({
-    dateTimePicker: createDateTimePicker(reportError),
-  }));
+  device = await openAppWithAdapters(
+    ({ reportError }) => ({
+      dateTimePicker: createDateTimePicker(reportError),
+    }),
+    { settings: { primaryCalendar: 'gregorian' } },
+  );
   await startEntry('Picked');
 });
 

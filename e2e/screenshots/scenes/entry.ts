@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
       await pressControl(t('common.write'));
       await fill(t('editor.body'), MIXED_BODY);
       await pressControl(t('editor.changeDate', { date: '' }));
-      await fill(t('editor.date'), '2027-02-10');
+      await page.getByRole('radio', { disabled: false }).first().click();
       await pressControl(t('common.done'));
       await page.getByText(t('common.draft.saved')).waitFor();
       await page.evaluate(() => window.services.draftStorage.setItem('gratitude', 'AAAA'));

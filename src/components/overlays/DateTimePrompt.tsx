@@ -11,6 +11,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Sheet, SheetBody } from './Sheet';
+import { DayPicker } from '../calendar/DayPicker';
 import { Button } from '../controls/Button';
 import { DatePair } from '../text/DatePair';
 
@@ -37,10 +38,13 @@ function InlinePicker(pickerProps: DateTimePickerProps) {
   );
 }
 
-/** Asks for a day or a time with the platform's picker. Dismissing it applies nothing. */
+/**
+ * Asks for a day or a time. The platform's picker has no Hijri calendar, so a Hijri day is picked
+ * on a month grid. Dismissing it applies nothing.
+ */
 export function DateTimePrompt({ prompt, title, onConfirm, ...valueProps }: DateTimePromptProps) {
   const { dateTimePicker, deviceLocale } = useServices();
-  const { language } = useLocale();
+  const { language, digitSet, monthNameSet, primaryCalendar } = useLocale();
   const { colorScheme } = useTheme();
   const isLocked = useIsLocked();
   useResumeHold(prompt.isOpen);
@@ -48,6 +52,8 @@ export function DateTimePrompt({ prompt, title, onConfirm, ...valueProps }: Date
   const pickerProps: DateTimePickerProps = {
     ...valueProps,
     language,
+    digitSet,
+    monthNameSet,
     colorScheme,
     is24Hour: deviceLocale.uses24HourClock(),
     accessibilityLabel: title,
@@ -58,6 +64,18 @@ export function DateTimePrompt({ prompt, title, onConfirm, ...valueProps }: Date
     },
   };
 
+  if (valueProps.mode === 'date' && primaryCalendar === 'hijri') {
+    return (
+      <Sheet isOpen={prompt.isOpen} onClose={prompt.close}>
+        <DayPicker
+          title={title}
+          initialDay={valueProps.value}
+          maxDay={valueProps.maxDay}
+          onConfirm={pickerProps.onChange}
+        />
+      </Sheet>
+    );
+  }
   if (dateTimePicker.presentation === 'dialog') {
     // A native dialog would draw above the lock screen.
     return prompt.isOpen && !isLocked ? <dateTimePicker.Picker {...pickerProps} /> : null;

@@ -1,16 +1,16 @@
 export const dates = {
   ar: {
-    occasions: {
+    occasionStarts: {
       newYear: 'رأس السنة الهجرية',
-      ramadan: 'شهر رمضان',
+      ramadan: 'أول رمضان',
       eidAlFitr: 'عيد الفطر',
       eidAlAdha: 'عيد الأضحى',
     },
   },
   en: {
-    occasions: {
+    occasionStarts: {
       newYear: 'Hijri New Year',
-      ramadan: 'Month of Ramadan',
+      ramadan: 'First day of Ramadan',
       eidAlFitr: 'Eid al-Fitr',
       eidAlAdha: 'Eid al-Adha',
     },

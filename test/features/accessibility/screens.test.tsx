@@ -35,6 +35,10 @@ const PATHS = {
   'a saved entry': [['عنوان', 'button']],
   'the entry menu': [['عنوان', 'button'], button('editor.menu')],
   'the entry editor': [['عنوان', 'button'], button('editor.edit')],
+  'the date picker': [
+    button('common.write'),
+    [new RegExp(t('editor.changeDate', { date: '' })), 'button'],
+  ],
   'the delete dialog': [['عنوان', 'button'], button('editor.menu'), button('editor.deleteEntry')],
   Gratitude: [button('gratitude.cardTitle')],
   'On This Day': [button('onThisDay.title')],

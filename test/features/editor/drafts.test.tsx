@@ -191,7 +191,7 @@ test('a render error keeps the text as a draft', async () => {
     throw new Error('Injected failure.');
   };
   await typeText('Entry text', 'Unfinished sentence');
-  await press(/Change date/);
+  await press(/Change time/);
 
   await press('Try again');
 

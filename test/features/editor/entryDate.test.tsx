@@ -1,13 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, openApp, press, startEntry, typeText } from '../../support/app';
+import { selectDay } from '../../support/datePicker';
 import { listStoredItems } from '../../support/device';
 
 const BEFORE_MIDNIGHT = { now: '2027-02-12T23:55:00+03:00' };
+const GREGORIAN = { settings: { primaryCalendar: 'gregorian' } };
 
 async function pickValue(buttonName, label, value) {
   await press(buttonName);
   await typeText(label, value);
+  await press('Done');
+}
+
+async function pickDay(day) {
+  await press(/Change date/);
+  await selectDay(day);
   await press('Done');
 }
 
@@ -56,7 +64,7 @@ describe('across midnight', () => {
 test('a date picked before the first character is kept', async () => {
   const device = await openApp();
   await press('Write');
-  await pickValue(/Change date/, 'Date', '2027-02-01');
+  await pickDay('2027-02-01');
 
   await typeText('Entry text', 'Earlier');
   await press('Save');
@@ -67,7 +75,7 @@ test('a date picked before the first character is kept', async () => {
 test('saving a back-dated entry names its day', async () => {
   await openApp();
   await startEntry('Earlier');
-  await pickValue(/Change date/, 'Date', '2027-02-01');
+  await pickDay('2027-02-01');
 
   await press('Save');
 
@@ -92,7 +100,7 @@ test.each([/Change date/, /Change time/])('%s confirmed unchanged is no change',
 test('an entry can be back-dated', async () => {
   const device = await openApp();
   await startEntry('Earlier');
-  await pickValue(/Change date/, 'Date', '2027-02-01');
+  await pickDay('2027-02-01');
   await pickValue(/Change time/, 'Time', '23:15');
 
   await press('Save');
@@ -106,7 +114,7 @@ test.each([
   [/Change date/, 'Date', '2027-02-13'],
   [/Change time/, 'Time', '23:00'],
 ])('%s refuses the future', async (buttonName, label, value) => {
-  await openApp();
+  await openApp(GREGORIAN);
   await press('Write');
 
   await pickValue(buttonName, label, value);
@@ -117,7 +125,7 @@ test.each([
 });
 
 test('a date that an export could not restore is refused', async () => {
-  await openApp();
+  await openApp(GREGORIAN);
   await press('Write');
 
   await pickValue(/Change date/, 'Date', '1899-12-31');
@@ -130,7 +138,7 @@ test('a dismissed picker applies nothing', async () => {
   await openApp();
   await press('Write');
   await press(/Change date/);
-  await typeText('Date', '2027-02-01');
+  await selectDay('2027-02-01');
 
   await press('Close');
 

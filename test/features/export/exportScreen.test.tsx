@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { addDailyEntries } from './addDailyEntries';
 import { openExportScreen, startExport } from './openExportScreen';
-import { enterPasscode, flushPendingWork, press, setAppStatus, typeText } from '../../support/app';
+import { enterPasscode, flushPendingWork, press, setAppStatus } from '../../support/app';
+import { selectDay } from '../../support/datePicker';
 import { addEntry } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
 
@@ -28,7 +29,7 @@ async function selectPdfRange(firstDay, lastDay) {
     ['To', lastDay],
   ]) {
     await press(new RegExp(`^${label}\\s*\\d`));
-    await typeText(label, day);
+    await selectDay(day);
     await press('Done');
   }
 }

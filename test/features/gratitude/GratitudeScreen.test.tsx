@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listGratitudeNotes, saveGratitudeNote } from '@/db/gratitude';
 
 import { advanceTime, enterPasscode, press, setAppStatus, typeText } from '../../support/app';
+import { selectDay } from '../../support/datePicker';
 import { readDatabase } from '../../support/device';
 import { killBeforeDraftRemoval, restartAndUnlock } from '../../support/drafts';
 import { takeReportedOperations } from '../../support/reportedErrors';
@@ -26,7 +27,7 @@ async function openEditor(options) {
 
 async function pickDay(day) {
   await press(/^Change date/);
-  await typeText('Date', day);
+  await selectDay(day);
   await press('Done');
 }
 
@@ -157,9 +158,9 @@ describe('moving between days', () => {
   });
 
   test('works with the date picker', async () => {
-    await openEditor({ seed: insertNote('2026-05-01', ['Rain', '', '']) });
+    await openEditor({ seed: insertNote('2027-01-20', ['Rain', '', '']) });
 
-    await pickDay('2026-05-01');
+    await pickDay('2027-01-20');
 
     expect(getFirstField()).toHaveDisplayValue('Rain');
   });
@@ -171,9 +172,11 @@ describe('moving between days', () => {
   });
 
   test('refuses a picked day in the future', async () => {
-    await openEditor();
+    await openEditor({ settings: { primaryCalendar: 'gregorian' } });
+    await press(/^Change date/);
 
-    await pickDay('2027-02-13');
+    await typeText('Date', '2027-02-13');
+    await press('Done');
 
     expect(screen.getByRole('button', { name: /^Change date.*12 February/ })).toBeOnTheScreen();
   });

@@ -44,12 +44,12 @@ test('a native picker dialog is unmounted', async () => {
   await launchApp(device);
   await enterPasscode();
   await press('Write');
-  await press(/Change date/);
-  expect(screen.getByLabelText('Date')).toBeOnTheScreen();
+  await press(/Change time/);
+  expect(screen.getByLabelText('Time')).toBeOnTheScreen();
 
   await leaveAndReturn(device);
 
-  expect(screen.queryByLabelText('Date', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByLabelText('Time', { includeHiddenElements: true })).toBeNull();
 });
 
 test('an open share sheet or file picker is dismissed', async () => {

@@ -109,7 +109,7 @@ describe('a past day in the calendar', () => {
 
 describe('the moment of a log', () => {
   test('moves to another day', async () => {
-    const device = await openApp();
+    const device = await openApp({ settings: { primaryCalendar: 'gregorian' } });
     await press('Good');
 
     await pickValue(/Change date/, 'Date', '2027-02-01');

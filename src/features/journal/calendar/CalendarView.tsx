@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { Card } from '@/components/layout/Card';
 import { ScreenScroll } from '@/components/layout/Screen';
 import { ErrorState } from '@/components/status/EmptyState';
@@ -12,8 +13,8 @@ import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 
-import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
+import { MoodDayCell } from './MoodDayCell';
 import { SelectedDay } from './SelectedDay';
 
 /** On a narrower screen, seven cells of 44 points fit only if the card extends into the gutter. */
@@ -44,10 +45,15 @@ export function CalendarView() {
         ) : (
           <MonthGrid
             month={month}
-            calendarDays={query.data ?? []}
-            today={today}
-            selectedDay={selectedDay}
-            onSelectDay={selectDay}
+            renderDay={(day) => (
+              <MoodDayCell
+                day={day}
+                today={today}
+                activity={query.data?.find((calendarDay) => calendarDay.day === day)}
+                isSelected={day === selectedDay}
+                onPress={() => selectDay(day)}
+              />
+            )}
           />
         )}
       </Card>

@@ -1,20 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { Icon } from '@/components/artwork/Icon';
-import { Touchable } from '@/components/controls/Touchable';
+import { MonthButton } from '@/components/calendar/MonthButton';
+import { MonthPicker } from '@/components/calendar/MonthPicker';
+import { PeriodStepper } from '@/components/calendar/PeriodStepper';
 import { Sheet } from '@/components/overlays/Sheet';
-import { AppText } from '@/components/text/AppText';
 import { findAdjacentDays } from '@/db/calendarDays';
 import { addMonths, getMonthRange } from '@/domain/calendar';
 import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
-
-import { MonthPicker } from './MonthPicker';
-import { PeriodStepper } from './PeriodStepper';
-import { useMonthTitles } from '../useMonthTitles';
 
 interface MonthHeaderProps {
   month: DayRange;
@@ -25,9 +18,7 @@ interface MonthHeaderProps {
 
 /** The month's name, which opens the month picker, between the previous and next buttons. */
 export function MonthHeader({ month, today, onPickDay }: MonthHeaderProps) {
-  const { t } = useTranslation();
   const { primaryCalendar, adjustments } = useLocale();
-  const { title, subtitle } = useMonthTitles(month);
   const pickerSheet = useOverlayState();
   const currentMonth = getMonthRange(today, primaryCalendar, adjustments);
   const { data: adjacentDays } = useScreenQuery(['adjacentDays', month], (sql) =>
@@ -63,21 +54,7 @@ export function MonthHeader({ month, today, onPickDay }: MonthHeaderProps) {
         hasNext={isPast || Boolean(adjacentDays?.nextDay)}
         onStep={stepMonth}
       >
-        <Touchable
-          accessibilityHint={t('journal.chooseMonth')}
-          onPress={pickerSheet.open}
-          className="max-w-full items-center"
-        >
-          <View className="max-w-full flex-row items-center gap-1">
-            <AppText variant="title" align="center" className="shrink" style={{ fontSize: 20 }}>
-              {title}
-            </AppText>
-            <Icon name="chevron-down" size={14} color="textSubtle" />
-          </View>
-          <AppText variant="caption" color="textSubtle" align="center">
-            {subtitle}
-          </AppText>
-        </Touchable>
+        <MonthButton month={month} onPress={pickerSheet.open} />
       </PeriodStepper>
       <Sheet isOpen={pickerSheet.isOpen} onClose={pickerSheet.close}>
         <MonthPicker

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { useMonthTitles } from '@/components/calendar/useMonthTitles';
 import { ErrorState, LoadingState } from '@/components/status/EmptyState';
 import { AppText } from '@/components/text/AppText';
 import type { EntryPage } from '@/db/entryPages';
@@ -12,7 +13,6 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 import type { EntryPagesQuery } from './useEntryPages';
 import { RecordList, type RecordListRow } from '../records/RecordList';
-import { useMonthTitles } from '../useMonthTitles';
 
 function MonthHeading({ month }: { month: DayRange }) {
   const { title, subtitle } = useMonthTitles(month);

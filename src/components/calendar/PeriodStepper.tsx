@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/controls/IconButton';
+import { IconButton } from '../controls/IconButton';
 
 interface PeriodStepperProps {
   period: 'month' | 'year';

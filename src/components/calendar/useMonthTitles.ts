@@ -1,12 +1,10 @@
 import { getOtherCalendar } from '@/domain/calendar';
 import type { DayRange } from '@/domain/day';
-import { useSettings } from '@/hooks/useSettings';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 /** Names a month of the primary calendar, and the months of the other calendar that it overlaps. */
 export function useMonthTitles({ firstDay, lastDay }: DayRange) {
-  const { primaryCalendar } = useSettings();
-  const { formatMonth, formatDateParts } = useLocale();
+  const { primaryCalendar, formatMonth, formatDateParts } = useLocale();
   const otherCalendar = getOtherCalendar(primaryCalendar);
   const start = formatDateParts(firstDay, otherCalendar);
   const end = formatDateParts(lastDay, otherCalendar);

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
-import { SheetBody } from '@/components/overlays/Sheet';
-import { AppText } from '@/components/text/AppText';
 import { addMonths, getCalendarDate, getMonthRange, MONTHS_PER_YEAR } from '@/domain/calendar';
 import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { PeriodStepper } from './PeriodStepper';
+import { Button } from '../controls/Button';
+import { SheetBody } from '../overlays/Sheet';
+import { AppText } from '../text/AppText';
 
 interface MonthPickerProps {
   selectedMonth: DayRange;

@@ -1,59 +1,46 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Touchable } from '@/components/controls/Touchable';
-import { AppText } from '@/components/text/AppText';
-import type { CalendarDay } from '@/db/calendarDays';
 import { getOtherCalendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
-import { roundMoodScore } from '@/domain/records';
-import { useSettings } from '@/hooks/useSettings';
+import { findOccasionStartingOn } from '@/domain/occasions';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-interface DayCellProps {
-  day: DayKey;
-  today: DayKey;
-  /** Undefined on a day without records. */
-  activity: CalendarDay | undefined;
-  isSelected: boolean;
-  onPress: () => void;
-}
+import { OccasionMark } from './MonthOccasions';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../text/AppText';
 
-interface CellStyle {
+export interface CellStyle {
   fill: ColorName;
   textColor: ColorName;
   /** What the fill means, for screen readers. */
   description?: string;
 }
 
-function useCellStyle({ day, today, activity }: DayCellProps): CellStyle {
-  const { t } = useTranslation();
-  if (!activity)
-    return { fill: day > today ? 'background' : 'surfaceMuted', textColor: 'textSubtle' };
-  if (activity.meanScore === null) {
-    return { fill: 'primarySoft', textColor: 'primary', description: t('journal.hasRecords') };
-  }
-  const score = roundMoodScore(activity.meanScore);
-  return { fill: `mood${score}`, textColor: 'onMood', description: t(`common.moods.${score}`) };
+interface DayCellProps extends CellStyle {
+  day: DayKey;
+  today: DayKey;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
 }
 
-/** A day's number in both calendars, on the colour of its mean mood. */
+/** A day's number in both calendars, with a crescent if an occasion starts on it. */
 export function DayCell(props: DayCellProps) {
-  const { day, today, activity, isSelected, onPress } = props;
+  const { day, today, fill, textColor, description, isSelected, isDisabled, onPress } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { primaryCalendar } = useSettings();
-  const { formatDateParts, formatDatePair, formatList } = useLocale();
-  const { fill, textColor, description } = useCellStyle(props);
+  const { primaryCalendar, formatDateParts, formatDatePair, formatList, getHijriDate } =
+    useLocale();
+  const occasion = findOccasionStartingOn(getHijriDate(day));
 
-  // A flight to the west or a wrong clock leaves records on days after today.
-  const isDisabled = day > today && !activity;
   const labelParts = [
     ...(day === today ? [t('journal.today')] : []),
     ...formatDatePair(day, { hasWeekday: true }),
+    ...(occasion ? [t(`dates.occasionStarts.${occasion}`)] : []),
     ...(description ? [description] : []),
   ];
   const unselectedBorder = day === today ? 'border-dashed border-textSubtle' : 'border-transparent';
@@ -84,6 +71,11 @@ export function DayCell(props: DayCellProps) {
           {formatDateParts(day, getOtherCalendar(primaryCalendar)).dayOfMonth}
         </AppText>
       </View>
+      {occasion && (
+        <View className="absolute -end-0.5 -top-0.5">
+          <OccasionMark />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,14 +1,14 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/text/AppText';
-import type { CalendarDay } from '@/db/calendarDays';
 import { listMonthWeeks } from '@/domain/calendar';
 import { DAYS_PER_WEEK, type DayKey, type DayRange } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-import { DayCell } from './DayCell';
+import { MonthOccasions } from './MonthOccasions';
+import { AppText } from '../text/AppText';
 
 /** Hidden from screen readers, because the label of each cell names its weekday. */
 function WeekdayNames({ firstWeekdayIndex }: { firstWeekdayIndex: number }) {
@@ -34,40 +34,26 @@ function WeekdayNames({ firstWeekdayIndex }: { firstWeekdayIndex: number }) {
 
 interface MonthGridProps {
   month: DayRange;
-  calendarDays: CalendarDay[];
-  today: DayKey;
-  selectedDay: DayKey;
-  onSelectDay: (day: DayKey) => void;
+  renderDay: (day: DayKey) => ReactNode;
 }
 
-export function MonthGrid({
-  month,
-  calendarDays,
-  today,
-  selectedDay,
-  onSelectDay,
-}: MonthGridProps) {
+export function MonthGrid({ month, renderDay }: MonthGridProps) {
   const firstWeekdayIndex = useServices().deviceLocale.getFirstWeekdayIndex();
   return (
-    <View role="radiogroup">
-      <WeekdayNames firstWeekdayIndex={firstWeekdayIndex} />
-      {listMonthWeeks(month, firstWeekdayIndex).map((week, weekIndex) => (
-        <View key={weekIndex} className="flex-row">
-          {week.map((day, columnIndex) => (
-            <View key={columnIndex} className="flex-1">
-              {day !== null && (
-                <DayCell
-                  day={day}
-                  today={today}
-                  activity={calendarDays.find((calendarDay) => calendarDay.day === day)}
-                  isSelected={day === selectedDay}
-                  onPress={() => onSelectDay(day)}
-                />
-              )}
-            </View>
-          ))}
-        </View>
-      ))}
+    <View>
+      <View role="radiogroup">
+        <WeekdayNames firstWeekdayIndex={firstWeekdayIndex} />
+        {listMonthWeeks(month, firstWeekdayIndex).map((week, weekIndex) => (
+          <View key={weekIndex} className="flex-row">
+            {week.map((day, columnIndex) => (
+              <View key={columnIndex} className="flex-1">
+                {day !== null && renderDay(day)}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      <MonthOccasions month={month} />
     </View>
   );
 }
