@@ -16,6 +16,7 @@ const PAGE_SIZE = 250;
 /** An entry, or a mood log that no entry owns. A log has no title, and its note is `body`. */
 export interface PrintableRecord extends Entry {
   type: 'entry' | 'moodLog';
+  isFavorite: boolean;
 }
 
 export interface RecordCounts {
@@ -53,6 +54,7 @@ export function readPrintablePage(
       title: row.title,
       body: row.text,
       moodScore: row.moodScore,
+      isFavorite: row.isFavorite === 1,
     }),
   );
 }

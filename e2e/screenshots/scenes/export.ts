@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
       await pressControl(t('common.cancel'));
 
       await pressControl(t('exporting.formats.pdf.title'), 'radio');
-      await pressControl(t('exporting.range.custom'), 'radio');
+      await pressControl(t('common.range.custom'), 'radio');
       await capture('5-pdf-range');
       await pressControl(t('common.back'));
       await capture('6-settings-row');
@@ -98,12 +98,16 @@ export const scenes: Scene[] = [
       await startExport(phone, 'PDF');
       await page.getByText(t('exporting.tooLargeTitle')).waitFor();
       await capture('2-too-large');
+      await pressControl('–');
+      await page.getByText(t('exporting.readyTitle')).waitFor();
+      await pressControl(t('common.done'));
+      await capture('3-part-exported');
       await page.evaluate(() => {
         window.services.exportFiles.printPdf = () => new Promise(() => undefined);
       });
       await pressControl('–');
       await page.getByText(t('exporting.renderingPages')).waitFor();
-      await capture('3-rendering');
+      await capture('4-rendering');
     },
   },
 ];

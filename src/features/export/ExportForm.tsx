@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Icon } from '@/components/artwork/Icon';
 import { Button } from '@/components/controls/Button';
+import { RangePicker } from '@/components/controls/RangePicker';
 import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
-import { AppText } from '@/components/text/AppText';
 
 import type { ExportRequest } from './createExportFile';
 import { FormatPicker } from './FormatPicker';
 import { JournalSummary } from './JournalSummary';
-import { RangePicker } from './RangePicker';
+import { NotEncryptedNote } from './NotEncryptedNote';
 
 interface ExportFormProps {
   request: ExportRequest;
@@ -22,12 +20,7 @@ export function ExportForm({ request, onChange, onSubmit }: ExportFormProps) {
   const { format, range } = request;
   const footer = (
     <>
-      <View className="flex-row items-center justify-center gap-2">
-        <Icon name="lock-open" size={16} color="accent" />
-        <AppText variant="caption" color="textMuted" className="shrink">
-          {t('exporting.notEncrypted')}
-        </AppText>
-      </View>
+      <NotEncryptedNote />
       <Button
         label={t('exporting.start', { format: format.toUpperCase() })}
         icon="share-outline"
@@ -41,12 +34,17 @@ export function ExportForm({ request, onChange, onSubmit }: ExportFormProps) {
       <JournalSummary />
       <FormatPicker
         format={format}
-        onChange={(nextFormat) => onChange({ format: nextFormat })}
-        pdfOptions={
-          <RangePicker
-            range={range}
-            onChange={(nextRange) => onChange({ format, range: nextRange })}
-          />
+        onChange={(nextFormat) =>
+          onChange({ format: nextFormat, range: nextFormat === 'json' ? undefined : range })
+        }
+        options={
+          format !== 'json' && (
+            <RangePicker
+              presets={[{ label: t('exporting.wholeJournal'), range: undefined }]}
+              range={range}
+              onChange={(nextRange) => onChange({ ...request, range: nextRange })}
+            />
+          )
         }
       />
     </ScreenScrollWithFooter>

@@ -2,46 +2,80 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/layout/Screen';
-import { ProgressView } from '@/components/status/ProgressView';
+import type { DayRange } from '@/domain/day';
 import { useIdentityCheck } from '@/features/lock';
+import { useJournal } from '@/hooks/JournalContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useServices } from '@/services/ServicesContext';
 
-import type { ExportRequest } from './createExportFile';
+import { createExportFile, type ExportRequest } from './createExportFile';
 import { ExportForm } from './ExportForm';
 import { FailureView } from './FailureView';
-import { EmptyRangeView, PdfPartsView } from './PdfRangeViews';
+import { EmptyRangeView, PdfPartsView } from './RangeViews';
 import { ReadyView } from './ReadyView';
-import { useExport } from './useExport';
+import { RunningView } from './RunningView';
+import { useExportTask } from './useExportTask';
 
 function ExportContent() {
   const { t } = useTranslation();
-  const [request, setRequest] = useState<ExportRequest>({ format: 'json' });
-  const { state, fraction, startExport, resetExport } = useExport();
+  const services = useServices();
+  const { database } = useJournal();
   const confirmIdentity = useIdentityCheck();
+  const [request, setRequest] = useState<ExportRequest>({ format: 'json' });
+  /** While a long PDF is exported part by part, its list of parts takes the place of the form. */
+  const [parts, setParts] = useState<DayRange[]>();
+  const [exportedRanges, setExportedRanges] = useState<DayRange[]>([]);
+  const { state, fraction, startExport, resetExport } = useExportTask(
+    (startedRequest: ExportRequest, onProgress) =>
+      createExportFile(services, database, startedRequest, onProgress),
+  );
 
   // A retry and the parts of a large PDF belong to the export that this check allowed.
   const submitForm = useSingleFlight(async () => {
-    if (await confirmIdentity({ title: t('exporting.title') })) startExport(request);
+    if (!(await confirmIdentity({ title: t('exporting.title') }))) return;
+    setExportedRanges([]);
+    startExport(request);
   });
+
+  function returnToForm() {
+    setParts(undefined);
+    resetExport();
+  }
+
+  function markExported({ range }: ExportRequest) {
+    if (range) setExportedRanges((ranges) => [...ranges, range]);
+  }
+
+  function renderParts(shownParts: DayRange[]) {
+    return (
+      <PdfPartsView
+        parts={shownParts}
+        exportedParts={exportedRanges}
+        onSelect={(range) => {
+          setParts(shownParts);
+          startExport({ ...request, range });
+        }}
+        onBack={returnToForm}
+      />
+    );
+  }
 
   switch (state.status) {
     case 'idle':
+      if (parts) return renderParts(parts);
       return <ExportForm request={request} onChange={setRequest} onSubmit={submitForm} />;
     case 'running':
       return (
-        <ProgressView
-          title={t('exporting.runningTitle')}
-          message={t('exporting.runningMessage')}
-          fraction={fraction}
-          // After the last record the system renders the PDF, and it reports no progress.
-          finalStepLabel={
-            state.request.format === 'pdf' ? t('exporting.renderingPages') : undefined
-          }
-          onCancel={resetExport}
-        />
+        <RunningView format={state.request.format} fraction={fraction} onCancel={resetExport} />
       );
     case 'ready':
-      return <ReadyView file={state.file} onDone={resetExport} />;
+      return (
+        <ReadyView
+          file={state.file}
+          onShared={() => markExported(state.request)}
+          onDone={resetExport}
+        />
+      );
     case 'failed':
       return (
         <FailureView
@@ -52,15 +86,9 @@ function ExportContent() {
         />
       );
     case 'empty':
-      return <EmptyRangeView onBack={resetExport} />;
+      return <EmptyRangeView format={state.request.format} onBack={resetExport} />;
     case 'tooLarge':
-      return (
-        <PdfPartsView
-          parts={state.parts}
-          onSelect={(range) => startExport({ format: 'pdf', range })}
-          onBack={resetExport}
-        />
-      );
+      return renderParts(state.parts);
   }
 }
 

@@ -19,11 +19,11 @@ export const FORMAT_ICONS: Record<FileFormat, IconName> = {
 interface FormatPickerProps {
   format: FileFormat;
   onChange: (format: FileFormat) => void;
-  /** Shown inside the PDF card while it is selected. */
-  pdfOptions: ReactNode;
+  /** Shown inside the card of `format`. */
+  options: ReactNode;
 }
 
-export function FormatPicker({ format: selectedFormat, onChange, pdfOptions }: FormatPickerProps) {
+export function FormatPicker({ format: selectedFormat, onChange, options }: FormatPickerProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
 
@@ -57,7 +57,7 @@ export function FormatPicker({ format: selectedFormat, onChange, pdfOptions }: F
               </View>
               <RadioIndicator isSelected={isSelected} />
             </Touchable>
-            {isSelected && format === 'pdf' && <View className="px-4 pb-4">{pdfOptions}</View>}
+            {isSelected && options ? <View className="px-4 pb-4">{options}</View> : null}
           </View>
         );
       })}

@@ -13,10 +13,18 @@ import { ExportWarnings } from './ExportWarnings';
 import { FORMAT_ICONS } from './FormatPicker';
 import { useShareFile } from './useShareFile';
 
+interface ReadyViewProps {
+  file: ExportFile;
+  /** Defaults to the name of the file's format. */
+  fileTitle?: string;
+  onShared?: () => void;
+  onDone: () => void;
+}
+
 /** The share sheet does not report whether the file was saved, so this view never says that it was. */
-export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => void }) {
+export function ReadyView({ file, fileTitle, onShared, onDone }: ReadyViewProps) {
   const { t } = useTranslation();
-  const shareFile = useShareFile(file);
+  const shareFile = useShareFile(file, onShared);
   const footer = (
     <>
       <Button label={t('exporting.share')} icon="share-outline" onPress={shareFile} />
@@ -36,7 +44,7 @@ export function ReadyView({ file, onDone }: { file: ExportFile; onDone: () => vo
           <Card>
             <FeatureRow
               icon={FORMAT_ICONS[file.format]}
-              title={t(`exporting.formats.${file.format}.title`)}
+              title={fileTitle ?? t(`exporting.formats.${file.format}.title`)}
               description={file.name}
             />
           </Card>

@@ -1,13 +1,16 @@
 import type { Database } from '@/db/database';
 import type { ExportDamage } from '@/db/exportCollections';
+import { listRecords } from '@/db/records';
 import type { DayKey, DayRange } from '@/domain/day';
+import { TIMED_RECORD_TYPES } from '@/domain/dayRecords';
 import { MAX_JSON_IMPORT_BYTE_COUNT } from '@/domain/importLimits';
 import type { ProgressListener } from '@/lib/batches';
 import { getCurrentMoment } from '@/services/clock';
 import type { Services } from '@/services/services';
-import { FONT_FILES } from '@/theme/fonts';
 
-import { buildPdfHtml, type PdfHtmlResult, type PdfOptions } from './pdf/buildPdfHtml';
+import { buildPdfHtml, type PdfHtmlResult } from './pdf/buildPdfHtml';
+import { readPrintFonts } from './readPrintFonts';
+import { replaceExportFiles } from './replaceExportFiles';
 import { writeCsvExport } from './writeCsvExport';
 import { writeJsonExport, type JsonExportResult } from './writeJsonExport';
 
@@ -18,7 +21,7 @@ export const MIME_TYPES = { json: 'application/json', pdf: 'application/pdf', cs
 
 export interface ExportRequest {
   format: FileFormat;
-  /** Limits a PDF to these days. */
+  /** Limits a PDF or a CSV file to these days. */
   range?: DayRange;
 }
 
@@ -48,17 +51,9 @@ function findLimitations({ byteCount, damage }: JsonExportResult): ExportLimitat
   return Object.values(limitations).some(Boolean) ? limitations : undefined;
 }
 
-async function buildHtml(
-  { exportFiles, deviceLocale }: ExportServices,
-  database: Database,
-  options: Pick<PdfOptions, 'range' | 'onProgress'>,
-): Promise<PdfHtmlResult> {
-  const fonts = {
-    naskh: await exportFiles.readAssetBase64(FONT_FILES.naskh),
-    naskhSemibold: await exportFiles.readAssetBase64(FONT_FILES.naskhSemibold),
-    sans: await exportFiles.readAssetBase64(FONT_FILES.sans),
-  };
-  return buildPdfHtml(database, { ...options, fonts, deviceLocale });
+async function hasTimedRecords(database: Database, range: DayRange): Promise<boolean> {
+  const query = { types: TIMED_RECORD_TYPES, range, limit: 1 };
+  return (await database.read((sql) => listRecords(sql, query))).length > 0;
 }
 
 async function writeFile(
@@ -67,21 +62,24 @@ async function writeFile(
   request: ExportRequest,
   onProgress: ProgressListener,
 ): Promise<ExportResult> {
-  const { exportFiles, clock } = services;
+  const { exportFiles, clock, deviceLocale } = services;
   const { format, range } = request;
   const now = getCurrentMoment(clock);
   const name = buildFileName(request, now.day);
 
   if (format === 'pdf') {
-    const result = await buildHtml(services, database, { range, onProgress });
+    const fonts = await readPrintFonts(exportFiles);
+    const result = await buildPdfHtml(database, { range, fonts, deviceLocale, onProgress });
     if (result.status !== 'built') return result;
     const uri = await exportFiles.printPdf(result.html, name);
     return { status: 'ready', file: { format, name, uri } };
   }
 
+  if (range && !(await hasTimedRecords(database, range))) return { status: 'empty' };
+
   const writer = await exportFiles.createWriter(name);
   if (format === 'csv') {
-    const uri = await writeCsvExport(database, writer, onProgress);
+    const uri = await writeCsvExport(database, writer, { range, onProgress });
     return { status: 'ready', file: { format, name, uri } };
   }
 
@@ -93,23 +91,13 @@ async function writeFile(
 }
 
 /** Replaces earlier exports with a new file. A failed or cancelled export leaves no file. */
-export async function createExportFile(
+export function createExportFile(
   services: ExportServices,
   database: Database,
   request: ExportRequest,
   onProgress: ProgressListener,
 ): Promise<ExportResult> {
-  await onProgress(0);
-  await services.exportFiles.deleteAll();
-  try {
-    const result = await writeFile(services, database, request, onProgress);
-    // PDF rendering cannot be interrupted, so a cancellation takes effect when it ends.
-    await onProgress(1);
-    return result;
-  } catch (error) {
-    await services.exportFiles
-      .deleteAll()
-      .catch((cleanupError: unknown) => services.reportError(cleanupError, 'deleteExportFiles'));
-    throw error;
-  }
+  return replaceExportFiles(services, onProgress, () =>
+    writeFile(services, database, request, onProgress),
+  );
 }

@@ -11,7 +11,7 @@ import { useServices } from '@/services/ServicesContext';
 import { MIME_TYPES, type ExportFile } from './createExportFile';
 
 /** Opens the share sheet for `file` once, and returns the function that opens it again. */
-export function useShareFile(file: ExportFile): () => void {
+export function useShareFile(file: ExportFile, onShared?: () => void): () => void {
   const { t } = useTranslation();
   const { exportFiles, clock, reportError } = useServices();
   const { temporaryFiles } = useJournal();
@@ -32,6 +32,7 @@ export function useShareFile(file: ExportFile): () => void {
       showToast({ message: t('exporting.shareError'), isError: true });
       return;
     }
+    onShared?.();
     // Settings must not show a file as a backup unless it can restore the whole journal.
     if (file.format === 'json' && !file.limitations) {
       updateSettings({ lastExportedAt: clock.getTimestamp() });

@@ -1,90 +1,54 @@
-import Papa from 'papaparse';
-
+import { verifyEarlierReads } from '@/db/damage';
 import type { Database } from '@/db/database';
-import { countRecords } from '@/db/exportRecords';
+import { CSV_HEADER, listCsvPages, readCsvLines } from '@/db/exportCsv';
 import { getSettings } from '@/db/settings';
-import type { DayKey } from '@/domain/day';
+import type { DayKey, DayRange } from '@/domain/day';
 import { convertToAdjustedHijri, type Adjustments } from '@/domain/hijri';
 import { listAdjustments } from '@/domain/hijriSettings';
-import { getTimeOfDay } from '@/domain/moment';
 import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { ExportFileWriter } from '@/services/exportFiles';
 
-import { ALL_DAYS, readRecordPages, type TaggedRecord } from './readRecordPages';
+import { ALL_DAYS } from './readRecordPages';
 
-const COLUMN_NAMES = [
-  'record_type',
-  'date',
-  'hijri_date',
-  'time',
-  'utc_offset_minutes',
-  'mood_score',
-  'tags',
-  'title',
-  'text',
-  'id',
-];
+/** Without it, Excel reads Arabic text in a legacy encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
 
-const RECORD_TYPES = { entry: 'entry', moodLog: 'mood' };
-const TAG_SEPARATOR = ' | ';
-const LINE_ENDING = '\r\n';
-
-/** papaparse's default pattern does not match a cell of several lines. */
-const FORMULA_PREFIX = /^[=+\-@\t\r]/;
-
-function formatLines(rows: unknown[][]): string {
-  const lines = Papa.unparse(rows, {
-    newline: LINE_ENDING,
-    quotes: (value) => typeof value === 'string',
-    escapeFormulae: FORMULA_PREFIX,
-  });
-  return lines + LINE_ENDING;
+export interface CsvExportOptions {
+  /** Defaults to the whole journal. */
+  range?: DayRange;
+  onProgress?: ProgressListener;
 }
 
-function formatHijriDate(day: DayKey, adjustments: Adjustments): string {
-  const date = convertToAdjustedHijri(day, adjustments);
-  return [date.year, date.month, date.day].map((part) => String(part).padStart(2, '0')).join('-');
-}
-
-function buildRows(records: TaggedRecord[], adjustments: Adjustments): unknown[][] {
-  return records.map(({ type, moment, moodScore, tags, title, body, id }) => [
-    RECORD_TYPES[type],
-    moment.day,
-    formatHijriDate(moment.day, adjustments),
-    getTimeOfDay(moment),
-    moment.utcOffsetMinutes,
-    moodScore,
-    tags.map((tag) => tag.name).join(TAG_SEPARATOR),
-    title,
-    body,
-    id,
-  ]);
+function formatHijriDate(dayKey: DayKey, adjustments: Adjustments): string {
+  const { year, month, day } = convertToAdjustedHijri(dayKey, adjustments);
+  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
 async function writeTable(
   sql: SqlExecutor,
   writer: ExportFileWriter,
-  onProgress?: ProgressListener,
+  { range = ALL_DAYS, onProgress }: CsvExportOptions,
 ) {
   const adjustments = listAdjustments(await getSettings(sql));
-  const { entryCount, moodLogCount } = await countRecords(sql);
-  const reportPage = createProgressCounter(entryCount + moodLogCount, onProgress);
+  const pages = await listCsvPages(sql, range);
+  const reportPages = createProgressCounter(pages.length, onProgress);
 
-  // Without the byte order mark, Excel reads Arabic text in a legacy encoding.
-  await writer.append(Papa.BYTE_ORDER_MARK + formatLines([COLUMN_NAMES]));
-  await readRecordPages(sql, ALL_DAYS, async (records) => {
-    await writer.append(formatLines(buildRows(records, adjustments)));
-    await reportPage(records.length);
-  });
+  await writer.append(BYTE_ORDER_MARK + CSV_HEADER);
+  for (const page of pages) {
+    const lines = await readCsvLines(sql, page, (day) => formatHijriDate(day, adjustments));
+    if (lines) await writer.append(lines);
+    await reportPages(1);
+  }
+  await verifyEarlierReads(sql);
 }
 
 /** Writes the entries and mood logs from one snapshot, commits the file and resolves to its URI. */
 export async function writeCsvExport(
   database: Database,
   writer: ExportFileWriter,
-  onProgress?: ProgressListener,
+  options: CsvExportOptions = {},
 ): Promise<string> {
-  await database.read((sql) => writeTable(sql, writer, onProgress));
+  await database.read((sql) => writeTable(sql, writer, options));
   return writer.commit();
 }

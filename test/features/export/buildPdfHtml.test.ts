@@ -1,4 +1,5 @@
 import { softDeleteRecord } from '@/db/deletion';
+import { setEntryFavorite } from '@/db/entries';
 import { saveGratitudeNote } from '@/db/gratitude';
 import { updateSettings } from '@/db/settings';
 import { createTag } from '@/db/tags';
@@ -40,6 +41,25 @@ function addEntriesAcrossRamadanStart(transaction) {
   const days = ['2027-02-08', '2027-02-07', '2027-02-12'];
   return Promise.all(days.map((day) => addEntry(transaction, { day, body: `on ${day}` })));
 }
+
+test('only a favourite entry has a star', async () => {
+  const html = await buildHtml(async (transaction) => {
+    const { id } = await addEntry(transaction);
+    await addEntry(transaction);
+    await setEntryFavorite(transaction, { id, isFavorite: true });
+  });
+
+  expect(html.match(/aria-label="Favourite"/g)).toHaveLength(1);
+});
+
+test('a feeling is printed as a tag', async () => {
+  const html = await buildHtml(async (transaction) => {
+    await createTag(transaction, { name: 'Calm', emoji: null, kind: 'feeling' });
+    await addMoodLog(transaction, { tagNames: ['Calm'] });
+  });
+
+  expect(listElementTexts(html, 'bdi')).toEqual(['Calm']);
+});
 
 test('the title page has the first and last day in both calendars, and the counts', async () => {
   const html = await buildHtml(addEntriesAcrossRamadanStart);

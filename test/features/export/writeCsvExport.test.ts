@@ -1,8 +1,11 @@
 import Papa from 'papaparse';
 
 import { softDeleteRecord } from '@/db/deletion';
+import { setEntryFavorite } from '@/db/entries';
+import { saveGratitudeNote } from '@/db/gratitude';
 import { updateSettings } from '@/db/settings';
 import { createTag } from '@/db/tags';
+import { addDays } from '@/domain/day';
 import { writeCsvExport } from '@/features/export/writeCsvExport';
 
 import { createFakeExportFiles } from '../../../dev/fakes/exportFiles';
@@ -11,22 +14,26 @@ import { openTestDatabase } from '../../support/testDatabase';
 
 jest.useRealTimers();
 
-async function exportCsv(seed) {
+async function exportCsv(seed, range) {
   const { database, write } = await openTestDatabase();
   await write(seed);
   const exportFiles = createFakeExportFiles();
-  const uri = await writeCsvExport(database, await exportFiles.createWriter('journal.csv'));
+  const uri = await writeCsvExport(database, await exportFiles.createWriter('journal.csv'), {
+    range,
+  });
   await database.close();
   return exportFiles.files.get(uri).join('');
 }
 
-async function exportRows(seed) {
+async function exportRows(seed, range) {
   const options = { header: true, skipEmptyLines: true, newline: '\r\n', delimiter: ',' };
-  return Papa.parse(await exportCsv(seed), options).data;
+  return Papa.parse(await exportCsv(seed, range), options).data;
 }
 
 test('an empty journal gives a byte order mark and the header line', async () => {
-  expect(await exportCsv(async () => undefined)).toMatch(/^\uFEFF"record_type",[^\n]*"id"\r\n$/);
+  expect(await exportCsv(async () => undefined)).toMatch(
+    /^\uFEFF"record_type",[^\n]*"favorite"\r\n$/,
+  );
 });
 
 test('an entry is one row with both dates, its mood and its tags', async () => {
@@ -49,6 +56,7 @@ test('an entry is one row with both dates, its mood and its tags', async () => {
       title: 'Title',
       text: 'Body',
       id: expect.any(String),
+      favorite: '0',
     },
   ]);
 });
@@ -76,6 +84,54 @@ test('the Hijri date follows the day adjustment', async () => {
   expect(rows).toMatchObject([{ hijri_date: '1446-09-02' }]);
 });
 
+test('a favourite entry is marked', async () => {
+  const rows = await exportRows(async (transaction) => {
+    const { id } = await addEntry(transaction);
+    await setEntryFavorite(transaction, { id, isFavorite: true });
+  });
+
+  expect(rows).toMatchObject([{ favorite: '1' }]);
+});
+
+test('a feeling is listed with the other tags', async () => {
+  const rows = await exportRows(async (transaction) => {
+    await createTag(transaction, { name: 'Work', emoji: null });
+    await createTag(transaction, { name: 'Calm', emoji: null, kind: 'feeling' });
+    await addMoodLog(transaction, { tagNames: ['Work', 'Calm'] });
+  });
+
+  expect(rows).toMatchObject([{ tags: 'Work | Calm' }]);
+});
+
+test('a range includes both of its ends and no other day', async () => {
+  const days = ['2027-01-09', '2027-01-10', '2027-01-12', '2027-01-13'];
+
+  const rows = await exportRows(
+    async (transaction) => {
+      for (const day of days) await addMoodLog(transaction, { day });
+    },
+    { firstDay: '2027-01-10', lastDay: '2027-01-12' },
+  );
+
+  expect(rows.map((row) => row.date)).toEqual(['2027-01-10', '2027-01-12']);
+});
+
+test('a day with only a gratitude note has no row', async () => {
+  const rows = await exportRows((transaction) =>
+    saveGratitudeNote(transaction, { day: '2027-02-12', items: ['Tea', '', ''] }),
+  );
+
+  expect(rows).toEqual([]);
+});
+
+test('a record from before 1970 has its local time', async () => {
+  const rows = await exportRows((transaction) =>
+    addMoodLog(transaction, { day: '1950-01-01', time: '00:05' }),
+  );
+
+  expect(rows).toMatchObject([{ date: '1950-01-01', time: '00:05' }]);
+});
+
 test('deleted records are left out', async () => {
   const rows = await exportRows(async (transaction) => {
     const entry = await addEntry(transaction, { moodScore: 2 });
@@ -90,8 +146,9 @@ test('deleted records are left out', async () => {
 test('records with the same time appear once each across pages', async () => {
   const rows = await exportRows(async (transaction) => {
     for (let index = 0; index < 300; index += 1) {
-      await addEntry(transaction);
-      await addMoodLog(transaction);
+      const day = addDays('2026-01-01', index % 3);
+      await addEntry(transaction, { day });
+      await addMoodLog(transaction, { day });
     }
   });
 

@@ -1,14 +1,14 @@
 import { MOOD_SCORES, type MoodScore } from '@/domain/records';
+import { html, type Markup } from '@/lib/markup';
 import { MARK, MOOD_FACE_OUTLINE, MOOD_FACE_STROKE_WIDTH, MOOD_FACES } from '@/theme/artwork';
 import { getMoodColor, type Colors } from '@/theme/colors';
-
-import { html, type Markup } from './markup';
 
 // All artwork is SVG, because a print renderer may omit CSS backgrounds.
 
 const ARCH = 'M10 300V130C10 70 70 45 120 8c50 37 110 62 110 122v170z';
 const ARCH_FRAME = 'M2 308V130C2 65 66 40 120-2c54 42 118 67 118 132v178z';
 const HEART = 'M24 34S13 28 13 20.5a6 6 0 0 1 11-3.3 6 6 0 0 1 11 3.3C35 28 24 34 24 34z';
+const STAR = 'M12 1l3.2 7.3 7.8.8-5.9 5.3 1.7 7.8-6.8-4-6.8 4 1.7-7.8L1 9.1l7.8-.8z';
 
 function renderFaceSymbol(score: MoodScore, colors: Colors): Markup {
   const { features, filledFeatures } = MOOD_FACES[score];
@@ -48,6 +48,12 @@ export function renderSymbols(colors: Colors): Markup {
 
 export function renderBadge(symbolId: `mood${MoodScore}` | 'gratitude' | 'entry'): Markup {
   return html`<svg class="badge"><use href="#${symbolId}" /></svg>`;
+}
+
+export function renderStar(colors: Colors, label: string): Markup {
+  return html`<svg class="star" viewBox="0 0 24 24" role="img" aria-label="${label}">
+    <path d="${STAR}" fill="${colors.accent}" />
+  </svg>`;
 }
 
 /** The app mark in the sky over dunes, seen through an arch. */

@@ -4,23 +4,24 @@ import { listGratitudeNotes } from '@/db/gratitude';
 import { getSettings } from '@/db/settings';
 import type { DayKey, DayRange } from '@/domain/day';
 import { createProgressCounter, type ProgressListener } from '@/lib/batches';
+import { html, type Markup } from '@/lib/markup';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { DeviceLocale } from '@/services/deviceLocale';
+import { renderPrintStyle, type PrintFonts } from '@/theme/printStyle';
 
 import { ALL_DAYS, readRecordPages } from '../readRecordPages';
 import { renderSymbols } from './artwork';
-import { html, type Markup } from './markup';
 import { splitIntoParts, type PdfPart } from './pageBudget';
 import { createPdfContext } from './pdfContext';
 import { renderCover } from './renderCover';
 import { renderDays } from './renderDays';
 import { renderGratitudeNote, renderRecord } from './renderRecords';
-import { renderStylesheet, type PdfFonts } from './stylesheet';
+import { renderStylesheet } from './stylesheet';
 
 export interface PdfOptions {
   /** Defaults to the whole journal. */
   range?: DayRange;
-  fonts: PdfFonts;
+  fonts: PrintFonts;
   deviceLocale: DeviceLocale;
   onProgress?: ProgressListener;
 }
@@ -72,7 +73,7 @@ async function renderDocument(
       <head>
         <meta charset="utf-8" />
         <title>${context.t('exporting.pdf.title')}</title>
-        ${renderStylesheet(context, options.fonts)}
+        ${renderPrintStyle(options.fonts)} ${renderStylesheet(context)}
       </head>
       <body>
         ${renderSymbols(context.colors)} ${renderCover(context, range, counts)}

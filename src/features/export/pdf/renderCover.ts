@@ -1,10 +1,10 @@
 import type { RecordCounts } from '@/db/exportRecords';
 import type { DayRange } from '@/domain/day';
+import { formatRangePair } from '@/i18n/formatRangePair';
+import { html, type Markup } from '@/lib/markup';
 
-import { formatRangePair } from '../formatRangePair';
 import { RECORD_COUNT_NAMES } from '../recordCountNames';
 import { renderCoverArtwork } from './artwork';
-import { html, type Markup } from './markup';
 import type { PdfContext } from './pdfContext';
 
 export function renderCover(context: PdfContext, range: DayRange, counts: RecordCounts): Markup {

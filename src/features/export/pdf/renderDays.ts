@@ -1,7 +1,7 @@
 import { getOtherCalendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
+import { html, type Markup } from '@/lib/markup';
 
-import { html, type Markup } from './markup';
 import type { PdfContext } from './pdfContext';
 
 function renderDayHeading(context: PdfContext, day: DayKey): Markup {

@@ -1,10 +1,10 @@
 import { getTimeOfDay } from '@/domain/moment';
 import type { GratitudeNote, Tag } from '@/domain/records';
 import { detectTextDirection, isBlank, type Direction } from '@/domain/text';
+import { html, type Markup } from '@/lib/markup';
 
 import type { TaggedRecord } from '../readRecordPages';
-import { renderBadge } from './artwork';
-import { html, type Markup } from './markup';
+import { renderBadge, renderStar } from './artwork';
 import type { PdfContext } from './pdfContext';
 
 /** A record up to this length stays on one page. A longer one would leave a large gap. */
@@ -35,6 +35,7 @@ export function renderRecord(context: PdfContext, record: TaggedRecord): Markup 
     <div class="details">
       ${renderBadge(moodScore ? `mood${moodScore}` : 'entry')} ${moodLabel}
       <span>${formatTime(getTimeOfDay(moment))}</span>
+      ${record.isFavorite ? renderStar(context.colors, t('exporting.pdf.favorite')) : null}
       ${tags.map(renderTag)}
     </div>
     ${title ? html`<h4 dir="${titleDirection}">${title}</h4>` : null}

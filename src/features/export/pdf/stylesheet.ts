@@ -1,42 +1,21 @@
-import type { Markup } from './markup';
+import type { Markup } from '@/lib/markup';
+import { PRINT_FONT_FAMILIES } from '@/theme/printStyle';
+
 import type { PdfContext } from './pdfContext';
 
-/** The content of each TrueType file, as base64. */
-export interface PdfFonts {
-  naskh: string;
-  naskhSemibold: string;
-  sans: string;
-}
-
-function buildFontFace(family: string, weight: number, base64: string): string {
-  return `@font-face {
-    font-family: ${family}; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64});
-  }`;
-}
-
 /** Changing a size or a margin here changes the measurements in pageBudget.ts. */
-export function renderStylesheet({ colors, language }: PdfContext, fonts: PdfFonts): Markup {
+export function renderStylesheet({ colors, language }: PdfContext): Markup {
   const counterStyle = language === 'ar' ? 'arabic-indic' : 'decimal';
-  // iOS does not wait for embedded fonts, so each family names the system's Arabic font too.
-  const naskh = `Naskh, 'Noto Naskh Arabic', 'Geeza Pro', serif`;
-  const sans = `Sans, 'Geeza Pro', sans-serif`;
+  const { naskh, sans } = PRINT_FONT_FAMILIES;
   return {
     source: `<style>
-${buildFontFace('Naskh', 400, fonts.naskh)}
-${buildFontFace('Naskh', 600, fonts.naskhSemibold)}
-${buildFontFace('Sans', 400, fonts.sans)}
 @page {
-  size: A4; margin: 54pt 56pt 60pt;
   @bottom-center {
     content: counter(page, ${counterStyle}); font: 9pt ${sans}; color: ${colors.textSubtle};
   }
 }
 @page :first { @bottom-center { content: none; } }
-* { margin: 0; padding: 0; box-sizing: border-box; }
-body {
-  font: 12.5pt/1.85 ${naskh}; color: ${colors.text}; overflow-wrap: anywhere;
-  -webkit-print-color-adjust: exact; print-color-adjust: exact;
-}
+body { font: 12.5pt/1.85 ${naskh}; color: ${colors.text}; }
 h1, h2, h3, h4, strong { font-weight: 600; }
 h2, h3, h4, .details:not(:last-child) { break-after: avoid; break-inside: avoid; }
 small, .details { font: 9.5pt/20pt ${sans}; color: ${colors.textSubtle}; }
@@ -69,6 +48,7 @@ article li { list-style: ${counterStyle} inside; }
 article li::marker { content: counter(list-item, ${counterStyle}) '\\2003'; color: ${colors.accent}; }
 .details { display: flex; flex-wrap: wrap; align-items: center; gap: 2pt 8pt; }
 .details .badge { margin-inline: -30pt 2pt; }
+.details .star { width: 12pt; height: 12pt; }
 .details .label { color: ${colors.text}; }
 .details .tag {
   padding: 0 7pt; border: 0.5pt solid ${colors.border}; border-radius: 9pt;

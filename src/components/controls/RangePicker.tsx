@@ -1,16 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/artwork/Icon';
-import { SegmentedControl } from '@/components/controls/SegmentedControl';
-import { Touchable } from '@/components/controls/Touchable';
-import { DateTimePrompt } from '@/components/overlays/DateTimePrompt';
-import { AppText } from '@/components/text/AppText';
 import { getMonthRange } from '@/domain/calendar';
 import type { DayKey, DayRange } from '@/domain/day';
 import { useToday } from '@/hooks/useClock';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
+
+import { SegmentedControl } from './SegmentedControl';
+import { Touchable } from './Touchable';
+import { Icon } from '../artwork/Icon';
+import { DateTimePrompt } from '../overlays/DateTimePrompt';
+import { AppText } from '../text/AppText';
 
 interface DayFieldProps {
   label: string;
@@ -55,40 +57,66 @@ function DayField({ label, day, onChange }: DayFieldProps) {
   );
 }
 
-interface RangePickerProps {
-  /** Undefined selects the whole journal. */
-  range: DayRange | undefined;
-  onChange: (range: DayRange | undefined) => void;
+const CUSTOM_INDEX = -1;
+
+interface RangePickerProps<Range> {
+  /** The choices before the custom one. An undefined range stands for the whole journal. */
+  presets: { label: string; range: Range }[];
+  range: Range;
+  onChange: (range: Range | DayRange) => void;
 }
 
 /** Moving one end past the other moves both, so the range is never reversed. */
-export function RangePicker({ range, onChange }: RangePickerProps) {
+export function RangePicker<Range extends DayRange | undefined>({
+  presets,
+  range,
+  onChange,
+}: RangePickerProps<Range>) {
   const { t } = useTranslation();
   const { primaryCalendar, adjustments } = useLocale();
   const today = useToday();
+  // A custom range starts as the preset that was selected, so `range` alone cannot tell them apart.
+  const [isCustom, setIsCustom] = useState(false);
   const monthToDate = { ...getMonthRange(today, primaryCalendar, adjustments), lastDay: today };
+  const selectedIndex = isCustom
+    ? CUSTOM_INDEX
+    : presets.findIndex(
+        (preset) =>
+          preset.range?.firstDay === range?.firstDay && preset.range?.lastDay === range?.lastDay,
+      );
+
+  function selectSegment(index: number) {
+    const preset = presets[index];
+    setIsCustom(!preset);
+    onChange(preset ? preset.range : (range ?? monthToDate));
+  }
 
   return (
     <View className="gap-2">
       <SegmentedControl
         segments={[
-          { value: 'all', label: t('exporting.range.all') },
-          { value: 'custom', label: t('exporting.range.custom') },
+          ...presets.map(({ label }, index) => ({ value: index, label })),
+          {
+            value: CUSTOM_INDEX,
+            label: t('common.range.custom'),
+            // Beside several presets, a small phone has no room for the label.
+            ...(presets.length > 1 && { icon: 'calendar-outline' as const, isIconOnly: true }),
+          },
         ]}
-        value={range ? 'custom' : 'all'}
-        onChange={(value) => onChange(value === 'all' ? undefined : (range ?? monthToDate))}
+        value={selectedIndex}
+        onChange={selectSegment}
       />
-      {range && (
+      {range && selectedIndex === CUSTOM_INDEX && (
         <>
           <DayField
-            label={t('exporting.range.firstDay')}
+            label={t('common.range.firstDay')}
             day={range.firstDay}
             onChange={(day) =>
               onChange({ firstDay: day, lastDay: day > range.lastDay ? day : range.lastDay })
             }
           />
           <DayField
-            label={t('exporting.range.lastDay')}
+            label={t('common.range.lastDay')}
             day={range.lastDay}
             onChange={(day) =>
               onChange({ firstDay: day < range.firstDay ? day : range.firstDay, lastDay: day })

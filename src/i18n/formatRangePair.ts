@@ -1,5 +1,6 @@
 import type { DayRange } from '@/domain/day';
-import type { Formatter } from '@/i18n/formatter';
+
+import type { Formatter } from './formatter';
 
 /** No-break spaces inside each date make a long range wrap at its dash. */
 function joinEnds(firstDate: string, lastDate: string): string {

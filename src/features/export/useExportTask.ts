@@ -5,35 +5,32 @@ import { useJournal } from '@/hooks/JournalContext';
 import { useTaskProgress } from '@/hooks/useTaskProgress';
 import type { ProgressListener } from '@/lib/batches';
 import { CancelledError } from '@/lib/cancellableProgress';
-import { useServices } from '@/services/ServicesContext';
 
-import { createExportFile, type ExportRequest, type ExportResult } from './createExportFile';
-
-export type ExportState =
+type ExportState<Request, Result> =
   | { status: 'idle' }
-  | { status: 'running'; request: ExportRequest }
-  | { status: 'failed'; request: ExportRequest; error: unknown }
-  | ExportResult;
+  | { status: 'running'; request: Request }
+  | { status: 'failed'; request: Request; error: unknown }
+  | (Result & { request: Request });
 
-interface ExportTask {
-  request: ExportRequest;
+interface ExportTask<Request> {
+  request: Request;
   onProgress: ProgressListener;
 }
 
-/** Runs one export at a time. `resetExport` and unmounting cancel a running export. */
-export function useExport() {
-  const services = useServices();
-  const { database, temporaryFiles } = useJournal();
+/** Runs `createFile` for one request at a time. `resetExport` and unmounting cancel it. */
+export function useExportTask<Request, Result extends { status: string }>(
+  createFile: (request: Request, onProgress: ProgressListener) => Promise<Result>,
+) {
+  const { temporaryFiles } = useJournal();
   const { fraction, startTask, cancelTask } = useTaskProgress();
 
   // The scope queues an export behind a cancelled one, whose cleanup would delete the new file.
   const mutation = useMutation({
     scope: { id: 'export' },
-    async mutationFn({ request, onProgress }: ExportTask): Promise<ExportResult | null> {
+    async mutationFn({ request, onProgress }: ExportTask<Request>) {
       try {
-        return await temporaryFiles.keepDuring(() =>
-          createExportFile(services, database, request, onProgress),
-        );
+        const result = await temporaryFiles.keepDuring(() => createFile(request, onProgress));
+        return { ...result, request };
       } catch (error) {
         if (error instanceof CancelledError) return null;
         throw error;
@@ -47,7 +44,7 @@ export function useExport() {
     [temporaryFiles, mutation.reset],
   );
 
-  function getState(): ExportState {
+  function getState(): ExportState<Request, Result> {
     if (mutation.isPending) return { status: 'running', request: mutation.variables.request };
     if (mutation.isError) {
       return { status: 'failed', request: mutation.variables.request, error: mutation.error };
@@ -55,7 +52,7 @@ export function useExport() {
     return mutation.data ?? { status: 'idle' };
   }
 
-  function startExport(request: ExportRequest): void {
+  function startExport(request: Request): void {
     mutation.mutate({ request, onProgress: startTask() });
   }
 

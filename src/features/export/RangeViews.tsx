@@ -7,19 +7,20 @@ import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFoot
 import { SettingsGroup, SettingsRow } from '@/components/layout/SettingsRow';
 import { EmptyState } from '@/components/status/EmptyState';
 import type { DayRange } from '@/domain/day';
+import { formatRangePair } from '@/i18n/formatRangePair';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-import { formatRangePair } from './formatRangePair';
+import type { FileFormat } from './createExportFile';
 import { MAX_PAGE_COUNT } from './pdf/pageBudget';
 
-export function EmptyRangeView({ onBack }: { onBack: () => void }) {
+export function EmptyRangeView({ format, onBack }: { format: FileFormat; onBack: () => void }) {
   const { t } = useTranslation();
   return (
     <ScreenScroll>
       <EmptyState
         illustration="calendar"
-        title={t('exporting.emptyTitle')}
-        message={t('exporting.emptyMessage')}
+        title={t(format === 'pdf' ? 'exporting.emptyTitle' : 'exporting.emptyTableTitle')}
+        message={t(format === 'pdf' ? 'exporting.emptyMessage' : 'exporting.emptyTableMessage')}
       >
         <Button label={t('exporting.changeOptions')} variant="secondary" onPress={onBack} />
       </EmptyState>
@@ -29,18 +30,27 @@ export function EmptyRangeView({ onBack }: { onBack: () => void }) {
 
 interface PdfPartsViewProps {
   parts: DayRange[];
+  /** The items of `parts` whose file has been passed to the share sheet. */
+  exportedParts: DayRange[];
   onSelect: (range: DayRange) => void;
   onBack: () => void;
 }
 
 /** Suggests the ranges into which a journal that is too large for one PDF divides. */
-export function PdfPartsView({ parts, onSelect, onBack }: PdfPartsViewProps) {
+export function PdfPartsView({ parts, exportedParts, onSelect, onBack }: PdfPartsViewProps) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const exportedCount = parts.filter((part) => exportedParts.includes(part)).length;
+  const progressText = t('exporting.partsExported', { exportedCount, partCount: parts.length });
+  const footer =
+    exportedCount === parts.length ? (
+      <Button label={t('common.done')} onPress={onBack} />
+    ) : (
+      <Button label={t('exporting.changeOptions')} variant="plain" onPress={onBack} />
+    );
+
   return (
-    <ScreenScrollWithFooter
-      footer={<Button label={t('exporting.changeOptions')} variant="plain" onPress={onBack} />}
-    >
+    <ScreenScrollWithFooter footer={footer}>
       <View>
         <EmptyState
           illustration="book"
@@ -48,15 +58,17 @@ export function PdfPartsView({ parts, onSelect, onBack }: PdfPartsViewProps) {
           message={t('exporting.tooLargeMessage', { limit: MAX_PAGE_COUNT })}
         />
       </View>
-      <SettingsGroup>
+      <SettingsGroup title={exportedCount > 0 ? progressText : undefined}>
         {parts.map((part) => {
           const [primaryRange, secondaryRange] = formatRangePair(locale, part);
+          const isExported = exportedParts.includes(part);
           return (
             <SettingsRow
               key={part.firstDay}
-              icon="book"
+              icon={isExported ? 'checkmark-circle' : 'book'}
               label={primaryRange}
               description={secondaryRange}
+              value={isExported ? t('exporting.partExported') : undefined}
               onPress={() => onSelect(part)}
             />
           );
