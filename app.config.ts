@@ -105,6 +105,11 @@ const config: ExpoConfig = {
       'expo-local-authentication',
       { faceIDPermission: englishStrings.ios.NSFaceIDUsageDescription },
     ],
+    // The system's picker needs no permission.
+    [
+      'expo-image-picker',
+      { photosPermission: false, cameraPermission: false, microphonePermission: false },
+    ],
     // Its RTL options stay unset: they would overwrite the direction that the app stores.
     'expo-localization',
     [

@@ -69,6 +69,7 @@ export async function insertDemoRecords(
         id: transaction.createId(),
         moment,
         tagIds: tagIndexes.map((tagIndex) => getCyclicItem(tagIds, tagIndex)),
+        photoIds: [],
       });
     }
     if (dayOffset % 5 === 0) {

@@ -18,7 +18,7 @@ import { createFakeWidgetStore } from './widgetStore';
 import { version } from '../../package.json';
 
 /**
- * Every service except the database file and cryptography, which are real on each host. `onError`
+ * Every service except the database file, cryptography and images, which are real on each host. `onError`
  * also receives each reported error.
  */
 export function createFakeServices(onError: ReportError) {
@@ -53,5 +53,5 @@ export function createFakeServices(onError: ReportError) {
     },
     secureStorage: createMemoryStorage(),
     widgetStore: createFakeWidgetStore(),
-  } satisfies Omit<Services, 'databaseFile' | 'cryptography'>;
+  } satisfies Omit<Services, 'databaseFile' | 'cryptography' | 'images'>;
 }

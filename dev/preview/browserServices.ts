@@ -5,6 +5,7 @@ import type { PickedFile } from '@/services/importFiles';
 import type { DraftStorage } from '@/services/keyValueStorage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import { browserImages } from './browserImages';
 import { createFakeServices } from '../fakes';
 import type { SharedFile } from '../fakes/exportFiles';
 import { createPickedFile } from '../fakes/importFiles';
@@ -82,6 +83,7 @@ export function createBrowserServices() {
     ...fakes,
     cryptography,
     databaseFile,
+    images: browserImages,
     draftStorage: createBrowserStorage('draft:'),
     secureStorage: createBrowserStorage('secure:'),
     importFiles: { ...fakes.importFiles, pickFile: pickBrowserFile },

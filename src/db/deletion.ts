@@ -1,6 +1,7 @@
 import { TIMED_RECORD_TYPES, type TimedRecord } from '@/domain/dayRecords';
 import type { SqlExecutor } from '@/services/databaseFile';
 
+import { deleteUnusedPhotos } from './photos';
 import { parseTimedRecord, readPage, type Page, type RecordKey } from './records';
 import type { Transaction } from './write';
 
@@ -54,6 +55,7 @@ export async function purgeRecord(
   ]);
   if (record.type === 'entry') {
     await transaction.query('DELETE FROM entries WHERE id = ?', [record.id]);
+    await deleteUnusedPhotos(transaction);
   }
 }
 
@@ -84,6 +86,7 @@ export async function hasExpiredRecords(sql: SqlExecutor, cutoff: number): Promi
 export async function purgeExpiredRecords(transaction: Transaction, cutoff: number): Promise<void> {
   await transaction.query('DELETE FROM entries WHERE deleted_at <= ?', [cutoff]);
   await transaction.query('DELETE FROM mood_logs WHERE deleted_at <= ?', [cutoff]);
+  await deleteUnusedPhotos(transaction);
 }
 
 export function purgeAllDeletedRecords(transaction: Transaction): Promise<void> {

@@ -3,8 +3,9 @@ import type { Entry, StoredEntry } from '@/domain/records';
 import { sanitizeText } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { mapBoolean, mapInstant, mapReference, mapValue } from './columns';
+import { mapBoolean, mapInstant, mapJson, mapReference, mapValue } from './columns';
 import { MOOD_LOG_TABLE, saveMoodLog } from './moodLogs';
+import { commitDraftPhotos, deleteUnusedPhotos, filterStoredPhotoIds } from './photos';
 import { findRow, upsertRows, type Table } from './table';
 import { buildTagIdsExpression, replaceTagLinks } from './tagLinks';
 import { getNextEditTime, type Transaction } from './write';
@@ -20,6 +21,7 @@ export const ENTRY_TABLE: Table<ExportedEntry> = {
     title: mapValue('title'),
     body: mapValue('body'),
     isFavorite: mapBoolean('is_favorite'),
+    photoIds: mapJson('photo_ids'),
     moodLogId: mapReference('mood_log_row_id', 'mood_logs'),
     tagIds: { selectExpression: `json(${buildTagIdsExpression('entries')})` },
     createdAt: mapInstant('created_at'),
@@ -28,7 +30,7 @@ export const ENTRY_TABLE: Table<ExportedEntry> = {
   },
 };
 
-/** The tags and mood logs of `rows` must be stored. */
+/** The tags, photos and mood logs of `rows` must be stored. */
 export async function upsertEntries(sql: SqlExecutor, rows: ExportedEntry[]): Promise<void> {
   await upsertRows(sql, ENTRY_TABLE, rows);
   await replaceTagLinks(sql, 'entries', rows);
@@ -38,10 +40,11 @@ export async function upsertEntries(sql: SqlExecutor, rows: ExportedEntry[]): Pr
 export async function findEntry(sql: SqlExecutor, id: string): Promise<StoredEntry | null> {
   const row = await findRow(sql, ENTRY_TABLE, id);
   if (!row || row.deletedAt !== null) return null;
-  const { title, body, tagIds, isFavorite, utcOffsetMinutes } = row;
+  const { title, body, tagIds, photoIds, isFavorite, utcOffsetMinutes } = row;
   const moment = { timestamp: Date.parse(row.writtenAt), utcOffsetMinutes, day: row.entryDate };
   const moodLog = await findRow(sql, MOOD_LOG_TABLE, row.moodLogId);
-  return { id, moment, title, body, tagIds, isFavorite, moodScore: moodLog?.score ?? null };
+  const moodScore = moodLog?.score ?? null;
+  return { id, moment, title, body, tagIds, photoIds, isFavorite, moodScore };
 }
 
 /** Creates, updates or removes the mood log that `entry` owns, and resolves to its id. */
@@ -65,6 +68,7 @@ export async function saveEntry(transaction: Transaction, entry: Entry): Promise
   const storedRow = await findRow(transaction, ENTRY_TABLE, id);
   const updatedAt = getNextEditTime(transaction, storedRow);
   const moodLogId = await saveOwnedMoodLog(transaction, entry, storedRow?.moodLogId ?? null);
+  const photoIds = await filterStoredPhotoIds(transaction, entry.photoIds);
   await upsertEntries(transaction, [
     {
       ...(storedRow ?? { ...ENTRY_DEFAULTS, id, createdAt: updatedAt }),
@@ -75,10 +79,15 @@ export async function saveEntry(transaction: Transaction, entry: Entry): Promise
       body: sanitizeText(entry.body),
       moodLogId,
       tagIds,
+      photoIds,
       updatedAt,
       deletedAt: null,
     },
   ]);
+  await commitDraftPhotos(transaction, photoIds);
+  if (storedRow?.photoIds.some((photoId) => !photoIds.includes(photoId))) {
+    await deleteUnusedPhotos(transaction);
+  }
 }
 
 export async function setEntryFavorite(

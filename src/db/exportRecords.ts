@@ -55,6 +55,7 @@ export function readPrintablePage(
       body: row.text,
       moodScore: row.moodScore,
       isFavorite: row.isFavorite === 1,
+      photoIds: JSON.parse(row.photoIdsJson) as string[],
     }),
   );
 }

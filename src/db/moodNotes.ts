@@ -30,6 +30,7 @@ export async function saveMoodLogOrEntry(
     body: note,
     moodScore: null,
     tagIds,
+    photoIds: [],
   });
   await transaction.query(
     'UPDATE entries SET mood_log_row_id = (SELECT row_id FROM mood_logs WHERE id = ?) WHERE id = ?',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CALENDARS } from './calendar';
 import { MIN_DAY } from './day';
+import { MAX_ENTRY_PHOTO_COUNT } from './photos';
 import { MOOD_SCORES, TAG_KINDS, TEXT_LIMITS } from './records';
 import {
   COLOR_SCHEME_SETTINGS,
@@ -81,10 +82,16 @@ const moodLogSchema = z.object({
 /** The fields that an older export, another app or a new entry can lack. */
 const optionalEntryFieldsSchema = z.object({
   isFavorite: z.boolean().default(false),
+  /** In display order. The bytes are outside the JSON. */
+  photoIds: z
+    .array(idSchema)
+    .max(MAX_ENTRY_PHOTO_COUNT)
+    .refine((ids) => ids.every((id, index) => ids.indexOf(id) === index))
+    .default([]),
 });
 export const ENTRY_DEFAULTS = optionalEntryFieldsSchema.parse({});
 
-const entrySchema = optionalEntryFieldsSchema.extend({
+const entryFieldsSchema = optionalEntryFieldsSchema.extend({
   id: idSchema,
   /** The date and time that the user gave the entry. `createdAt` is when it was first saved. */
   writtenAt: instantSchema,
@@ -92,7 +99,7 @@ const entrySchema = optionalEntryFieldsSchema.extend({
   /** The local day of `writtenAt` at `utcOffsetMinutes`. */
   entryDate: daySchema,
   title: createTextSchema(TEXT_LIMITS.entryTitle),
-  body: createTextSchema(TEXT_LIMITS.entryBody).refine((body) => !isBlank(body)),
+  body: createTextSchema(TEXT_LIMITS.entryBody),
   /** The log in `moodLogs` that this entry owns. */
   moodLogId: idSchema.nullable(),
   tagIds: z.array(idSchema),
@@ -100,6 +107,11 @@ const entrySchema = optionalEntryFieldsSchema.extend({
   updatedAt: instantSchema,
   deletedAt: instantSchema.nullable(),
 });
+
+const entrySchema = entryFieldsSchema.refine(
+  ({ body, photoIds }) => photoIds.length > 0 || !isBlank(body),
+  { path: ['body'] },
+);
 
 const gratitudeNoteSchema = z.object({
   id: idSchema,

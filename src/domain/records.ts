@@ -43,6 +43,7 @@ export interface EntryContent {
   body: string;
   moodScore: MoodScore | null;
   tagIds: string[];
+  photoIds: string[];
 }
 
 export interface Entry extends EntryContent {

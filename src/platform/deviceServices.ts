@@ -13,6 +13,7 @@ import { draftStorage } from './draftStorage';
 import { createErrorLog } from './errorLog';
 import { exportFiles } from './exportFiles';
 import { createHaptics } from './haptics';
+import { createImages } from './images';
 import { importFiles } from './importFiles';
 import { createPurchases } from './purchases';
 import { reminders } from './reminders';
@@ -35,6 +36,7 @@ export function createDeviceServices(): Services {
     errorLog,
     exportFiles,
     haptics: createHaptics(reportError),
+    images: createImages(reportError),
     importFiles,
     purchases: createPurchases({ appState, clock, reportError, secureStorage }),
     reminders,

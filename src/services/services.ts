@@ -10,6 +10,7 @@ import type { DeviceLocale } from './deviceLocale';
 import type { ErrorLog, ReportError } from './errorLog';
 import type { ExportFiles } from './exportFiles';
 import type { Haptics } from './haptics';
+import type { Images } from './images';
 import type { ImportFiles } from './importFiles';
 import type { DraftStorage, KeyValueStorage } from './keyValueStorage';
 import type { Purchases } from './purchases';
@@ -31,6 +32,7 @@ export interface Services {
   errorLog: ErrorLog;
   exportFiles: ExportFiles;
   haptics: Haptics;
+  images: Images;
   importFiles: ImportFiles;
   purchases: Purchases;
   reminders: Reminders;

@@ -5,12 +5,19 @@ import type { Services } from '@/services/services';
 /** The app that receives a shared file can read it after the share sheet has closed. */
 export const TEMPORARY_FILE_LIFETIME_MINUTES = 10;
 
-type FileServices = Pick<Services, 'clock' | 'exportFiles' | 'importFiles' | 'reportError'>;
+type FileServices = Pick<
+  Services,
+  'clock' | 'exportFiles' | 'images' | 'importFiles' | 'reportError'
+>;
 
-/** Deletes exports and import copies, which are not encrypted. Resolves to whether all are gone. */
+/** Deletes exports, import copies and images, which are not encrypted. Resolves to whether all are gone. */
 export async function deleteTemporaryFiles(services: FileServices): Promise<boolean> {
-  const { exportFiles, importFiles, reportError } = services;
-  const results = await Promise.allSettled([exportFiles.deleteAll(), importFiles.deleteAll()]);
+  const { exportFiles, images, importFiles, reportError } = services;
+  const results = await Promise.allSettled([
+    exportFiles.deleteAll(),
+    images.deleteAll(),
+    importFiles.deleteAll(),
+  ]);
   const failures = results.filter((result) => result.status === 'rejected');
   for (const { reason } of failures) reportError(reason, 'deleteTemporaryFiles');
   return failures.length === 0;

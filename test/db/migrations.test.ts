@@ -1,6 +1,7 @@
 import { copyFileSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { deleteUnusedPhotos, insertPhoto } from '@/db/photos';
 import { openDatabase } from '@/db/database';
 import { ENTRY_TABLE } from '@/db/entries';
 import { mergeRecords } from '@/db/merge';
@@ -18,6 +19,7 @@ import { buildEntry, readExportedRecords } from '../support/exportedRecords';
 import { createSqlCipherFile } from '../support/sqlCipherFile';
 import { createTemporaryPath } from '../support/temporaryFiles';
 import { openTestDatabase, TEST_KEY_HEX } from '../support/testDatabase';
+import { createTestPhoto } from '../support/testImages';
 
 // Version 1.0.0 wrote this database and its export. They are never regenerated.
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/journal-v1');
@@ -133,17 +135,14 @@ describe('a migrated database', () => {
     expect((await read(readExportedRecords)).entries.at(-1)?.body).toBe('');
   });
 
-  test('returns the space of a purged entry’s photo', async () => {
+  test('returns the space of a deleted photo', async () => {
     const { file, filePath } = copyReleasedFile();
     const database = await openDatabase(file, TEST_KEY_HEX);
     await database.transact((sql) =>
-      sql.execute(`INSERT INTO photos (row_id, id, entry_row_id, position, width, height, created_at)
-          VALUES (1, 'photo', 1, 0, 1, 1, 0);
-        INSERT INTO photo_images (photo_row_id, jpeg) VALUES (1, zeroblob(5000000));
-        `),
+      insertPhoto(sql, 'photo', { ...createTestPhoto(), jpeg: new Uint8Array(5_000_000) }),
     );
 
-    await database.transact((sql) => sql.execute('DELETE FROM entries WHERE row_id = 1'));
+    await database.transact(deleteUnusedPhotos);
     await database.close();
 
     expect(statSync(filePath).size).toBeLessThan(1_000_000);

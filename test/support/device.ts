@@ -5,10 +5,12 @@ import type { SqlExecutor } from '@/services/databaseFile';
 import { createSecrets } from '@/session/secrets';
 
 import { nodeCryptography } from './nodeCryptography';
+import { nodeImages } from './nodeImages';
 import { recordReportedError } from './reportedErrors';
 import { createSqlCipherFile } from './sqlCipherFile';
 import { createTemporaryPath } from './temporaryFiles';
 import { createFakeServices } from '../../dev/fakes';
+import { createFakeImages } from '../../dev/fakes/images';
 
 /** Friday 5 Ramadan 1448. */
 export const DEFAULT_NOW = '2027-02-12T19:40:00+03:00';
@@ -23,11 +25,13 @@ export type Device = ReturnType<typeof createDevice>;
 /** The fakes, a real SQLCipher file and real cryptography. A device outlives an app restart. */
 export function createDevice({ now = DEFAULT_NOW, timeZone = 'Asia/Riyadh' }: DeviceOptions = {}) {
   const databasePath = createTemporaryPath('journal.db');
+  const fakes = createFakeServices(recordReportedError);
   const device = {
-    ...createFakeServices(recordReportedError),
+    ...fakes,
     cryptography: { ...nodeCryptography },
     databaseFile: createSqlCipherFile(databasePath),
     databasePath,
+    images: createFakeImages(fakes.appState, nodeImages.decodeImage),
   };
   device.clock.setTimeZone(timeZone);
   device.clock.setDateTime(now);

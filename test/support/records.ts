@@ -27,10 +27,16 @@ async function createCommonFields(transaction: Transaction, options: RecordOptio
 
 export async function addEntry(
   transaction: Transaction,
-  options: RecordOptions & Partial<Pick<Entry, 'title' | 'body' | 'moodScore'>> = {},
+  options: RecordOptions & Partial<Pick<Entry, 'title' | 'body' | 'moodScore' | 'photoIds'>> = {},
 ): Promise<Entry> {
-  const { title = '', body = 'Entry body', moodScore = null } = options;
-  const entry = { ...(await createCommonFields(transaction, options)), title, body, moodScore };
+  const { title = '', body = 'Entry body', moodScore = null, photoIds = [] } = options;
+  const entry = {
+    ...(await createCommonFields(transaction, options)),
+    title,
+    body,
+    moodScore,
+    photoIds,
+  };
   await saveEntry(transaction, entry);
   return entry;
 }

@@ -18,7 +18,7 @@ export function createSqlCipherFile(filePath: string): DatabaseFile {
           const preparedStatement = database.prepare(statement);
           try {
             // The addon creates rows outside Jest's realm, where `toEqual` rejects their prototypes.
-            return Array.from(preparedStatement.all(parameters)) as Row[];
+            return Array.from(preparedStatement.all(parameters as never[])) as Row[];
           } finally {
             preparedStatement.close();
           }

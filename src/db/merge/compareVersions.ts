@@ -1,11 +1,22 @@
-import { getMainRow, getTimestamp, isLive, listTexts, type Version } from './versions';
+import {
+  getMainRow,
+  getTimestamp,
+  isLive,
+  listTexts,
+  listVersionPhotoIds,
+  type Version,
+} from './versions';
 
 /** Has no id, because two journals can give one tag or one owned log different ids. */
 function buildContentKey(version: Version, tagNamesById: ReadonlyMap<string, string>): string {
   const { tagIds, utcOffsetMinutes } = getMainRow(version);
+  const photoIds = listVersionPhotoIds(version);
   return JSON.stringify([
     isLive(version),
     listTexts(version).map((text) => text.trim()),
+    // The key with more photos sorts later, so an import supplies those that an earlier one lacked.
+    '+'.repeat(photoIds.length),
+    photoIds,
     version.moodLog?.score,
     version.entry?.isFavorite,
     getTimestamp(version),

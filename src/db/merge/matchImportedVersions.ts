@@ -9,8 +9,11 @@ import type { SqlExecutor } from '@/services/databaseFile';
 import {
   getMainRow,
   getTimestamp,
+  isLive,
   listTexts,
+  listVersionPhotoIds,
   listVersions,
+  replaceMoodLogId,
   selectVersions,
   updateVersion,
   type Version,
@@ -38,7 +41,7 @@ async function selectImportedVersions(sql: SqlExecutor): Promise<Version[]> {
   return versions;
 }
 
-/** An import sets `updatedAt` to the record's own time, and a corrected score adds a millisecond. */
+/** An import sets `updatedAt` to the record's own time, and a later one adds a millisecond. */
 export function isUneditedImport(version: Version): boolean {
   const editTimestamp = Date.parse(getMainRow(version).updatedAt);
   return Math.abs(editTimestamp - getTimestamp(version)) < millisecondsInSecond;
@@ -121,13 +124,21 @@ function linkRenamedTags(
   });
 }
 
-/** Gives `version` the identity and the tags of `stored`. */
+/** Gives `version` the identity, the text and the tags of `stored`. */
 function adoptStoredRecord(version: Version, stored: Version): Version {
   const { id, tagIds } = getMainRow(stored);
   if (getMainRow(version).id === id) return updateVersion(version, { tagIds });
-  const liveVersion = updateVersion(stored, { deletedAt: null });
-  if (!liveVersion.moodLog || !version.moodLog) return liveVersion;
-  return { ...liveVersion, moodLog: { ...liveVersion.moodLog, score: version.moodLog.score } };
+  // A file without photos stored this record as a standalone log, which the entry takes over.
+  if (!stored.entry && isLive(stored) && listVersionPhotoIds(version).length > 0) {
+    return updateVersion(replaceMoodLogId(version, id), { tagIds });
+  }
+  const adopted = updateVersion(stored, { deletedAt: null });
+  if (adopted.moodLog && version.moodLog) adopted.moodLog.score = version.moodLog.score;
+  if (adopted.entry && version.entry) {
+    adopted.entry.photoIds = version.entry.photoIds;
+    adopted.entry.isFavorite = version.entry.isFavorite;
+  }
+  return adopted;
 }
 
 /**

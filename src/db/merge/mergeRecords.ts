@@ -5,6 +5,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 import { matchImportedVersions } from './matchImportedVersions';
 import type { MergeContext, MergeOptions } from './mergeContext';
+import { createPhotoMerge, type PhotoReader } from './mergePhotos';
 import { createMemorySource, type MergeSource } from './mergeSource';
 import { countOutcomes, createEmptySummary, type MergeSummary } from './mergeSummary';
 import { writePagePlan, type PagePlan } from './pagePlan';
@@ -15,6 +16,11 @@ import { getMainRow, listVersions, updateVersion, type Version } from './version
 import { selectRows } from '../table';
 import { TAG_TABLE } from '../tags';
 import type { Transaction } from '../write';
+
+interface RecordMergeOptions extends MergeOptions {
+  /** Called once for each photo that the journal lacks, and never by a plan. */
+  readPhoto?: PhotoReader;
+}
 
 function replaceTagIds(version: Version, { replacementIds }: TagPlan): Version {
   const { tagIds } = getMainRow(version);
@@ -29,12 +35,14 @@ async function runMerge(
   transaction: Transaction | null,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  const { tags, versionPages, gratitudePages } = source;
+  const { tags, versionPages, gratitudePages, photoCount, readPhoto } = source;
   const summary = createEmptySummary();
-  const reportPages = createProgressCounter(
-    versionPages.length + gratitudePages.length,
+  // Converting one photo takes about as long as merging one page.
+  const reportSteps = createProgressCounter(
+    versionPages.length + gratitudePages.length + photoCount,
     onProgress,
   );
+  const photos = createPhotoMerge(context, transaction && readPhoto, reportSteps);
 
   const tagPlan = planTags(tags, await selectRows(context, TAG_TABLE), context.conflictRule);
   countOutcomes(summary, tagPlan.outcomes);
@@ -43,31 +51,43 @@ async function runMerge(
   async function finishPage(plan: PagePlan): Promise<void> {
     countOutcomes(summary, plan.outcomes);
     if (transaction) await writePagePlan(transaction, plan);
-    await reportPages(1);
+    await reportSteps(1);
+  }
+
+  async function planWithPhotos(versions: Version[]): Promise<PagePlan> {
+    const plan = await planVersions(context, versions, tagPlan.namesById);
+    await photos.addMissingPhotos(plan.versions);
+    if (!plan.versions.some(photos.hasUnreadablePhoto)) return plan;
+    // Without those photos, a version can equal the stored one.
+    return planWithPhotos(versions.flatMap(photos.removeUnreadablePhotos));
   }
 
   for (const readPage of versionPages) {
     const versions = (await readPage()).map((version) => replaceTagIds(version, tagPlan));
-    await finishPage(await planVersions(context, versions, tagPlan.namesById));
+    await finishPage(await planWithPhotos(versions));
   }
   // Last, because an entry of the source can already hold the items that a note lacks.
   for (const readPage of gratitudePages) {
     await finishPage(await planGratitude(context, await readPage()));
   }
-  return summary;
+  return {
+    ...summary,
+    addedPhotoCount: photos.addedIds.size,
+    unreadablePhotoCount: photos.unreadableIds.size,
+  };
 }
 
 async function createRecordsSource(
   sql: SqlExecutor,
   records: ExportedRecords,
-  { conflictRule }: MergeOptions,
+  { conflictRule, readPhoto }: RecordMergeOptions,
 ): Promise<MergeSource> {
   const fileVersions = listVersions(records);
   const { tags, versions } =
     conflictRule === 'keepStored'
       ? await matchImportedVersions(sql, records.tags, fileVersions)
       : { tags: records.tags, versions: fileVersions };
-  return createMemorySource(tags, versions, records.gratitudeNotes);
+  return createMemorySource(tags, versions, records.gratitudeNotes, readPhoto);
 }
 
 /** Counts what a merge of `source` at `now` would do, and writes nothing. */
@@ -92,7 +112,7 @@ export function mergeSource(
 export async function planMerge(
   sql: SqlExecutor,
   records: ExportedRecords,
-  options: MergeOptions & { now: Moment },
+  options: RecordMergeOptions & { now: Moment },
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
   return planSourceMerge(
@@ -107,7 +127,7 @@ export async function planMerge(
 export async function mergeRecords(
   transaction: Transaction,
   records: ExportedRecords,
-  options: MergeOptions,
+  options: RecordMergeOptions,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
   const source = await createRecordsSource(transaction, records, options);

@@ -1,8 +1,15 @@
 import type { ExportedGratitudeNote, ExportedTag } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { selectEntryVersions, selectStandaloneLogVersions, type Version } from './versions';
+import type { PhotoReader } from './mergePhotos';
+import {
+  listVersionPhotoIds,
+  selectEntryVersions,
+  selectStandaloneLogVersions,
+  type Version,
+} from './versions';
 import { GRATITUDE_NOTE_TABLE } from '../gratitude';
+import { listPhotoIds, readPhoto } from '../photos';
 import { selectRows } from '../table';
 import { TAG_TABLE } from '../tags';
 
@@ -16,6 +23,9 @@ export interface MergeSource {
   tags: ExportedTag[];
   versionPages: PageReader<Version>[];
   gratitudePages: PageReader<ExportedGratitudeNote>[];
+  /** The number of distinct photo ids in the entries. */
+  photoCount: number;
+  readPhoto: PhotoReader;
 }
 
 function listPages<Item>(
@@ -39,6 +49,7 @@ export function createMemorySource(
   tags: ExportedTag[],
   versions: Version[],
   gratitudeNotes: ExportedGratitudeNote[],
+  photoReader: PhotoReader = () => Promise.resolve(null),
 ): MergeSource {
   const entryVersions = versions.filter(({ entry }) => entry !== null);
   const logVersions = versions.filter(({ entry }) => entry === null);
@@ -49,6 +60,8 @@ export function createMemorySource(
       ...splitIntoPages(logVersions, SHORT_RECORD_PAGE_SIZE),
     ],
     gratitudePages: splitIntoPages(gratitudeNotes, SHORT_RECORD_PAGE_SIZE),
+    photoCount: new Set(entryVersions.flatMap(listVersionPhotoIds)).size,
+    readPhoto: photoReader,
   };
 }
 
@@ -78,5 +91,7 @@ export async function createDatabaseSource(sql: SqlExecutor): Promise<MergeSourc
       SHORT_RECORD_PAGE_SIZE,
       (_, condition, bounds) => selectRows(sql, GRATITUDE_NOTE_TABLE, condition, bounds),
     ),
+    photoCount: (await listPhotoIds(sql)).length,
+    readPhoto: (id) => readPhoto(sql, id),
   };
 }

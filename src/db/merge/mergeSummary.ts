@@ -7,10 +7,13 @@ export type MergeOutcome =
 
 export interface MergeSummary {
   addedCounts: Record<keyof ExportedRecords, number>;
+  addedPhotoCount: number;
+  /** Photos that the source lacks or that cannot be decoded. A plan reads none, and counts 0. */
+  unreadablePhotoCount: number;
   updatedCount: number;
   /** Records that the file has in Recently deleted. A new one that has expired is left out. */
   deletedCount: number;
-  /** Stored texts that the file replaces, and that are kept as copies in Recently deleted. */
+  /** Stored texts and photos that the file replaces, and that are kept as copies in Recently deleted. */
   keptVersionCount: number;
   /** Records that were overwritten or deleted here after the file was made. */
   differingCount: number;
@@ -22,6 +25,8 @@ export interface MergeSummary {
 export function createEmptySummary(): MergeSummary {
   return {
     addedCounts: { entries: 0, moodLogs: 0, gratitudeNotes: 0, tags: 0 },
+    addedPhotoCount: 0,
+    unreadablePhotoCount: 0,
     updatedCount: 0,
     deletedCount: 0,
     keptVersionCount: 0,

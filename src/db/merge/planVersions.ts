@@ -1,4 +1,5 @@
 import { formatInstant } from '@/domain/exportFormat';
+import { MAX_ENTRY_PHOTO_COUNT } from '@/domain/photos';
 import { getRetentionCutoff } from '@/domain/retention';
 import { groupItems } from '@/lib/groupItems';
 import type { SqlExecutor } from '@/services/databaseFile';
@@ -8,7 +9,7 @@ import { isUneditedImport } from './matchImportedVersions';
 import type { MergeContext } from './mergeContext';
 import { createEmptyPlan, planAddition, type PagePlan } from './pagePlan';
 import {
-  containsTexts,
+  containsContent,
   copyVersion,
   getDay,
   getMainRow,
@@ -49,7 +50,7 @@ function resolveMoodLogId(context: MergeContext, version: Version, logOwner?: Ve
   if (!version.entry || !logOwner) return version;
   const canUseId = logOwner.entry
     ? logOwner.entry.id === version.entry.id
-    : containsTexts(version, logOwner);
+    : containsContent(version, logOwner);
   return canUseId ? version : replaceMoodLogId(version, context.createId());
 }
 
@@ -72,22 +73,37 @@ function planReplacement(context: MergeContext, plan: PagePlan, version: Version
   if (stored.moodLog && stored.moodLog.id !== version.moodLog?.id) {
     plan.orphanedMoodLogIds.push(stored.moodLog.id);
   }
-  if (!containsTexts(version, stored)) {
+  if (!containsContent(version, stored)) {
     plan.versions.push(updateVersion(copyVersion(stored, context.createId), { deletedAt }));
     plan.outcomes.push({ type: 'keptVersion' });
   }
 }
 
-/** Returns `stored` with the score of `version`, when only an earlier import chose its score. */
-function correctScore(version: Version, stored: Version): Version | null {
-  const score = version.moodLog?.score;
-  if (!score || !stored.moodLog || score === stored.moodLog.score) return null;
-  if (!isLive(stored) || !isUneditedImport(stored)) return null;
-  const updatedAt = incrementEditTime(getMainRow(stored));
-  return updateVersion({ ...stored, moodLog: { ...stored.moodLog, score } }, { updatedAt });
+function correctScore({ moodLog }: Version, stored: Version): Version {
+  if (!moodLog || !stored.moodLog || moodLog.score === stored.moodLog.score) return stored;
+  return { ...stored, moodLog: { ...stored.moodLog, score: moodLog.score } };
 }
 
-/** A version differs unless a live record of the same time, such as an added copy, has its text. */
+function addPhotosAndFavorite({ entry }: Version, stored: Version): Version {
+  if (!entry || !stored.entry) return stored;
+  const allPhotoIds = [...new Set([...entry.photoIds, ...stored.entry.photoIds])];
+  const hasNewPhotos =
+    allPhotoIds.length > stored.entry.photoIds.length &&
+    allPhotoIds.length <= MAX_ENTRY_PHOTO_COUNT;
+  const isFavorite = entry.isFavorite || stored.entry.isFavorite;
+  if (!hasNewPhotos && isFavorite === stored.entry.isFavorite) return stored;
+  const photoIds = hasNewPhotos ? allPhotoIds : stored.entry.photoIds;
+  return { ...stored, entry: { ...stored.entry, photoIds, isFavorite } };
+}
+
+/** Returns `stored` with what `version` adds to it, when only an earlier import has written it. */
+function completeImport(version: Version, stored: Version): Version | null {
+  const completed = addPhotosAndFavorite(version, correctScore(version, stored));
+  if (completed === stored || !isLive(stored) || !isUneditedImport(stored)) return null;
+  return updateVersion(completed, { updatedAt: incrementEditTime(getMainRow(stored)) });
+}
+
+/** A version differs unless a live record of the same time, such as an added copy, has its content. */
 async function planOlderVersions(context: MergeContext, plan: PagePlan, versions: Version[]) {
   if (versions.length === 0) return;
   const liveVersions = await selectVersions(context, `deleted_at IS NULL AND day ${IS_LISTED}`, [
@@ -97,7 +113,7 @@ async function planOlderVersions(context: MergeContext, plan: PagePlan, versions
   for (const version of versions) {
     const candidates = liveVersionsByTimestamp.get(getTimestamp(version)) ?? [];
     const isStored = candidates.some(
-      (candidate) => (candidate.entry || !version.entry) && containsTexts(candidate, version),
+      (candidate) => (candidate.entry || !version.entry) && containsContent(candidate, version),
     );
     plan.outcomes.push({ type: isStored ? 'unchanged' : 'differing' });
     if (!isStored && context.addsDifferingVersions) {
@@ -117,7 +133,7 @@ export async function planVersions(
   const olderVersions: Version[] = [];
 
   function findReplacement(version: Version, stored: Version): Version | null {
-    if (context.conflictRule === 'keepStored') return correctScore(version, stored);
+    if (context.conflictRule === 'keepStored') return completeImport(version, stored);
     // A standalone log never replaces the entry that has taken it over.
     if (stored.entry && !version.entry) return null;
     return isLaterVersion(version, stored, tagNamesById) ? version : null;
@@ -133,7 +149,7 @@ export async function planVersions(
     const replacement = findReplacement(version, stored);
     if (replacement) {
       planReplacement(context, plan, replacement, stored);
-    } else if (isLive(version) && !(isLive(stored) && containsTexts(stored, version))) {
+    } else if (isLive(version) && !(isLive(stored) && containsContent(stored, version))) {
       olderVersions.push(version);
     } else {
       plan.outcomes.push({ type: 'unchanged' });

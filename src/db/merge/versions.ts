@@ -38,11 +38,17 @@ export function listTexts({ entry, moodLog }: Version): string[] {
   return [entry?.title ?? '', entry?.body ?? '', moodLog?.note ?? ''];
 }
 
-/** Whether every text of `other` appears whole in a text of `version`. */
-export function containsTexts(version: Version, other: Version): boolean {
+export function listVersionPhotoIds({ entry }: Version): string[] {
+  return entry?.photoIds ?? [];
+}
+
+/** Whether `version` has every photo of `other`, and every text of it whole in one of its own. */
+export function containsContent(version: Version, other: Version): boolean {
   const texts = listTexts(version);
-  return listTexts(other).every((otherText) =>
-    texts.some((text) => text.includes(otherText.trim())),
+  const photoIds = listVersionPhotoIds(version);
+  return (
+    listTexts(other).every((otherText) => texts.some((text) => text.includes(otherText.trim()))) &&
+    listVersionPhotoIds(other).every((id) => photoIds.includes(id))
   );
 }
 

@@ -77,6 +77,7 @@ const CREATE_NEW_ENTRIES = `
     updated_at INTEGER NOT NULL,
     deleted_at INTEGER,
     is_favorite INTEGER NOT NULL DEFAULT 0,
+    photo_ids TEXT NOT NULL DEFAULT '[]',
     title TEXT NOT NULL CHECK (length(title) <= 120),
     body TEXT NOT NULL CHECK (length(body) <= 50000)
   ) STRICT;
@@ -85,7 +86,7 @@ const CREATE_NEW_ENTRIES = `
 const COPY_NEXT_ENTRIES = `
   INSERT INTO new_entries
   SELECT row_id, id, day, timestamp, utc_offset_minutes, mood_log_row_id, created_at, updated_at,
-    deleted_at, 0, title, body
+    deleted_at, 0, '[]', title, body
   FROM entries WHERE row_id > (SELECT coalesce(max(row_id), 0) FROM new_entries)
   ORDER BY row_id LIMIT ${ENTRY_BATCH_SIZE}
 `;
@@ -95,6 +96,7 @@ const REPLACE_ENTRIES = `
   DROP TABLE entries;
   ALTER TABLE new_entries RENAME TO entries;
   CREATE INDEX entries_by_day ON entries (deleted_at, day, timestamp, id, mood_log_row_id);
+  CREATE INDEX entries_with_photos ON entries (deleted_at, photo_ids) WHERE photo_ids != '[]';
 
   CREATE TRIGGER entries_after_insert AFTER INSERT ON entries BEGIN
     INSERT INTO active_days SELECT new.day, 1, 0, 0 WHERE new.deleted_at IS NULL
@@ -114,19 +116,16 @@ const REPLACE_ENTRIES = `
   END;
 `;
 
-// `entry_row_id` is null while a photo belongs to a draft. The bytes have their own tables, so that
-// listing or reordering photos neither reads nor rewrites them.
+// `entries.photo_ids` is a JSON array of `photos.id`, and two entries can share a photo. The bytes
+// have their own tables, so that changing `is_draft` or reading a thumbnail touches no full image.
 const CREATE_PHOTOS = `
   CREATE TABLE photos (
     row_id INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
-    entry_row_id INTEGER REFERENCES entries ON DELETE CASCADE,
-    position INTEGER NOT NULL,
     width INTEGER NOT NULL,
     height INTEGER NOT NULL,
-    created_at INTEGER NOT NULL
+    is_draft INTEGER NOT NULL
   ) STRICT;
-  CREATE INDEX photos_by_entry ON photos (entry_row_id, position);
 
   CREATE TABLE photo_images (
     photo_row_id INTEGER PRIMARY KEY REFERENCES photos ON DELETE CASCADE,

@@ -30,7 +30,8 @@ export function parseTimedRecord(row: RecordRow): TimedRecord {
     return { type: 'moodLog', ...fields, score: moodScore, note: text || null };
   }
   const isFavorite = row.isFavorite === 1;
-  return { type: 'entry', ...fields, title, preview: text, moodScore, isFavorite };
+  const photoIds = JSON.parse(row.photoIdsJson) as string[];
+  return { type: 'entry', ...fields, title, preview: text, moodScore, photoIds, isFavorite };
 }
 
 function parseRecord(row: RecordRow): DayRecord {

@@ -16,6 +16,7 @@ export interface RecordRow {
   moodScore: MoodScore | null;
   isFavorite: 0 | 1;
   tagIdsJson: string;
+  photoIdsJson: string;
   title: string;
   /** An entry's body, a mood log's note, or a gratitude note's items as a JSON array. */
   text: string;
@@ -49,6 +50,7 @@ export const RECORD_SOURCES: Record<RecordType, RecordSource> = {
       moodScore: '(SELECT score FROM mood_logs WHERE mood_logs.row_id = mood_log_row_id)',
       isFavorite: 'is_favorite',
       tagIdsJson: buildTagIdsExpression('entries'),
+      photoIdsJson: 'photo_ids',
       title: 'title',
       text: 'body',
     },
@@ -61,6 +63,7 @@ export const RECORD_SOURCES: Record<RecordType, RecordSource> = {
       moodScore: 'score',
       isFavorite: '0',
       tagIdsJson: buildTagIdsExpression('mood_logs'),
+      photoIdsJson: `'[]'`,
       title: `''`,
       text: `coalesce(note, '')`,
     },
@@ -77,6 +80,7 @@ export const RECORD_SOURCES: Record<RecordType, RecordSource> = {
       moodScore: 'NULL',
       isFavorite: '0',
       tagIdsJson: `'[]'`,
+      photoIdsJson: `'[]'`,
       title: `''`,
       text: 'json_array(first_item, second_item, third_item)',
     },

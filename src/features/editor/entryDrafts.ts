@@ -20,6 +20,7 @@ const entryDraftSchema: ZodType<Entry> = z.object({
   body: z.string(),
   moodScore: z.literal(MOOD_SCORES).nullable().catch(null),
   tagIds: z.array(z.string()).catch([]),
+  photoIds: z.array(z.string()).catch([]),
 });
 
 export interface EntryDraft {

@@ -15,7 +15,7 @@ export interface EntryForm extends Entry {
 export type EntryStore = StoreApi<EntryForm>;
 
 export function createBlankEntry(id: string, moment: Moment): Entry {
-  return { id, moment, title: '', body: '', moodScore: null, tagIds: [] };
+  return { id, moment, title: '', body: '', moodScore: null, tagIds: [], photoIds: [] };
 }
 
 export function selectEntry({ isMomentAutomatic: _, ...entry }: EntryForm): Entry {

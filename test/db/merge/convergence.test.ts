@@ -44,7 +44,15 @@ async function applyEdit(transaction: Transaction, step: Step, word: string) {
     findTagByName(await listTags(transaction), step.tagName)?.id ??
     (await createTag(transaction, { name: step.tagName, emoji: null }));
   const storedEntry = await findEntry(transaction, id);
-  const entry = storedEntry ?? { id, moment, title: '', body: word, moodScore: null, tagIds: [] };
+  const entry = storedEntry ?? {
+    id,
+    moment,
+    title: '',
+    body: word,
+    moodScore: null,
+    tagIds: [],
+    photoIds: [],
+  };
 
   switch (step.action) {
     case 'rewrite':

@@ -1,9 +1,11 @@
-import { mergeRecords, planMerge, type MergeOptions } from '@/db/merge';
+import { mergeRecords, planMerge } from '@/db/merge';
 import type { ExportedRecords } from '@/domain/exportFormat';
 import { getCurrentMoment } from '@/services/clock';
 
 import { buildRecords, readExportedRecords } from '../../support/exportedRecords';
 import { openTestDatabase } from '../../support/testDatabase';
+
+type MergeOptions = Parameters<typeof mergeRecords>[2];
 
 export async function openMergeDatabase(storedRecords: Partial<ExportedRecords> = {}) {
   const testDatabase = await openTestDatabase();

@@ -189,6 +189,8 @@ test('the summary counts each record once, and an owned log with its entry', asy
 
   expect(summary).toEqual({
     addedCounts: { entries: 1, moodLogs: 1, gratitudeNotes: 0, tags: 0 },
+    addedPhotoCount: 0,
+    unreadablePhotoCount: 0,
     updatedCount: 1,
     deletedCount: 1,
     keptVersionCount: 0,

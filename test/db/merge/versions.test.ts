@@ -41,7 +41,7 @@ test('an edit after the clock is set back wins over an earlier export', async ()
   const entry = { id: 'entry', moment: createMomentAt(journal.today, '08:00', 180), title: '' };
   const saveBody = (body: string) =>
     journal.write((transaction) =>
-      saveEntry(transaction, { ...entry, body, moodScore: null, tagIds: [] }),
+      saveEntry(transaction, { ...entry, body, moodScore: null, tagIds: [], photoIds: [] }),
     );
   journal.clock.setDateTime('2027-03-24T12:00:00Z');
   await saveBody('Old text');

@@ -56,7 +56,7 @@ async function addRecord(transaction: Transaction, record: Generated<typeof reco
   const fields = { id: transaction.createId(), moment, tagIds: tags.map((tag) => tag.id) };
   if (type === 'entry') {
     const content = { title: texts[0], body: `${texts[1]}.`, moodScore: score };
-    await saveEntry(transaction, { ...fields, ...content });
+    await saveEntry(transaction, { ...fields, ...content, photoIds: [] });
   } else {
     await saveMoodLog(transaction, { ...fields, score: score ?? 3, note: texts[0] });
   }

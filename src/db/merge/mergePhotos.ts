@@ -1,0 +1,59 @@
+import type { Photo } from '@/domain/photos';
+import { isBlank } from '@/domain/text';
+import type { SqlExecutor } from '@/services/databaseFile';
+
+import { listVersionPhotoIds, type Version } from './versions';
+import { filterStoredPhotoIds, insertPhoto } from '../photos';
+
+/** Resolves to null when the source lacks the photo or it cannot be decoded. */
+export type PhotoReader = (id: string) => Promise<Photo | null>;
+
+/** Returns what remains of `version` without the photos `removedIds`, if anything does. */
+function removePhotos(version: Version, removedIds: ReadonlySet<string>): Version[] {
+  const { entry, moodLog } = version;
+  if (!entry?.photoIds.some((id) => removedIds.has(id))) return [version];
+  const photoIds = entry.photoIds.filter((id) => !removedIds.has(id));
+  if (photoIds.length > 0 || !isBlank(entry.body))
+    return [{ entry: { ...entry, photoIds }, moodLog }];
+  // An entry without photos needs a body.
+  if (!isBlank(entry.title)) {
+    return [{ entry: { ...entry, photoIds, title: '', body: entry.title }, moodLog }];
+  }
+  return moodLog ? [{ entry: null, moodLog }] : [];
+}
+
+/** Follows the photos of one merge. Without `readPhoto`, it counts them and writes nothing. */
+export function createPhotoMerge(
+  sql: SqlExecutor,
+  readPhoto: PhotoReader | null,
+  reportPhotos: (photoCount: number) => Promise<void>,
+) {
+  const addedIds = new Set<string>();
+  const unreadableIds = new Set<string>();
+
+  async function addPhoto(id: string): Promise<void> {
+    const photo = await readPhoto?.(id);
+    if (photo) await insertPhoto(sql, id, photo);
+    (photo === null ? unreadableIds : addedIds).add(id);
+    await reportPhotos(1);
+  }
+
+  return {
+    addedIds,
+    unreadableIds,
+
+    /** Stores the photos of `versions` that the journal lacks, holding one at a time in memory. */
+    async addMissingPhotos(versions: Version[]): Promise<void> {
+      const ids = versions.flatMap(listVersionPhotoIds);
+      const storedIds = new Set(await filterStoredPhotoIds(sql, ids));
+      for (const id of ids) {
+        if (!storedIds.has(id) && !addedIds.has(id) && !unreadableIds.has(id)) await addPhoto(id);
+      }
+    },
+
+    hasUnreadablePhoto: (version: Version) =>
+      listVersionPhotoIds(version).some((id) => unreadableIds.has(id)),
+
+    removeUnreadablePhotos: (version: Version) => removePhotos(version, unreadableIds),
+  };
+}
