@@ -116,6 +116,33 @@ test('a JSON export of the demo journal restores on a new phone', async () => {
   await assertVisible('12-day streak');
 });
 
+test('a search finds a word, and Older moves through its results', async () => {
+  phone = await openPhone(browser, server.url, { journal: 'empty', language: 'en' });
+  await phone.unlock();
+  await phone.openTab('Settings');
+  await phone.pressControl('Import');
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.pressControl('Choose a file');
+  const rows = [
+    'full_date,time,mood,activities,note_title,note',
+    '2027-02-10,20:00,rad,,Dinner,Rice with saffron.',
+    '2027-02-09,20:00,meh,,Meetings,A long day.',
+    '2025-06-01,20:00,good,,Market,I bought saffron.',
+  ];
+  const buffer = Buffer.from(`${rows.join('\n')}\n`);
+  await (await fileChooser).setFiles({ name: 'daylio.csv', mimeType: 'text/csv', buffer });
+  await assertVisible('New entries');
+  await phone.pressControl('Import');
+  await phone.pressControl(phone.t('importing.done.openJournal'));
+
+  await phone.fill('Search your journal', 'Saffron,');
+  await assertVisible('2 results');
+  await phone.pressControl('Dinner');
+  await phone.pressControl('Older entry');
+
+  await phone.page.getByRole('heading', { name: 'Market' }).waitFor();
+});
+
 test('a wide window frames the app at phone size and loads the demo journal', async () => {
   phone = await openPhone(browser, server.url);
   await phone.page.setViewportSize({ width: 1280, height: 900 });

@@ -12,7 +12,11 @@ export const FEATURED_TYPES = ['entry', 'gratitudeNote', 'moodLog'] as const;
 
 type RecordOptions = Omit<AnniversaryOptions, 'earliestDay'>;
 
-async function listCandidateDays(sql: SqlExecutor, options: RecordOptions): Promise<DayKey[]> {
+/** Lists the anniversaries of today since the journal's first record. */
+export async function listCandidateDays(
+  sql: SqlExecutor,
+  options: RecordOptions,
+): Promise<DayKey[]> {
   const [row] = await sql.query<{ day: DayKey | null }>('SELECT min(day) AS day FROM active_days');
   return row?.day ? listAnniversaryDays({ ...options, earliestDay: row.day }) : [];
 }

@@ -70,3 +70,15 @@ export function listDays({ firstDay, lastDay }: DayRange): DayKey[] {
 export function getRangeEndingOn(lastDay: DayKey, dayCount: number): DayRange {
   return { firstDay: addDays(lastDay, 1 - dayCount), lastDay };
 }
+
+/** Returns null when the ranges share no day. */
+export function intersectRanges(first: DayRange, second: DayRange): DayRange | null {
+  const firstDay = first.firstDay > second.firstDay ? first.firstDay : second.firstDay;
+  const lastDay = first.lastDay < second.lastDay ? first.lastDay : second.lastDay;
+  return firstDay <= lastDay ? { firstDay, lastDay } : null;
+}
+
+/** Returns the day before `range` for -1, and the day after it for 1. */
+export function getAdjacentDay(range: DayRange, side: -1 | 1): DayKey {
+  return addDays(side < 0 ? range.firstDay : range.lastDay, side);
+}

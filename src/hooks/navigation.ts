@@ -6,17 +6,20 @@ import type {
 
 import type { Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
+import type { JournalFilter } from '@/domain/journalFilter';
 
 export type TabRoutes = {
   Today: undefined;
-  Journal: undefined;
+  /** `filter` restarts the list with that filter. */
+  Journal: { filter: JournalFilter } | undefined;
   Insights: undefined;
   Settings: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Entry: { entryId: string };
+  /** The older and newer buttons keep to the entries that meet `filter`. */
+  Entry: { entryId: string; filter?: JournalFilter };
   /** Edits `entryId`, or resumes the draft `draftKey`, or starts a new entry dated `day` or now. */
   EntryEditor: {
     entryId?: string;

@@ -1,6 +1,8 @@
 import type { Scene } from '../scene';
 
 const SEARCH_WORDS = { ar: 'الساحة', en: 'yard' };
+const CURRENT_YEAR = /1448|١٤٤٨/;
+const TIME_OF_DAY = /[\d٠-٩]:[\d٠-٩]/;
 
 export const scenes: Scene[] = [
   {
@@ -25,6 +27,48 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'journal-rereading',
+    options: { journal: 'demo' },
+    isMain: true,
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
+      await unlock();
+      await openTab('Journal');
+      await page.getByRole('button', { name: CURRENT_YEAR }).first().click();
+      await capture('1-month-picker');
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: /^(Rajab|رجب)$/ })
+        .click();
+      await capture('2-earlier-month');
+      await pressControl(t('journal.favoritesOnly'), 'checkbox');
+      await capture('3-favorites');
+      await pressControl(t('journal.favoritesOnly'), 'checkbox');
+      await pressControl(t('journal.typeFilter'));
+      await pressControl(t('journal.types.entry'), 'checkbox');
+      await capture('4-type-filter');
+      await pressControl(t('common.done'));
+      await page.getByRole('button', { name: TIME_OF_DAY }).first().click();
+      await pressControl(t('journal.adjacentEntry.older'));
+      await capture('5-older-entry');
+    },
+  },
+  {
+    name: 'year',
+    options: { journal: 'demo' },
+    isMain: true,
+    async run({ page, t, pressControl, unlock, openTab }, capture) {
+      await unlock();
+      await openTab('Journal');
+      await pressControl(t('journal.views.year'), 'radio');
+      await capture('1-current-year');
+      await page
+        .getByRole('img', { name: t('common.moods.5') })
+        .last()
+        .scrollIntoViewIfNeeded();
+      await capture('2-legend');
+    },
+  },
+  {
     name: 'calendar',
     options: { journal: 'demo' },
     isMain: true,
@@ -33,14 +77,11 @@ export const scenes: Scene[] = [
       await openTab('Journal');
       await pressControl(t('journal.views.calendar'), 'radio');
       await capture('1-current-month');
-      await page.getByText(t('journal.writeOnDay')).scrollIntoViewIfNeeded();
+      await page.getByRole('radio', { name: /^(3 Ramadan|٣ رمضان)/ }).click();
       await capture('2-selected-day');
       await pressControl(t('journal.previous.month'));
       await capture('3-previous-month');
-      await page
-        .getByRole('button', { name: /1448|١٤٤٨/ })
-        .first()
-        .click();
+      await page.getByRole('button', { name: CURRENT_YEAR }).first().click();
       await capture('4-month-picker');
     },
   },
@@ -54,6 +95,8 @@ export const scenes: Scene[] = [
       await capture('1-list');
       await pressControl(t('journal.views.calendar'), 'radio');
       await capture('2-calendar');
+      await pressControl(t('journal.views.year'), 'radio');
+      await capture('3-year');
     },
   },
   {

@@ -10,14 +10,13 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { OccasionMark } from './MonthOccasions';
+import { Icon } from '../artwork/Icon';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
 
 export interface CellStyle {
   fill: ColorName;
   textColor: ColorName;
-  /** What the fill means, for screen readers. */
-  description?: string;
 }
 
 interface DayCellProps extends CellStyle {
@@ -25,12 +24,17 @@ interface DayCellProps extends CellStyle {
   today: DayKey;
   isSelected: boolean;
   isDisabled: boolean;
+  /** What the fill means, for screen readers. */
+  description?: string;
+  /** Marks the cell with a pencil. */
+  hasWriting?: boolean;
   onPress: () => void;
 }
 
 /** A day's number in both calendars, with a crescent if an occasion starts on it. */
 export function DayCell(props: DayCellProps) {
-  const { day, today, fill, textColor, description, isSelected, isDisabled, onPress } = props;
+  const { day, today, fill, textColor, description, hasWriting, isSelected, isDisabled, onPress } =
+    props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { primaryCalendar, formatDateParts, formatDatePair, formatList, getHijriDate } =
@@ -42,6 +46,7 @@ export function DayCell(props: DayCellProps) {
     ...formatDatePair(day, { hasWeekday: true }),
     ...(occasion ? [t(`dates.occasionStarts.${occasion}`)] : []),
     ...(description ? [description] : []),
+    ...(hasWriting ? [t('journal.hasWriting')] : []),
   ];
   const unselectedBorder = day === today ? 'border-dashed border-textSubtle' : 'border-transparent';
   const textProps = {
@@ -71,6 +76,11 @@ export function DayCell(props: DayCellProps) {
           {formatDateParts(day, getOtherCalendar(primaryCalendar)).dayOfMonth}
         </AppText>
       </View>
+      {hasWriting && (
+        <View className="absolute bottom-[7px] start-[5px]">
+          <Icon name="pencil" size={10} color={textColor} />
+        </View>
+      )}
       {occasion && (
         <View className="absolute -end-0.5 -top-0.5">
           <OccasionMark />

@@ -1,9 +1,14 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addMonths, getCalendarDate, getMonthRange, MONTHS_PER_YEAR } from '@/domain/calendar';
-import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
+import { checkRangesForRecords } from '@/db/journalList';
+import { getMonthRange } from '@/domain/calendar';
+import { getCalendarYear, type CalendarYear } from '@/domain/calendarYear';
+import { getAdjacentDay, MAX_DAY, MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
+import type { JournalFilter } from '@/domain/journalFilter';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { PeriodStepper } from './PeriodStepper';
@@ -11,30 +16,41 @@ import { Button } from '../controls/Button';
 import { SheetBody } from '../overlays/Sheet';
 import { AppText } from '../text/AppText';
 
+/** Which choices are enabled: those with a record that meets `filter`, or else all up to `today`. */
+function useEnabledChoices(year: CalendarYear, today: DayKey, filter: JournalFilter | undefined) {
+  const ranges = [
+    { firstDay: MIN_DAY, lastDay: getAdjacentDay(year, -1) },
+    { firstDay: getAdjacentDay(year, 1), lastDay: MAX_DAY },
+    ...year.months,
+  ];
+  const { data: hasRecords } = useDatabaseQuery(
+    ['rangesWithRecords', filter, ranges],
+    (sql) => checkRangesForRecords(sql, filter ?? {}, ranges),
+    { enabled: filter !== undefined, placeholderData: keepPreviousData },
+  );
+  const [hasPreviousYear = false, hasNextYear = false, ...enabledMonths] =
+    hasRecords ?? ranges.map(({ firstDay, lastDay }) => firstDay <= today && lastDay >= MIN_DAY);
+  return { hasPreviousYear, hasNextYear, enabledMonths };
+}
+
 interface MonthPickerProps {
   selectedMonth: DayRange;
   today: DayKey;
+  /** Limits the choices to the months that have a matching record. */
+  filter?: JournalFilter;
   onSelect: (month: DayRange) => void;
 }
 
-/** The content of a sheet that offers the twelve months of any year up to the current one. */
-export function MonthPicker({ selectedMonth, today, onSelect }: MonthPickerProps) {
+/** The content of a sheet that offers the twelve months of one year at a time. */
+export function MonthPicker({ selectedMonth, today, filter, onSelect }: MonthPickerProps) {
   const { t } = useTranslation();
   const { primaryCalendar, adjustments, formatDateParts } = useLocale();
-  const [yearOffset, setYearOffset] = useState(0);
-
-  const selectedIndex =
-    getCalendarDate(selectedMonth.firstDay, primaryCalendar, adjustments).month - 1;
-  const getMonthAt = (monthIndex: number) =>
-    addMonths(
-      selectedMonth,
-      yearOffset * MONTHS_PER_YEAR + monthIndex - selectedIndex,
-      primaryCalendar,
-      adjustments,
-    );
-  const months = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => getMonthAt(monthIndex));
-  const { firstDay } = getMonthAt(0);
-  const { lastDay } = getMonthAt(MONTHS_PER_YEAR - 1);
+  // A wrong clock can leave records centuries ahead, so the picker starts no later than today.
+  const [yearDay, setYearDay] = useState(
+    selectedMonth.firstDay < today ? selectedMonth.firstDay : today,
+  );
+  const year = getCalendarYear(yearDay, primaryCalendar, adjustments);
+  const { hasPreviousYear, hasNextYear, enabledMonths } = useEnabledChoices(year, today, filter);
 
   return (
     <SheetBody
@@ -48,23 +64,23 @@ export function MonthPicker({ selectedMonth, today, onSelect }: MonthPickerProps
     >
       <PeriodStepper
         period="year"
-        hasPrevious={firstDay > MIN_DAY}
-        hasNext={lastDay < today}
-        onStep={(stepCount) => setYearOffset(yearOffset + stepCount)}
+        hasPrevious={hasPreviousYear}
+        hasNext={hasNextYear}
+        onStep={(stepCount) => setYearDay(getAdjacentDay(year, stepCount))}
       >
         <AppText role="heading" variant="title">
-          {formatDateParts(firstDay, primaryCalendar).year}
+          {formatDateParts(year.firstDay, primaryCalendar).year}
         </AppText>
       </PeriodStepper>
       <View className="flex-row flex-wrap gap-2">
-        {months.map((month) => (
+        {year.months.map((month, monthIndex) => (
           <Button
             key={month.firstDay}
             label={formatDateParts(month.firstDay, primaryCalendar).month}
             variant={month.firstDay === selectedMonth.firstDay ? 'primary' : 'secondary'}
             size="small"
             className="grow basis-2/5"
-            disabled={month.firstDay > today || month.firstDay < MIN_DAY}
+            disabled={!enabledMonths[monthIndex] || month.firstDay < MIN_DAY}
             onPress={() => onSelect(month)}
           />
         ))}

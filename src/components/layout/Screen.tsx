@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -72,14 +72,13 @@ export function StackScreen({
 }
 
 /** The scrolling content of a screen, with the standard gutter and gap. */
-export function ScreenScroll({ children }: { children: ReactNode }) {
+export function ScreenScroll(scrollProps: ComponentPropsWithRef<typeof ScrollView>) {
   return (
     <ScrollView
       className="flex-1"
       contentContainerClassName="grow gap-3 px-5 pb-6 pt-2"
       keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </ScrollView>
+      {...scrollProps}
+    />
   );
 }

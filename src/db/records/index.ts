@@ -1,5 +1,11 @@
 export type { RecordFilter } from './recordFilter';
-export { getDayEndKey, getDayStartKey, getRecordKey, type RecordKey } from './recordKeys';
+export {
+  getDayEndKey,
+  getDayStartKey,
+  getKeyAfter,
+  getRecordKey,
+  type RecordKey,
+} from './recordKeys';
 export {
   listRecords,
   parseTimedFields,

@@ -29,3 +29,8 @@ export function getDayStartKey(day: DayKey): RecordKey {
 export function getDayEndKey(day: DayKey): RecordKey {
   return { day, timestamp: Number.MAX_SAFE_INTEGER, id: '' };
 }
+
+/** Returns a key between `key` and the next newer record. */
+export function getKeyAfter(key: RecordKey): RecordKey {
+  return { ...key, id: `${key.id}\u0001` };
+}

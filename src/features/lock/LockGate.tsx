@@ -11,7 +11,7 @@ import { useSession } from '@/session/SessionProvider';
 
 import { AppSwitcherCover } from './AppSwitcherCover';
 import { DisguiseContext } from './DisguiseContext';
-import { HideableView } from './HideableView';
+import { HideableView } from '@/components/layout/HideableView';
 import { ShowPromptContext, usePromptState } from './keypadPrompt';
 import { LockScreen } from './LockScreen';
 import { UnlockNoticeSheet } from './UnlockNoticeSheet';

@@ -10,6 +10,8 @@ import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
 import { RecordList, type RecordListRow } from '@/features/journal';
 import { useLocale } from '@/i18n/LocaleProvider';
 
+import { useAnniversaryDays } from './useAnniversaryRecords';
+
 function YearHeading({ yearCount, year }: { yearCount: number; year: string }) {
   const { t } = useTranslation();
   return (
@@ -35,6 +37,7 @@ interface AnniversaryListProps {
 /** Groups the loaded records by their year in `calendar`. */
 export function AnniversaryList({ query, today, calendar }: AnniversaryListProps) {
   const { adjustments, formatDateParts } = useLocale();
+  const { data: days } = useAnniversaryDays(today, calendar);
 
   const rows: RecordListRow[] = [];
   let previousYear: string | undefined;
@@ -56,6 +59,7 @@ export function AnniversaryList({ query, today, calendar }: AnniversaryListProps
   return (
     <RecordList
       rows={rows}
+      filter={{ days }}
       hasYear
       onEndReached={() => loadNextPage(query)}
       ListFooterComponent={<NextPageButton query={query} />}

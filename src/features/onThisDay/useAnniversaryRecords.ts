@@ -1,4 +1,4 @@
-import { findFeaturedRecord, readAnniversaryPage } from '@/db/anniversaries';
+import { findFeaturedRecord, listCandidateDays, readAnniversaryPage } from '@/db/anniversaries';
 import type { Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
@@ -10,6 +10,11 @@ export function useAnniversaryRecords(today: DayKey, calendar: Calendar) {
   return usePagedQuery(['anniversaryRecords', options], (sql, olderThan) =>
     readAnniversaryPage(sql, options, olderThan),
   );
+}
+
+export function useAnniversaryDays(today: DayKey, calendar: Calendar) {
+  const options = { today, calendar, adjustments: useLocale().adjustments };
+  return useScreenQuery(['anniversaryDays', options], (sql) => listCandidateDays(sql, options));
 }
 
 export function useFeaturedRecord(today: DayKey, calendar: Calendar) {

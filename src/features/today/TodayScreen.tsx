@@ -25,8 +25,8 @@ export function TodayScreen() {
           <TodayMoodCard />
           <DraftCards />
           <TodayTimeline today={today} />
-          <GratitudeCard today={today} />
           <OnThisDayCard today={today} />
+          <GratitudeCard today={today} />
         </View>
       </ScrollView>
     </View>

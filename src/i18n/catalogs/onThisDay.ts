@@ -1,7 +1,7 @@
 export const onThisDay = {
   ar: {
     title: 'في مثل هذا اليوم',
-    summary: '{{yearsAgo}}: {{text}}',
+    cardTitle: 'في مثل هذا اليوم، {{yearsAgo}}',
     moodSummary: 'كان المزاج «{{mood}}»',
     dateInCalendar: '{{date}} ({{calendar}})',
     emptyTitle: 'لا ذكريات في هذا التاريخ',
@@ -15,8 +15,8 @@ export const onThisDay = {
   },
   en: {
     title: 'On This Day',
-    summary: '{{yearsAgo}}: {{text}}',
-    moodSummary: 'your mood was “{{mood}}”',
+    cardTitle: 'On This Day, {{yearsAgo}}',
+    moodSummary: 'Your mood was “{{mood}}”',
     dateInCalendar: '{{date}} ({{calendar}})',
     emptyTitle: 'No memories on this date',
     emptyMessage: 'What you write today will be here in a year.',

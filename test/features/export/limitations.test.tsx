@@ -69,7 +69,7 @@ describe('with one damaged entry', () => {
     await openDamagedJournal();
     await openTab('Journal');
     expect(screen.getByText('Part of your journal is damaged')).toBeOnTheScreen();
-    expect(takeReportedOperations()).toEqual(['query:entryPages']);
+    expect(takeReportedOperations()).toEqual(['query:journalPages']);
 
     await openTab('Today');
     await press('Good');

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,13 +19,14 @@ import { useDraftResume } from './useDraftResume';
 
 /** A saved entry at rest. The editor opens above it and returns to it. */
 export function EntryScreen({ route, navigation }: ScreenProps<'Entry'>) {
-  const { entryId } = route.params;
+  const { entryId, filter } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   // A cached null would close the screen of an entry that has since been restored.
   const query = useDatabaseQuery(['entry', entryId], (sql) => findEntry(sql, entryId), {
     gcTime: 0,
+    placeholderData: keepPreviousData,
   });
   const isDeleted = query.data === null;
   useDraftResume(entryId);
@@ -52,8 +54,13 @@ export function EntryScreen({ route, navigation }: ScreenProps<'Entry'>) {
         {(entry) =>
           entry && (
             <>
-              <EntryArticle entry={entry} onPressText={openEditor} />
-              <EntryFooter onEdit={openEditor} />
+              <EntryArticle key={entry.id} entry={entry} onPressText={openEditor} />
+              <EntryFooter
+                entry={entry}
+                filter={filter}
+                onOpen={(adjacentId) => navigation.setParams({ entryId: adjacentId })}
+                onEdit={openEditor}
+              />
             </>
           )
         }

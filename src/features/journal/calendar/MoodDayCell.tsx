@@ -14,13 +14,15 @@ interface MoodDayCellProps {
   onPress: () => void;
 }
 
-function useCellStyle({ day, today, activity }: MoodDayCellProps): CellStyle {
+function useCellStyle({
+  day,
+  today,
+  activity,
+}: MoodDayCellProps): CellStyle & { description?: string } {
   const { t } = useTranslation();
   if (!activity)
     return { fill: day > today ? 'background' : 'surfaceMuted', textColor: 'textSubtle' };
-  if (activity.meanScore === null) {
-    return { fill: 'primarySoft', textColor: 'primary', description: t('journal.hasRecords') };
-  }
+  if (activity.meanScore === null) return { fill: 'primarySoft', textColor: 'primary' };
   const score = roundMoodScore(activity.meanScore);
   return { fill: `mood${score}`, textColor: 'onMood', description: t(`common.moods.${score}`) };
 }
@@ -31,5 +33,12 @@ export function MoodDayCell(props: MoodDayCellProps) {
   const cellStyle = useCellStyle(props);
   // A flight to the west or a wrong clock leaves records on days after today.
   const isDisabled = props.day > props.today && !activity;
-  return <DayCell {...cellProps} {...cellStyle} isDisabled={isDisabled} />;
+  return (
+    <DayCell
+      {...cellProps}
+      {...cellStyle}
+      isDisabled={isDisabled}
+      hasWriting={Boolean(activity?.writingCount)}
+    />
+  );
 }

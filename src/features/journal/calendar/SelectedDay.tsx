@@ -32,30 +32,30 @@ export function SelectedDay({ day, today }: { day: DayKey; today: DayKey }) {
 
   return (
     <>
-      <DayMoodCard day={day} />
       <QueryContent query={query}>
         {(records) =>
-          records.length === 0 ? (
-            <Card className="py-2">
-              <EmptyState
-                illustration="calendar"
-                title={t('journal.emptyDayTitle')}
-                message={formatDatePair(day, { hasWeekday: true }).join('\n')}
-              >
-                {writeButton}
-              </EmptyState>
+          records.length > 0 && (
+            <Card className="px-4 pb-1">
+              <DayHeading day={day} />
+              <DayRecords query={query} onOpen={openRecord} />
             </Card>
-          ) : (
-            <>
-              <Card className="px-4 pb-1">
-                <DayHeading day={day} />
-                <DayRecords query={query} onOpen={openRecord} />
-              </Card>
-              {writeButton}
-            </>
           )
         }
       </QueryContent>
+      <DayMoodCard day={day} />
+      {query.data?.length === 0 ? (
+        <Card className="py-2">
+          <EmptyState
+            illustration="calendar"
+            title={t('journal.emptyDayTitle')}
+            message={formatDatePair(day, { hasWeekday: true }).join('\n')}
+          >
+            {writeButton}
+          </EmptyState>
+        </Card>
+      ) : (
+        writeButton
+      )}
       <MoodLogSheet sheet={moodLogSheet} />
     </>
   );

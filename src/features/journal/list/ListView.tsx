@@ -1,78 +1,94 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { ScreenScroll } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/status/EmptyState';
-import type { EntryFilter } from '@/db/entryPages';
-import type { MoodScore } from '@/domain/records';
-import { hasSearchWords } from '@/domain/search';
+import { ErrorState, LoadingState } from '@/components/status/EmptyState';
+import type { DayRange } from '@/domain/day';
+import { isFilterActive, type JournalFilter } from '@/domain/journalFilter';
 import { useAppNavigation } from '@/hooks/navigation';
 
-import { EntryResults } from './EntryResults';
-import { MoodFilter } from './MoodFilter';
-import { SearchField } from './SearchField';
-import { TagFilter } from './TagFilter';
-import { useEntryPages } from './useEntryPages';
+import { JournalList } from './JournalList';
+import { EmptyJournal, NoMatch } from './ListStates';
+import { useJournalPages, type ListRequest } from './useJournalPages';
+import { WriteButton } from './WriteButton';
+import { FilterBar } from '../filters/FilterBar';
 
-function isFilterEmpty({ searchText, tagIds, moodScores }: EntryFilter): boolean {
-  return !hasSearchWords(searchText) && tagIds.length === 0 && moodScores.length === 0;
+interface ListViewProps {
+  initialFilter: JournalFilter;
+  isVisible: boolean;
 }
 
-function EmptyJournal() {
-  const { t } = useTranslation();
+export function ListView({ initialFilter, isVisible }: ListViewProps) {
   const navigation = useAppNavigation();
-  return (
-    <ScreenScroll>
-      <EmptyState
-        illustration="book"
-        title={t('journal.emptyTitle')}
-        message={t('journal.emptyMessage')}
-      >
-        <Button
-          label={t('journal.writeFirstEntry')}
-          icon="create-outline"
-          onPress={() => navigation.navigate('EntryEditor', {})}
-        />
-      </EmptyState>
-    </ScreenScroll>
-  );
-}
+  const [request, setRequest] = useState<ListRequest>({ filter: initialFilter });
+  const [filterBarKey, setFilterBarKey] = useState(0);
+  const query = useJournalPages(request, isVisible);
 
-export function ListView() {
-  const [searchText, setSearchText] = useState('');
-  const [tagIds, setTagIds] = useState<string[]>([]);
-  const [moodScores, setMoodScores] = useState<MoodScore[]>([]);
-  const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const query = useEntryPages({ searchText, tagIds, moodScores });
+  const changeFilter = useCallback(
+    (changes: JournalFilter) => setRequest(({ filter }) => ({ filter: { ...filter, ...changes } })),
+    [],
+  );
 
   function clearFilter() {
-    setSearchText('');
-    setTagIds([]);
-    setMoodScores([]);
-    // The field holds its own text, which a new key resets.
-    setSearchFieldKey(searchFieldKey + 1);
+    setRequest({ filter: {} });
+    // The search field holds its own text, which a new key resets.
+    setFilterBarKey(filterBarKey + 1);
   }
 
-  const firstPage = query.data?.pages[0];
-  if (firstPage?.entries.length === 0 && isFilterEmpty(firstPage.filter) && !query.isError) {
-    return <EmptyJournal />;
+  function jumpToMonth({ lastDay }: DayRange) {
+    const sequenceNumber = (request.jump?.sequenceNumber ?? 0) + 1;
+    setRequest({ filter: request.filter, jump: { day: lastDay, sequenceNumber } });
+  }
+
+  const openEditor = () => navigation.navigate('EntryEditor', {});
+  const pages = query.data?.pages ?? [];
+  const [firstPage] = pages;
+  const hasFailed = query.isError && !query.isFetchNextPageError && !query.isFetchPreviousPageError;
+  const hasNoRecords =
+    pages.every(({ records }) => records.length === 0) &&
+    !firstPage?.newerCursor &&
+    !pages.at(-1)?.olderCursor;
+
+  function renderResults() {
+    if (hasFailed) {
+      return (
+        <ScreenScroll>
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        </ScreenScroll>
+      );
+    }
+    if (!firstPage) return <LoadingState />;
+    const { filter } = firstPage.request;
+    if (hasNoRecords) {
+      const isFavoritesOnly = !isFilterActive({ ...filter, isFavorite: false });
+      return <NoMatch isFavoritesOnly={isFavoritesOnly} onClearFilter={clearFilter} />;
+    }
+    return (
+      <>
+        <JournalList
+          key={JSON.stringify(firstPage.request)}
+          query={query}
+          pages={pages}
+          filter={filter}
+          onJump={jumpToMonth}
+        />
+        <WriteButton onPress={openEditor} />
+      </>
+    );
+  }
+
+  if (firstPage && hasNoRecords && !hasFailed && !isFilterActive(firstPage.request.filter)) {
+    return <EmptyJournal onWrite={openEditor} />;
   }
   return (
     <View className="flex-1">
-      <View className="gap-3 px-5 py-2">
-        <SearchField
-          key={searchFieldKey}
-          isBusy={query.isPlaceholderData}
-          onSearch={setSearchText}
-        />
-        <View className="flex-row flex-wrap gap-2">
-          <MoodFilter moodScores={moodScores} onChange={setMoodScores} />
-          <TagFilter tagIds={tagIds} onChange={setTagIds} />
-        </View>
-      </View>
-      <EntryResults query={query} onClearFilter={clearFilter} />
+      <FilterBar
+        key={filterBarKey}
+        filter={request.filter}
+        isBusy={query.isPlaceholderData}
+        onChange={changeFilter}
+      />
+      {renderResults()}
     </View>
   );
 }

@@ -12,16 +12,18 @@ interface TagFilterProps {
   onChange: (tagIds: string[]) => void;
 }
 
-/** Offers archived tags too, because they stay on their entries. */
+/** Offers archived tags too, because they stay on their records. */
 export function TagFilter({ tagIds, onChange }: TagFilterProps) {
   const { t } = useTranslation();
   const tagsQuery = useTagsQuery();
+  const { isSuccess } = tagsQuery;
   const selectedTags = useTagsById(tagIds);
 
   // A tag that was merged or deleted would filter out every record with no chip to show why.
   useEffect(() => {
-    if (selectedTags.length < tagIds.length) onChange(selectedTags.map((tag) => tag.id));
-  }, [selectedTags, tagIds, onChange]);
+    if (isSuccess && selectedTags.length < tagIds.length)
+      onChange(selectedTags.map((tag) => tag.id));
+  }, [isSuccess, selectedTags, tagIds, onChange]);
 
   return (
     <FilterChip

@@ -7,29 +7,31 @@ import { AppTextInput } from '@/components/controls/AppTextInput';
 import { IconButton } from '@/components/controls/IconButton';
 import { useTheme } from '@/theme/ThemeProvider';
 
-/** Each word adds a SQL condition, and SQLite limits the depth of an expression. */
 const MAX_QUERY_LENGTH = 200;
 const DEBOUNCE_MILLISECONDS = 200;
 
 interface SearchFieldProps {
+  /** The text that the list was last given. */
+  query: string;
   isBusy: boolean;
   /** Called when typing pauses. */
   onSearch: (text: string) => void;
 }
 
 /** Holds its own text, so a keystroke neither runs a query nor renders the list. */
-export function SearchField({ isBusy, onSearch }: SearchFieldProps) {
+export function SearchField({ query, isBusy, onSearch }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(query);
 
   useEffect(() => {
+    if (text === query) return undefined;
     const timeoutId = setTimeout(() => onSearch(text), DEBOUNCE_MILLISECONDS);
     return () => clearTimeout(timeoutId);
-  }, [text, onSearch]);
+  }, [text, query, onSearch]);
 
   return (
-    <View className="flex-row items-center gap-2 rounded-field bg-surfaceMuted ps-4">
+    <View className="flex-1 flex-row items-center gap-2 rounded-field bg-surfaceMuted ps-4">
       <View className="w-5 items-center">
         {isBusy ? (
           <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
