@@ -65,10 +65,6 @@ export function hasSearchWords(query: string): boolean {
 
 /** Whether one spelling of a word in the journal matches `term`. */
 export function matchesTerm(spelling: string, { stems, starts }: SearchTerm): boolean {
-  // Most words fail this cheap test. A suffix can change the last letter of a stem, and ل its first.
-  const hasMiddleOf = (part: string) => spelling.includes(part.slice(Number(part.length > 3), -1));
-  if (!stems.some(hasMiddleOf) && !starts.some(hasMiddleOf)) return false;
-
   const readings = listReadings(spelling);
   return (
     readings.some(({ stem }) => stems.includes(stem)) ||

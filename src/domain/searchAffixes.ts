@@ -73,6 +73,11 @@ export function listBases(stem: string): string[] {
   return [stem, stem.replace(/ه$/, 'ة'), ...suffixedForms];
 }
 
+/** Returns the letters that every base of `stem` contains. */
+export function getInvariantPart(stem: string): string {
+  return stem === NAME_OF_GOD ? NAME_OF_GOD_AFTER_LAM : stem.replace(/[هي]$/, '');
+}
+
 function listStemsBeforeSuffix(base: string): string[] {
   return SUFFIXES.filter((suffix) => {
     const minStemLength = MIN_STEM_LENGTH + (LONG_STEM_SUFFIXES.includes(suffix) ? 1 : 0);

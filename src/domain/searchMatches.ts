@@ -1,5 +1,6 @@
 import { matchesTerm, type SearchPhrase, type SearchTerm, type SearchTerms } from './search';
-import { APOSTROPHES, parseTokens, splitTokens, SYMBOL, UNSPACED_LETTERS } from './searchWords';
+import { getInvariantPart } from './searchAffixes';
+import { APOSTROPHES, buildSpellingPattern, foldTokens, parseFoldedText, splitTokens, SYMBOL, UNSPACED_LETTERS } from './searchWords';
 import { createSingleLineExcerpt } from './text';
 
 export interface TextSegment {
@@ -26,56 +27,59 @@ const DISPLAY_TOKEN = new RegExp(
   'gsu',
 );
 
-/**
- * Returns a function that finds each occurrence of a phrase of `terms` in a list of tokens. It
- * analyses each distinct token once, however many lists it is called with.
- */
-function createRangeFinder(terms: SearchTerms): (tokens: string[]) => TokenRange[] {
-  const allTerms = terms.flat();
-  /** For each word of a token, the terms that it matches. */
+/** Most tokens fail this cheap test, and are then not analysed. */
+function buildCandidatePattern(terms: SearchTerms): RegExp {
+  const firstTerms = terms.flatMap((phrase) => phrase.slice(0, 1));
+  const parts = firstTerms.flatMap(({ stems, starts }) => [...stems, ...starts]);
+  return new RegExp(parts.map(getInvariantPart).map(buildSpellingPattern).join('|'));
+}
+
+/** Returns a function that yields each occurrence of a phrase of `terms` in a list of tokens. */
+function createRangeFinder(terms: SearchTerms): (tokens: string[]) => Generator<TokenRange, void> {
+  const candidatePattern = buildCandidatePattern(terms);
   const matchedTermsByToken = new Map<string, SearchTerm[][]>();
 
-  function analyseNewTokens(tokens: string[]): void {
-    const newTokens = [...new Set(tokens)].filter((token) => !matchedTermsByToken.has(token));
-    const wordsByIndex = parseTokens(newTokens);
-    newTokens.forEach((token, index) => {
-      const matchedTerms = (wordsByIndex[index] ?? []).map((word) =>
-        allTerms.filter((term) => word.some((spelling) => matchesTerm(spelling, term))),
+  /** Lists, for each word of `foldedToken`, the terms that it matches. */
+  function listMatchedTerms(foldedToken: string): SearchTerm[][] {
+    const matchedTerms =
+      matchedTermsByToken.get(foldedToken) ??
+      parseFoldedText(foldedToken).map((word) =>
+        terms.flat().filter((term) => word.some((spelling) => matchesTerm(spelling, term))),
       );
-      matchedTermsByToken.set(token, matchedTerms);
-    });
+    matchedTermsByToken.set(foldedToken, matchedTerms);
+    return matchedTerms;
   }
 
-  return (tokens) => {
-    analyseNewTokens(tokens);
-    const words: { tokenIndex: number; matchedTerms: SearchTerm[] }[] = [];
-    tokens.forEach((token, tokenIndex) => {
-      for (const matchedTerms of matchedTermsByToken.get(token) ?? []) {
-        words.push({ tokenIndex, matchedTerms });
+  /** Follows `phrase` from one word of the token at `firstIndex` through the next words. */
+  function matchPhrase(phrase: SearchPhrase, tokens: string[], firstIndex: number, wordIndex: number) {
+    let termIndex = 0;
+    for (let index = firstIndex; index < tokens.length; index += 1) {
+      const words = listMatchedTerms(tokens[index] ?? '');
+      for (const matchedTerms of index === firstIndex ? words.slice(wordIndex) : words) {
+        if (!matchedTerms.some((term) => term === phrase[termIndex])) return null;
+        termIndex += 1;
+        if (termIndex === phrase.length) return { firstIndex, lastIndex: index };
       }
-    });
+    }
+    return null;
+  }
 
-    const ranges: TokenRange[] = [];
-    words.forEach(({ tokenIndex, matchedTerms }, wordIndex) => {
-      if (matchedTerms.length === 0) return;
-      for (const phrase of terms) {
-        const lastWord = words[wordIndex + phrase.length - 1];
-        const isAdjacent = phrase.every((term, offset) =>
-          words[wordIndex + offset]?.matchedTerms.includes(term),
-        );
-        if (lastWord && isAdjacent) {
-          ranges.push({ firstIndex: tokenIndex, lastIndex: lastWord.tokenIndex });
-        }
+  return function* findRanges(tokens) {
+    const foldedTokens = foldTokens(tokens);
+    for (let index = 0; index < foldedTokens.length; index += 1) {
+      const token = foldedTokens[index] ?? '';
+      if (!candidatePattern.test(token)) continue;
+      for (const wordIndex of listMatchedTerms(token).keys()) {
+        yield* terms.flatMap((phrase) => matchPhrase(phrase, foldedTokens, index, wordIndex) ?? []);
       }
-    });
-    return ranges;
+    }
   };
 }
 
 /** Returns a function that tells whether a text has the words of `phrase` next to each other. */
 export function createPhraseTest(phrase: SearchPhrase): (text: string) => boolean {
   const findRanges = createRangeFinder([phrase]);
-  return (text) => findRanges(splitTokens(text)).length > 0;
+  return (text) => !findRanges(splitTokens(text)).next().done;
 }
 
 function splitDisplayTokens(singleLineText: string): string[] {
@@ -110,11 +114,13 @@ export function createExcerptBuilder(terms: SearchTerms): (text: string) => stri
     const tokens = splitTokens(line);
     const [range] = findRanges(tokens);
     if (!range) return createSingleLineExcerpt(line);
-    const nearbyTokens = tokens.slice(
-      Math.max(0, range.firstIndex - LENGTH_BEFORE_MATCH),
-      range.lastIndex + EXCERPT_LENGTH / 2,
+    const getOffset = (tokenIndex: number) => tokens.slice(0, tokenIndex).join(' ').length;
+    // Each margin is more than the excerpt takes, so a word that it splits is not shown.
+    const nearbyText = line.slice(
+      Math.max(0, getOffset(range.firstIndex) - 2 * LENGTH_BEFORE_MATCH),
+      getOffset(range.lastIndex + 1) + EXCERPT_LENGTH,
     );
-    const displayTokens = splitDisplayTokens(nearbyTokens.join(' '));
+    const displayTokens = splitDisplayTokens(nearbyText);
     const [match] = findRanges(displayTokens);
     return match ? cutAroundMatch(displayTokens, match) : createSingleLineExcerpt(line);
   };
@@ -126,7 +132,7 @@ export function createExcerptBuilder(terms: SearchTerms): (text: string) => stri
  */
 export function splitAtMatches(text: string, terms: SearchTerms): TextSegment[] {
   const tokens = splitDisplayTokens(text);
-  const ranges = createRangeFinder(terms)(tokens);
+  const ranges = [...createRangeFinder(terms)(tokens)];
   const segments: TextSegment[] = [];
   tokens.forEach((token, index) => {
     const isMatch = ranges.some(

@@ -19,12 +19,14 @@ const IGNORED_CHARACTERS = new RegExp(
 export const APOSTROPHES = "'’‘ʼʻ`´′＇";
 const APOSTROPHE = new RegExp(`[${APOSTROPHES}]`, 'g');
 
-const LETTER_FORMS: [forms: RegExp, letter: string][] = [
+const VARIANT_FORMS: [variants: RegExp, standardForm: string][] = [
   [/ٱ/g, 'ا'],
   [/[ىیےې]/g, 'ي'],
   [/[کڪ]/g, 'ك'],
   [/[ہھە]\u0654?/g, 'ه'],
   [/ۃ/g, 'ة'],
+  // The alef of مائة is silent, and is often left out.
+  [/ماي\u0654ة/g, 'مي\u0654ة'],
 ];
 
 const ARABIC_LETTERS = 'ء-ي\u0654\u0671-\u06d3';
@@ -37,8 +39,7 @@ const WORD = new RegExp(
   `[${ARABIC_LETTERS}]+|(?:${OTHER_LETTER})+(?:'(?:${OTHER_LETTER})+)*|[${UNSPACED_LETTERS}]|${SYMBOL}`,
   'gu',
 );
-/** One word with one spelling, as most tokens are. */
-const PLAIN_WORD = /^(?:[ا-ي]+|[a-z0-9]+)$/;
+const PLAIN_WORD = /^(?:[ا-غف-وي]+|[a-z0-9]+)$/;
 
 const PREFIX = '[وف]?(?:[بك]?ال|لل|[بكل])?';
 const INITIAL_HAMZA = new RegExp(`^(${PREFIX}ا)${SEATED_HAMZA}`);
@@ -58,12 +59,12 @@ export function foldCharacters(text: string): string {
   // NFKD would turn the apostrophe ´ into a space.
   let letters = normalizeUnicode(text.replace(APOSTROPHE, "'"), 'NFKD');
   letters = letters.replace(IGNORED_CHARACTERS, '');
-  for (const [forms, letter] of LETTER_FORMS) letters = letters.replace(forms, letter);
+  for (const [variants, standardForm] of VARIANT_FORMS) letters = letters.replace(variants, standardForm);
   return convertToAsciiDigits(letters).toLowerCase();
 }
 
 function listHamzaSpellings(writtenWord: string): Word {
-  const word = writtenWord.replace(INITIAL_HAMZA, '$1').replace('ماي\u0654ة', 'مي\u0654ة');
+  const word = writtenWord.replace(INITIAL_HAMZA, '$1');
   if (!/[ء\u0654]/.test(word) || WATER.test(word)) return [word];
   // عائلة as عايلة, and مساء as مسا.
   const withoutHamza = word.replace(/\u0654|([اوي])ء|ء(?=[او])/g, '$1');
@@ -80,22 +81,30 @@ function listSpellings(word: string): Word {
   return /'(?:s|d|m|ll|re|ve)$/.test(word) ? [word] : [word, word.replaceAll("'", '')];
 }
 
-/** Returns the words of each of `tokens`, which must contain no line feed. */
-export function parseTokens(tokens: string[]): Word[][] {
-  if (tokens.length === 0) return [];
-  // One pass over all tokens is far faster than one call for each.
-  return foldCharacters(tokens.join('\n'))
-    .split('\n')
-    .map((token) =>
-      PLAIN_WORD.test(token) ? [[token]] : (token.match(WORD) ?? []).map(listSpellings),
-    );
+/** Whether `token` is one word that is its own only spelling, as most tokens are. */
+export function isPlainWord(token: string): boolean {
+  return PLAIN_WORD.test(token);
 }
 
-/** Splits `text` at spaces and line feeds. A token can hold any number of words. */
+/** Splits `text` at each space, line feed, full stop and comma. A token can hold any number of words. */
 export function splitTokens(text: string): string[] {
-  return text.replaceAll('\n', ' ').split(' ');
+  return text.replace(/[\n.,،]/g, ' ').split(' ');
+}
+
+/** One pass over all `tokens` is far faster than a call for each. None may contain a line feed. */
+export function foldTokens(tokens: string[]): string[] {
+  return tokens.length === 0 ? [] : foldCharacters(tokens.join('\n')).split('\n');
+}
+
+export function parseFoldedText(foldedText: string): Word[] {
+  return isPlainWord(foldedText) ? [[foldedText]] : (foldedText.match(WORD) ?? []).map(listSpellings);
 }
 
 export function parseWords(text: string): Word[] {
-  return parseTokens(splitTokens(text)).flat();
+  return parseFoldedText(foldCharacters(text));
+}
+
+/** Returns a regular expression's source that finds, in folded text, each word with `part` in a spelling. */
+export function buildSpellingPattern(part: string): string {
+  return [...part.replace(/[ء']/g, '')].join(`(?:[اوي]?${SEATED_HAMZA}|[ء'])*`);
 }

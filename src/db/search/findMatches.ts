@@ -6,7 +6,7 @@ import {
   type SearchTerm,
   type SearchTerms,
 } from '@/domain/search';
-import { listBases, PREFIXES } from '@/domain/searchAffixes';
+import { getInvariantPart, listBases, PREFIXES } from '@/domain/searchAffixes';
 import { createPhraseTest } from '@/domain/searchMatches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -28,7 +28,7 @@ export interface SearchMatches {
   numbersByType: NumbersByType;
 }
 
-/** Few words share all but the last letter of a longer stem, so one range finds all of its bases. */
+/** Few words start like a longer stem, so one range of the index finds all of its bases. */
 const MAX_ENUMERATED_STEM_LENGTH = 4;
 
 const SELECT_CANDIDATES = `
@@ -55,7 +55,7 @@ async function findTermRecords(sql: SqlExecutor, term: SearchTerm): Promise<Numb
   const bases = term.stems.filter(isEnumerated).flatMap(listBases);
   const stemStarts = term.stems
     .filter((stem) => !isEnumerated(stem))
-    .map((stem) => stem.slice(0, -1));
+    .map(getInvariantPart);
   const starts = [
     ...stemStarts,
     ...term.starts.filter((start) => !stemStarts.some((stemStart) => start.startsWith(stemStart))),

@@ -1,5 +1,5 @@
 import type { RecordType } from '@/domain/dayRecords';
-import { parseTokens, splitTokens } from '@/domain/searchWords';
+import { foldTokens, isPlainWord, parseFoldedText, splitTokens } from '@/domain/searchWords';
 import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -15,13 +15,14 @@ interface ChangedBlock {
   numbers: number[];
 }
 
+// Rows are inserted faster in the order of the table.
 const ADD_NUMBERS = `
   INSERT INTO search_words (word, record_type, block, record_numbers)
-  SELECT key, ?, ?, value FROM json_each(?) WHERE true
+  SELECT key, ?, ?, value FROM json_each(?) ORDER BY key
   ON CONFLICT DO UPDATE SET record_numbers = record_numbers || ',' || excluded.record_numbers`;
 
 const IS_AFFECTED_ROW =
-  'record_type = ? AND block = ? AND word IN (SELECT value FROM json_each(?))';
+  'record_type = ? AND block = ? AND word IN (SELECT key FROM json_each(?))';
 
 const REMOVE_NUMBERS = `
   UPDATE search_words SET record_numbers = (
@@ -31,14 +32,10 @@ const REMOVE_NUMBERS = `
 
 const DELETE_EMPTY_ROWS = `DELETE FROM search_words WHERE record_numbers = '' AND ${IS_AFFECTED_ROW}`;
 
-/**
- * Resolves to each spelling in the texts, with the numbers of its records joined by commas. A number
- * can repeat. Only the distinct tokens are analysed.
- */
-async function collectWords(
+async function groupNumbersByToken(
   numbers: number[],
   readPage: (numbersJson: string) => Promise<RecordText[]>,
-): Promise<Map<string, string>> {
+): Promise<Map<string, number[]>> {
   const numbersByToken = new Map<string, number[]>();
   await visitTextPages(numbers, readPage, (text, number) => {
     for (const token of splitTokens(text)) {
@@ -47,26 +44,34 @@ async function collectWords(
       else if (tokenNumbers[tokenNumbers.length - 1] !== number) tokenNumbers.push(number);
     }
   });
+  return numbersByToken;
+}
 
-  const wordsByIndex = parseTokens([...numbersByToken.keys()]);
-  const numbersBySpelling = new Map<string, string>();
-  [...numbersByToken.values()].forEach((tokenNumbers, index) => {
-    const joinedNumbers = tokenNumbers.join();
-    for (const word of wordsByIndex[index] ?? []) {
-      for (const spelling of word) {
-        const earlierNumbers = numbersBySpelling.get(spelling);
-        numbersBySpelling.set(
-          spelling,
-          earlierNumbers ? `${earlierNumbers},${joinedNumbers}` : joinedNumbers,
-        );
-      }
+/**
+ * Returns a JSON object of each spelling in the tokens and its numbers, joined by commas. A spelling
+ * repeats when several tokens have it, and has no character that JSON escapes.
+ */
+function serializeSpellings(numbersByToken: Map<string, number[]>): string {
+  const members: string[] = [];
+  const addMember = (spelling: string, numbers: number[] = []) =>
+    members.push(`"${spelling}":"${numbers.join()}"`);
+
+  const unfoldedTokens: string[] = [];
+  numbersByToken.forEach((numbers, token) => {
+    if (isPlainWord(token)) addMember(token, numbers);
+    else unfoldedTokens.push(token);
+  });
+  const foldedTokens = foldTokens(unfoldedTokens);
+  unfoldedTokens.forEach((token, index) => {
+    for (const word of parseFoldedText(foldedTokens[index] ?? '')) {
+      for (const spelling of word) addMember(spelling, numbersByToken.get(token));
     }
   });
-  return numbersBySpelling;
+  return `{${members.join()}}`;
 }
 
 async function removeIndexedWords(sql: SqlExecutor, { type, block, numbers }: ChangedBlock) {
-  const words = await collectWords(numbers, (numbersJson) =>
+  const numbersByToken = await groupNumbersByToken(numbers, (numbersJson) =>
     sql.query<RecordText>(
       `SELECT record_number AS number, indexed_text AS text FROM search_changes
        WHERE record_type = ? AND record_number IN (SELECT value FROM json_each(?))
@@ -74,20 +79,18 @@ async function removeIndexedWords(sql: SqlExecutor, { type, block, numbers }: Ch
       [type, numbersJson],
     ),
   );
-  if (words.size === 0) return;
-  const rowParameters = [type, block, JSON.stringify([...words.keys()])];
+  if (numbersByToken.size === 0) return;
+  const rowParameters = [type, block, serializeSpellings(numbersByToken)];
   await sql.query(REMOVE_NUMBERS, [JSON.stringify(numbers), ...rowParameters]);
   await sql.query(DELETE_EMPTY_ROWS, rowParameters);
 }
 
 async function addCurrentWords(sql: SqlExecutor, { type, block, numbers }: ChangedBlock) {
-  const words = await collectWords(numbers, (numbersJson) =>
+  const numbersByToken = await groupNumbersByToken(numbers, (numbersJson) =>
     selectRecordTexts(sql, type, numbersJson),
   );
-  if (words.size === 0) return;
-  // A spelling has no character that JSON escapes. In the order of the table, inserts are faster.
-  const members = [...words.keys()].sort().map((word) => `"${word}":"${words.get(word)}"`);
-  await sql.query(ADD_NUMBERS, [type, block, `{${members.join()}}`]);
+  if (numbersByToken.size === 0) return;
+  await sql.query(ADD_NUMBERS, [type, block, serializeSpellings(numbersByToken)]);
 }
 
 async function listChangedBlocks(sql: SqlExecutor): Promise<ChangedBlock[]> {
