@@ -22,8 +22,8 @@ const SUFFIXES = ['ي', 'ك', 'ه', 'ها', 'هم', 'هن', 'هما', 'كم', '�
   LONG_STEM_SUFFIXES,
 );
 
-/** Before a suffix, أب and أخ take a long vowel: أبوه, أخيك. */
-const STEMS_WITH_CASE_VOWEL = ['اب', 'اخ'];
+/** Before a suffix, these can take a long vowel, for their case or their dual: أبوه, أخيك, يديه. */
+const STEMS_WITH_CASE_VOWEL = ['اب', 'اخ', 'يد', 'عين', 'قدم', 'رجل', 'والد'];
 const CASE_VOWELS = ['و', 'ا', 'ي'];
 
 const NAME_OF_GOD = 'الله';

@@ -15,6 +15,7 @@ import { upgradeExport } from '@/domain/exportUpgrades';
 import { classifyStorageError } from '@/domain/storageFailure';
 import type { SqlExecutor } from '@/services/databaseFile';
 
+import { searchJournal } from '../../bench/search';
 import { buildEntry, readExportedRecords } from '../support/exportedRecords';
 import { createSqlCipherFile } from '../support/sqlCipherFile';
 import { createTemporaryPath } from '../support/temporaryFiles';
@@ -110,6 +111,19 @@ describe('a migrated database', () => {
       biometricsOn: true,
       autoLockSeconds: 60,
     });
+  });
+
+  test('finds each live entry and gratitude note by its text', async () => {
+    const database = await openMigratedDatabase();
+    const queries = [
+      ...releasedExport.entries.filter(({ deletedAt }) => !deletedAt).map(({ id, body }) => [id, body]),
+      ...releasedExport.gratitudeNotes.map(({ id, items }) => [id, items.join(' ')]),
+    ];
+
+    expect(queries.length).toBeGreaterThan(2);
+    for (const [id, text] of queries) {
+      expect(await searchJournal({ database }, text.slice(0, 500))).toContain(id);
+    }
   });
 
   test('keeps Premium', async () => {

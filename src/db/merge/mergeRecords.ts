@@ -13,6 +13,7 @@ import { planGratitude } from './planGratitude';
 import { planTags, writeTagPlan, type TagPlan } from './planTags';
 import { planVersions } from './planVersions';
 import { getMainRow, listVersions, updateVersion, type Version } from './versions';
+import { updateSearchIndex } from '../search';
 import { selectRows } from '../table';
 import { TAG_TABLE } from '../tags';
 import type { Transaction } from '../write';
@@ -100,13 +101,18 @@ export function planSourceMerge(
   return runMerge({ ...sql, ...options, createId: () => 'unwritten' }, source, null, onProgress);
 }
 
-export function mergeSource(
+export async function mergeSource(
   transaction: Transaction,
   source: MergeSource,
   options: MergeOptions,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  return runMerge({ ...transaction, ...options }, source, transaction, onProgress);
+  const summary = await runMerge({ ...transaction, ...options }, source, transaction, (fraction) =>
+    onProgress?.(fraction / 2),
+  );
+  // `commitWrite` would do this too, but without progress. It takes about as long as the merge.
+  await updateSearchIndex(transaction, (fraction) => onProgress?.((1 + fraction) / 2));
+  return summary;
 }
 
 export async function planMerge(

@@ -5,7 +5,8 @@ import type { Migration } from './runMigrations';
 
 /**
  * The function at index N upgrades `user_version` N to N + 1. A released migration is never
- * edited, and calls no code that can change: a schema change is a new file at the end.
+ * edited, and calls no code that can change, apart from `updateSearchIndex`: a schema change is a
+ * new file at the end.
  */
 export const MIGRATIONS: readonly Migration[] = [
   createSchema,

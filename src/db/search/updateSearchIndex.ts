@@ -111,7 +111,7 @@ export async function updateSearchIndex(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const blocks = await listChangedBlocks(sql);
-  if (blocks.length === 0) return;
+  if (blocks.length === 0) return onProgress?.(1);
   const recordCount = blocks.reduce((count, { numbers }) => count + numbers.length, 0);
   const reportRecords = createProgressCounter(recordCount, onProgress);
   for (const block of blocks) {
