@@ -8,6 +8,12 @@ import type { SqlConnection } from '@/services/databaseFile';
 const DAMAGE_MESSAGE =
   /image is malformed|not a database|SQL logic error|out of memory|readonly database/;
 
+export class ClosedDatabaseError extends Error {
+  constructor() {
+    super('The database connection is closed.');
+  }
+}
+
 /**
  * Wraps `firstConnection`. A statement that meets damage closes it, which rolls back a transaction,
  * and rejects with a `DamagedDatabaseError`. The next statement runs on a connection from `reopen`.
@@ -29,7 +35,7 @@ export function createReopeningConnection(
     run: (sql: SqlConnection) => Promise<Result>,
   ): Promise<Result> {
     // Reopening after a reset would create the deleted file again.
-    if (isClosed) throw new Error('The database connection is closed.');
+    if (isClosed) throw new ClosedDatabaseError();
     connection ??= await reopen();
     try {
       return await run(connection);

@@ -8,8 +8,8 @@ import type { Transaction } from './write';
 /** Lists the `starterTags` whose name no stored tag has. */
 async function listUnusedNames(sql: SqlExecutor, starterTags: TagContent[]): Promise<TagContent[]> {
   const names = starterTags.map(({ name }) => normalizeTagName(name));
-  const namesakes = await selectRowsIn(sql, TAG_TABLE, 'normalized_name', names);
-  const usedNames = new Set(namesakes.map(({ name }) => normalizeTagName(name)));
+  const sameNameTags = await selectRowsIn(sql, TAG_TABLE, 'normalized_name', names);
+  const usedNames = new Set(sameNameTags.map(({ name }) => normalizeTagName(name)));
   return starterTags.filter(({ name }) => !usedNames.has(normalizeTagName(name)));
 }
 

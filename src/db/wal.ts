@@ -1,6 +1,7 @@
 import type { ReportError } from '@/services/errorLog';
 
 import type { Database } from './database';
+import { ClosedDatabaseError } from './reopeningConnection';
 
 /**
  * Empties the write-ahead log, which otherwise keeps the earlier text of edited and purged records
@@ -10,6 +11,7 @@ export async function truncateWal(database: Database, reportError: ReportError):
   try {
     await database.read((sql) => sql.execute('PRAGMA wal_checkpoint(TRUNCATE)'));
   } catch (error) {
-    reportError(error, 'truncateWal');
+    // Closing the connection has removed the log.
+    if (!(error instanceof ClosedDatabaseError)) reportError(error, 'truncateWal');
   }
 }

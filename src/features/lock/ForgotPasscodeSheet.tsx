@@ -28,7 +28,7 @@ function RecoveryOptions({ sheet, biometricMethod, onSetNewPasscode }: ForgotPas
   }
 
   function setNewPasscode() {
-    // A refusal, such as a lockout, is explained on the keypad under this sheet.
+    // A rejection, such as a lockout, is explained on the keypad under this sheet.
     sheet.close();
     onSetNewPasscode();
   }

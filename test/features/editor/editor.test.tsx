@@ -29,7 +29,7 @@ describe('saving', () => {
     await press('Save');
 
     const row = screen.getByRole('button', { name: 'Evening' });
-    expect(row).toHaveTextContent(/A long walk.*Family.*7:40 PM/);
+    expect(row).toHaveTextContent(/7:40 PM.*A long walk.*Family/);
     expect(within(row).getByLabelText('Great')).toBeVisible();
   });
 
