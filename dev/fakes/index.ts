@@ -18,8 +18,8 @@ import { createFakeWidgetStore } from './widgetStore';
 import { version } from '../../package.json';
 
 /**
- * Every service except the database file, cryptography and images, which are real on each host. `onError`
- * also receives each reported error.
+ * Every service except backups, the database file, cryptography and images, which are real on each
+ * host. `onError` also receives each reported error.
  */
 export function createFakeServices(onError: ReportError) {
   const appState = createFakeAppState();
@@ -53,5 +53,8 @@ export function createFakeServices(onError: ReportError) {
     },
     secureStorage: createMemoryStorage(),
     widgetStore: createFakeWidgetStore(),
-  } satisfies Omit<Services, 'databaseFile' | 'cryptography' | 'images'>;
+  } satisfies Omit<
+    Services,
+    'backupDirectories' | 'backupFiles' | 'databaseFile' | 'cryptography' | 'images'
+  >;
 }

@@ -42,6 +42,12 @@ function scriptScheduler(schedulerError: Error | null): Control {
   };
 }
 
+function scriptBackupDirectory(isRevoked: boolean, writeError: Error | null = null): Control {
+  return ({ services }) => {
+    Object.assign(services.backupDirectories, { isRevoked, writeError });
+  };
+}
+
 const showTriggers: Control = ({ services }) => {
   const triggers = [...services.reminders.triggersById.values()];
   alert(triggers.map(({ id, time }) => `${id} at ${time}`).join('\n') || 'No triggers');
@@ -73,6 +79,9 @@ const CONTROLS: Record<string, Control> = {
   'Scheduler: works': scriptScheduler(null),
   'Scheduler: add a second trigger': copyTrigger,
   'Scheduler: list the triggers': showTriggers,
+  'Backup folder: works': scriptBackupDirectory(false),
+  'Backup folder: revoked': scriptBackupDirectory(true),
+  'Backup folder: full': scriptBackupDirectory(false, new Error('ENOSPC')),
   'Next purchase: owned': scriptStore('owned'),
   'Next purchase: pending': scriptStore('pending'),
   'Next purchase: cancelled': scriptStore('cancelled'),

@@ -3,8 +3,10 @@ import { createSqliteConnection } from '@/platform/sqliteConnection';
 import type { DatabaseFile } from '@/services/databaseFile';
 import type { PickedFile } from '@/services/importFiles';
 import type { DraftStorage } from '@/services/keyValueStorage';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { createBrowserBackups } from './browserBackups';
+import { downloadFile, pickBrowserFile } from './browserFiles';
 import { browserImages } from './browserImages';
 import { createFakeServices } from '../fakes';
 import type { SharedFile } from '../fakes/exportFiles';
@@ -27,6 +29,14 @@ function createBrowserStorage(prefix: string): DraftStorage {
   };
 }
 
+/** The browser's SQLite has no file locks, so a second connection shares the first. */
+let journalDatabase: SQLiteDatabase | null = null;
+
+async function serializeJournal(): Promise<Uint8Array> {
+  if (!journalDatabase) throw new Error('The journal database is closed.');
+  return journalDatabase.serializeAsync();
+}
+
 /**
  * The browser build of SQLite has no encryption and no way to ask whether a file exists. While the
  * localStorage item `queryErrorMessage` is set, every query fails with it, which shows error states.
@@ -35,9 +45,16 @@ const databaseFile: DatabaseFile = {
   exists: async () => localStorage.getItem(DATABASE_NAME) !== null,
   async open() {
     localStorage.setItem(DATABASE_NAME, 'created');
-    const connection = createSqliteConnection(await openDatabaseAsync(DATABASE_NAME));
+    const isShared = journalDatabase !== null;
+    journalDatabase ??= await openDatabaseAsync(DATABASE_NAME);
+    const connection = createSqliteConnection(journalDatabase);
     return {
       ...connection,
+      async close() {
+        if (isShared) return;
+        journalDatabase = null;
+        await connection.close();
+      },
       async query(statement, parameters) {
         const errorMessage = localStorage.getItem('queryErrorMessage');
         if (errorMessage !== null) throw new Error(errorMessage);
@@ -52,27 +69,16 @@ const databaseFile: DatabaseFile = {
 };
 
 /** The browser cannot print to a file, so a PDF export downloads its HTML. */
-function downloadFile({ uri, mimeType, text }: SharedFile): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text]));
-  link.download = mimeType === 'application/pdf' ? `${uri}.html` : uri;
-  link.click();
+function downloadExport({ uri, mimeType, text }: SharedFile): void {
+  downloadFile(mimeType === 'application/pdf' ? `${uri}.html` : uri, new Blob([text]));
 }
 
-function pickBrowserFile(): Promise<PickedFile | null> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  return new Promise((resolve) => {
-    input.oncancel = () => resolve(null);
-    input.onchange = () => {
-      const file = input.files?.[0];
-      if (!file) return resolve(null);
-      const readBytes = (offset: number, byteCount: number) =>
-        file.slice(offset, offset + byteCount).bytes();
-      resolve(createPickedFile({ name: file.name, byteCount: file.size, readBytes }));
-    };
-    input.click();
-  });
+async function pickImportFile(): Promise<PickedFile | null> {
+  const file = await pickBrowserFile();
+  if (!file) return null;
+  const readBytes = (offset: number, byteCount: number) =>
+    file.slice(offset, offset + byteCount).bytes();
+  return createPickedFile({ name: file.name, byteCount: file.size, readBytes });
 }
 
 export type BrowserServices = ReturnType<typeof createBrowserServices>;
@@ -81,17 +87,18 @@ export function createBrowserServices() {
   const fakes = createFakeServices((error, operation) => console.warn(operation, error));
   return {
     ...fakes,
+    ...createBrowserBackups(serializeJournal),
     cryptography,
     databaseFile,
     images: browserImages,
     draftStorage: createBrowserStorage('draft:'),
     secureStorage: createBrowserStorage('secure:'),
-    importFiles: { ...fakes.importFiles, pickFile: pickBrowserFile },
+    importFiles: { ...fakes.importFiles, pickFile: pickImportFile },
     exportFiles: {
       ...fakes.exportFiles,
       async share(uri: string, mimeType: string) {
         await fakes.exportFiles.share(uri, mimeType);
-        fakes.exportFiles.sharedFiles.splice(0).forEach(downloadFile);
+        fakes.exportFiles.sharedFiles.splice(0).forEach(downloadExport);
       },
     },
   };

@@ -33,7 +33,7 @@ function SessionRoot() {
   }, [fontError, reportError]);
 
   if (isLoading) return <LoadingScreen />;
-  if (state.status === 'onboarding') return <Onboarding />;
+  if (state.status === 'onboarding') return <Onboarding keptBackup={state.keptBackup} />;
   if (state.status === 'storageError') return <StorageErrorScreen failure={state.failure} />;
   return <JournalApp journal={state.journal} isLocked={state.status === 'locked'} />;
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { ToastHost } from '@/components/overlays/toast';
 import { useAppIconSync } from '@/features/appearance';
+import { useAutomaticBackup } from '@/features/backup';
 import { useExpiredRecordPurge } from '@/features/deleted';
 import { LockGate } from '@/features/lock';
 import { ReminderProvider } from '@/features/reminders';
@@ -26,6 +27,7 @@ function BackgroundTasks() {
   useStarterTagSync();
   useWidgetSync();
   useAppIconSync();
+  useAutomaticBackup();
   return null;
 }
 

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { AboutScreen } from '@/features/about';
 import { AppearanceScreen } from '@/features/appearance';
+import { BackupScreen, RecoveryKeyScreen, RestoreScreen } from '@/features/backup';
 import { RecentlyDeletedScreen } from '@/features/deleted';
 import { EntryEditorScreen, EntryScreen } from '@/features/editor';
 import { ExportScreen } from '@/features/export';
@@ -63,6 +64,9 @@ function Screens() {
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

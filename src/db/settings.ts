@@ -24,7 +24,6 @@ const SETTINGS_TABLE: Table<Settings> = {
     colorScheme: mapValue('color_scheme'),
     themeId: mapValue('theme_id'),
     iconId: mapValue('icon_id'),
-    lastExportedAt: mapValue('last_exported_at'),
   },
   derivedColumns: { row_id: () => SETTINGS_ROW_ID },
 };

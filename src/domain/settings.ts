@@ -54,7 +54,6 @@ export interface Settings {
   colorScheme: ColorSchemeSetting;
   themeId: ThemeId;
   iconId: IconId;
-  lastExportedAt: number | null;
 }
 
 export const DEFAULT_SETTINGS: Readonly<Settings> = {
@@ -72,7 +71,6 @@ export const DEFAULT_SETTINGS: Readonly<Settings> = {
   colorScheme: 'system',
   themeId: 'oasis',
   iconId: 'default',
-  lastExportedAt: null,
 };
 
 export function getDigitSet(language: Language, arabicDigits: DigitSet): DigitSet {

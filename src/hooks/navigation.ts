@@ -33,6 +33,9 @@ export type StackRoutes = {
   Tags: undefined;
   RecentlyDeleted: undefined;
   Appearance: undefined;
+  Backup: undefined;
+  RecoveryKey: undefined;
+  Restore: undefined;
   Export: undefined;
   Import: undefined;
   About: undefined;

@@ -2,6 +2,7 @@ import type { Language } from '@/domain/settings';
 
 import { about } from './catalogs/about';
 import { appearance } from './catalogs/appearance';
+import { backup } from './catalogs/backup';
 import { common } from './catalogs/common';
 import { dates } from './catalogs/dates';
 import { deleted } from './catalogs/deleted';
@@ -29,6 +30,7 @@ import { writingPrompts } from './catalogs/writingPrompts';
 const CATALOGS = {
   about,
   appearance,
+  backup,
   common,
   dates,
   deleted,

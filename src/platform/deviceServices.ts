@@ -3,6 +3,8 @@ import type { Services } from '@/services/services';
 import { createAppIcons } from './appIcons';
 import { appShell } from './appShell';
 import { appState } from './appState';
+import { backupDirectories } from './backupDirectories';
+import { backupFiles } from './backupFiles';
 import { createBiometrics } from './biometrics';
 import { clock } from './clock';
 import { cryptography } from './cryptography';
@@ -26,6 +28,8 @@ export function createDeviceServices(): Services {
     appIcons: createAppIcons(),
     appShell,
     appState,
+    backupDirectories,
+    backupFiles,
     biometrics: createBiometrics(reportError),
     clock,
     cryptography,

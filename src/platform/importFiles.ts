@@ -11,7 +11,7 @@ import { deleteIfExists } from './deleteIfExists';
 
 const REPLACEMENT_CHARACTER = '\ufffd';
 
-function readByteRange(file: File, offset: number, byteCount: number): Uint8Array {
+export function readByteRange(file: File, offset: number, byteCount: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = offset;

@@ -1,6 +1,8 @@
 import type { AppIcons } from './appIcons';
 import type { AppShell } from './appShell';
 import type { AppState } from './appState';
+import type { BackupDirectories } from './backupDirectories';
+import type { BackupFiles } from './backupFiles';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
@@ -22,6 +24,8 @@ export interface Services {
   appIcons: AppIcons;
   appShell: AppShell;
   appState: AppState;
+  backupDirectories: BackupDirectories;
+  backupFiles: BackupFiles;
   biometrics: Biometrics;
   clock: Clock;
   cryptography: Cryptography;

@@ -1,10 +1,13 @@
 import { ZodError } from 'zod';
 
+import { copyBackup, type PreparedBackup } from '@/db/backup';
 import { NewerDatabaseError, openDatabase, type Database, type OpenOptions } from '@/db/database';
 import { createDraftStore, type DraftStore } from '@/db/drafts';
 import { findSettings, saveSettings } from '@/db/settings';
 import { createTag, type TagContent } from '@/db/tags';
+import { truncateWal } from '@/db/wal';
 import { commitWrite } from '@/db/write';
+import { EMPTY_BACKUP_RECORD, type DirectoryReference } from '@/domain/backupRecord';
 import { NO_FAILED_ATTEMPTS } from '@/domain/lockout';
 import type { Settings } from '@/domain/settings';
 import { classifyStorageError, type StorageFailure } from '@/domain/storageFailure';
@@ -26,11 +29,12 @@ export interface JournalStorage {
   initialSettings: Settings;
 }
 
-export interface JournalSetup {
-  passcode: string;
-  settings: Settings;
-  tags: TagContent[];
-}
+/** A restored journal goes on with the backup's key, and with `directory` when it is known. */
+type InitialContent =
+  | { tags: TagContent[] }
+  | { backup: PreparedBackup; directory: DirectoryReference | null };
+
+export type JournalSetup = InitialContent & { passcode: string; settings: Settings };
 
 class MissingKeyError extends Error {
   constructor() {
@@ -95,12 +99,30 @@ export async function openJournal(
   };
 }
 
+async function writeInitialContent(services: Services, database: Database, setup: JournalSetup) {
+  const backupSecret = createSecrets(services.secureStorage).backup;
+  if ('backup' in setup) {
+    const { backup, directory, settings } = setup;
+    await backupSecret.write({ ...EMPTY_BACKUP_RECORD, recoveryKey: backup.recoveryKey, directory });
+    await copyBackup(database, services.backupFiles, backup, settings);
+    await truncateWal(database, services.reportError);
+    return;
+  }
+  // A failed restore, or a reset whose cleanup failed, leaves the record of another journal.
+  await backupSecret.remove();
+  await commitWrite(database, services, async (transaction) => {
+    await saveSettings(transaction, setup.settings);
+    for (const tag of setup.tags) await createTag(transaction, tag);
+  });
+}
+
 /** The settings row is the commit point: without it, the next launch starts onboarding again. */
 export async function createJournal(
   services: Services,
   passcodeGuard: PasscodeGuard,
-  { passcode, settings, tags }: JournalSetup,
+  setup: JournalSetup,
 ): Promise<JournalStorage> {
+  const { passcode, settings } = setup;
   const { biometrics, cryptography, databaseFile, secureStorage } = services;
   // An interrupted attempt can leave a file that is encrypted with an earlier key.
   await databaseFile.delete();
@@ -121,11 +143,7 @@ export async function createJournal(
   });
 
   const database = await openDatabase(databaseFile, keys.databaseKeyHex);
-  const setupWrite = commitWrite(database, services, async (transaction) => {
-    await saveSettings(transaction, settings);
-    for (const tag of tags) await createTag(transaction, tag);
-  });
-  await closeOnError(database, setupWrite);
+  await closeOnError(database, writeInitialContent(services, database, setup));
   return {
     database,
     initialSettings: settings,

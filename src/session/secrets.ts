@@ -1,5 +1,6 @@
 import { z, type ZodType } from 'zod';
 
+import { backupRecordSchema } from '@/domain/backupRecord';
 import type { LockoutRecord } from '@/domain/lockout';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
@@ -50,5 +51,6 @@ export function createSecrets(secureStorage: KeyValueStorage) {
     lockout: createSecret(secureStorage, 'lockout', lockoutRecordSchema),
     biometrics: createSecret(secureStorage, 'biometrics', biometricsRecordSchema),
     passcodeCheck: createSecret(secureStorage, 'passcodeCheck', passcodeCheckSchema),
+    backup: createSecret(secureStorage, 'backup', backupRecordSchema),
   };
 }

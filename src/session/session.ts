@@ -6,6 +6,8 @@ import type { AppStatus } from '@/services/appState';
 import type { BiometricPrompt } from '@/services/biometrics';
 import type { Services } from '@/services/services';
 
+import { createBackupManager } from './backups/backupManager';
+import { getLatestBackup, type KeptBackup } from './backups/backupState';
 import { createBiometricGuard } from './biometricGuard';
 import {
   classifyStartupError,
@@ -22,7 +24,7 @@ import { createUnlockNotices } from './unlockNotices';
 
 export type SessionState =
   | { status: 'loading'; migrationFraction?: number }
-  | { status: 'onboarding' }
+  | { status: 'onboarding'; keptBackup: KeptBackup | null }
   | { status: 'storageError'; failure: StartupFailure | 'resetFailed' }
   | { status: 'locked' | 'unlocked'; journal: JournalStorage; isLockedByUser?: boolean };
 
@@ -32,7 +34,7 @@ export type Session = ReturnType<typeof createSession>;
 
 /** The state machine from launch to an unlocked journal. */
 export function createSession(services: Services) {
-  const { appState, clock, databaseFile, reportError } = services;
+  const { appState, backupFiles, clock, databaseFile, reportError } = services;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   const passcodeGuard = createPasscodeGuard(services);
   const biometricGuard = createBiometricGuard(services, passcodeGuard);
@@ -40,6 +42,7 @@ export function createSession(services: Services) {
   /** The language of the screens that are shown while the database, which stores it, is closed. */
   const languageStore = createStore<Language>(() => DEFAULT_SETTINGS.language);
 
+  let backups = createBackupManager(services);
   let lockSettings: LockSettings = DEFAULT_SETTINGS;
   let backgroundCount = 0;
   let backgroundUptimeMilliseconds: number | null = null;
@@ -54,15 +57,17 @@ export function createSession(services: Services) {
     setState({ status: 'locked', journal: state.journal, isLockedByUser });
   }
 
-  async function startSession(): Promise<void> {
+  /** `keptBackup` is the last backup of a journal that was just erased. */
+  async function startSession(keptBackup: KeptBackup | null = null): Promise<void> {
     setState({ status: 'loading' });
     try {
       await deleteTemporaryFiles(services);
+      await backupFiles.deleteAll().catch((error: unknown) => reportError(error, 'deleteBackupCopy'));
       const journal = await openJournal(services, {
         onProgress: (migrationFraction) => setState({ status: 'loading', migrationFraction }),
       });
       if (!journal) await eraseRemainingData(services);
-      setState(journal ? { status: 'locked', journal } : { status: 'onboarding' });
+      setState(journal ? { status: 'locked', journal } : { status: 'onboarding', keptBackup });
     } catch (error) {
       reportError(error, 'openJournal');
       setState({ status: 'storageError', failure: classifyStartupError(error) });
@@ -133,11 +138,15 @@ export function createSession(services: Services) {
   async function closeJournal(): Promise<void> {
     const state = store.getState();
     setState({ status: 'loading' });
+    const closingBackups = backups;
+    backups = createBackupManager(services);
+    await closingBackups.close();
     if ('journal' in state) await state.journal.database.close();
   }
 
   /** Deleting the database is the commit point. `startSession` then erases everything else. */
   async function eraseAllData(): Promise<void> {
+    const keptBackup = getLatestBackup(backups.store.getState());
     try {
       await closeJournal();
       await databaseFile.delete();
@@ -147,7 +156,7 @@ export function createSession(services: Services) {
       return;
     }
     notices.store.setState([], true);
-    await startSession();
+    await startSession(keptBackup);
   }
 
   return {
@@ -161,6 +170,7 @@ export function createSession(services: Services) {
     handleAppStatus,
     closeJournal,
     eraseAllData,
+    getBackups: () => backups,
     lockNow: () => lockJournal(true),
     unlockWithPasscode: (passcode: string) =>
       unlockAfter('passcode', () => passcodeGuard.verifyPasscode(passcode)),

@@ -11,6 +11,7 @@ export const TEXT_STYLES = {
   display: { fontFamily: 'naskhSemibold', fontSize: 32, lineHeight: 56 },
   title: { fontFamily: 'naskhSemibold', fontSize: 23, lineHeight: 44 },
   keypad: { fontFamily: 'sans', fontSize: 28, lineHeight: 42 },
+  recoveryKey: { fontFamily: 'sansSemibold', fontSize: 22, lineHeight: 34 },
   journal: { fontFamily: 'naskh', fontSize: 18, lineHeight: 32 },
   preview: { fontFamily: 'naskh', fontSize: 16, lineHeight: 28 },
   headline: { fontFamily: 'sansSemibold', fontSize: 16, lineHeight: 25 },

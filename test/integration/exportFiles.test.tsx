@@ -48,7 +48,7 @@ async function openExportScreen() {
     seed: (transaction) => addEntry(transaction, { body: 'يوم جميل 🌙' }),
   });
   await openTab('Settings');
-  await press(/An export is your only backup/);
+  await press('Export');
   return device;
 }
 
@@ -71,7 +71,7 @@ beforeEach(() => {
 });
 
 test.each([
-  ['JSON', /Full backup/, 'maknun-2027-02-12.json', 'application/json'],
+  ['JSON', /Full export/, 'maknun-2027-02-12.json', 'application/json'],
   ['CSV', /Spreadsheet/, 'maknun-2027-02-12.csv', 'text/csv'],
   ['PDF', /Printable journal/, 'maknun-2027-02-12.pdf', 'application/pdf'],
 ])(

@@ -188,7 +188,7 @@ describe('build', () => {
     },
   );
 
-  test.each(LOCAL_MODULE_NAMES)(
+  test.each([...LOCAL_MODULE_NAMES, 'directory-bookmark'])(
     'the module %s is linked by the name of its Swift class',
     (moduleName) => {
       const { pods, modules } = linkedModules.find(({ packageName }) => packageName === moduleName);

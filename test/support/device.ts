@@ -1,9 +1,12 @@
+import path from 'node:path';
+
 import { openDatabase, type Database } from '@/db/database';
 import { listRecords } from '@/db/records';
 import { TIMED_RECORD_TYPES } from '@/domain/dayRecords';
 import type { SqlExecutor } from '@/services/databaseFile';
 import { createSecrets } from '@/session/secrets';
 
+import { createNodeBackups } from './nodeBackups';
 import { nodeCryptography } from './nodeCryptography';
 import { nodeImages } from './nodeImages';
 import { recordReportedError } from './reportedErrors';
@@ -28,6 +31,7 @@ export function createDevice({ now = DEFAULT_NOW, timeZone = 'Asia/Riyadh' }: De
   const fakes = createFakeServices(recordReportedError);
   const device = {
     ...fakes,
+    ...createNodeBackups(path.dirname(databasePath)),
     cryptography: { ...nodeCryptography },
     databaseFile: createSqlCipherFile(databasePath),
     databasePath,

@@ -2,16 +2,11 @@ import { existsSync, rmSync } from 'node:fs';
 
 import { Database as SqlCipherDatabase } from '@signalapp/sqlcipher';
 
-import type { DatabaseFile, SqlValue } from '@/services/databaseFile';
+import type { DatabaseFile, SqlConnection, SqlValue } from '@/services/databaseFile';
 
-/** A real SQLCipher file at `filePath`, for Node. */
-export function createSqlCipherFile(filePath: string): DatabaseFile {
-  return {
-    exists: async () => existsSync(filePath),
-
-    async open(keyHex) {
-      const database = new SqlCipherDatabase(filePath);
-      database.exec(`PRAGMA key = "x'${keyHex}'"`);
+/** The connection has no key yet. */
+export function openSqlCipherConnection(filePath: string): SqlConnection {
+  const database = new SqlCipherDatabase(filePath);
       return {
         execute: async (statements) => database.exec(statements),
         async query<Row>(statement: string, parameters: SqlValue[] = []) {
@@ -25,6 +20,17 @@ export function createSqlCipherFile(filePath: string): DatabaseFile {
         },
         close: async () => database.close(),
       };
+}
+
+/** A real SQLCipher file at `filePath`, for Node. */
+export function createSqlCipherFile(filePath: string): DatabaseFile {
+  return {
+    exists: async () => existsSync(filePath),
+
+    async open(keyHex) {
+      const connection = openSqlCipherConnection(filePath);
+      await connection.execute(`PRAGMA key = "x'${keyHex}'"`);
+      return connection;
     },
 
     async delete() {

@@ -38,7 +38,7 @@ export const scenes: Scene[] = [
 
       await page.evaluate(() => localStorage.removeItem('queryErrorMessage'));
       await openTab('Settings');
-      await pressControl(t('exporting.onlyBackup'));
+      await pressControl(t('exporting.title'));
       await pressControl(t('exporting.start', { format: 'JSON' }));
       await enterPasscode('123456');
       await page.getByText(t('exporting.readyTitle')).waitFor({ timeout: 120_000 });

@@ -4,7 +4,7 @@ import type { Scene } from '../scene';
 async function openExportScreen({ t, pressControl, unlock, openTab }: Phone) {
   await unlock();
   await openTab('Settings');
-  await pressControl(t('exporting.onlyBackup'));
+  await pressControl(t('exporting.title'));
 }
 
 async function startExport({ t, pressControl, enterPasscode }: Phone, format: 'JSON' | 'PDF') {
@@ -93,7 +93,7 @@ export const scenes: Scene[] = [
       await page.getByText(t('importing.done.title')).waitFor();
       await pressControl(t('common.back'));
 
-      await pressControl(t('exporting.onlyBackup'));
+      await pressControl(t('exporting.title'));
       await pressControl(t('exporting.formats.pdf.title'), 'radio');
       await startExport(phone, 'PDF');
       await page.getByText(t('exporting.tooLargeTitle')).waitFor();

@@ -32,15 +32,21 @@ export function TabScreen({ title, action, children }: ScreenLayoutProps) {
   );
 }
 
-/** A screen above the tabs. An editor has a close button in place of the back button. */
-export function StackScreen({
-  title,
-  action,
-  isEditor = false,
-  children,
-}: ScreenLayoutProps & { isEditor?: boolean }) {
-  const { t } = useTranslation();
+interface StackScreenProps extends ScreenLayoutProps {
+  /** An editor has a close button in place of the back button. */
+  isEditor?: boolean;
+}
+
+/** A screen above the tabs. */
+export function StackScreen(props: StackScreenProps) {
   const navigation = useAppNavigation();
+  return <TitledScreen {...props} onBack={() => navigation.goBack()} />;
+}
+
+/** The layout of a `StackScreen`, which also works outside the navigator. */
+export function TitledScreen(props: StackScreenProps & { onBack: () => void }) {
+  const { title, action, isEditor = false, onBack, children } = props;
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -52,7 +58,7 @@ export function StackScreen({
           <IconButton
             icon={isEditor ? 'close' : 'chevron-back'}
             label={t(isEditor ? 'common.close' : 'common.back')}
-            onPress={() => navigation.goBack()}
+            onPress={onBack}
           />
         </View>
         <AppText

@@ -12,6 +12,7 @@ const ADD_SETTINGS = `
   ALTER TABLE settings ADD COLUMN color_scheme TEXT NOT NULL DEFAULT 'system';
   ALTER TABLE settings ADD COLUMN last_reminder_time TEXT NOT NULL DEFAULT '21:00';
   ALTER TABLE settings ADD COLUMN has_starter_feelings INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE settings DROP COLUMN last_exported_at;
 `;
 
 // With `timestamp`, the index gives the logs in the order of a list. The rest covers Insights.

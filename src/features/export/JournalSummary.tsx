@@ -9,27 +9,20 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { RECORD_COUNT_NAMES } from './recordCountNames';
-import { useLastExportText } from './useLastExportText';
 
 /** What the journal holds. An export does not depend on the counts, so a dash stands in for them. */
 export function JournalSummary() {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const { data: counts } = useScreenQuery(['exportCounts'], countRecords);
-  const lastExportText = useLastExportText();
 
   return (
     <View className="overflow-hidden rounded-card border border-border">
       <Sky duneHeight={18} />
       <View className="gap-2 px-4 pb-7 pt-4">
-        <View>
-          <AppText role="heading" variant="title" color="onSky" align="center">
-            {t('exporting.heading')}
-          </AppText>
-          <AppText variant="caption" color="onSkyMuted" align="center">
-            {lastExportText}
-          </AppText>
-        </View>
+        <AppText role="heading" variant="title" color="onSky" align="center">
+          {t('exporting.heading')}
+        </AppText>
         <View className="flex-row gap-2">
           {RECORD_COUNT_NAMES.map((name) => (
             <View key={name} accessible className="flex-1 rounded-field bg-skyShade px-1 py-2">

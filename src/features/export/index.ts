@@ -1,2 +1,1 @@
-export { ExportRow } from './ExportRow';
 export { ExportScreen } from './ExportScreen';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/overlays/toast';
 import { useIsLocked, useJournal } from '@/hooks/JournalContext';
 import { useAppStatus } from '@/hooks/useAppStatus';
-import { useUpdateSettings } from '@/hooks/useSettings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useServices } from '@/services/ServicesContext';
 
@@ -13,9 +12,8 @@ import { MIME_TYPES, type ExportFile } from './createExportFile';
 /** Opens the share sheet for `file` once, and returns the function that opens it again. */
 export function useShareFile(file: ExportFile, onShared?: () => void): () => void {
   const { t } = useTranslation();
-  const { exportFiles, clock, reportError } = useServices();
+  const { exportFiles, reportError } = useServices();
   const { temporaryFiles } = useJournal();
-  const { mutate: updateSettings } = useUpdateSettings();
   const isLocked = useIsLocked();
   // The share sheet would draw above the lock screen and hand the journal to anyone.
   const canShare = useAppStatus() === 'active' && !isLocked;
@@ -33,10 +31,6 @@ export function useShareFile(file: ExportFile, onShared?: () => void): () => voi
       return;
     }
     onShared?.();
-    // Settings must not show a file as a backup unless it can restore the whole journal.
-    if (file.format === 'json' && !file.limitations) {
-      updateSettings({ lastExportedAt: clock.getTimestamp() });
-    }
   });
 
   const shareFileOnce = useEffectEvent(() => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { showSaveErrorToast } from '@/components/overlays/toast';
 import type { MergeSummary } from '@/db/merge';
 import { useJournal } from '@/hooks/JournalContext';
+import { useBackups } from '@/hooks/useBackups';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTaskProgress } from '@/hooks/useTaskProgress';
@@ -49,6 +50,7 @@ export function useImportFlow() {
   const { haptics, importFiles, reminders, reportError } = services;
   const { database, temporaryFiles } = useJournal();
   const write = useWrite();
+  const backups = useBackups();
   const [state, setState] = useState<ImportState>({ step: 'start' });
   const { fraction, startTask, cancelTask } = useTaskProgress();
 
@@ -119,6 +121,7 @@ export function useImportFlow() {
     }
     // A new phone has not asked yet, and would drop the restored reminder.
     if (restoredPreferences.reminderTime) await reminders.requestPermission();
+    await backups.recordImport();
   });
 
   function changeChoices(changes: Partial<ImportChoices>) {

@@ -10,6 +10,7 @@ import { normalizeSearchText } from '@/domain/search';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSession } from '@/session/SessionProvider';
 
+import { BackupNotice } from './BackupNotice';
 import { useIsDisguised } from './DisguiseContext';
 
 interface ResetFormProps {
@@ -57,6 +58,7 @@ export function ResetForm({ message, onCancel }: ResetFormProps) {
         title={t('lock.reset.warningTitle')}
         description={t(`lock.${textGroup}.warning`)}
       />
+      <BackupNotice />
       <AppText variant="caption" color="textMuted">
         {t(`lock.${textGroup}.premium`)}
       </AppText>

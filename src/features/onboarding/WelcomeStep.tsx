@@ -17,9 +17,10 @@ interface WelcomeStepProps {
   progress: StepProgress;
   onChangeLanguage: (language: Language) => void;
   onNext: () => void;
+  onRestore: () => void;
 }
 
-export function WelcomeStep({ progress, onChangeLanguage, onNext }: WelcomeStepProps) {
+export function WelcomeStep({ progress, onChangeLanguage, onNext, onRestore }: WelcomeStepProps) {
   const { t } = useTranslation();
   return (
     <StepLayout
@@ -30,6 +31,7 @@ export function WelcomeStep({ progress, onChangeLanguage, onNext }: WelcomeStepP
         <>
           <LanguageControl onChange={onChangeLanguage} />
           <Button label={t('onboarding.start')} onPress={onNext} />
+          <Button label={t('backup.restore.title')} variant="plain" size="small" className="-my-2" onPress={onRestore} />
         </>
       }
     >

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenScroll, TabScreen } from '@/components/layout/Screen';
 import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/layout/SettingsRow';
-import { ExportRow } from '@/features/export';
+import { BackupRow } from '@/features/backup';
 import { PremiumBanner } from '@/features/premium';
 import { ReminderSettings } from '@/features/reminders';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -34,7 +34,12 @@ export function SettingsScreen() {
           <SettingsRow icon="pricetags" label={t('tags.title')} onPress={() => navigate('Tags')} />
         </SettingsGroup>
         <SettingsGroup title={t('settings.data')}>
-          <ExportRow />
+          <BackupRow />
+          <SettingsRow
+            icon="share"
+            label={t('exporting.title')}
+            onPress={() => navigate('Export')}
+          />
           <SettingsRow
             icon="download"
             label={t('importing.title')}

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BackupCard } from '@/features/backup';
 import { DraftCards } from '@/features/editor';
 import { GratitudeCard } from '@/features/gratitude';
 import { TodayMoodCard } from '@/features/mood';
@@ -25,6 +26,7 @@ export function TodayScreen() {
           <TodayMoodCard />
           <DraftCards />
           <TodayTimeline today={today} />
+          <BackupCard />
           <OnThisDayCard today={today} />
           <GratitudeCard today={today} />
         </View>

@@ -8,7 +8,7 @@ export const about = {
     privacyFeatures: {
       offline: {
         title: 'يومياتك تبقى على جهازك',
-        description: 'لا حساب ولا خادم ولا نسخة سحابية. لا يصلنا شيء مما في يومياتك.',
+        description: 'لا حساب ولا خادم، والنسخ الاحتياطية في مكان من اختيارك. لا يصلنا شيء مما في يومياتك.',
       },
       encrypted: {
         title: 'مقفلة ومشفّرة',
@@ -25,7 +25,7 @@ export const about = {
       },
       noRecovery: {
         title: 'لا نسخة لدينا',
-        description: 'إن ضاع الجهاز أو نُسي الرمز، فلا سبيل إلى يومياتك إلا ملف صدّرته من قبل.',
+        description: 'إن ضاع الجهاز أو نُسي الرمز، فلا تعود يومياتك إلا من نسخة احتياطية مع مفتاحها، أو من ملف مصدَّر.',
       },
     },
     licenses: 'التراخيص',
@@ -46,7 +46,7 @@ export const about = {
     privacyFeatures: {
       offline: {
         title: 'Your journal stays on your phone',
-        description: 'No account, no server and no cloud copy. Nothing you write ever reaches us.',
+        description: 'No account and no server, and backups go only where you choose. Nothing you write ever reaches us.',
       },
       encrypted: {
         title: 'Locked and encrypted',
@@ -65,7 +65,7 @@ export const about = {
       noRecovery: {
         title: 'We have no spare copy',
         description:
-          'If you lose your phone or forget your passcode, only a file you exported can bring your journal back.',
+          'If you lose your phone or forget your passcode, only your own backup and its recovery key, or an export, can bring your journal back.',
       },
     },
     licenses: 'Licences',

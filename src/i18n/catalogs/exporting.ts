@@ -1,9 +1,6 @@
 export const exporting = {
   ar: {
     title: 'التصدير',
-    onlyBackup: 'التصدير هو نسختك الاحتياطية الوحيدة',
-    neverExported: 'لم تُحفظ نسخة احتياطية بعد',
-    lastExported: 'آخر تصدير كامل: {{date}}',
     heading: 'يومياتك معك أينما كنت',
     counts: { entryCount: 'التدوينات', moodLogCount: 'المزاج', gratitudeNoteCount: 'الامتنان' },
     formats: {
@@ -58,13 +55,10 @@ export const exporting = {
   },
   en: {
     title: 'Export',
-    onlyBackup: 'An export is your only backup',
-    neverExported: 'No full export yet',
-    lastExported: 'Last full export: {{date}}',
     heading: 'Your journal, to keep',
     counts: { entryCount: 'Entries', moodLogCount: 'Moods', gratitudeNoteCount: 'Gratitude' },
     formats: {
-      json: { title: 'Full backup (JSON)', description: 'Everything, to restore on a new phone' },
+      json: { title: 'Full export (JSON)', description: 'Everything, to restore on a new phone' },
       pdf: { title: 'Printable journal (PDF)', description: 'Laid out to read, month by month' },
       csv: { title: 'Spreadsheet (CSV)', description: 'Entries and moods, one per row' },
     },
@@ -81,7 +75,7 @@ export const exporting = {
     failedTitle: 'The export didn’t finish',
     failedMessage: 'No file was kept, and nothing in your journal has changed.',
     diskFullMessage: 'Your phone is full, so no file was kept. Free some space and try again.',
-    damagedMessage: 'A full backup keeps everything that can still be read.',
+    damagedMessage: 'A full export keeps everything that can still be read.',
     warnings: {
       damaged: 'Part of your journal is damaged. This file has everything that could be read.',
       unreadable_one: '{{count}} record couldn’t be read.',

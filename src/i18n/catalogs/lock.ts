@@ -6,7 +6,7 @@ export const lock = {
     enterCurrentPasscode: 'رمز الدخول الحالي',
     choosePasscode: 'ستة أرقام، غير رمز قفل جهازك',
     confirmPasscode: 'الرمز مرة أخرى للتأكيد',
-    noRecovery: 'لا يمكن استرجاع الرمز إذا نُسي، ولا تُفتح اليوميات من دونه.',
+    noRecovery: 'لا يمكن استرجاع الرمز إذا نُسي، لكن النسخة الاحتياطية تعيد يومياتك.',
     mismatch: 'الرمزان غير متطابقين. لنبدأ من جديد',
     wrongPasscode: 'الرمز غير صحيح',
     checkFailed: 'تعذّر التحقق من الرمز. إن كان الجهاز ممتلئًا فيلزم إخلاء بعض المساحة',
@@ -66,7 +66,7 @@ export const lock = {
     reset: {
       title: 'المسح والبدء من جديد',
       forgotten:
-        'رمزك لا يعرفه أحد غيرك، فلا سبيل إلى استرجاعه. يمكنك مسح اليوميات والبدء من جديد، ثم استيراد نسخة مصدَّرة إن وُجدت.',
+        'رمزك لا يعرفه أحد غيرك، فلا سبيل إلى استرجاعه. يمكنك مسح اليوميات والبدء من جديد، ثم استعادة نسخة احتياطية إن وُجدت.',
       warningTitle: 'لا رجعة في المسح',
       warning: 'تُمسح كل التدوينات وتسجيلات المزاج والامتنان والإعدادات من هذا الجهاز.',
       premium: 'إن سبق شراء مكنون المميّز فلا دفع من جديد: تكفي «استعادة الشراء».',
@@ -84,7 +84,7 @@ export const lock = {
     enterCurrentPasscode: 'Enter your current passcode',
     choosePasscode: 'Choose six digits, not your phone’s PIN',
     confirmPasscode: 'Enter it again to confirm',
-    noRecovery: 'A forgotten passcode can’t be recovered, and your journal won’t open without it.',
+    noRecovery: 'A forgotten passcode can’t be recovered, but a backup brings your journal back.',
     mismatch: 'Those didn’t match. Start again',
     wrongPasscode: 'Wrong passcode',
     checkFailed: 'The passcode couldn’t be checked. If your phone is full, free some space',
@@ -142,7 +142,7 @@ export const lock = {
     reset: {
       title: 'Erase and start over',
       forgotten:
-        'Only you know your passcode, so it can’t be recovered. You can erase the journal and start over, then import an export if you have one.',
+        'Only you know your passcode, so it can’t be recovered. You can erase the journal and start over, then restore a backup if you have one.',
       warningTitle: 'This can’t be undone',
       warning: 'Every entry, mood, gratitude note and setting is erased from this phone.',
       premium: 'If you bought Premium, it comes back at no cost with “Restore purchase”.',

@@ -31,6 +31,14 @@ export const onboarding = {
       subtitle: 'تذكير لطيف في الوقت الذي يناسبك، إن شئت',
       privacy: 'لا يذكر نص التذكير شيئًا عن يومياتك أو مزاجك.',
     },
+    restore: {
+      passcode: { title: 'رمز دخول جديد', description: 'هو الخطوة التالية، ولا حاجة إلى القديم' },
+      key: { title: 'مفتاحك كما هو', description: 'يفتح نسخك القادمة أيضًا' },
+      appearance: {
+        title: 'السمة والأيقونة',
+        description: 'يمكن اختيارهما من جديد بعد «استعادة الشراء»',
+      },
+    },
     starterTags: {
       work: 'العمل',
       family: 'العائلة',
@@ -75,6 +83,14 @@ export const onboarding = {
       title: 'A minute a day',
       subtitle: 'A gentle nudge, if you’d like one',
       privacy: 'The reminder says nothing about your journal or mood.',
+    },
+    restore: {
+      passcode: { title: 'A new passcode', description: 'You choose it next. The old one isn’t needed' },
+      key: { title: 'The same recovery key', description: 'It opens your next backups too' },
+      appearance: {
+        title: 'Your theme and icon',
+        description: 'Choose them again after “Restore purchase”',
+      },
     },
     starterTags: {
       work: 'Work',

@@ -19,7 +19,7 @@ export const storage = {
     corrupt: {
       title: 'ملف اليوميات تالف',
       message:
-        'تعذّرت قراءة الملف، وتركناه كما هو. إن كانت لديك نسخة مصدَّرة فيمكن استيرادها بعد البدء من جديد.',
+        'تعذّرت قراءة الملف، وتركناه كما هو. إن كانت لديك نسخة احتياطية أو ملف مصدَّر فيمكن استعادة يومياتك بعد البدء من جديد.',
     },
     diskFull: {
       title: 'مساحة الجهاز ممتلئة',
@@ -44,7 +44,7 @@ export const storage = {
       resetMessage: 'إن لم تنجح إعادة المحاولة فيمكنك مسح البيانات والبدء من جديد.',
     },
     resetMessage:
-      'إن لم تنجح إعادة المحاولة فيمكنك مسح اليوميات والبدء من جديد، ثم استيراد نسخة مصدَّرة إن وُجدت.',
+      'إن لم تنجح إعادة المحاولة فيمكنك مسح اليوميات والبدء من جديد، ثم استعادة نسخة احتياطية إن وُجدت.',
     crash: {
       title: 'حدث خطأ غير متوقع',
       message: 'يومياتك سليمة، وما كان قيد الكتابة حُفظ مسودةً.',
@@ -70,7 +70,7 @@ export const storage = {
     corrupt: {
       title: 'The journal’s file is damaged',
       message:
-        'The file can’t be read and has been left as it is. If you have an export, you can import it after starting over.',
+        'The file can’t be read and has been left as it is. If you have a backup or an export, you can restore it after starting over.',
     },
     diskFull: {
       title: 'Your phone is full',
@@ -96,7 +96,7 @@ export const storage = {
       resetMessage: 'If trying again doesn’t help, you can erase the data and start over.',
     },
     resetMessage:
-      'If trying again doesn’t help, you can erase the journal and start over, then import an export if you have one.',
+      'If trying again doesn’t help, you can erase the journal and start over, then restore a backup if you have one.',
     crash: {
       title: 'Something went wrong',
       message: 'Your journal is safe, and anything you were writing is kept as a draft.',

@@ -3,7 +3,7 @@ import { enterPasscode, openApp, openTab, press, type AppOptions } from '../../s
 export async function openExportScreen(options?: AppOptions) {
   const device = await openApp(options);
   await openTab('Settings');
-  await press(/An export is your only backup/);
+  await press('Export');
   return device;
 }
 

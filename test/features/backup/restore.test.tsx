@@ -1,0 +1,193 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
+
+import { getSettings } from '@/db/settings';
+import { localizeDigits } from '@/i18n/numbers';
+
+import {
+  BACKED_UP_BODY,
+  createBackedUpDevice,
+  enterRecoveryKey,
+  listBackups,
+  openBackupScreen,
+  readRecoveryKey,
+} from './backupActions';
+import { enterPasscode, launchApp, openApp, press, restartApp, typeText } from '../../support/app';
+import { TEST_RECOVERY_KEY } from '../../support/backups';
+import { createDevice, listStoredItems, readDatabase } from '../../support/device';
+import { addEntry } from '../../support/records';
+import { takeReportedOperations } from '../../support/reportedErrors';
+import { interceptStorageCalls } from '../../support/storageCalls';
+import { createTemporaryPath } from '../../support/temporaryFiles';
+
+const NEW_PASSCODE = '654321';
+
+async function createBackupPath(options?) {
+  return listBackups(await createBackedUpDevice(options))[0];
+}
+
+async function chooseFileOnNewPhone(filePath, device = createDevice()) {
+  device.backupFiles.nextFilePath = filePath;
+  await launchApp(device);
+  await press('English', 'radio');
+  await press('Restore from a backup');
+  await press('Choose the backup file');
+  return device;
+}
+
+async function finishOnboarding() {
+  await press('Continue');
+  await enterPasscode(NEW_PASSCODE);
+  await enterPasscode(NEW_PASSCODE);
+  await press('Not now');
+  await press('Open my journal');
+}
+
+describe('on a new phone', () => {
+  test('the journal comes back, and goes on with the same key', async () => {
+    const device = await chooseFileOnNewPhone(await createBackupPath());
+
+    await enterRecoveryKey(localizeDigits(TEST_RECOVERY_KEY, 'arabicIndic'));
+    await finishOnboarding();
+
+    expect(screen.getByText(BACKED_UP_BODY)).toBeOnTheScreen();
+    expect(screen.getByText('Your backups need a folder')).toBeOnTheScreen();
+    expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
+    expect(readdirSync(device.backupFiles.workingDirectory)).toEqual([]);
+  });
+
+  test('the restored reminder is scheduled', async () => {
+    const filePath = await createBackupPath({ settings: { reminderTime: '20:30' } });
+    const device = await chooseFileOnNewPhone(filePath);
+
+    await enterRecoveryKey();
+    await finishOnboarding();
+
+    expect([...device.reminders.triggersById.values()]).toMatchObject([{ time: '20:30' }]);
+  });
+
+  test.each([
+    ['a missing digit', TEST_RECOVERY_KEY.slice(1), '1 digit is missing'],
+    ['an extra digit', `${TEST_RECOVERY_KEY}0`, 'That’s more than 30 digits'],
+    ['a wrong digit', `0${TEST_RECOVERY_KEY.slice(1)}`, /This key doesn’t open the file/],
+  ])('%s is named, and the right key then works', async (_, typedKey, message) => {
+    await chooseFileOnNewPhone(await createBackupPath());
+
+    await enterRecoveryKey(typedKey);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+
+    await enterRecoveryKey();
+    expect(screen.getByText('Your backup is intact')).toBeOnTheScreen();
+  });
+
+  test('another kind of file is refused before the key is asked for', async () => {
+    const filePath = createTemporaryPath('export.json');
+    writeFileSync(filePath, '{"formatVersion":2}');
+
+    await chooseFileOnNewPhone(filePath);
+
+    expect(screen.getByText('This isn’t a backup file')).toBeOnTheScreen();
+  });
+
+  test('a restore that fails leaves no journal and no key', async () => {
+    const device = createDevice();
+    interceptStorageCalls(device).failCalls(/INSERT INTO main."tags"/, 'database or disk is full');
+    await chooseFileOnNewPhone(await createBackupPath(), device);
+    await enterRecoveryKey();
+
+    await finishOnboarding();
+    expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['completeOnboarding']);
+
+    await restartApp(device);
+    expect(await device.databaseFile.exists()).toBe(false);
+    expect(await readRecoveryKey(device)).toBeUndefined();
+  });
+
+  test('going back from an opened backup starts a new journal without it', async () => {
+    const filePath = await createBackupPath({ settings: { faithPromptsOn: true } });
+    const device = await chooseFileOnNewPhone(filePath);
+    await enterRecoveryKey();
+    await press('Continue');
+    await press('Back');
+    await press('Back');
+
+    await press('Get started');
+    await enterPasscode(NEW_PASSCODE);
+    await enterPasscode(NEW_PASSCODE);
+    await press('Not now');
+    await press('Open my journal');
+
+    expect(await listStoredItems(device)).toEqual([]);
+    expect(await readDatabase(device, getSettings)).toMatchObject({ faithPromptsOn: false });
+  });
+});
+
+describe('after a forgotten passcode', () => {
+  test('the reset leads to the kept backup and a new passcode', async () => {
+    const device = await createBackedUpDevice();
+    const [filePath] = listBackups(device);
+    const backupBytes = readFileSync(filePath);
+    await launchApp(device);
+
+    await press(/Forgot/);
+    expect(screen.getByText('Your backup will be kept')).toBeOnTheScreen();
+    await typeText(/to confirm/, 'erase');
+    await press('Erase everything');
+    await press('Restore the last backup');
+    await enterRecoveryKey();
+    await finishOnboarding();
+    await restartApp(device);
+    await enterPasscode(NEW_PASSCODE);
+
+    expect(screen.getByText(BACKED_UP_BODY)).toBeOnTheScreen();
+    expect(readFileSync(filePath).equals(backupBytes)).toBe(true);
+  });
+
+  test('the reset sheet promises no backup that is out of reach', async () => {
+    const device = await createBackedUpDevice();
+    device.backupDirectories.isRevoked = true;
+    await launchApp(device);
+
+    await press(/Forgot/);
+
+    expect(screen.getByText('No backup could be confirmed')).toBeOnTheScreen();
+    expect(takeReportedOperations()).toEqual(['listBackups']);
+  });
+});
+
+describe('in Settings', () => {
+  async function openBackupInSettings(filePath) {
+    const device = await openApp({ seed: (transaction) => addEntry(transaction, { body: 'New' }) });
+    device.backupFiles.nextFilePath = filePath;
+    await openBackupScreen();
+    await press('Restore from a backup');
+    await press('Choose the backup file');
+    await enterRecoveryKey();
+    return device;
+  }
+
+  test('a backup is merged after its preview', async () => {
+    const device = await openBackupInSettings(await createBackupPath());
+    expect(await listStoredItems(device)).toHaveLength(1);
+
+    await press('Restore');
+
+    expect(await listStoredItems(device)).toHaveLength(2);
+    expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
+  });
+
+  test('the same backup has nothing to restore a second time', async () => {
+    await openBackupInSettings(await createBackupPath());
+    await press('Restore');
+    await press('Back');
+
+    await press('Restore from a backup');
+    await press('Choose the backup file');
+    await enterRecoveryKey();
+
+    expect(screen.getByText('This backup has nothing newer than your journal.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
+  });
+});
