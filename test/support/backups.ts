@@ -8,39 +8,10 @@ import { commitWrite, type Transaction } from '@/db/write';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { SqlExecutor } from '@/services/databaseFile';
 import { createBackupManager } from '@/session/backups/backupManager';
-import { createSecrets } from '@/session/secrets';
 
-import { createNodeBackups } from './nodeBackups';
+import { createBackupServices, TEST_DIRECTORY, TEST_RECOVERY_KEY } from './backupServices';
 import { nodeCryptography } from './nodeCryptography';
-import { createSqlCipherFile } from './sqlCipherFile';
 import { TEST_KEY_HEX } from './testDatabase';
-import { createFakeClock } from '../../dev/fakes/clock';
-import { createMemoryStorage } from '../../dev/fakes/storage';
-
-export const TEST_RECOVERY_KEY = '482139057716402739582506188749';
-export const TEST_DIRECTORY = { token: 'Documents', name: 'Documents' };
-
-/** The services that backups use, for the journal `journal.db` in `rootDirectory`. */
-export async function createBackupServices(
-  rootDirectory: string,
-  secureStorage = createMemoryStorage(),
-) {
-  const clock = createFakeClock();
-  clock.setTimeZone('Asia/Riyadh');
-  clock.setDateTime('2027-02-12T19:40:00+03:00');
-  const keys = { databaseKeyHex: TEST_KEY_HEX, draftKeyHex: TEST_KEY_HEX };
-  await createSecrets(secureStorage).encryptionKeys.write(keys);
-  const reportedOperations: string[] = [];
-  return {
-    ...createNodeBackups(rootDirectory),
-    clock,
-    cryptography: nodeCryptography,
-    databaseFile: createSqlCipherFile(path.join(rootDirectory, 'journal.db')),
-    secureStorage,
-    reportedOperations,
-    reportError: (_error: unknown, operation: string) => void reportedOperations.push(operation),
-  };
-}
 
 /** Lists the paths of the files in `TEST_DIRECTORY`, oldest first. */
 export function listBackupPaths(rootDirectory: string): string[] {

@@ -10,7 +10,8 @@ import { BACKUP_PAGE_BYTE_COUNT } from '@/domain/backupFile';
 import { PREMIUM_PRODUCT_ID } from '@/domain/purchase';
 
 import { createBackupFile, openJournal } from './openJournal';
-import { dumpDatabase, TEST_RECOVERY_KEY } from '../../support/backups';
+import { dumpDatabase } from '../../support/backups';
+import { TEST_RECOVERY_KEY } from '../../support/backupServices';
 import { addEntry } from '../../support/records';
 import { openSqlCipherConnection } from '../../support/sqlCipherFile';
 import { createTemporaryPath } from '../../support/temporaryFiles';

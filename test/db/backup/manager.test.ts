@@ -13,7 +13,7 @@ import { getLastingFailure, getLatestBackup } from '@/session/backups/backupStat
 import { createSecrets } from '@/session/secrets';
 
 import { createBackupFile, openJournal, type BackupJournal } from './openJournal';
-import { TEST_DIRECTORY, TEST_RECOVERY_KEY } from '../../support/backups';
+import { TEST_DIRECTORY, TEST_RECOVERY_KEY } from '../../support/backupServices';
 import { addEntry } from '../../support/records';
 
 const NEW_KEY = '1'.repeat(30);

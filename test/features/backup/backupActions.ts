@@ -12,7 +12,8 @@ import {
   typeText,
   type AppOptions,
 } from '../../support/app';
-import { listBackupPaths, TEST_DIRECTORY, TEST_RECOVERY_KEY } from '../../support/backups';
+import { listBackupPaths } from '../../support/backups';
+import { TEST_DIRECTORY, TEST_RECOVERY_KEY } from '../../support/backupServices';
 import type { Device } from '../../support/device';
 import { addEntry } from '../../support/records';
 import { screen } from '@testing-library/react-native';

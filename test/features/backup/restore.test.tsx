@@ -14,7 +14,7 @@ import {
   readRecoveryKey,
 } from './backupActions';
 import { enterPasscode, launchApp, openApp, press, restartApp, typeText } from '../../support/app';
-import { TEST_RECOVERY_KEY } from '../../support/backups';
+import { TEST_RECOVERY_KEY } from '../../support/backupServices';
 import { createDevice, listStoredItems, readDatabase } from '../../support/device';
 import { addEntry } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';

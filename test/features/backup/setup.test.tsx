@@ -11,7 +11,7 @@ import {
   readShownKey,
 } from './backupActions';
 import { enterPasscode, openApp, press, setAppStatus, typeText } from '../../support/app';
-import { TEST_RECOVERY_KEY } from '../../support/backups';
+import { TEST_RECOVERY_KEY } from '../../support/backupServices';
 import { addEntry } from '../../support/records';
 
 async function showFirstKey() {
