@@ -12,7 +12,7 @@ const SELECT_TOTALS = `
   UNION ALL SELECT format('%d %d', count(*), sum(updated_at)) FROM tags
   UNION ALL SELECT format('%d %d', count(*), sum(tag_row_id)) FROM entry_tags
   UNION ALL SELECT format('%d %d', count(*), sum(tag_row_id)) FROM mood_log_tags
-  UNION ALL SELECT format('%d %d', count(*), sum(row_id)) FROM photos
+  UNION ALL SELECT format('%d %d', count(*), sum(row_id)) FROM photos WHERE NOT is_draft
 `;
 
 /** Resolves to text that changes with the records and the preferences, and with nothing else. */

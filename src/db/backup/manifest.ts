@@ -4,6 +4,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 import { countRecords } from '../exportRecords';
 import { MIGRATIONS } from '../migrations';
+import { deleteAbandonedPhotos, listDraftPhotoIds, listPhotoIds } from '../photos';
 
 const FORMAT_VERSION = 1;
 const MANIFEST_TABLE_NAME = 'backup_manifest';
@@ -30,6 +31,7 @@ const CREATE_MANIFEST = `
 
 const REMOVE_DEVICE_STATE = `
   PRAGMA secure_delete = ON;
+  PRAGMA foreign_keys = ON;
   DELETE FROM purchases;
   UPDATE settings SET biometrics_on = 0;
 `;
@@ -73,6 +75,8 @@ export async function writeManifest(sql: SqlExecutor, manifest: Manifest): Promi
 /** Turns an exported copy of the journal into a backup. */
 export async function finishBackup(sql: SqlExecutor, fileName: string, timestamp: number) {
   await sql.execute(REMOVE_DEVICE_STATE);
+  // Drafts are not in a backup, so their photos are not either.
+  await deleteAbandonedPhotos(sql, await listDraftPhotoIds(sql));
   await writeManifest(sql, { schemaVersion: MIGRATIONS.length, fileName, timestamp });
 }
 
@@ -102,8 +106,6 @@ export async function verifyManifest(sql: SqlExecutor): Promise<Manifest> {
 /** Counts what the user sees in the journal, which excludes Recently deleted. */
 export async function countBackupRecords(sql: SqlExecutor): Promise<BackupCounts> {
   const { entryCount, moodLogCount, gratitudeNoteCount } = await countRecords(sql);
-  const [row] = await sql.query<{ photoCount: number }>(
-    'SELECT count(*) AS photoCount FROM photos',
-  );
-  return { entryCount, moodLogCount, gratitudeNoteCount, photoCount: row?.photoCount ?? 0 };
+  const photoIds = await listPhotoIds(sql, Number.MAX_SAFE_INTEGER);
+  return { entryCount, moodLogCount, gratitudeNoteCount, photoCount: photoIds.length };
 }
