@@ -20,6 +20,7 @@ import { InsightsScreen } from '@/features/insights';
 import { JournalScreen } from '@/features/journal';
 import { OnThisDayScreen } from '@/features/onThisDay';
 import { PremiumProvider } from '@/features/premium';
+import { ReportScreen } from '@/features/report';
 import { SettingsScreen } from '@/features/settings';
 import { TagsScreen } from '@/features/tags';
 import { TodayScreen } from '@/features/today';
@@ -67,6 +68,7 @@ function Screens() {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
       <Stack.Screen name="Restore" component={RestoreScreen} />
+      <Stack.Screen name="MoodReport" component={ReportScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -26,7 +26,10 @@ async function findFirstLogDay(sql: SqlExecutor): Promise<DayKey | null> {
   return row?.day ?? null;
 }
 
-async function countScores(sql: SqlExecutor, range: DayRange): Promise<ScoreCounts> {
+export async function countScores(
+  sql: SqlExecutor,
+  { range }: { range: DayRange },
+): Promise<ScoreCounts> {
   // GROUP BY score would sort every log first.
   const columns = MOOD_SCORES.map(
     (score) => `count(*) FILTER (WHERE score = ${score}) AS "${score}"`,
@@ -65,7 +68,7 @@ export async function getMoodSummary(
   return {
     axis,
     points: await listTrendPoints(sql, axis),
-    scoreCounts: await countScores(sql, range),
+    scoreCounts: await countScores(sql, { range }),
   };
 }
 

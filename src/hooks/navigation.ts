@@ -36,6 +36,7 @@ export type StackRoutes = {
   Backup: undefined;
   RecoveryKey: undefined;
   Restore: undefined;
+  MoodReport: undefined;
   Export: undefined;
   Import: undefined;
   About: undefined;

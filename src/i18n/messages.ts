@@ -20,6 +20,7 @@ import { onThisDay } from './catalogs/onThisDay';
 import { premium } from './catalogs/premium';
 import { privacyPolicy } from './catalogs/privacyPolicy';
 import { reminders } from './catalogs/reminders';
+import { report } from './catalogs/report';
 import { settings } from './catalogs/settings';
 import { storage } from './catalogs/storage';
 import { tags } from './catalogs/tags';
@@ -48,6 +49,7 @@ const CATALOGS = {
   premium,
   privacyPolicy,
   reminders,
+  report,
   settings,
   storage,
   tags,

@@ -1,8 +1,8 @@
 import { areStarterTagsOutdated, updateStarterTags } from '@/db/starterTags';
 import { deleteUnusedTag } from '@/db/tagRemoval';
 import { createTag, listTags, updateTag } from '@/db/tags';
-import { listStarterTags } from '@/features/onboarding/starterTags';
 import { createI18n } from '@/i18n/createI18n';
+import { listStarterTags } from '@/i18n/starterTags';
 
 import { openTestDatabase } from '../support/testDatabase';
 

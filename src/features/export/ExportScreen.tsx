@@ -80,8 +80,10 @@ function ExportContent() {
       return (
         <FailureView
           error={state.error}
-          request={state.request}
-          onExport={startExport}
+          onRetry={() => startExport(state.request)}
+          onExportJson={
+            state.request.format === 'json' ? undefined : () => startExport({ format: 'json' })
+          }
           onBack={resetExport}
         />
       );

@@ -5,22 +5,20 @@ import { ScreenScroll } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/status/EmptyState';
 import { classifyStorageError } from '@/domain/storageFailure';
 
-import type { ExportRequest } from './createExportFile';
-
 interface FailureViewProps {
   error: unknown;
-  request: ExportRequest;
-  onExport: (request: ExportRequest) => void;
+  onRetry: () => void;
+  /** Offered in place of a retry when the journal is damaged: only that export reads around damage. */
+  onExportJson?: () => void;
   onBack: () => void;
 }
 
-export function FailureView({ error, request, onExport, onBack }: FailureViewProps) {
+export function FailureView({ error, onRetry, onExportJson, onBack }: FailureViewProps) {
   const { t } = useTranslation();
   const failure = classifyStorageError(error);
   const failureKey =
     failure === 'diskFull' ? 'exporting.diskFullMessage' : 'exporting.failedMessage';
-  // Only the JSON export reads around damage.
-  const offersJson = failure === 'corrupt' && request.format !== 'json';
+  const offersJson = failure === 'corrupt' && onExportJson !== undefined;
   return (
     <ScreenScroll>
       <EmptyState
@@ -32,10 +30,10 @@ export function FailureView({ error, request, onExport, onBack }: FailureViewPro
           <Button
             label={t('exporting.start', { format: 'JSON' })}
             icon="share-outline"
-            onPress={() => onExport({ format: 'json' })}
+            onPress={onExportJson}
           />
         ) : (
-          <Button label={t('common.retry')} icon="refresh" onPress={() => onExport(request)} />
+          <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
         )}
         <Button label={t('exporting.changeOptions')} variant="plain" onPress={onBack} />
       </EmptyState>

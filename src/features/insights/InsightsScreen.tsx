@@ -6,6 +6,7 @@ import { SegmentedControl, type Segment } from '@/components/controls/SegmentedC
 import { ScreenScroll, TabScreen } from '@/components/layout/Screen';
 import { INSIGHT_PERIODS, isPremiumPeriod, type InsightPeriod } from '@/domain/insights';
 import { useIsPremium } from '@/features/premium';
+import { ReportButton } from '@/features/report';
 
 import { PeriodInsights } from './PeriodInsights';
 import { StreakCard } from './StreakCard';
@@ -26,7 +27,7 @@ export function InsightsScreen() {
   }
 
   return (
-    <TabScreen title={t('common.tabs.Insights')}>
+    <TabScreen title={t('common.tabs.Insights')} action={<ReportButton />}>
       <View className="px-5 pb-1 pt-2">
         <SegmentedControl
           segments={INSIGHT_PERIODS.map(createSegment)}

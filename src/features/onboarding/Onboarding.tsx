@@ -15,7 +15,7 @@ import { useSession } from '@/session/SessionProvider';
 import { BiometricsStep } from './BiometricsStep';
 import { ReminderStep } from './ReminderStep';
 import { RestoreStep } from './RestoreStep';
-import { listStarterTags } from './starterTags';
+import { listStarterTags } from '@/i18n/starterTags';
 import { WelcomeStep } from './WelcomeStep';
 
 interface OnboardingProps {

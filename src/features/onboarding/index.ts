@@ -1,2 +1,1 @@
 export { Onboarding } from './Onboarding';
-export { listStarterTags } from './starterTags';

@@ -2,10 +2,10 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { areStarterTagsOutdated, updateStarterTags } from '@/db/starterTags';
-import { listStarterTags } from '@/features/onboarding';
 import { useIsLocked } from '@/hooks/JournalContext';
 import { useWrite } from '@/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { listStarterTags } from '@/i18n/starterTags';
 import { useServices } from '@/services/ServicesContext';
 
 /** Keeps the unedited starter tags in the interface language, also after an import. */

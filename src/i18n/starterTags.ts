@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { TagContent } from '@/db/tags';
 import { FEELING_KEYS } from '@/domain/feelings';
+import type { Tag } from '@/domain/records';
+
+type StarterTag = Pick<Tag, 'name' | 'emoji' | 'kind' | 'starterKey'>;
 
 const STARTER_ACTIVITIES = [
   ['work', '💼'],
@@ -16,14 +18,14 @@ const STARTER_ACTIVITIES = [
   ['health', '🌿'],
 ] as const;
 
-export function listStarterTags(t: TFunction): TagContent[] {
-  const activities = STARTER_ACTIVITIES.map(([starterKey, emoji]): TagContent => ({
+export function listStarterTags(t: TFunction): StarterTag[] {
+  const activities = STARTER_ACTIVITIES.map(([starterKey, emoji]): StarterTag => ({
     name: t(`onboarding.starterTags.${starterKey}`),
     emoji,
     kind: 'activity',
     starterKey,
   }));
-  const feelings = FEELING_KEYS.map((starterKey): TagContent => ({
+  const feelings = FEELING_KEYS.map((starterKey): StarterTag => ({
     name: t(`tags.feelings.${starterKey}`),
     emoji: null,
     kind: 'feeling',
