@@ -134,6 +134,16 @@ describe('filters', () => {
     expect(await listNames(filter)).toHaveLength(5);
   });
 
+  test('favourites are read from their own index, not by scanning the entries', async () => {
+    const plan = await journal.read(async (sql) => {
+      const querySpy = jest.fn(sql.query);
+      await readJournalPage({ ...sql, query: querySpy }, { isFavorite: true });
+      const [statement, parameters] = querySpy.mock.lastCall;
+      return sql.query(`EXPLAIN QUERY PLAN ${statement}`, parameters);
+    });
+    expect(JSON.stringify(plan)).toContain('favorite_entries');
+  });
+
   test('the count covers every type', async () => {
     expect(await journal.read((sql) => countJournalRecords(sql, { text: 'tea' }))).toBe(4);
   });

@@ -1,19 +1,28 @@
+import type { Page } from 'playwright-core';
+
 import type { Scene } from '../scene';
 
 const SEARCH_WORDS = { ar: 'الساحة', en: 'yard' };
 const CURRENT_YEAR = /1448|١٤٤٨/;
+const RESULT_COUNT = /\d results?$|نتيجة|نتائج/;
 const TIME_OF_DAY = /[\d٠-٩]:[\d٠-٩]/;
+
+async function waitUntilLoaded(page: Page) {
+  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+}
 
 export const scenes: Scene[] = [
   {
     name: 'journal',
     options: { journal: 'demo' },
     isMain: true,
-    async run({ t, language, pressControl, fill, unlock, openTab }, capture) {
+    async run({ page, t, language, pressControl, fill, unlock, openTab }, capture) {
       await unlock();
       await openTab('Journal');
+      await waitUntilLoaded(page);
       await capture('1-list');
       await fill(t('journal.search'), SEARCH_WORDS[language]);
+      await page.getByText(RESULT_COUNT).waitFor();
       await capture('2-search');
       await pressControl(t('mood.label'));
       await pressControl(t('common.moods.4'), 'checkbox');
@@ -39,9 +48,10 @@ export const scenes: Scene[] = [
         .getByRole('dialog')
         .getByRole('button', { name: /^(Rajab|رجب)$/ })
         .click();
+      await waitUntilLoaded(page);
       await capture('2-earlier-month');
       await pressControl(t('journal.favoritesOnly'), 'checkbox');
-      await capture('3-favorites');
+      await capture('3-no-favorites');
       await pressControl(t('journal.favoritesOnly'), 'checkbox');
       await pressControl(t('journal.typeFilter'));
       await pressControl(t('journal.types.entry'), 'checkbox');
@@ -50,6 +60,11 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: TIME_OF_DAY }).first().click();
       await pressControl(t('journal.adjacentEntry.older'));
       await capture('5-older-entry');
+      await pressControl(t('editor.favorite'), 'checkbox');
+      await pressControl(t('common.back'));
+      await pressControl(t('journal.favoritesOnly'), 'checkbox');
+      await waitUntilLoaded(page);
+      await capture('6-favorites');
     },
   },
   {
@@ -76,6 +91,7 @@ export const scenes: Scene[] = [
       await unlock();
       await openTab('Journal');
       await pressControl(t('journal.views.calendar'), 'radio');
+      await waitUntilLoaded(page);
       await capture('1-current-month');
       await page.getByRole('radio', { name: /^(3 Ramadan|٣ رمضان)/ }).click();
       await capture('2-selected-day');
@@ -105,7 +121,7 @@ export const scenes: Scene[] = [
     isMain: true,
     async run({ page, t, pressControl, unlock }, capture) {
       await unlock();
-      await page.getByText(t('onThisDay.title')).scrollIntoViewIfNeeded();
+      await page.getByRole('button', { name: t('onThisDay.title') }).scrollIntoViewIfNeeded();
       await capture('1-card');
       await pressControl(t('onThisDay.title'));
       await capture('2-hijri');

@@ -22,7 +22,13 @@ export function TabScreen({ title, action, children }: ScreenLayoutProps) {
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="flex-row items-center gap-3 px-5 pb-1 pt-2">
-        <AppText role="heading" variant="display" className="flex-1">
+        <AppText
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="flex-1"
+        >
           {title}
         </AppText>
         {action}

@@ -97,6 +97,7 @@ const REPLACE_ENTRIES = `
   DROP TABLE entries;
   ALTER TABLE new_entries RENAME TO entries;
   CREATE INDEX entries_by_day ON entries (deleted_at, day, timestamp, id, mood_log_row_id);
+  CREATE INDEX favorite_entries ON entries (deleted_at, day, timestamp, id) WHERE is_favorite;
   CREATE INDEX entries_with_photos ON entries (deleted_at, photo_ids) WHERE photo_ids != '[]';
 
   CREATE TRIGGER entries_after_insert AFTER INSERT ON entries BEGIN

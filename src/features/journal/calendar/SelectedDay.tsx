@@ -54,7 +54,7 @@ export function SelectedDay({ day, today }: { day: DayKey; today: DayKey }) {
           </EmptyState>
         </Card>
       ) : (
-        writeButton
+        query.isSuccess && writeButton
       )}
       <MoodLogSheet sheet={moodLogSheet} />
     </>

@@ -89,7 +89,7 @@ export function RecordList({
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportTopDay}
         onScroll={handleScroll}
-        onStartReachedThreshold={1}
+        onStartReachedThreshold={1.5}
         onEndReachedThreshold={2}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
