@@ -30,6 +30,7 @@ export function createFakeServices(onError: ReportError) {
     appShell: {
       version,
       hideSplashScreen: () => undefined,
+      setNativeColorScheme: () => undefined,
       protectAppSwitcher: async () => undefined,
       hidePauseCover: async () => undefined,
       setFocusBlocked: async () => undefined,

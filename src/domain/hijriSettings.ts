@@ -23,7 +23,7 @@ export function getLatestOffset({ hijriOffset, hijriAdjustments }: HijriSettings
 }
 
 /** Returns the later of the Hijri months that `today` is in before and after a change to `offset`. */
-export function getFirstAdjustedMonth(settings: HijriSettings, offset: HijriOffset, today: DayKey) {
+function getFirstAdjustedMonth(settings: HijriSettings, offset: HijriOffset, today: DayKey) {
   const dates = [
     convertToAdjustedHijri(today, listAdjustments(settings)),
     convertToHijri(today, offset),

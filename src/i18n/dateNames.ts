@@ -129,3 +129,12 @@ export function getDateNames(language: Language, monthNameSet: MonthNameSet): ty
   if (language === 'en') return en;
   return { ...ar, months: { ...ar.months, gregorian: ARABIC_GREGORIAN_MONTHS[monthNameSet] } };
 }
+
+/** January, July and August, which together tell every set from the others. */
+const SAMPLE_MONTH_INDEXES = [0, 6, 7];
+
+export function listSampleMonthNames(monthNameSet: MonthNameSet): string[] {
+  return ARABIC_GREGORIAN_MONTHS[monthNameSet].filter((_name, index) =>
+    SAMPLE_MONTH_INDEXES.includes(index),
+  );
+}

@@ -1,5 +1,5 @@
 import { getCalendarDate, getOtherCalendar, type Calendar } from '@/domain/calendar';
-import { getWeekdayIndex, type DayKey } from '@/domain/day';
+import { getWeekdayIndex, type CalendarDate, type DayKey } from '@/domain/day';
 import { listAdjustments, type HijriSettings } from '@/domain/hijriSettings';
 import { parseTimeOfDay, type TimeOfDay } from '@/domain/moment';
 import { getDigitSet, type Settings } from '@/domain/settings';
@@ -33,13 +33,21 @@ export function createFormatter(options: FormatterOptions) {
   const digitSet = getDigitSet(language, options.arabicDigits);
   const adjustments = listAdjustments(options);
 
-  function formatDateParts(day: DayKey, calendar: Calendar) {
-    const date = getCalendarDate(day, calendar, adjustments);
+  function localizeDateParts(date: CalendarDate, calendar: Calendar) {
     return {
       dayOfMonth: localizeDigits(String(date.day), digitSet),
       month: names.months[calendar][date.month - 1] ?? '',
       year: localizeDigits(String(date.year), digitSet),
     };
+  }
+
+  function formatDateParts(day: DayKey, calendar: Calendar) {
+    return localizeDateParts(getCalendarDate(day, calendar, adjustments), calendar);
+  }
+
+  function formatCalendarDate(date: CalendarDate, calendar: Calendar, hasYear = true): string {
+    const { dayOfMonth, month, year } = localizeDateParts(date, calendar);
+    return hasYear ? `${dayOfMonth} ${month} ${year}` : `${dayOfMonth} ${month}`;
   }
 
   function formatWeekday(weekdayIndex: number, length: 'long' | 'short' = 'long'): string {
@@ -52,8 +60,7 @@ export function createFormatter(options: FormatterOptions) {
 
   function formatDate(day: DayKey, calendar: Calendar, format: DateFormat = {}): string {
     const { hasYear = true, hasWeekday = false } = format;
-    const { dayOfMonth, month, year } = formatDateParts(day, calendar);
-    const date = hasYear ? `${dayOfMonth} ${month} ${year}` : `${dayOfMonth} ${month}`;
+    const date = formatCalendarDate(getCalendarDate(day, calendar, adjustments), calendar, hasYear);
     return hasWeekday ? formatList([formatWeekday(getWeekdayIndex(day)), date]) : date;
   }
 
@@ -87,6 +94,7 @@ export function createFormatter(options: FormatterOptions) {
     getHijriDate: (day: DayKey) => getCalendarDate(day, 'hijri', adjustments),
     formatList,
     formatDateParts,
+    formatCalendarDate,
     formatWeekday,
     formatDate,
     formatDatePair,

@@ -32,3 +32,7 @@ export function formatNumber(value: number, digitSet: DigitSet, fractionDigitCou
     .replace(/\B(?=(\d{3})+(?!\d))/g, group);
   return localizeDigits(text, digitSet);
 }
+
+export function formatSampleDigits(digitSet: DigitSet): string {
+  return localizeDigits('0123', digitSet);
+}

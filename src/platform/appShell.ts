@@ -1,6 +1,6 @@
 import { nativeApplicationVersion } from 'expo-application';
 import { hide } from 'expo-splash-screen';
-import { findNodeHandle, Platform } from 'react-native';
+import { Appearance, findNodeHandle, Platform } from 'react-native';
 
 import { createTaskQueue } from '@/lib/taskQueue';
 import { yieldToEventLoop } from '@/lib/yieldToEventLoop';
@@ -28,6 +28,9 @@ export const appShell: AppShell = {
   privacyContact: process.env.EXPO_PUBLIC_PRIVACY_CONTACT,
 
   hideSplashScreen: () => hide(),
+
+  setNativeColorScheme: (setting) =>
+    Appearance.setColorScheme(setting === 'system' ? 'unspecified' : setting),
 
   async protectAppSwitcher() {
     // iOS takes its snapshot after `inactive`, when the app draws its own cover.

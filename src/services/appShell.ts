@@ -1,5 +1,7 @@
 import type { View } from 'react-native';
 
+import type { ColorSchemeSetting } from '@/domain/settings';
+
 export interface AppShell {
   /** The user-facing version, such as 1.0.0. */
   version: string;
@@ -8,6 +10,8 @@ export interface AppShell {
   /** Where users send privacy questions. Absent when the build does not configure it. */
   privacyContact?: string;
   hideSplashScreen(): void;
+  /** Sets the scheme of native views, such as pickers, alerts and the share sheet. */
+  setNativeColorScheme(setting: ColorSchemeSetting): void;
   /** Hides the Android recents thumbnail. Screenshots stay allowed. */
   protectAppSwitcher(): Promise<void>;
   /** Android covers the window at each pause. Call this once the resumed screen is committed. */

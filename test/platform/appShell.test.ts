@@ -1,5 +1,5 @@
 import { hide } from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { appShell } from '@/platform/appShell';
 
@@ -18,6 +18,17 @@ test('hides the splash screen', () => {
   appShell.hideSplashScreen();
 
   expect(hide).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('gives native views the colour scheme setting %s as %s', (setting, expectedScheme) => {
+  const schemeSpy = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  appShell.setNativeColorScheme(setting);
+
+  expect(schemeSpy).toHaveBeenLastCalledWith(expectedScheme);
 });
 
 test('hides the recents thumbnail on Android only', async () => {

@@ -1,3 +1,4 @@
+import { DAY_PERIODS } from '@/domain/dayPeriod';
 import { THEME_IDS } from '@/domain/settings';
 import { getColors } from '@/theme/colors';
 
@@ -35,12 +36,16 @@ function calculateLuminance(channels) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function calculateContrastRatio(textColor, backgroundColor) {
-  const text = parseColor(textColor);
-  const background = parseColor(backgroundColor);
-  const alpha = text[3];
-  const blendedText = text.map((value, index) => value * alpha + background[index] * (1 - alpha));
-  const luminances = [calculateLuminance(blendedText), calculateLuminance(background)];
+function blendColor(hexColor, background) {
+  const channels = parseColor(hexColor);
+  const alpha = channels[3];
+  return channels.map((value, index) => value * alpha + background[index] * (1 - alpha));
+}
+
+/** `shadeColor` is a translucent layer between the text and its background. */
+function calculateContrastRatio(textColor, backgroundColor, shadeColor = '#00000000') {
+  const background = blendColor(shadeColor, parseColor(backgroundColor));
+  const luminances = [blendColor(textColor, background), background].map(calculateLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
@@ -51,18 +56,35 @@ test.each([
   expect(calculateContrastRatio(textColor, '#FFFFFF')).toBeCloseTo(expectedRatio);
 });
 
-describe.each(THEME_IDS)('the theme %s', (themeId) => {
-  test.each(['light', 'dark'])('has readable text in %s mode', (colorScheme) => {
-    const colors = getColors(themeId, colorScheme);
+const PALETTES = THEME_IDS.flatMap((themeId) =>
+  ['light', 'dark'].flatMap((colorScheme) =>
+    DAY_PERIODS.map((dayPeriod) => [themeId, colorScheme, dayPeriod]),
+  ),
+);
 
-    const pairs = Object.entries(BACKGROUNDS_BY_TEXT_COLOR).flatMap(([text, backgrounds]) =>
-      backgrounds.map((background) => ({
-        text,
-        background,
-        ratio: calculateContrastRatio(colors[text], colors[background]),
-      })),
-    );
+describe.each(PALETTES)(
+  'the theme %s in %s mode, in the period %s',
+  (themeId, colorScheme, dayPeriod) => {
+    const colors = getColors(themeId, colorScheme, dayPeriod);
 
-    expect(pairs.filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO)).toEqual([]);
-  });
-});
+    test('has readable text', () => {
+      const pairs = Object.entries(BACKGROUNDS_BY_TEXT_COLOR).flatMap(([text, backgrounds]) =>
+        backgrounds.map((background) => ({
+          text,
+          background,
+          ratio: calculateContrastRatio(colors[text], colors[background]),
+        })),
+      );
+
+      expect(pairs.filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO)).toEqual([]);
+    });
+
+    test('has readable text on the shade over the horizon', () => {
+      const ratios = ['skyHorizon', 'duneFar'].map((background) =>
+        calculateContrastRatio(colors.onSky, colors[background], colors.horizonShade),
+      );
+
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+    });
+  },
+);

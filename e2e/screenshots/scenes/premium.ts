@@ -77,7 +77,7 @@ export const scenes: Scene[] = [
       await pressControl(t('appearance.icons.disguise'), 'switch');
       await capture('4-disguise-preview');
       await pressControl(t('appearance.applyIcon'));
-      await pressControl(t('appearance.previewSchemes.dark'), 'radio');
+      await pressControl(t('appearance.colorSchemes.dark'), 'radio');
       await capture('5-owned');
       await page.evaluate(() => (window.services.appIcons.isFailing = true));
       await pressControl(t('appearance.icons.dune'), 'radio');

@@ -7,6 +7,9 @@ import { DecorativeSvg } from './DecorativeSvg';
 
 const RADIUS = 24;
 
+const CLOUDS_PATH =
+  'M-42 34a7 7 0 0 1 0-14 11 11 0 0 1 21-3 8 8 0 0 1 10 5 6 6 0 0 1 1 12zM26-26a4 4 0 0 1 0-8 7 7 0 0 1 13-2 5 5 0 0 1 3 10z';
+
 /** Returns the lit area of a waxing moon centred on the origin: the right limb, then the terminator. */
 function buildLitPath(illuminatedFraction: number): string {
   const terminatorRadius = RADIUS * Math.abs(1 - 2 * illuminatedFraction);
@@ -15,21 +18,26 @@ function buildLitPath(illuminatedFraction: number): string {
 }
 
 export function Moon({ hijriDayOfMonth, size }: { hijriDayOfMonth: number; size: number }) {
-  const { colors } = useTheme();
+  const { colors, dayPeriod } = useTheme();
   const { illuminatedFraction, rotationDegrees } = getMoonPhase(hijriDayOfMonth);
+  const isDay = dayPeriod === 'day';
   return (
     <DecorativeSvg width={size} height={size} viewBox="-50 -50 100 100">
-      <G fill={colors.moon}>
+      <G fill={isDay ? colors.onSky : colors.moon}>
         <Circle r={50} opacity={0.06} />
         <Circle r={36} opacity={0.09} />
         <Circle r={RADIUS} opacity={0.12} />
         <Path d={buildLitPath(illuminatedFraction)} transform={`rotate(${rotationDegrees})`} />
       </G>
-      <G fill={colors.onSky} opacity={0.5}>
-        <Circle cx={-44} cy={-42} r={1} />
-        <Circle cx={43} cy={-38} r={1.3} />
-        <Circle cx={46} cy={36} r={0.9} />
-      </G>
+      {isDay ? (
+        <Path d={CLOUDS_PATH} fill={colors.onSky} opacity={0.32} />
+      ) : (
+        <G fill={colors.onSky} opacity={0.5}>
+          <Circle cx={-44} cy={-42} r={1} />
+          <Circle cx={43} cy={-38} r={1.3} />
+          <Circle cx={46} cy={36} r={0.9} />
+        </G>
+      )}
     </DecorativeSvg>
   );
 }

@@ -14,16 +14,53 @@ const STARS = [
   { start: '85%', top: '25%', width: 2 },
 ] as const;
 
+/** The opacity of the glow, from its top to the far dune. It eases in, so that it has no edge. */
+const GLOW_STOPS = [
+  { offset: 0, stopOpacity: 0 },
+  { offset: 0.12, stopOpacity: 0.06 },
+  { offset: 0.26, stopOpacity: 0.28 },
+  { offset: 0.42, stopOpacity: 0.62 },
+  { offset: 0.62, stopOpacity: 0.95 },
+];
+
+function HorizonGlow({ height }: { height: number }) {
+  const { colors } = useTheme();
+  const gradientId = useId();
+  return (
+    <View className="absolute bottom-0 end-0 start-0">
+      <Svg width="100%" height={height} viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            {GLOW_STOPS.map((stop) => (
+              <Stop key={stop.offset} {...stop} stopColor={colors.skyHorizon} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
 interface SkyProps {
   duneHeight: number;
+  /** Stars show at dusk and at night. */
   hasStars?: boolean;
+  /** The height of the glow above the bottom edge. Text on it needs `horizonShade` behind it. */
+  horizonHeight?: number;
   /** Ends the dunes in a wave of the screen's background colour. */
   hasForeground?: boolean;
 }
 
 /** A sky over dunes that fills its parent, behind the parent's other children. */
-export function Sky({ duneHeight, hasStars = false, hasForeground = false }: SkyProps) {
-  const { colors } = useTheme();
+export function Sky({
+  duneHeight,
+  horizonHeight = duneHeight,
+  hasStars = false,
+  hasForeground = false,
+}: SkyProps) {
+  const { colors, dayPeriod } = useTheme();
+  const isStarlit = dayPeriod === 'dusk' || dayPeriod === 'night';
   const gradientId = useId();
   return (
     <View aria-hidden className="absolute inset-0">
@@ -37,7 +74,11 @@ export function Sky({ duneHeight, hasStars = false, hasForeground = false }: Sky
         </Defs>
         <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
+      {dayPeriod !== 'night' && (
+        <HorizonGlow height={horizonHeight} />
+      )}
       {hasStars &&
+        isStarlit &&
         STARS.map((star) => (
           <View
             key={star.start}

@@ -27,7 +27,7 @@ interface MomentFieldProps {
 /** Shows a record's date and time, and changes either one. It refuses a future moment. */
 export function MomentField({ day, time, futureMessage, onChange }: MomentFieldProps) {
   const { t } = useTranslation();
-  const { formatDatePair, formatList, formatTime } = useLocale();
+  const { formatDate, formatDatePair, formatList, formatTime } = useLocale();
   const { clock } = useServices();
   const today = useToday();
   const dayPrompt = useOverlayState();
@@ -41,7 +41,10 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
     if (nextDay === day) return;
     const now = getCurrentMoment(clock);
     if (nextDay > now.day) return refuseFutureMoment();
-    if (nextDay < MIN_DAY) return showToast({ message: t('editor.tooEarly'), isError: true });
+    if (nextDay < MIN_DAY) {
+      const date = formatDate(MIN_DAY, 'gregorian');
+      return showToast({ message: t('editor.tooEarly', { date }), isError: true });
+    }
     // Moving an evening record to this morning's date keeps it out of the future.
     const nextMoment = resolveLocalTime(clock, nextDay, time);
     onChange(nextMoment.timestamp > now.timestamp ? now : nextMoment);

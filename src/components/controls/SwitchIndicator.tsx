@@ -4,9 +4,14 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useLocale } from '@/i18n/LocaleProvider';
 import { DURATION_MILLISECONDS } from '@/theme/motion';
 
+import { Icon } from '../artwork/Icon';
+
 const THUMB_TRAVEL = 18;
 
-/** Draws a switch. The row around it is the control, so the whole row is the touch target. */
+/**
+ * Draws a switch: off is an empty track with a hollow thumb, on is filled and has a check mark. The
+ * row around it is the control, so the whole row is the touch target.
+ */
 export function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const onOffset = useLocale().direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const thumbStyle = useAnimatedStyle(() => ({
@@ -17,12 +22,18 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }) {
 
   return (
     <View
-      className={`h-7 w-[46px] flex-row items-center rounded-full border-2 px-0.5 ${
-        isOn ? 'border-primary bg-primary' : 'border-border bg-surfaceMuted'
+      className={`h-7 w-[46px] flex-row items-center rounded-full px-[3px] ${
+        isOn ? 'bg-primary' : 'bg-border'
       }`}
     >
       <Animated.View style={thumbStyle}>
-        <View className={`h-5 w-5 rounded-full ${isOn ? 'bg-onPrimary' : 'bg-textSubtle'}`} />
+        <View
+          className={`h-[22px] w-[22px] items-center justify-center rounded-full border-[1.5px] ${
+            isOn ? 'border-onPrimary bg-onPrimary' : 'border-textSubtle bg-surface'
+          }`}
+        >
+          {isOn && <Icon name="checkmark" size={14} color="primary" />}
+        </View>
       </Animated.View>
     </View>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { OverlayState } from '@/hooks/useOverlayState';
@@ -23,11 +24,13 @@ interface OptionSheetProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Shown above the options. */
+  children?: ReactNode;
 }
 
 /** A single-choice list that closes when an option is chosen. */
 export function OptionSheet<Value extends string | number>(props: OptionSheetProps<Value>) {
-  const { sheet, title, description, options, value, onChange } = props;
+  const { sheet, title, description, options, value, onChange, children } = props;
   const { haptics } = useServices();
 
   function selectOption(option: Option<Value>) {
@@ -40,6 +43,7 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
     <Sheet isOpen={sheet.isOpen} onClose={sheet.close}>
       <SheetBody title={title}>
         {description ? <AppText color="textMuted">{description}</AppText> : null}
+        {children}
         <Card className="px-4">
           <DividedList>
             {options.map((option) => {

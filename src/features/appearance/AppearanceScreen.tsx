@@ -12,6 +12,7 @@ import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useSettings } from '@/hooks/useSettings';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 
+import { ColorSchemePicker } from './ColorSchemePicker';
 import { IconPicker } from './IconPicker';
 import { ThemePicker } from './ThemePicker';
 
@@ -37,7 +38,7 @@ function ThemePreviewBar({ themeId, onApply }: { themeId: ThemeId; onApply: () =
 /** A free user's choice of theme applies to this screen only, and is never stored. */
 export function AppearanceScreen() {
   const { t } = useTranslation();
-  const { colorScheme } = useTheme();
+  const { colorScheme, dayPeriod } = useTheme();
   const { themeId: savedThemeId } = useSettings();
   const isPremium = useIsPremium();
   const { mutate: saveChanges } = useDatabaseMutation(saveAppearance);
@@ -52,9 +53,15 @@ export function AppearanceScreen() {
   }
 
   return (
-    <ThemeProvider themeId={shownThemeId} colorScheme={colorScheme} style={{ flex: 1 }}>
+    <ThemeProvider
+      themeId={shownThemeId}
+      colorScheme={colorScheme}
+      dayPeriod={dayPeriod}
+      style={{ flex: 1 }}
+    >
       <StackScreen title={t('appearance.title')}>
         <ScreenScroll>
+          <ColorSchemePicker />
           <ThemePicker selectedThemeId={shownThemeId} onSelect={selectTheme} />
           <IconPicker />
         </ScreenScroll>

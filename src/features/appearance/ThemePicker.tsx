@@ -1,16 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MoodFace } from '@/components/artwork/MoodFace';
 import { Moon } from '@/components/artwork/Moon';
 import { Sky } from '@/components/artwork/Sky';
-import { SegmentedControl, type Segment } from '@/components/controls/SegmentedControl';
 import { SectionLabel } from '@/components/layout/SettingsRow';
-import { AppText } from '@/components/text/AppText';
 import { MOOD_SCORES } from '@/domain/records';
 import { DEFAULT_SETTINGS, THEME_IDS, type ThemeId } from '@/domain/settings';
-import type { ColorScheme } from '@/theme/colors';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 
 import { AppearanceOption } from './AppearanceOption';
@@ -22,7 +18,7 @@ function ThemeThumbnail() {
   return (
     <View className="overflow-hidden rounded-field border border-border bg-background">
       <View className="h-[72px] items-end p-1.5">
-        <Sky duneHeight={32} hasForeground />
+        <Sky duneHeight={32} horizonHeight={48} hasForeground />
         <Moon hijriDayOfMonth={CRESCENT_DAY_OF_MONTH} size={38} />
       </View>
       <View className="flex-row justify-evenly px-0.5 pt-2">
@@ -42,34 +38,11 @@ interface ThemePickerProps {
 
 export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps) {
   const { t } = useTranslation();
-  const { colorScheme: systemScheme } = useTheme();
-  const [chosenScheme, setChosenScheme] = useState<ColorScheme>();
-  const thumbnailScheme = chosenScheme ?? systemScheme;
-  const schemeSegments: Segment<ColorScheme>[] = [
-    {
-      value: 'light',
-      icon: 'sunny',
-      isIconOnly: true,
-      label: t('appearance.previewSchemes.light'),
-    },
-    { value: 'dark', icon: 'moon', isIconOnly: true, label: t('appearance.previewSchemes.dark') },
-  ];
+  const { colorScheme, dayPeriod } = useTheme();
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <SectionLabel title={t('appearance.theme')} />
-          <AppText variant="caption" color="textSubtle">
-            {t('appearance.followsSystem')}
-          </AppText>
-        </View>
-        <SegmentedControl
-          segments={schemeSegments}
-          value={thumbnailScheme}
-          onChange={setChosenScheme}
-        />
-      </View>
+      <SectionLabel title={t('appearance.theme')} />
       <View role="radiogroup" className="-mx-1.5 flex-row flex-wrap gap-y-1.5">
         {THEME_IDS.map((themeId) => (
           <View key={themeId} className="w-[33.3%] px-px">
@@ -80,7 +53,7 @@ export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps) {
               isSelected={themeId === selectedThemeId}
               onSelect={() => onSelect(themeId)}
             >
-              <ThemeProvider themeId={themeId} colorScheme={thumbnailScheme}>
+              <ThemeProvider themeId={themeId} colorScheme={colorScheme} dayPeriod={dayPeriod}>
                 <ThemeThumbnail />
               </ThemeProvider>
             </AppearanceOption>

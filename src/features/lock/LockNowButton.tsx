@@ -15,7 +15,7 @@ export function LockNowButton() {
       onPress={lockNow}
       className="h-11 w-11 items-center justify-center"
     >
-      <View className="h-9 w-9 items-center justify-center rounded-full bg-skyShade">
+      <View className="h-9 w-9 items-center justify-center rounded-full bg-horizonShade">
         <Icon name="lock-closed" size={17} color="onSky" />
       </View>
     </Touchable>

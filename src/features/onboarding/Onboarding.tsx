@@ -84,6 +84,7 @@ function OnboardingSteps({ keptBackup, settings, onChangeSettings }: OnboardingS
       <WelcomeStep
         progress={progress}
         onChangeLanguage={(language) => onChangeSettings({ language })}
+        onChangeDigits={(arabicDigits) => onChangeSettings({ arabicDigits })}
         onNext={goForward}
         onRestore={() => setIsRestoring(true)}
       />

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { LanguageControl } from '@/components/controls/LanguageControl';
 import { FeatureRow } from '@/components/layout/FeatureRow';
-import type { Language } from '@/domain/settings';
+import type { DigitSet, Language } from '@/domain/settings';
 
+import { DigitControl } from './DigitControl';
 import { StepLayout, type StepProgress } from './StepLayout';
 
 const PRIVACY_FEATURES = [
@@ -16,11 +17,18 @@ const PRIVACY_FEATURES = [
 interface WelcomeStepProps {
   progress: StepProgress;
   onChangeLanguage: (language: Language) => void;
+  onChangeDigits: (digitSet: DigitSet) => void;
   onNext: () => void;
   onRestore: () => void;
 }
 
-export function WelcomeStep({ progress, onChangeLanguage, onNext, onRestore }: WelcomeStepProps) {
+export function WelcomeStep({
+  progress,
+  onChangeLanguage,
+  onChangeDigits,
+  onNext,
+  onRestore,
+}: WelcomeStepProps) {
   const { t } = useTranslation();
   return (
     <StepLayout
@@ -30,6 +38,7 @@ export function WelcomeStep({ progress, onChangeLanguage, onNext, onRestore }: W
       actions={
         <>
           <LanguageControl onChange={onChangeLanguage} />
+          <DigitControl onChange={onChangeDigits} />
           <Button label={t('onboarding.start')} onPress={onNext} />
           <Button label={t('backup.restore.title')} variant="plain" size="small" className="-my-2" onPress={onRestore} />
         </>

@@ -2,19 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingsGroup } from '@/components/layout/SettingsRow';
 import { CALENDARS } from '@/domain/calendar';
-import { addDays } from '@/domain/day';
-import { HIJRI_OFFSETS, LANGUAGES } from '@/domain/settings';
+import { DIGIT_SETS, LANGUAGES, MONTH_NAME_SETS } from '@/domain/settings';
 import { useToday } from '@/hooks/useClock';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { useUpdateSettings } from '@/hooks/useSettings';
+import { listSampleMonthNames } from '@/i18n/dateNames';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { formatSampleDigits } from '@/i18n/numbers';
 
+import { HijriOffsetRow } from './HijriOffsetRow';
 import { OptionRow } from './OptionRow';
 
 export function LocaleSettings() {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
+  const { language, digitSet, monthNameSet, primaryCalendar, formatDate, formatList } = useLocale();
   const today = useToday();
-  const { language, primaryCalendar, hijriOffset } = useSettings();
   const { mutate: updateSettings } = useUpdateSettings();
 
   return (
@@ -26,6 +27,33 @@ export function LocaleSettings() {
         value={language}
         onChange={(value) => updateSettings({ language: value })}
       />
+      {language === 'ar' && (
+        <OptionRow
+          icon="keypad"
+          label={t('settings.digits')}
+          options={DIGIT_SETS.map((value) => ({
+            value,
+            label: formatSampleDigits(value),
+            description: t(`settings.digitSets.${value}`),
+          }))}
+          value={digitSet}
+          onChange={(value) => updateSettings({ arabicDigits: value })}
+        />
+      )}
+      {language === 'ar' && (
+        <OptionRow
+          icon="globe"
+          label={t('settings.monthNames')}
+          description={t('settings.monthNamesDescription')}
+          options={MONTH_NAME_SETS.map((value) => ({
+            value,
+            label: t(`settings.monthNameSets.${value}`),
+            description: formatList(listSampleMonthNames(value)),
+          }))}
+          value={monthNameSet}
+          onChange={(value) => updateSettings({ monthNameSet: value })}
+        />
+      )}
       <OptionRow
         icon="calendar"
         label={t('settings.primaryCalendar')}
@@ -38,19 +66,7 @@ export function LocaleSettings() {
         value={primaryCalendar}
         onChange={(value) => updateSettings({ primaryCalendar: value })}
       />
-      <OptionRow
-        icon="moon"
-        label={t('settings.hijriOffset')}
-        description={t('settings.hijriOffsetDescription')}
-        options={HIJRI_OFFSETS.map((value) => ({
-          value,
-          label: t(`settings.hijriOffsets.${value}`),
-          // `formatDate` adds the current offset, so only the difference is added here.
-          description: formatDate(addDays(today, value - hijriOffset), 'hijri'),
-        }))}
-        value={hijriOffset}
-        onChange={(value) => updateSettings({ hijriOffset: value })}
-      />
+      <HijriOffsetRow />
     </SettingsGroup>
   );
 }

@@ -5,6 +5,7 @@ import { SettingsGroup, SettingsRow, SwitchRow } from '@/components/layout/Setti
 import { BackupRow } from '@/features/backup';
 import { PremiumBanner } from '@/features/premium';
 import { ReminderSettings } from '@/features/reminders';
+import { WidgetsRow } from '@/features/widgets';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
@@ -57,6 +58,7 @@ export function SettingsScreen() {
             label={t('appearance.title')}
             onPress={() => navigate('Appearance')}
           />
+          <WidgetsRow />
           <SettingsRow
             icon="information-circle"
             label={t('about.title')}

@@ -18,10 +18,15 @@ export function StreakPill({ today }: { today: DayKey }) {
   );
 
   return (
-    <View className="min-h-8 flex-row flex-wrap items-center gap-x-2 self-start rounded-field bg-skyShade px-3 py-1">
+    <View className="min-h-8 flex-row flex-wrap items-center gap-x-2 self-start rounded-field bg-horizonShade px-3 py-1">
       <Icon name="flame" size={16} color="moon" />
       {streak && (
-        <AppText variant="label" color="onSky" className="shrink">
+        <AppText
+          variant="label"
+          color="onSky"
+          className="shrink"
+          aria-label={streak.current === 0 ? t('today.zeroStreak') : undefined}
+        >
           {t('common.streak', { count: streak.current })}
         </AppText>
       )}

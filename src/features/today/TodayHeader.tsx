@@ -1,34 +1,27 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Moon } from '@/components/artwork/Moon';
 import { Sky } from '@/components/artwork/Sky';
 import { AppText } from '@/components/text/AppText';
 import type { DayKey } from '@/domain/day';
-import { getTimeOfDay, type Moment } from '@/domain/moment';
 import { LockNowButton } from '@/features/lock';
-import { useClockValue } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { TEXT_STYLES } from '@/theme/typography';
 
+import { Greeting } from './Greeting';
 import { StreakPill } from './StreakPill';
 
 const HORIZONTAL_SPACING = 48;
 
+/** The height of the header below the dates, so that the glow is never behind them. */
+const HORIZON_HEIGHT = 114;
+
 /** The mean glyph width of the display font, as a fraction of its size. */
 const GLYPH_WIDTH_RATIO = { ar: 0.45, en: 0.58 };
 
-function getGreetingKey(now: Moment) {
-  const time = getTimeOfDay(now);
-  if (time >= '04:00' && time < '12:00') return 'morning';
-  return time >= '12:00' && time < '17:00' ? 'afternoon' : 'evening';
-}
-
 export function TodayHeader({ today }: { today: DayKey }) {
-  const { t } = useTranslation();
   const { formatDatePair, getHijriDate, language } = useLocale();
   const { width } = useWindowDimensions();
-  const greetingKey = useClockValue(getGreetingKey);
   const [primaryDate, secondaryDate] = formatDatePair(today, { hasWeekday: true });
 
   // A long month name shrinks to stay on one line beside the moon.
@@ -39,12 +32,10 @@ export function TodayHeader({ today }: { today: DayKey }) {
 
   return (
     <View className="gap-2.5 px-5 pb-[60px] pt-3">
-      <Sky duneHeight={72} hasForeground />
+      <Sky duneHeight={72} horizonHeight={HORIZON_HEIGHT} hasForeground />
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <AppText variant="label" color="onSkyMuted">
-            {t(`today.greetings.${greetingKey}`)}
-          </AppText>
+          <Greeting today={today} />
           <AppText role="heading" variant="display" color="onSky" style={{ fontSize }}>
             {primaryDate}
           </AppText>

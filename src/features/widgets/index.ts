@@ -1,1 +1,2 @@
 export { useWidgetSync } from './useWidgetSync';
+export { WidgetsRow } from './WidgetsRow';

@@ -11,7 +11,7 @@ export const deleted = {
     },
     explanation: 'تبقى المحذوفات هنا {{dayCount}} يومًا، ثم تُمحى نهائيًا.',
     emptyTitle: 'لا محذوفات',
-    daysLeft_zero: 'بقي {{count}} يوم',
+    daysLeft_zero: 'تنتهي المهلة اليوم',
     daysLeft_one: 'بقي يوم واحد',
     daysLeft_two: 'بقي يومان',
     daysLeft_few: 'بقيت {{count}} أيام',

@@ -10,7 +10,7 @@ export const editor = {
     changeDate: 'تغيير التاريخ: {{date}}',
     changeTime: 'تغيير الوقت: {{time}}',
     futureMoment: 'لا يمكن تأريخ التدوينة بوقت لم يأتِ بعد.',
-    tooEarly: 'أقدم تاريخ متاح هو ١ يناير ١٩٠٠.',
+    tooEarly: 'أقدم تاريخ متاح هو {{date}}.',
     savedToDay: 'حُفظت بتاريخ {{date}}',
     saveHints: {
       blankBody: 'يلزم نص للتدوينة قبل حفظها.',
@@ -24,7 +24,7 @@ export const editor = {
       description: 'تدويناتك المحفوظة سليمة',
       removeTitle: 'حذف المسودة التالفة؟',
       removeMessage:
-        'تلفت هذه المسودة في ذاكرة الهاتف، فتعذّرت قراءة نصها. لا يمكن التراجع عن حذفها.',
+        'تلفت هذه المسودة في ذاكرة الجهاز، فتعذّرت قراءة نصها. لا يمكن التراجع عن حذفها.',
     },
     continueDraft: 'متابعة المسودة',
     edit: 'تعديل',
@@ -34,7 +34,7 @@ export const editor = {
     deleteTitle: 'حذف هذه التدوينة؟',
     deleteMessage: 'تبقى في «المحذوفة مؤخرًا» ثلاثين يومًا، ويمكن استعادتها خلالها.',
     notFoundTitle: 'هذه التدوينة محذوفة',
-    notFoundMessage: 'قد تجدها في «المحذوفة مؤخرًا» في الإعدادات.',
+    notFoundMessage: 'قد تكون في «المحذوفة مؤخرًا» في الإعدادات.',
   },
   en: {
     newEntry: 'New entry',
@@ -47,7 +47,7 @@ export const editor = {
     changeDate: 'Change date: {{date}}',
     changeTime: 'Change time: {{time}}',
     futureMoment: 'An entry can’t be dated in the future.',
-    tooEarly: 'The earliest date is 1 January 1900.',
+    tooEarly: 'The earliest date is {{date}}.',
     savedToDay: 'Saved to {{date}}',
     saveHints: {
       blankBody: 'Write some text to save this entry.',

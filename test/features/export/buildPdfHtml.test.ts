@@ -203,3 +203,17 @@ test('a paragraph takes the direction of most of its letters', async () => {
 
   expect(html).toMatch(/<p dir="rtl"[^>]*>OK /);
 });
+
+test('an Arabic document has the chosen digits and month names', async () => {
+  const html = await buildHtml(async (transaction) => {
+    await updateSettings(transaction, {
+      language: 'ar',
+      arabicDigits: 'western',
+      monthNameSet: 'levantIraq',
+    });
+    await addEntry(transaction, { day: '2027-02-12' });
+  });
+
+  expect(html).toContain('12 شباط');
+  expect(html).not.toMatch(/[٠-٩]/);
+});

@@ -132,6 +132,16 @@ test('a record from before 1970 has its local time', async () => {
   expect(rows).toMatchObject([{ date: '1950-01-01', time: '00:05' }]);
 });
 
+test('an adjustment from this year leaves the Hijri date of an earlier Eid', async () => {
+  const rows = await exportRows(async (transaction) => {
+    await updateSettings(transaction, { hijriAdjustments: [{ year: 1446, month: 9, offset: -1 }] });
+    await addMoodLog(transaction, { day: '2024-04-10' });
+    await addMoodLog(transaction, { day: '2025-03-01' });
+  });
+
+  expect(rows).toMatchObject([{ hijri_date: '1445-10-01' }, { hijri_date: '1446-08-30' }]);
+});
+
 test('deleted records are left out', async () => {
   const rows = await exportRows(async (transaction) => {
     const entry = await addEntry(transaction, { moodScore: 2 });
