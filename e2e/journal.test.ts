@@ -41,7 +41,7 @@ test('a new user onboards in Arabic, logs a mood, writes, and finds both after a
   await phone.pressControl('جيد');
   await phone.pressControl('العمل', 'checkbox');
   await phone.pressControl('تم');
-  await phone.pressControl('اكتب');
+  await phone.pressControl('كتابة');
   await phone.fill('نص التدوينة', 'أول سطر في يومياتي');
   await phone.pressControl('حفظ');
   await phone.page.getByRole('tablist').waitFor();
@@ -52,7 +52,7 @@ test('a new user onboards in Arabic, logs a mood, writes, and finds both after a
   for (const text of [
     'أول سطر في يومياتي',
     'العمل',
-    'يوم واحد على التوالي',
+    'اليوم الأول',
     '٥ رمضان ١٤٤٨',
     'الجمعة، ١٢ فبراير ٢٠٢٧',
   ]) {

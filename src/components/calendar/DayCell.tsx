@@ -82,7 +82,7 @@ export function DayCell(props: DayCellProps) {
         </View>
       )}
       {occasion && (
-        <View className="absolute -end-0.5 -top-0.5">
+        <View className="absolute -end-1 -top-1.5">
           <OccasionMark />
         </View>
       )}

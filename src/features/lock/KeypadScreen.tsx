@@ -20,11 +20,12 @@ export function KeypadScreen({ onBack, children }: { onBack?: () => void; childr
       style={{ paddingTop: insets.top }}
     >
       <StatusBar style="light" />
-      {!isDisguised && <Sky duneHeight={insets.bottom + 56} hasStars />}
+      {!isDisguised && <Sky duneHeight={insets.bottom + 44} hasStars />}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerClassName="grow items-center justify-center gap-2 px-5"
-        contentContainerStyle={{ paddingBottom: insets.bottom + 32 }}
+        // Text would be unreadable over the sunlit dunes.
+        style={{ marginBottom: insets.bottom + 32 }}
       >
         {children}
       </ScrollView>

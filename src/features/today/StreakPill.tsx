@@ -21,6 +21,7 @@ export function StreakPill({ today }: { today: DayKey }) {
     <View className="min-h-8 flex-row flex-wrap items-center gap-x-2 self-start rounded-field bg-horizonShade px-3 py-1">
       <Icon name="flame" size={16} color="moon" />
       {streak && (
+        // A lone Arabic-Indic zero reads as a bullet, so only screen readers get the number.
         <AppText
           variant="label"
           color="onSky"

@@ -11,8 +11,10 @@ import { Sheet, SheetBody } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
 import { useToday } from '@/hooks/useClock';
 import { useOverlayState } from '@/hooks/useOverlayState';
+import { useSettings } from '@/hooks/useSettings';
 import { useStreakQuery } from '@/hooks/useStreak';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 
 const IOS_GUIDES = [
   ['iosHomeScreen', 'apps'],
@@ -52,6 +54,8 @@ function WidgetPreview() {
 /** A Settings row that shows a widget and explains how to add one. */
 export function WidgetsRow() {
   const { t } = useTranslation();
+  const { themeId } = useSettings();
+  const { colorScheme } = useTheme();
   const sheet = useOverlayState();
   const guides = Platform.OS === 'android' ? ANDROID_GUIDES : IOS_GUIDES;
   return (
@@ -62,7 +66,9 @@ export function WidgetsRow() {
           title={t('widgets.title')}
           footer={<Button label={t('common.done')} variant="secondary" onPress={sheet.close} />}
         >
-          <WidgetPreview />
+          <ThemeProvider themeId={themeId} colorScheme={colorScheme} dayPeriod="night">
+            <WidgetPreview />
+          </ThemeProvider>
           <AppText color="textMuted">{t('widgets.description')}</AppText>
           {guides.map(([key, icon]) => (
             <FeatureRow
