@@ -66,11 +66,11 @@ function listBoundForms(stem: string): string[] {
 
 /** Lists every base that can have `stem`. */
 export function listBases(stem: string): string[] {
-  if (stem === NAME_OF_GOD) return [NAME_OF_GOD, NAME_OF_GOD_AFTER_LAM];
   const suffixedForms = listBoundForms(stem).flatMap((form) =>
     SUFFIXES.map((suffix) => form + suffix),
   );
-  return [stem, stem.replace(/ه$/, 'ة'), ...suffixedForms];
+  const otherSpelling = stem === NAME_OF_GOD ? NAME_OF_GOD_AFTER_LAM : stem.replace(/ه$/, 'ة');
+  return [stem, otherSpelling, ...suffixedForms];
 }
 
 /** Returns the letters that every base of `stem` contains. */

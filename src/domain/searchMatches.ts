@@ -1,6 +1,14 @@
 import { matchesTerm, type SearchPhrase, type SearchTerm, type SearchTerms } from './search';
 import { getInvariantPart } from './searchAffixes';
-import { APOSTROPHES, buildSpellingPattern, foldTokens, parseFoldedText, splitTokens, SYMBOL, UNSPACED_LETTERS } from './searchWords';
+import {
+  APOSTROPHES,
+  buildSpellingPattern,
+  foldTokens,
+  parseFoldedText,
+  splitTokens,
+  SYMBOL,
+  UNSPACED_LETTERS,
+} from './searchWords';
 import { createSingleLineExcerpt } from './text';
 
 export interface TextSegment {
@@ -51,11 +59,17 @@ function createRangeFinder(terms: SearchTerms): (tokens: string[]) => Generator<
   }
 
   /** Follows `phrase` from one word of the token at `firstIndex` through the next words. */
-  function matchPhrase(phrase: SearchPhrase, tokens: string[], firstIndex: number, wordIndex: number) {
+  function matchPhrase(
+    phrase: SearchPhrase,
+    tokens: string[],
+    firstIndex: number,
+    wordIndex: number,
+  ) {
     let termIndex = 0;
     for (let index = firstIndex; index < tokens.length; index += 1) {
       const words = listMatchedTerms(tokens[index] ?? '');
-      for (const matchedTerms of index === firstIndex ? words.slice(wordIndex) : words) {
+      const startOffset = index === firstIndex ? wordIndex : 0;
+      for (const matchedTerms of words.slice(startOffset, startOffset + phrase.length)) {
         if (!matchedTerms.some((term) => term === phrase[termIndex])) return null;
         termIndex += 1;
         if (termIndex === phrase.length) return { firstIndex, lastIndex: index };
@@ -122,7 +136,8 @@ export function createExcerptBuilder(terms: SearchTerms): (text: string) => stri
     );
     const displayTokens = splitDisplayTokens(nearbyText);
     const [match] = findRanges(displayTokens);
-    return match ? cutAroundMatch(displayTokens, match) : createSingleLineExcerpt(line);
+    // The match itself can be of any length.
+    return createSingleLineExcerpt(match ? cutAroundMatch(displayTokens, match) : line);
   };
 }
 

@@ -59,7 +59,8 @@ export function foldCharacters(text: string): string {
   // NFKD would turn the apostrophe ´ into a space.
   let letters = normalizeUnicode(text.replace(APOSTROPHE, "'"), 'NFKD');
   letters = letters.replace(IGNORED_CHARACTERS, '');
-  for (const [variants, standardForm] of VARIANT_FORMS) letters = letters.replace(variants, standardForm);
+  for (const [variants, standardForm] of VARIANT_FORMS)
+    letters = letters.replace(variants, standardForm);
   return convertToAsciiDigits(letters).toLowerCase();
 }
 
@@ -97,7 +98,9 @@ export function foldTokens(tokens: string[]): string[] {
 }
 
 export function parseFoldedText(foldedText: string): Word[] {
-  return isPlainWord(foldedText) ? [[foldedText]] : (foldedText.match(WORD) ?? []).map(listSpellings);
+  return isPlainWord(foldedText)
+    ? [[foldedText]]
+    : (foldedText.match(WORD) ?? []).map(listSpellings);
 }
 
 export function parseWords(text: string): Word[] {

@@ -1,12 +1,12 @@
 import { copyFileSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { deleteUnusedPhotos, insertPhoto } from '@/db/photos';
 import { openDatabase } from '@/db/database';
 import { ENTRY_TABLE } from '@/db/entries';
 import { mergeRecords } from '@/db/merge';
 import { MIGRATIONS } from '@/db/migrations';
 import { runMigrations } from '@/db/migrations/runMigrations';
+import { deleteUnusedPhotos, insertPhoto } from '@/db/photos';
 import { getPremiumPurchase } from '@/db/purchases';
 import { getSettings } from '@/db/settings';
 import { upsertRows } from '@/db/table';
@@ -116,7 +116,9 @@ describe('a migrated database', () => {
   test('finds each live entry and gratitude note by its text', async () => {
     const database = await openMigratedDatabase();
     const queries = [
-      ...releasedExport.entries.filter(({ deletedAt }) => !deletedAt).map(({ id, body }) => [id, body]),
+      ...releasedExport.entries
+        .filter(({ deletedAt }) => !deletedAt)
+        .map(({ id, body }) => [id, body]),
       ...releasedExport.gratitudeNotes.map(({ id, items }) => [id, items.join(' ')]),
     ];
 

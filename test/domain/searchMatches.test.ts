@@ -28,6 +28,10 @@ describe('an excerpt', () => {
     expect(buildExcerpt(`first ${FILLER}`, 'tea')).toMatch(/^first filler/);
   });
 
+  test('cuts a match that is a very long word', () => {
+    expect(buildExcerpt('x'.repeat(50_000), 'xxxx')).toHaveLength(240);
+  });
+
   test('is unchanged when it is built again', () => {
     const excerpt = buildExcerpt(`${FILLER}tea ${FILLER}`, 'tea');
     expect(buildExcerpt(excerpt, 'tea')).toBe(excerpt);

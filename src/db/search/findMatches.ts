@@ -53,9 +53,7 @@ function mapTypes(getNumbers: (type: RecordType) => number[]): NumbersByType {
 async function findTermRecords(sql: SqlExecutor, term: SearchTerm): Promise<NumbersByType> {
   const isEnumerated = (stem: string) => stem.length <= MAX_ENUMERATED_STEM_LENGTH;
   const bases = term.stems.filter(isEnumerated).flatMap(listBases);
-  const stemStarts = term.stems
-    .filter((stem) => !isEnumerated(stem))
-    .map(getInvariantPart);
+  const stemStarts = term.stems.filter((stem) => !isEnumerated(stem)).map(getInvariantPart);
   const starts = [
     ...stemStarts,
     ...term.starts.filter((start) => !stemStarts.some((stemStart) => start.startsWith(stemStart))),

@@ -21,8 +21,7 @@ const ADD_NUMBERS = `
   SELECT key, ?, ?, value FROM json_each(?) ORDER BY key
   ON CONFLICT DO UPDATE SET record_numbers = record_numbers || ',' || excluded.record_numbers`;
 
-const IS_AFFECTED_ROW =
-  'record_type = ? AND block = ? AND word IN (SELECT key FROM json_each(?))';
+const IS_AFFECTED_ROW = 'record_type = ? AND block = ? AND word IN (SELECT key FROM json_each(?))';
 
 const REMOVE_NUMBERS = `
   UPDATE search_words SET record_numbers = (
