@@ -16,7 +16,7 @@ import { EntryEditorScreen, EntryScreen } from '@/features/editor';
 import { ExportScreen } from '@/features/export';
 import { GratitudeScreen } from '@/features/gratitude';
 import { ImportScreen } from '@/features/import';
-import { InsightsScreen } from '@/features/insights';
+import { InsightsScreen, TagInsightsScreen } from '@/features/insights';
 import { JournalScreen } from '@/features/journal';
 import { OnThisDayScreen } from '@/features/onThisDay';
 import { PremiumProvider } from '@/features/premium';
@@ -62,6 +62,7 @@ function Screens() {
       />
       <Stack.Screen name="Gratitude" component={GratitudeScreen} />
       <Stack.Screen name="OnThisDay" component={OnThisDayScreen} />
+      <Stack.Screen name="TagInsights" component={TagInsightsScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="Appearance" component={AppearanceScreen} />

@@ -6,6 +6,7 @@ import type {
 
 import type { Calendar } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
+import type { PeriodSelection } from '@/domain/insights';
 import type { JournalFilter } from '@/domain/journalFilter';
 
 export type TabRoutes = {
@@ -30,6 +31,7 @@ export type StackRoutes = {
   };
   Gratitude: { day: DayKey };
   OnThisDay: { calendar: Calendar };
+  TagInsights: { tagId: string; selection: PeriodSelection };
   Tags: undefined;
   RecentlyDeleted: undefined;
   Appearance: undefined;

@@ -10,6 +10,7 @@ interface TextStyle {
 export const TEXT_STYLES = {
   display: { fontFamily: 'naskhSemibold', fontSize: 32, lineHeight: 56 },
   title: { fontFamily: 'naskhSemibold', fontSize: 23, lineHeight: 44 },
+  sentence: { fontFamily: 'naskhSemibold', fontSize: 20, lineHeight: 36 },
   keypad: { fontFamily: 'sans', fontSize: 28, lineHeight: 42 },
   recoveryKey: { fontFamily: 'sansSemibold', fontSize: 22, lineHeight: 34 },
   journal: { fontFamily: 'naskh', fontSize: 18, lineHeight: 32 },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../controls/IconButton';
 
 interface PeriodStepperProps {
-  period: 'month' | 'year';
+  period: 'month' | 'year' | 'range';
   hasPrevious: boolean;
   hasNext: boolean;
   onStep: (stepCount: -1 | 1) => void;

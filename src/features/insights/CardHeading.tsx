@@ -2,15 +2,14 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 
-export function CardHeading({ title, caption }: { title: string; caption: string }) {
+/** A card's subject, above the sentence that says what its data shows. */
+export function CardHeading({ subject, sentence }: { subject: string; sentence: string }) {
   return (
-    <View className="shrink">
-      <AppText role="heading" variant="headline">
-        {title}
+    <View>
+      <AppText role="heading" variant="caption" color="textSubtle">
+        {subject}
       </AppText>
-      <AppText variant="caption" color="textSubtle">
-        {caption}
-      </AppText>
+      <AppText variant="sentence">{sentence}</AppText>
     </View>
   );
 }

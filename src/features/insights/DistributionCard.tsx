@@ -4,6 +4,7 @@ import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reani
 import Svg, { Rect } from 'react-native-svg';
 
 import { MoodFace } from '@/components/artwork/MoodFace';
+import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
 import type { ScoreCounts } from '@/domain/insights';
@@ -25,9 +26,11 @@ interface ScoreBarProps {
   score: MoodScore;
   logCount: number;
   maxLogCount: number;
+  label: string;
+  onPress: () => void;
 }
 
-function ScoreBar({ score, logCount, maxLogCount }: ScoreBarProps) {
+function ScoreBar({ score, logCount, maxLogCount, label, onPress }: ScoreBarProps) {
   const { colors } = useTheme();
   const { formatNumber } = useLocale();
   const height = useAnimatedNumber(
@@ -42,14 +45,19 @@ function ScoreBar({ score, logCount, maxLogCount }: ScoreBarProps) {
   }));
 
   return (
-    <View className="flex-1 items-center gap-1">
+    <Touchable
+      aria-label={label}
+      disabled={logCount === 0}
+      onPress={onPress}
+      className="flex-1 items-center justify-end gap-1"
+    >
       <Animated.View style={countStyle}>
         <AppText
           variant="caption"
           color="textMuted"
           maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
         >
-          {formatNumber(logCount)}
+          {logCount > 0 && formatNumber(logCount)}
         </AppText>
       </Animated.View>
       <Svg width={BAR_WIDTH} height={MAX_BAR_HEIGHT}>
@@ -61,30 +69,40 @@ function ScoreBar({ score, logCount, maxLogCount }: ScoreBarProps) {
         />
       </Svg>
       <MoodFace score={score} size={22} />
-    </View>
+    </Touchable>
   );
 }
 
-export function DistributionCard({ scoreCounts }: { scoreCounts: ScoreCounts }) {
+interface DistributionCardProps {
+  scoreCounts: ScoreCounts;
+  onOpenScore: (score: MoodScore) => void;
+}
+
+export function DistributionCard({ scoreCounts, onOpenScore }: DistributionCardProps) {
   const { t } = useTranslation();
   const { formatList } = useLocale();
   const maxLogCount = Math.max(...Object.values(scoreCounts));
-  const spokenCounts = MOOD_SCORES.map((score) =>
-    t('insights.distribution.bar', { mood: t(`common.moods.${score}`), count: scoreCounts[score] }),
-  );
+  const describeScore = (score: MoodScore) =>
+    t('insights.times', { name: t(`common.moods.${score}`), count: scoreCounts[score] });
 
   return (
     <Card className="gap-1 p-4">
       <AppText role="heading" variant="headline">
-        {t('insights.distribution.title')}
+        {t('insights.distribution')}
       </AppText>
-      <View accessible role="img" aria-label={formatList(spokenCounts)} className="flex-row">
+      <View
+        role="group"
+        aria-label={formatList(MOOD_SCORES.map(describeScore))}
+        className="flex-row"
+      >
         {MOOD_SCORES.map((score) => (
           <ScoreBar
             key={score}
             score={score}
             logCount={scoreCounts[score]}
             maxLogCount={maxLogCount}
+            label={describeScore(score)}
+            onPress={() => onOpenScore(score)}
           />
         ))}
       </View>

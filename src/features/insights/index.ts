@@ -1,1 +1,2 @@
 export { InsightsScreen } from './InsightsScreen';
+export { TagInsightsScreen } from './TagInsightsScreen';

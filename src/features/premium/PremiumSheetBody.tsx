@@ -8,19 +8,13 @@ import { FeatureRow } from '@/components/layout/FeatureRow';
 import { SheetBody } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
 
+import { BenefitGrid } from './BenefitGrid';
 import { BuyButton } from './BuyButton';
 import type { PurchaseFlow } from './usePurchaseFlow';
 import { useIsPremium, usePurchaseState } from './usePurchaseState';
 
 /** On a shorter screen the mark would push the benefits out of view. */
-const MIN_WINDOW_HEIGHT_FOR_MARK = 700;
-
-const BENEFITS = [
-  { name: 'insights', icon: 'sparkles' },
-  { name: 'themes', icon: 'color-palette' },
-  { name: 'icons', icon: 'apps' },
-  { name: 'disguise', icon: 'eye-off' },
-] as const;
+const MIN_WINDOW_HEIGHT_FOR_MARK = 840;
 
 interface PremiumSheetBodyProps {
   flow: PurchaseFlow;
@@ -64,7 +58,7 @@ export function PremiumSheetBody(props: PremiumSheetBodyProps) {
   return (
     <SheetBody footer={<PremiumActions {...props} />}>
       <View className="items-center gap-1 pb-1">
-        {hasMark && <Mark size={76} />}
+        {hasMark && <Mark size={52} />}
         <AppText role="heading" variant="title" align="center">
           {t('premium.title')}
         </AppText>
@@ -81,15 +75,7 @@ export function PremiumSheetBody(props: PremiumSheetBodyProps) {
           />
         </Card>
       )}
-      {BENEFITS.map(({ name, icon }) => (
-        <FeatureRow
-          key={name}
-          icon={isOwned ? 'checkmark' : icon}
-          tone={isOwned ? 'primary' : 'accent'}
-          title={t(`premium.benefits.${name}.title`)}
-          description={t(`premium.benefits.${name}.description`)}
-        />
-      ))}
+      <BenefitGrid />
     </SheetBody>
   );
 }

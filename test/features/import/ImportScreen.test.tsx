@@ -91,7 +91,7 @@ describe('after an import', () => {
     await press('Open journal');
     await openTab('Insights');
 
-    expect(screen.getByText('Mood trend')).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: /^Mood trend/ })).toBeOnTheScreen();
   });
 
   test('the widgets are written again', async () => {

@@ -1,17 +1,19 @@
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { MoodFace } from '@/components/artwork/MoodFace';
 import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
-import type { MoodSummary } from '@/domain/insights';
-import { MOOD_SCORES } from '@/domain/records';
+import type { MoodSummary } from '@/db/insights';
+import type { DayRange } from '@/domain/day';
+import type { TrendPoint } from '@/domain/insights';
+import { MOOD_SCORES, roundMoodScore } from '@/domain/records';
 import { useServices } from '@/services/ServicesContext';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-import { CardHeading } from './CardHeading';
-import { PLOT_HEIGHT, PLOT_INSET, positionPoints, type PositionedPoint } from './trendGeometry';
+import { useOutsideTouch } from './OutsideTouchArea';
+import { PLOT_HEIGHT, PLOT_INSET } from './trendGeometry';
 import { TrendPlot } from './TrendPlot';
 import { TrendTooltip } from './TrendTooltip';
 import { useTrendLabels } from './useTrendLabels';
@@ -57,53 +59,67 @@ function TimeAxis({ formatLabel }: { formatLabel: (position: number) => string }
   );
 }
 
-export function TrendCard({ summary }: { summary: MoodSummary }) {
-  const { t } = useTranslation();
+interface TrendCardProps {
+  summary: MoodSummary;
+  onOpenRange: (range: DayRange) => void;
+}
+
+export function TrendCard({ summary, onOpenRange }: TrendCardProps) {
   const { haptics } = useServices();
   const labels = useTrendLabels(summary);
-  const points = useMemo(() => positionPoints(summary.points, summary.axis.bucketCount), [summary]);
-  const [lastSelection, setLastSelection] = useState<PositionedPoint>();
-  // Another range or a write replaces `points`, which ends the selection.
-  const selectedPoint = points.find((point) => point === lastSelection);
+  const resolution = labels.describeResolution();
+  const [lastSelection, setLastSelection] = useState<TrendPoint>();
+  // Another range or a write replaces the points, which ends the selection.
+  const selectedPoint = summary.trend.points.find((point) => point === lastSelection);
+  const clearSelection = useCallback(() => setLastSelection(undefined), []);
+  const plotAreaProps = useOutsideTouch(clearSelection);
+  useFocusEffect(clearSelection);
 
-  function selectPoint(point: PositionedPoint | undefined) {
+  function selectPoint(point: TrendPoint | undefined) {
     if (point === selectedPoint) return;
     haptics.play('selection');
     setLastSelection(point);
   }
 
   return (
-    <Card className="gap-2 p-4">
-      <View
-        className="flex-row items-start justify-between gap-3"
-        style={{ opacity: selectedPoint ? 0 : 1 }}
-      >
-        <CardHeading
-          title={t('insights.trend.title')}
-          caption={t(`insights.trend.resolutions.${summary.axis.bucketDayCount}`)}
-        />
-        <View accessible className="-mt-1.5 flex-row items-baseline gap-1.5">
-          <AppText variant="caption" color="textSubtle">
-            {t('insights.trend.average')}
+    <Card className="gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <MoodFace score={roundMoodScore(labels.meanScore)} size={50} />
+        <View className="flex-1">
+          <AppText role="heading" variant="sentence">
+            {labels.sentence}
           </AppText>
-          <AppText variant="title">{labels.average}</AppText>
+          <AppText variant="caption" color="textSubtle">
+            {labels.describeAverage()}
+          </AppText>
         </View>
       </View>
       <View className="flex-row gap-2">
         <ScoreAxis />
         <View className="flex-1 gap-1">
-          <TrendPlot
-            points={points}
-            selectedPoint={selectedPoint}
-            onSelect={selectPoint}
-            spokenSummary={labels.describeTrend()}
-            spokenSelection={selectedPoint && labels.describePoint(selectedPoint)}
-          />
+          <View {...plotAreaProps}>
+            <TrendPlot
+              trend={summary.trend}
+              selectedPoint={selectedPoint}
+              onSelect={selectPoint}
+              spokenSummary={labels.describeTrend()}
+              spokenSelection={selectedPoint && labels.describePoint(selectedPoint)}
+            />
+            {selectedPoint && (
+              <TrendTooltip
+                point={selectedPoint}
+                captions={labels.formatPointCaptions(selectedPoint)}
+                onPress={() => onOpenRange(selectedPoint.range)}
+              />
+            )}
+          </View>
           <TimeAxis formatLabel={labels.formatAxisLabel} />
         </View>
       </View>
-      {selectedPoint && (
-        <TrendTooltip point={selectedPoint} dates={labels.formatPointDates(selectedPoint)} />
+      {resolution && (
+        <AppText variant="caption" color="textSubtle" align="center" className="-mt-1">
+          {resolution}
+        </AppText>
       )}
     </Card>
   );

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 
-import { MOOD_SCORES } from '@/domain/records';
+import type { Trend, TrendPoint } from '@/domain/insights';
+import { MOOD_SCORES, roundMoodScore } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { getMoodColor } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import {
@@ -12,9 +14,9 @@ import {
   getPositionX,
   getScoreY,
   PLOT_HEIGHT,
-  type PositionedPoint,
+  type PlotFrame,
 } from './trendGeometry';
-import { TrendLine } from './TrendLine';
+import { TrendMarks } from './TrendMarks';
 
 /** A touch that moves this far vertically scrolls the screen, and horizontally selects points. */
 const PAN_THRESHOLD = 8;
@@ -33,29 +35,45 @@ function GridLines({ width }: { width: number }) {
   ));
 }
 
+function SelectionMarker({ point, frame }: { point: TrendPoint; frame: PlotFrame }) {
+  const { colors } = useTheme();
+  const x = getPositionX(point.position, frame);
+  return (
+    <>
+      <Line x1={x} x2={x} y1={getScoreY(5)} y2={getScoreY(1)} stroke={colors.textSubtle} />
+      <Circle
+        cx={x}
+        cy={getScoreY(point.meanScore)}
+        r={7}
+        fill={getMoodColor(colors, roundMoodScore(point.meanScore))}
+        stroke={colors.text}
+        strokeWidth={2}
+      />
+    </>
+  );
+}
+
 interface TrendPlotProps {
-  points: PositionedPoint[];
-  selectedPoint: PositionedPoint | undefined;
-  onSelect: (point: PositionedPoint | undefined) => void;
+  trend: Trend;
+  selectedPoint: TrendPoint | undefined;
+  onSelect: (point: TrendPoint | undefined) => void;
   spokenSummary: string;
   spokenSelection: string | undefined;
 }
 
 /** A tap or a horizontal drag selects the nearest point. A screen reader steps through the points. */
 export function TrendPlot(props: TrendPlotProps) {
-  const { points, selectedPoint, onSelect, spokenSummary, spokenSelection } = props;
-  const { colors } = useTheme();
+  const { trend, selectedPoint, onSelect, spokenSummary, spokenSelection } = props;
+  const { points } = trend;
   const { direction } = useLocale();
   const [width, setWidth] = useState(0);
   const frame = { width, direction };
-  const markerIndex = selectedPoint ? points.indexOf(selectedPoint) : points.length - 1;
-  const cursorX = selectedPoint && getPositionX(selectedPoint.position, frame);
 
   const tapGesture = Gesture.Tap()
     .withTestId('trendTap')
     .runOnJS(true)
-    .onStart(({ x }) => {
-      const point = findNearestPoint(points, x, frame);
+    .onStart(({ x, y }) => {
+      const point = findNearestPoint(points, { x, y }, frame);
       onSelect(point === selectedPoint ? undefined : point);
     });
   const panGesture = Gesture.Pan()
@@ -63,11 +81,11 @@ export function TrendPlot(props: TrendPlotProps) {
     .runOnJS(true)
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
     .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
-    .onUpdate(({ x }) => onSelect(findNearestPoint(points, x, frame)));
+    .onUpdate(({ x }) => onSelect(findNearestPoint(points, { x }, frame)));
 
   function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const point = points[selectedPoint ? markerIndex + step : markerIndex];
+    const point = selectedPoint ? points[points.indexOf(selectedPoint) + step] : points.at(-1);
     if (point) onSelect(point);
   }
 
@@ -87,10 +105,8 @@ export function TrendPlot(props: TrendPlotProps) {
         {width > 0 && (
           <Svg width={width} height={PLOT_HEIGHT}>
             <GridLines width={width} />
-            {cursorX !== undefined && (
-              <Line x1={cursorX} x2={cursorX} y2={getScoreY(1)} stroke={colors.textSubtle} />
-            )}
-            <TrendLine points={points} markerIndex={markerIndex} frame={frame} />
+            <TrendMarks trend={trend} frame={frame} />
+            {selectedPoint && <SelectionMarker point={selectedPoint} frame={frame} />}
           </Svg>
         )}
       </View>

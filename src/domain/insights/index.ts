@@ -1,0 +1,7 @@
+export * from './periods';
+export * from './ramadan';
+export * from './rhythm';
+export * from './scoreTotals';
+export * from './significance';
+export * from './tagImpact';
+export * from './trend';
