@@ -9,6 +9,7 @@ import type { Tag } from '@/domain/records';
 import type { Language } from '@/domain/settings';
 
 import { generateDemoMood } from './demoMoods';
+import { DEMO_ALBUMS } from './photos';
 import { DEMO_ENTRIES, DEMO_GRATITUDE } from './texts';
 
 const DAY_COUNT = 3 * 366;
@@ -50,6 +51,7 @@ async function insertMoodLogs(transaction: Transaction, tags: Tag[], dayOffset: 
 export async function insertDemoRecords(
   transaction: Transaction,
   language: Language,
+  photoIds: string[] = [],
 ): Promise<void> {
   const tags = await listTags(transaction);
   const tagIds = tags.filter((tag) => tag.kind === 'activity').map((tag) => tag.id);
@@ -70,7 +72,7 @@ export async function insertDemoRecords(
         id: transaction.createId(),
         moment,
         tagIds: tagIndexes.map((tagIndex) => getCyclicItem(tagIds, tagIndex)),
-        photoIds: [],
+        photoIds: getCyclicItem(DEMO_ALBUMS, entryIndex).flatMap((index) => photoIds[index] ?? []),
       });
     }
     if (dayOffset % 5 === 0) {

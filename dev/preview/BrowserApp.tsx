@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { createBrowserServices, type BrowserServices } from './browserServices';
 import { insertDemoRecords } from '../demo/insertDemoRecords';
+import { insertDemoPhotos } from '../demo/photos';
 import { installJournal } from '../installJournal';
 
 declare global {
@@ -31,7 +32,7 @@ async function applyUrlParameters(services: BrowserServices): Promise<void> {
   await installJournal(services, {
     settings: { language, themeId },
     isPremium: parameters.has('premium'),
-    seed: async (transaction) => parameters.has('demo') && insertDemoRecords(transaction, language),
+    seed: async (transaction) => parameters.has('demo') && insertDemoRecords(transaction, language, await insertDemoPhotos(transaction, services.images)),
   });
 }
 

@@ -1,4 +1,5 @@
 import type { ImageSize, Photo, PhotoVariant } from '@/domain/photos';
+import { createJpegDataUri } from '@/lib/jpeg';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 const JPEG_TABLES: Record<PhotoVariant, string> = {
@@ -35,12 +36,12 @@ export async function insertPhoto(
   await insertJpeg('thumbnail', photo.thumbnailJpeg);
 }
 
-export interface StoredImage extends ImageSize {
+interface StoredImage extends ImageSize {
   jpeg: Uint8Array;
 }
 
 /** The size is that of the full image for either `variant`. */
-export async function readPhotoImage(
+async function readPhotoImage(
   sql: SqlExecutor,
   id: string,
   variant: PhotoVariant,
@@ -51,6 +52,12 @@ export async function readPhotoImage(
     [id],
   );
   return image ?? null;
+}
+
+/** Reads a photo as a data URI, with the size of its full image. */
+export async function readPhotoSource(sql: SqlExecutor, id: string, variant: PhotoVariant) {
+  const image = await readPhotoImage(sql, id, variant);
+  return image && { width: image.width, height: image.height, uri: createJpegDataUri(image.jpeg) };
 }
 
 export async function readPhotoJpeg(sql: SqlExecutor, id: string): Promise<Uint8Array | null> {

@@ -1,5 +1,8 @@
 export const MAX_ENTRY_PHOTO_COUNT = 10;
 
+/** The thumbnails that an entry's row shows. */
+export const LIST_PHOTO_COUNT = 3;
+
 /** The longer side of each stored image, in pixels. */
 export const MAX_SIDE_LENGTHS = { full: 2_048, thumbnail: 400 } as const;
 

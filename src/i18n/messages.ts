@@ -17,6 +17,7 @@ import { lock } from './catalogs/lock';
 import { mood } from './catalogs/mood';
 import { onboarding } from './catalogs/onboarding';
 import { onThisDay } from './catalogs/onThisDay';
+import { photos } from './catalogs/photos';
 import { premium } from './catalogs/premium';
 import { privacyPolicy } from './catalogs/privacyPolicy';
 import { reminders } from './catalogs/reminders';
@@ -46,6 +47,7 @@ const CATALOGS = {
   mood,
   onboarding,
   onThisDay,
+  photos,
   premium,
   privacyPolicy,
   reminders,

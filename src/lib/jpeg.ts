@@ -1,3 +1,5 @@
+import { fromByteArray } from 'base64-js';
+
 const MARKER_PREFIX = 0xff;
 const MARKERS = {
   firstRestart: 0xd0,
@@ -71,4 +73,8 @@ export function removeJpegMetadata(jpeg: Uint8Array): Uint8Array {
     offset += segment.length;
   }
   return result;
+}
+
+export function createJpegDataUri(jpeg: Uint8Array): string {
+  return `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
 }

@@ -14,6 +14,7 @@ import { Icon } from '../artwork/Icon';
 import { IconBadge } from '../artwork/IconBadge';
 import { MoodFace } from '../artwork/MoodFace';
 import { Touchable } from '../controls/Touchable';
+import { PhotoStrip } from '../photos/PhotoStrip';
 import { AppText } from '../text/AppText';
 import { HighlightedText } from '../text/HighlightedText';
 
@@ -102,6 +103,7 @@ function EntryContent({ record, searchTerms }: ContentProps<EntrySummary>) {
         </View>
       </Headline>
       {title ? excerpt : null}
+      <PhotoStrip photoIds={record.photoIds} />
       {tagIds.length > 0 && (
         <View className="pt-1.5">
           <TagPills tagIds={tagIds} />

@@ -8,25 +8,20 @@ import { useJournal } from '@/hooks/JournalContext';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { getCurrentMoment } from '@/services/clock';
 import { useServices } from '@/services/ServicesContext';
 
-import { listEntryDrafts, type EntryDraft } from './entryDrafts';
-import { salvageDrafts } from './salvageDrafts';
+import type { EntryDraft } from './entryDrafts';
+import { loadDraftList } from './loadDraftList';
+import { useInterruptedPickResume } from './photos/interruptedPick';
 import { UnreadableDraftCard } from './UnreadableDraftCard';
 
 /** Reads the drafts each time the calling screen gains focus. */
 function useDraftsQuery() {
   const journal = useJournal();
-  const { clock } = useServices();
+  const services = useServices();
   return useQuery({
     queryKey: ['entryDrafts'],
-    async queryFn() {
-      const entryDrafts = await listEntryDrafts(journal);
-      const now = getCurrentMoment(clock);
-      const { salvagedDrafts, unreadableKeys } = await salvageDrafts(journal.drafts, now);
-      return { entryDrafts: [...salvagedDrafts, ...entryDrafts], unreadableKeys };
-    },
+    queryFn: () => loadDraftList(journal, services),
     subscribed: useIsFocused(),
     staleTime: 0,
   });
@@ -46,6 +41,7 @@ function DraftCard({ draft: { key, entry } }: { draft: EntryDraft }) {
       description={
         createSingleLineExcerpt(entry.title) ||
         createSingleLineExcerpt(entry.body) ||
+        (entry.photoIds.length > 0 && t('photos.count', { count: entry.photoIds.length })) ||
         formatList(formatDatePair(day))
       }
       detail={isToday ? undefined : formatDatePair(day, { hasYear: false })[0]}
@@ -59,6 +55,7 @@ export function DraftCards() {
   const { t } = useTranslation();
   const { drafts } = useJournal();
   const query = useDraftsQuery();
+  useInterruptedPickResume();
   const removeMutation = useMutation({
     mutationFn: (key: string) => drafts.remove(key),
     onSuccess: () => query.refetch(),

@@ -32,7 +32,7 @@ export function SaveEntryButton({
   const { t } = useTranslation();
   const { formatDatePair, formatList } = useLocale();
   const { clock } = useServices();
-  const isValid = useStore(store, (form) => validateEntry(form) === null);
+  const canSave = useStore(store, (form) => form.pendingPhotoCount === 0 && validateEntry(form, savedEntry) === null);
   const saveMutation = useDatabaseMutation(saveEntry);
 
   async function saveContent() {
@@ -49,7 +49,7 @@ export function SaveEntryButton({
     <Button
       label={t('common.save')}
       size="small"
-      disabled={!isValid}
+      disabled={!canSave}
       onPress={() => finishAfter(saveContent)}
     />
   );
@@ -64,11 +64,13 @@ export function DeleteEntryButton({ store, savedEntry, finishAfter }: EntryActio
 
   function getEntryToRetain(): Entry {
     const entry = selectEntry(store.getState());
-    return isBlank(entry.body) ? { ...entry, body: savedEntry.body } : entry;
+    const body = isBlank(entry.body) ? savedEntry.body : entry.body;
+    const isEmpty = isBlank(body) && entry.photoIds.length === 0;
+    return { ...entry, body, photoIds: isEmpty ? savedEntry.photoIds : entry.photoIds };
   }
 
   function requestDeletion() {
-    if (validateEntry(getEntryToRetain()) === null) dialog.open();
+    if (validateEntry(getEntryToRetain(), savedEntry) === null) dialog.open();
     else showToast({ message: t('editor.tooLongToDelete'), isError: true });
   }
 

@@ -17,6 +17,8 @@ import { createEntryStore, selectEntry, type EntryForm } from './entryStore';
 import { BodyField, TitleField } from './EntryTextFields';
 import { EntryToolbar } from './EntryToolbar';
 import type { EditorContent } from './loadEditorContent';
+import { PhotosField } from './photos/EntryPhotos';
+import { usePhotoPicker } from './photos/usePhotoPicker';
 
 /** The toolbar's height and one line of text. */
 const CARET_CLEARANCE = 150;
@@ -45,6 +47,7 @@ export function EntryEditor({
     selectDraft: (form) => (selectHasChanges(form) ? selectEntry(form) : null),
   });
   const { phase, finishAfter } = useEditorCompletion(autosave);
+  const picker = usePhotoPicker(store, autosave, draftKey);
 
   return (
     <StackScreen
@@ -67,16 +70,17 @@ export function EntryEditor({
           contentContainerStyle={{ flexGrow: 1, gap: 8, paddingHorizontal: 20, paddingTop: 4 }}
         >
           <EntryMomentField store={store} />
+          <PhotosField store={store} picker={picker} />
           <TitleField store={store} />
           <BodyField store={store} caretIndex={caretIndex} prompt={prompt} />
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <EntryToolbar store={store} autosave={autosave} />
+          <EntryToolbar store={store} savedEntry={savedEntry} autosave={autosave} picker={picker} />
         </KeyboardStickyView>
       </View>
       <DiscardGuard
         store={store}
-        selectHasChanges={selectHasChanges}
+        selectHasChanges={(form) => form.pendingPhotoCount > 0 || selectHasChanges(form)}
         phase={phase}
         onDiscard={autosave.clear}
       />

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Chip } from '@/components/controls/Chip';
 import { useToastClearance } from '@/components/overlays/toastPosition';
 import { DraftIndicator } from '@/components/status/DraftIndicator';
+import type { Entry } from '@/domain/records';
 import { MoodSelector } from '@/features/mood';
 import { TagSheet } from '@/features/tags';
 import type { DraftAutosave } from '@/hooks/useDraftAutosave';
@@ -14,14 +15,18 @@ import { useTagsById } from '@/hooks/useTags';
 
 import type { EntryStore } from './entryStore';
 import { BodyCounter } from './EntryTextFields';
+import { PhotosChip, PickFailureText } from './photos/EntryPhotos';
+import type { PhotoPicker } from './photos/usePhotoPicker';
 import { SaveHint } from './SaveHint';
 
 interface EntryToolbarProps {
   store: EntryStore;
+  savedEntry: Entry | null;
   autosave: DraftAutosave;
+  picker: PhotoPicker;
 }
 
-export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
+export function EntryToolbar({ store, savedEntry, autosave, picker }: EntryToolbarProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const moodScore = useStore(store, (entry) => entry.moodScore);
@@ -37,7 +42,8 @@ export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
       onLayout={keepToastsAbove}
     >
       <View className="px-4">
-        <SaveHint store={store} />
+        <PickFailureText picker={picker} />
+        <SaveHint store={store} savedEntry={savedEntry} />
         <BodyCounter store={store} />
         <View className="flex-row items-center justify-between gap-1">
           <MoodSelector
@@ -53,6 +59,7 @@ export function EntryToolbar({ store, autosave }: EntryToolbarProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-2 px-5"
       >
+        <PhotosChip store={store} picker={picker} />
         <Chip label={t('tags.title')} icon="pricetag-outline" onPress={tagSheet.open} />
         {tags.map((tag) => (
           <Chip

@@ -9,6 +9,8 @@ import { hasEntryText } from './entryRules';
 export interface EntryForm extends Entry {
   /** True for a new entry until the user picks a date or time. Its first character sets `moment`. */
   isMomentAutomatic: boolean;
+  /** Picked photos that are still being converted. */
+  pendingPhotoCount: number;
 }
 
 /** Each field subscribes to its own value, so a keystroke renders only that field. */
@@ -18,8 +20,9 @@ export function createBlankEntry(id: string, moment: Moment): Entry {
   return { id, moment, title: '', body: '', moodScore: null, tagIds: [], photoIds: [] };
 }
 
-export function selectEntry({ isMomentAutomatic: _, ...entry }: EntryForm): Entry {
-  return entry;
+export function selectEntry(form: EntryForm): Entry {
+  const { id, moment, title, body, moodScore, tagIds, photoIds } = form;
+  return { id, moment, title, body, moodScore, tagIds, photoIds };
 }
 
 /** While this holds, the entry's date is the current time and `form.moment` is unused. */

@@ -1,4 +1,5 @@
 import { findEntry } from '@/db/entries';
+import { filterStoredPhotoIds } from '@/db/photos';
 import { resolveTagIds } from '@/db/tagRemoval';
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay } from '@/domain/moment';
@@ -25,7 +26,7 @@ function createNewContent({ clock, cryptography }: Services, day?: DayKey): Edit
   const moment = isBackdated ? resolveLocalTime(clock, day, getTimeOfDay(now)) : now;
   return {
     draftKey: getNewEntryDraftKey(id),
-    initialForm: { ...createBlankEntry(id, moment), isMomentAutomatic: !isBackdated },
+    initialForm: { ...createBlankEntry(id, moment), isMomentAutomatic: !isBackdated, pendingPhotoCount: 0 },
     savedEntry: null,
   };
 }
@@ -47,5 +48,7 @@ export async function loadEditorContent(
   const entry = draft?.entry ?? savedEntry;
   if (!entry) return null;
   const tagIds = await journal.database.read((sql) => resolveTagIds(sql, entry.tagIds));
-  return { draftKey, initialForm: { ...entry, tagIds, isMomentAutomatic: false }, savedEntry };
+  const photoIds = await journal.database.read((sql) => filterStoredPhotoIds(sql, entry.photoIds));
+  const initialForm = { ...entry, tagIds, photoIds, isMomentAutomatic: false, pendingPhotoCount: 0 };
+  return { draftKey, initialForm, savedEntry };
 }

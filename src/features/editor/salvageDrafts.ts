@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { DAMAGED_DRAFT_KEY_PREFIX, type DraftStore } from '@/db/drafts';
 import type { Moment } from '@/domain/moment';
 import { isBlank } from '@/domain/text';
@@ -5,7 +7,9 @@ import { isBlank } from '@/domain/text';
 import { getNewEntryDraftKey, type EntryDraft } from './entryDrafts';
 import { createBlankEntry } from './entryStore';
 
-const METADATA_FIELDS = new Set(['id', 'moment', 'tagIds']);
+const METADATA_FIELDS = new Set(['id', 'moment', 'tagIds', 'photoIds']);
+
+const photoFieldSchema = z.object({ photoIds: z.array(z.string()) }).catch({ photoIds: [] });
 
 function collectStrings(value: unknown): string[] {
   if (typeof value === 'string') return isBlank(value) ? [] : [value];
@@ -15,17 +19,18 @@ function collectStrings(value: unknown): string[] {
   );
 }
 
-/** Returns the user's text in the `plaintext` of any editor's draft, or all of it if it is not JSON. */
-function extractText(plaintext: string): string {
+/** Finds the text and photos in the `plaintext` of any editor's draft. If it is not JSON, all is text. */
+function extractContent(plaintext: string): { body: string; photoIds: string[] } {
   try {
-    return collectStrings(JSON.parse(plaintext)).join('\n\n');
+    const draft: unknown = JSON.parse(plaintext);
+    return { body: collectStrings(draft).join('\n\n'), ...photoFieldSchema.parse(draft) };
   } catch {
-    return plaintext;
+    return { body: plaintext, photoIds: [] };
   }
 }
 
 /**
- * Replaces each damaged draft that has text with the draft of a new entry dated `now`. One that
+ * Replaces each damaged draft that has content with the draft of a new entry dated `now`. One that
  * cannot be decrypted stays stored, and its key is in `unreadableKeys`.
  */
 export async function salvageDrafts(drafts: DraftStore, now: Moment) {
@@ -40,8 +45,8 @@ export async function salvageDrafts(drafts: DraftStore, now: Moment) {
     }
     // The id comes from the key, so a repeat after a kill replaces the same draft.
     const id = damagedKey.slice(DAMAGED_DRAFT_KEY_PREFIX.length);
-    const entry = { ...createBlankEntry(id, now), body: extractText(plaintext) };
-    if (!isBlank(entry.body)) {
+    const entry = { ...createBlankEntry(id, now), ...extractContent(plaintext) };
+    if (!isBlank(entry.body) || entry.photoIds.length > 0) {
       const key = getNewEntryDraftKey(id);
       await drafts.save(key, entry);
       salvagedDrafts.push({ key, entry });

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { TagPills } from '@/components/records/TagPills';
 import { UserParagraphs, UserText } from '@/components/text/UserText';
 import type { Entry } from '@/domain/records';
+import { PhotoCollage } from '@/features/photos';
 
 import { EntryHeading } from './EntryHeading';
 
@@ -19,6 +20,7 @@ export function EntryArticle({ entry, onPressText }: EntryArticleProps) {
       contentContainerClassName="w-full max-w-2xl gap-4 self-center px-5 pb-8 pt-1"
     >
       <EntryHeading entry={entry} />
+      <PhotoCollage photoIds={entry.photoIds} />
       {entry.title ? (
         <UserText
           role="heading"

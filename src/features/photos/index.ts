@@ -1,0 +1,3 @@
+export { PhotoCollage } from './PhotoCollage';
+export { PhotoOrderSheet } from './PhotoOrderSheet';
+export { PhotoTiles } from './PhotoTiles';

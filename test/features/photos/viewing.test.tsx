@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  countStoredPhotos,
+  countVisiblePhotos,
+  listSavedPhotoIds,
+  openAppWithPhotoEntry,
+} from './photoActions';
+import { enterPasscode, flushPendingWork, press, setAppStatus } from '../../support/app';
+import { withDatabase } from '../../support/device';
+import { restartAndUnlock } from '../../support/drafts';
+
+async function openViewer() {
+  const device = await openAppWithPhotoEntry(5);
+  await press(/Sea/);
+  await press('Photo 2 of 5');
+  return device;
+}
+
+async function deleteEntry() {
+  await press(/Sea/);
+  await press('Entry options');
+  await press('Delete entry');
+  await press('Delete');
+}
+
+test('a row shows three thumbnails and counts the rest', async () => {
+  await openAppWithPhotoEntry(5);
+
+  expect(countVisiblePhotos()).toBe(3);
+  expect(screen.getByText('+2', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('the viewer opens on the pressed photo and steps to the next', async () => {
+  const device = await openViewer();
+  expect(screen.getByText('Photo 2 of 5')).toBeOnTheScreen();
+
+  await press('Next photo');
+
+  expect(screen.getByText('Photo 3 of 5')).toBeOnTheScreen();
+  const photoIds = await listSavedPhotoIds(device);
+  expect(screen.getByTestId(`viewer-photo-${photoIds[2]}`).props.source.uri).toMatch(
+    /^data:image\/jpeg;base64,/,
+  );
+});
+
+test('the lock hides an open photo, and unlocking returns to it', async () => {
+  const device = await openViewer();
+
+  await setAppStatus(device, 'background');
+  await setAppStatus(device, 'active');
+  expect(screen.queryAllByTestId(/photo-/)).toEqual([]);
+  await enterPasscode();
+
+  expect(screen.getByText('Photo 2 of 5')).toBeOnTheScreen();
+});
+
+test('a photo whose image is missing says so, and the text stays readable', async () => {
+  const device = await openAppWithPhotoEntry(1);
+  await withDatabase(device, (database) =>
+    database.transact((sql) => sql.execute('DELETE FROM photo_images')),
+  );
+
+  await press(/Sea/);
+  await press('Photo 1 of 1');
+  expect(screen.getByText('This photo can’t be shown')).toBeOnTheScreen();
+  await press('Close');
+
+  expect(screen.getByText('A calm day')).toBeOnTheScreen();
+});
+
+test('Undo restores a deleted entry with its photos', async () => {
+  await openAppWithPhotoEntry(2);
+  await deleteEntry();
+  expect(countVisiblePhotos()).toBe(0);
+
+  await press('Undo');
+
+  expect(countVisiblePhotos()).toBe(2);
+});
+
+test('the photos of a deleted entry are erased with it after 30 days', async () => {
+  const device = await openAppWithPhotoEntry(2);
+  await deleteEntry();
+  expect(await countStoredPhotos(device)).toBe(2);
+
+  device.clock.setDateTime('2027-03-20T12:00:00+03:00');
+  await restartAndUnlock(device);
+  await flushPendingWork();
+
+  expect(await countStoredPhotos(device)).toBe(0);
+});
