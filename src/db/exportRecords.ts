@@ -30,6 +30,7 @@ export interface DaySize extends RecordCounts {
   day: DayKey;
   characterCount: number;
   lineBreakCount: number;
+  photoCount: number;
 }
 
 /** Reads the entries and standalone mood logs of `range` that follow `newerThan`, oldest first. */
@@ -81,15 +82,16 @@ export function listDaySizes(sql: SqlExecutor, range: DayRange): Promise<DaySize
   return sql.query<DaySize>(
     `SELECT day, sum(entries) AS entryCount, sum(mood_logs) AS moodLogCount,
        sum(notes) AS gratitudeNoteCount, sum(characters) AS characterCount,
-       sum(line_breaks) AS lineBreakCount
+       sum(line_breaks) AS lineBreakCount, sum(photos) AS photoCount
      FROM (
-       SELECT day, count(*) AS entries, 0 AS mood_logs, 0 AS notes, ${buildSizeColumns('body')}
+       SELECT day, count(*) AS entries, 0 AS mood_logs, 0 AS notes,
+         sum(json_array_length(photo_ids)) AS photos, ${buildSizeColumns('body')}
        FROM entries WHERE deleted_at IS NULL AND day BETWEEN ? AND ? GROUP BY day
        UNION ALL
-       SELECT day, 0, count(*), 0, ${buildSizeColumns(`coalesce(note, '')`)} FROM mood_logs
+       SELECT day, 0, count(*), 0, 0, ${buildSizeColumns(`coalesce(note, '')`)} FROM mood_logs
        WHERE deleted_at IS NULL AND day BETWEEN ? AND ? AND ${IS_STANDALONE_MOOD_LOG} GROUP BY day
        UNION ALL
-       SELECT day, 0, 0, 1, length(first_item || second_item || third_item), 0
+       SELECT day, 0, 0, 1, 0, length(first_item || second_item || third_item), 0
        FROM gratitude_notes WHERE day BETWEEN ? AND ?
      )
      GROUP BY day ORDER BY day`,

@@ -82,6 +82,10 @@ export async function listPhotoIds(
   return rows.map((row) => row.id);
 }
 
+export async function hasEntryPhotos(sql: SqlExecutor): Promise<boolean> {
+  return (await sql.query(`${SELECT_USED_IDS} AND deleted_at IS NULL LIMIT 1`)).length > 0;
+}
+
 /** Returns the `ids` that name a stored photo, in their order. */
 export async function filterStoredPhotoIds(sql: SqlExecutor, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];

@@ -2,7 +2,7 @@ import { decode, encode } from 'jpeg-js';
 import { PNG } from 'pngjs';
 
 import type { ImageSize } from '@/domain/photos';
-import type { Images } from '@/services/images';
+import type { ImageDecoder } from '@/services/images';
 
 const JPEG_QUALITY = 80;
 const CHANNEL_COUNT = 4;
@@ -44,7 +44,7 @@ function scalePixels(source: Pixels, { width, height }: ImageSize): Pixels {
 }
 
 /** Decodes JPEG and PNG in JavaScript. Unlike a phone, it ignores the EXIF orientation. */
-export const nodeImages: Pick<Images, 'decodeImage'> = {
+export const nodeImages: ImageDecoder = {
   async decodeImage(bytes) {
     const pixels = decodePixels(bytes);
     if (!pixels) return null;

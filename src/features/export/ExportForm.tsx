@@ -8,6 +8,7 @@ import type { ExportRequest } from './createExportFile';
 import { FormatPicker } from './FormatPicker';
 import { JournalSummary } from './JournalSummary';
 import { NotEncryptedNote } from './NotEncryptedNote';
+import { PhotosSwitch } from './PhotosSwitch';
 
 interface ExportFormProps {
   request: ExportRequest;
@@ -35,15 +36,18 @@ export function ExportForm({ request, onChange, onSubmit }: ExportFormProps) {
       <FormatPicker
         format={format}
         onChange={(nextFormat) =>
-          onChange({ format: nextFormat, range: nextFormat === 'json' ? undefined : range })
+          onChange({ ...request, format: nextFormat, range: nextFormat === 'json' ? undefined : range })
         }
         options={
           format !== 'json' && (
-            <RangePicker
+            <>
+<RangePicker
               presets={[{ label: t('exporting.wholeJournal'), range: undefined }]}
               range={range}
               onChange={(nextRange) => onChange({ ...request, range: nextRange })}
             />
+{format === 'pdf' && <PhotosSwitch request={request} onChange={onChange} />}
+</>
           )
         }
       />

@@ -23,6 +23,8 @@ export interface ExportRequest {
   format: FileFormat;
   /** Limits a PDF or a CSV file to these days. */
   range?: DayRange;
+  /** Applies to a PDF. */
+  omitsPhotos?: boolean;
 }
 
 /** The reasons why a JSON export cannot restore the whole journal. */
@@ -40,7 +42,7 @@ export interface ExportFile {
 export type ExportResult =
   { status: 'ready'; file: ExportFile } | Exclude<PdfHtmlResult, { status: 'built' }>;
 
-type ExportServices = Pick<Services, 'clock' | 'deviceLocale' | 'exportFiles' | 'reportError'>;
+type ExportServices = Pick<Services, 'clock' | 'deviceLocale' | 'exportFiles' | 'images' | 'reportError'>;
 
 function buildFileName({ format, range }: ExportRequest, today: DayKey): string {
   return `maknun-${range ? `${range.firstDay}-to-${range.lastDay}` : today}.${format}`;
@@ -69,7 +71,8 @@ async function writeFile(
 
   if (format === 'pdf') {
     const fonts = await readPrintFonts(exportFiles);
-    const result = await buildPdfHtml(database, { range, fonts, deviceLocale, onProgress });
+    const images = request.omitsPhotos ? undefined : services.images;
+    const result = await buildPdfHtml(database, { range, fonts, deviceLocale, images, onProgress });
     if (result.status !== 'built') return result;
     const uri = await exportFiles.printPdf(result.html, name);
     return { status: 'ready', file: { format, name, uri } };

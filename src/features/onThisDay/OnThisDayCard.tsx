@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/artwork/Icon';
 import { MoodFace } from '@/components/artwork/MoodFace';
 import { Card } from '@/components/layout/Card';
+import { PhotoImage } from '@/components/photos/PhotoImage';
 import { AppText } from '@/components/text/AppText';
 import { UserText } from '@/components/text/UserText';
 import { FEATURED_TYPES } from '@/db/anniversaries';
@@ -80,6 +81,7 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
   const yearCount = countYearsBetween(getRecordDay(record), today, calendar, adjustments);
   const yearsAgo = t('onThisDay.yearsAgo', { count: yearCount });
   const memory = describeRecord(record, t, formatList);
+  const photoId = record.type === 'entry' ? record.photoIds[0] : undefined;
   return (
     <Card
       className="flex-row overflow-hidden"
@@ -94,7 +96,8 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
         </View>
         <MemoryText {...memory} />
       </View>
-      {memory.moodScore !== null && (
+      {photoId !== undefined && <PhotoImage photoId={photoId} className="min-h-24 w-[30%]" />}
+      {photoId === undefined && memory.moodScore !== null && (
         <View className="justify-center pe-4">
           <MoodFace score={memory.moodScore} size={44} />
         </View>

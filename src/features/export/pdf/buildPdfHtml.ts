@@ -7,6 +7,7 @@ import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import { html, type Markup } from '@/lib/markup';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { DeviceLocale } from '@/services/deviceLocale';
+import type { ImageDecoder } from '@/services/images';
 import { renderPrintStyle, type PrintFonts } from '@/theme/printStyle';
 
 import { ALL_DAYS, readRecordPages } from '../readRecordPages';
@@ -15,6 +16,7 @@ import { splitIntoParts, type PdfPart } from './pageBudget';
 import { createPdfContext } from './pdfContext';
 import { renderCover } from './renderCover';
 import { renderDays } from './renderDays';
+import { renderPhoto } from './renderPhoto';
 import { renderGratitudeNote, renderRecord } from './renderRecords';
 import { renderStylesheet } from './stylesheet';
 
@@ -23,6 +25,8 @@ export interface PdfOptions {
   range?: DayRange;
   fonts: PrintFonts;
   deviceLocale: DeviceLocale;
+  /** Scales the photos for print. Without it, they are left out. */
+  images?: ImageDecoder;
   onProgress?: ProgressListener;
 }
 
@@ -44,23 +48,34 @@ function sumCounts(daySizes: DaySize[]): RecordCounts {
 
 async function renderDocument(
   sql: SqlExecutor,
-  range: DayRange,
+  part: PdfPart,
   daySizes: DaySize[],
   options: PdfOptions,
 ): Promise<Markup> {
   const context = createPdfContext(await getSettings(sql), options.deviceLocale);
   const counts = sumCounts(daySizes);
-  const reportPage = createProgressCounter(
-    counts.entryCount + counts.moodLogCount,
+  const reportItems = createProgressCounter(
+    counts.entryCount + counts.moodLogCount + part.photoCount,
     options.onProgress,
   );
   const blocksByDay = new Map<DayKey, Markup[]>(daySizes.map(({ day }) => [day, []]));
 
-  await readRecordPages(sql, range, async (records) => {
-    for (const record of records) {
-      blocksByDay.get(record.moment.day)?.push(renderRecord(context, record));
+  async function renderPhotos(photoIds: string[]): Promise<Markup[]> {
+    const photos: Markup[] = [];
+    if (!options.images) return photos;
+    for (const photoId of photoIds) {
+      photos.push(await renderPhoto(sql, options.images, photoId));
+      await reportItems(1);
     }
-    await reportPage(records.length);
+    return photos;
+  }
+
+  await readRecordPages(sql, part, async (records) => {
+    for (const record of records) {
+      const photos = await renderPhotos(record.photoIds);
+      blocksByDay.get(record.moment.day)?.push(renderRecord(context, record, photos));
+    }
+    await reportItems(records.length);
   });
   for (const note of await listGratitudeNotes(sql, [...blocksByDay.keys()])) {
     blocksByDay.get(note.day)?.push(renderGratitudeNote(context, note));
@@ -76,7 +91,7 @@ async function renderDocument(
         ${renderPrintStyle(options.fonts)} ${renderStylesheet(context)}
       </head>
       <body>
-        ${renderSymbols(context.colors)} ${renderCover(context, range, counts)}
+        ${renderSymbols(context.colors)} ${renderCover(context, part, counts)}
         ${renderDays(context, blocksByDay)}
       </body>
     </html>`;
@@ -86,7 +101,7 @@ async function renderDocument(
 export function buildPdfHtml(database: Database, options: PdfOptions): Promise<PdfHtmlResult> {
   return database.read<PdfHtmlResult>(async (sql) => {
     const daySizes = await listDaySizes(sql, options.range ?? ALL_DAYS);
-    const parts = splitIntoParts(daySizes);
+    const parts = splitIntoParts(options.images ? daySizes : daySizes.map((size) => ({ ...size, photoCount: 0 })));
     const [firstPart] = parts;
     if (!firstPart) return { status: 'empty' };
     if (parts.length > 1) return { status: 'tooLarge', parts };

@@ -9,6 +9,7 @@ import type { PdfContext } from './pdfContext';
 
 /** A record up to this length stays on one page. A longer one would leave a large gap. */
 const MAX_UNBROKEN_LENGTH = 400;
+const MAX_UNBROKEN_PHOTO_COUNT = 2;
 
 /** Each line takes its own direction. Blank lines become the space above the next line. */
 function renderParagraphs(text: string, documentDirection: Direction): Markup[] {
@@ -26,12 +27,13 @@ function renderTag({ emoji, name }: Tag): Markup {
   return html`<span class="tag">${emoji} <bdi>${name}</bdi></span>`;
 }
 
-export function renderRecord(context: PdfContext, record: TaggedRecord): Markup {
+export function renderRecord(context: PdfContext, record: TaggedRecord, photos: Markup[]): Markup {
   const { t, formatTime, direction } = context;
   const { moment, moodScore, tags, title, body } = record;
   const moodLabel = moodScore && html`<span class="label">${t(`common.moods.${moodScore}`)}</span>`;
   const titleDirection = detectTextDirection(title) ?? direction;
-  return html`<article class="${body.length <= MAX_UNBROKEN_LENGTH ? 'short' : ''}">
+  const isShort = body.length <= MAX_UNBROKEN_LENGTH && photos.length <= MAX_UNBROKEN_PHOTO_COUNT;
+  return html`<article class="${isShort ? 'short' : ''}">
     <div class="details">
       ${renderBadge(moodScore ? `mood${moodScore}` : 'entry')} ${moodLabel}
       <span>${formatTime(getTimeOfDay(moment))}</span>
@@ -40,6 +42,7 @@ export function renderRecord(context: PdfContext, record: TaggedRecord): Markup 
     </div>
     ${title ? html`<h4 dir="${titleDirection}">${title}</h4>` : null}
     ${renderParagraphs(body, direction)}
+    ${photos.length > 0 ? html`<div class="photos">${photos}</div>` : null}
   </article>`;
 }
 

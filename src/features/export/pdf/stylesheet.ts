@@ -46,6 +46,11 @@ article p { white-space: pre-wrap; orphans: 2; widows: 2; }
 article p.spaced { margin-top: 8pt; }
 article li { list-style: ${counterStyle} inside; }
 article li::marker { content: counter(list-item, ${counterStyle}) '\\2003'; color: ${colors.accent}; }
+.photos { margin-top: 6pt; font-size: 0; }
+.photos img {
+  height: 150pt; max-width: 100%; margin-bottom: 6pt; margin-inline-end: 6pt;
+  object-fit: contain; border-radius: 8pt; vertical-align: top;
+}
 .details { display: flex; flex-wrap: wrap; align-items: center; gap: 2pt 8pt; }
 .details .badge { margin-inline: -30pt 2pt; }
 .details .star { width: 12pt; height: 12pt; }
