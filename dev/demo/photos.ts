@@ -62,11 +62,18 @@ async function drawLandscape({ skyColors, sun, duneColors }: Landscape): Promise
 }
 
 /** Stores each landscape once, and resolves to their ids. Entries share them. */
-export async function insertDemoPhotos(transaction: Transaction, images: Images): Promise<string[]> {
+export async function insertDemoPhotos(
+  transaction: Transaction,
+  images: Images,
+): Promise<string[]> {
   const ids: string[] = [];
   for (const landscape of LANDSCAPES) {
     const id = transaction.createId();
-    await insertPhoto(transaction, id, (await createPhoto(images, await drawLandscape(landscape)))!);
+    await insertPhoto(
+      transaction,
+      id,
+      (await createPhoto(images, await drawLandscape(landscape)))!,
+    );
     ids.push(id);
   }
   return ids;

@@ -32,7 +32,13 @@ async function applyUrlParameters(services: BrowserServices): Promise<void> {
   await installJournal(services, {
     settings: { language, themeId },
     isPremium: parameters.has('premium'),
-    seed: async (transaction) => parameters.has('demo') && insertDemoRecords(transaction, language, await insertDemoPhotos(transaction, services.images)),
+    seed: async (transaction) =>
+      parameters.has('demo') &&
+      insertDemoRecords(
+        transaction,
+        language,
+        await insertDemoPhotos(transaction, services.images),
+      ),
   });
 }
 

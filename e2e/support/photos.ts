@@ -2,7 +2,11 @@ import type { Phone } from './phone';
 import { createTestPng } from '../../test/support/testImages';
 
 /** Answers the file dialog that the control `name` opens. */
-export async function pickImages({ page, pressControl }: Phone, name: string, images: Uint8Array[]) {
+export async function pickImages(
+  { page, pressControl }: Phone,
+  name: string,
+  images: Uint8Array[],
+) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(name)]);
   await chooser.setFiles(
     images.map((bytes, index) => ({

@@ -29,10 +29,7 @@ export type ImageDecoder = Pick<Images, 'decodeImage'>;
  * Converts an image of any format. Resolves to null when it cannot be decoded. A JPEG that already
  * meets the rules keeps its bytes, so a photo loses no quality through an export and an import.
  */
-export async function createPhoto(
-  images: ImageDecoder,
-  bytes: Uint8Array,
-): Promise<Photo | null> {
+export async function createPhoto(images: ImageDecoder, bytes: Uint8Array): Promise<Photo | null> {
   const image = await images.decodeImage(bytes);
   if (!image) return null;
   // The iOS encoder writes EXIF of its own.

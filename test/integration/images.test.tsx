@@ -9,12 +9,20 @@ import { Platform } from 'react-native';
 import { readPhotoJpeg } from '@/db/photos';
 import { createImages } from '@/platform/images';
 
-import { countVisiblePhotos, listSavedPhotoIds, listSavedWidths } from '../features/photos/photoActions';
+import {
+  countVisiblePhotos,
+  listSavedPhotoIds,
+  listSavedWidths,
+} from '../features/photos/photoActions';
 import { openAppWithAdapters } from '../support/adapters';
 import { enterPasscode, flushPendingWork, launchApp, press, startEntry } from '../support/app';
 import { readDatabase } from '../support/device';
 import { restartAndUnlock } from '../support/drafts';
-import { listCacheFiles, mockImageManipulator, mockImagePicker } from '../support/mockImageLibraries';
+import {
+  listCacheFiles,
+  mockImageManipulator,
+  mockImagePicker,
+} from '../support/mockImageLibraries';
 import { takeReportedOperations } from '../support/reportedErrors';
 import { addJpegSegment, createTestJpeg } from '../support/testImages';
 

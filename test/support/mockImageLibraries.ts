@@ -20,7 +20,9 @@ function writeCacheFile(directoryName: string, bytes: Uint8Array): string {
 }
 
 export function listCacheFiles(directory = Paths.cache): File[] {
-  return directory.list().flatMap((item) => (item instanceof Directory ? listCacheFiles(item) : item));
+  return directory
+    .list()
+    .flatMap((item) => (item instanceof Directory ? listCacheFiles(item) : item));
 }
 
 /** Follows `MediaHandler`, which copies each image with its EXIF, on iOS to the cache's root. */

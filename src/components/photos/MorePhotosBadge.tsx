@@ -11,7 +11,11 @@ export function MorePhotosBadge({ hiddenCount }: { hiddenCount: number }) {
   if (hiddenCount <= 0) return null;
   return (
     <View aria-hidden className="absolute bottom-1.5 end-1.5 rounded-full bg-surface px-2">
-      <AppText variant="caption" font="sansSemibold" maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}>
+      <AppText
+        variant="caption"
+        font="sansSemibold"
+        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+      >
         {`+${formatNumber(hiddenCount)}`}
       </AppText>
     </View>

@@ -18,7 +18,9 @@ export function PhotoStrip({ photoIds }: { photoIds: string[] }) {
     >
       {Array.from({ length: LIST_PHOTO_COUNT }, (_, index) => (
         <View key={index} className="aspect-[4/3] flex-1">
-          {photoIds[index] && <PhotoImage photoId={photoIds[index]} className="flex-1 rounded-xl" />}
+          {photoIds[index] && (
+            <PhotoImage photoId={photoIds[index]} className="flex-1 rounded-xl" />
+          )}
         </View>
       ))}
       <MorePhotosBadge hiddenCount={photoIds.length - LIST_PHOTO_COUNT} />

@@ -32,7 +32,10 @@ export function SaveEntryButton({
   const { t } = useTranslation();
   const { formatDatePair, formatList } = useLocale();
   const { clock } = useServices();
-  const canSave = useStore(store, (form) => form.pendingPhotoCount === 0 && validateEntry(form, savedEntry) === null);
+  const canSave = useStore(
+    store,
+    (form) => form.pendingPhotoCount === 0 && validateEntry(form, savedEntry) === null,
+  );
   const saveMutation = useDatabaseMutation(saveEntry);
 
   async function saveContent() {

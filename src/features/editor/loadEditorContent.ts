@@ -26,7 +26,11 @@ function createNewContent({ clock, cryptography }: Services, day?: DayKey): Edit
   const moment = isBackdated ? resolveLocalTime(clock, day, getTimeOfDay(now)) : now;
   return {
     draftKey: getNewEntryDraftKey(id),
-    initialForm: { ...createBlankEntry(id, moment), isMomentAutomatic: !isBackdated, pendingPhotoCount: 0 },
+    initialForm: {
+      ...createBlankEntry(id, moment),
+      isMomentAutomatic: !isBackdated,
+      pendingPhotoCount: 0,
+    },
     savedEntry: null,
   };
 }
@@ -49,6 +53,12 @@ export async function loadEditorContent(
   if (!entry) return null;
   const tagIds = await journal.database.read((sql) => resolveTagIds(sql, entry.tagIds));
   const photoIds = await journal.database.read((sql) => filterStoredPhotoIds(sql, entry.photoIds));
-  const initialForm = { ...entry, tagIds, photoIds, isMomentAutomatic: false, pendingPhotoCount: 0 };
+  const initialForm = {
+    ...entry,
+    tagIds,
+    photoIds,
+    isMomentAutomatic: false,
+    pendingPhotoCount: 0,
+  };
   return { draftKey, initialForm, savedEntry };
 }

@@ -36,18 +36,22 @@ export function ExportForm({ request, onChange, onSubmit }: ExportFormProps) {
       <FormatPicker
         format={format}
         onChange={(nextFormat) =>
-          onChange({ ...request, format: nextFormat, range: nextFormat === 'json' ? undefined : range })
+          onChange({
+            ...request,
+            format: nextFormat,
+            range: nextFormat === 'json' ? undefined : range,
+          })
         }
         options={
           format !== 'json' && (
             <>
-<RangePicker
-              presets={[{ label: t('exporting.wholeJournal'), range: undefined }]}
-              range={range}
-              onChange={(nextRange) => onChange({ ...request, range: nextRange })}
-            />
-{format === 'pdf' && <PhotosSwitch request={request} onChange={onChange} />}
-</>
+              <RangePicker
+                presets={[{ label: t('exporting.wholeJournal'), range: undefined }]}
+                range={range}
+                onChange={(nextRange) => onChange({ ...request, range: nextRange })}
+              />
+              {format === 'pdf' && <PhotosSwitch request={request} onChange={onChange} />}
+            </>
           )
         }
       />

@@ -42,7 +42,10 @@ export interface ExportFile {
 export type ExportResult =
   { status: 'ready'; file: ExportFile } | Exclude<PdfHtmlResult, { status: 'built' }>;
 
-type ExportServices = Pick<Services, 'clock' | 'deviceLocale' | 'exportFiles' | 'images' | 'reportError'>;
+type ExportServices = Pick<
+  Services,
+  'clock' | 'deviceLocale' | 'exportFiles' | 'images' | 'reportError'
+>;
 
 function buildFileName({ format, range }: ExportRequest, today: DayKey): string {
   return `maknun-${range ? `${range.firstDay}-to-${range.lastDay}` : today}.${format}`;

@@ -39,7 +39,12 @@ function PhotoChoices({ sheet, photoIds }: Omit<PhotoOrderSheetProps, 'onChange'
   );
 }
 
-function SheetContent({ sheet, photoIds, onChange, photoId }: PhotoOrderSheetProps & { photoId: string }) {
+function SheetContent({
+  sheet,
+  photoIds,
+  onChange,
+  photoId,
+}: PhotoOrderSheetProps & { photoId: string }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactHeight();
   const index = photoIds.indexOf(photoId);
@@ -57,7 +62,12 @@ function SheetContent({ sheet, photoIds, onChange, photoId }: PhotoOrderSheetPro
 
   const footer = (
     <View className="flex-row gap-3">
-      <Button label={t('photos.remove')} variant="danger" className="flex-1" onPress={removePhoto} />
+      <Button
+        label={t('photos.remove')}
+        variant="danger"
+        className="flex-1"
+        onPress={removePhoto}
+      />
       <Button label={t('common.done')} className="flex-1" onPress={sheet.close} />
     </View>
   );

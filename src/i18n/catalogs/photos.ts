@@ -40,7 +40,8 @@ export const photos = {
     unavailable: 'This photo can’t be shown',
     includeInPdf: 'Include photos',
     errors: {
-      unreadable: 'A photo couldn’t be read and wasn’t added. It may be damaged or in an unusual format.',
+      unreadable:
+        'A photo couldn’t be read and wasn’t added. It may be damaged or in an unusual format.',
       overLimit: 'An entry holds ten photos, so the rest weren’t added.',
       atLimit: 'An entry holds ten photos. Remove one to add another.',
       diskFull: 'A photo wasn’t added because your phone is full. Free some space and try again.',

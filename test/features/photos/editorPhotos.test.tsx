@@ -9,13 +9,7 @@ import {
   openAppWithPhotoEntry,
   pickImages,
 } from './photoActions';
-import {
-  flushPendingWork,
-  openApp,
-  press,
-  startEntry,
-  typeText,
-} from '../../support/app';
+import { flushPendingWork, openApp, press, startEntry, typeText } from '../../support/app';
 import { restartAndUnlock, storeRawDraft } from '../../support/drafts';
 import { takeReportedOperations } from '../../support/reportedErrors';
 

@@ -101,7 +101,9 @@ async function renderDocument(
 export function buildPdfHtml(database: Database, options: PdfOptions): Promise<PdfHtmlResult> {
   return database.read<PdfHtmlResult>(async (sql) => {
     const daySizes = await listDaySizes(sql, options.range ?? ALL_DAYS);
-    const parts = splitIntoParts(options.images ? daySizes : daySizes.map((size) => ({ ...size, photoCount: 0 })));
+    const parts = splitIntoParts(
+      options.images ? daySizes : daySizes.map((size) => ({ ...size, photoCount: 0 })),
+    );
     const [firstPart] = parts;
     if (!firstPart) return { status: 'empty' };
     if (parts.length > 1) return { status: 'tooLarge', parts };

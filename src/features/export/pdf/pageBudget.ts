@@ -8,7 +8,14 @@ const MAX_PHOTO_COUNT = 200;
 // The measurements of the stylesheet, in lines of body text.
 const LINES_PER_PAGE = 29;
 const CHARACTERS_PER_LINE = 85;
-const LINE_COUNTS = { day: 1.8, entry: 3, moodLog: 1.3, gratitudeNote: 4.5, lineBreak: 0.6, photo: 3.5 };
+const LINE_COUNTS = {
+  day: 1.8,
+  entry: 3,
+  moodLog: 1.3,
+  gratitudeNote: 4.5,
+  lineBreak: 0.6,
+  photo: 3.5,
+};
 
 export interface PdfPart extends DayRange {
   pageCount: number;
@@ -38,7 +45,11 @@ export function splitIntoParts(daySizes: DaySize[]): PdfPart[] {
     const { photoCount } = size;
     const pageCount = estimatePageCount(size);
     const lastPart = parts.at(-1);
-    if (lastPart && lastPart.pageCount + pageCount <= MAX_PAGE_COUNT && lastPart.photoCount + photoCount <= MAX_PHOTO_COUNT) {
+    if (
+      lastPart &&
+      lastPart.pageCount + pageCount <= MAX_PAGE_COUNT &&
+      lastPart.photoCount + photoCount <= MAX_PHOTO_COUNT
+    ) {
       lastPart.lastDay = size.day;
       lastPart.pageCount += pageCount;
       lastPart.photoCount += photoCount;

@@ -9,7 +9,11 @@ import type { ImageDecoder } from '@/services/images';
 const PRINT_SIDE_LENGTH = 800;
 
 /** Rejects when the photo cannot be read, so that no PDF silently lacks one. */
-export async function renderPhoto(sql: SqlExecutor, images: ImageDecoder, photoId: string): Promise<Markup> {
+export async function renderPhoto(
+  sql: SqlExecutor,
+  images: ImageDecoder,
+  photoId: string,
+): Promise<Markup> {
   const jpeg = await readPhotoJpeg(sql, photoId);
   const image = jpeg && (await images.decodeImage(jpeg));
   if (!image) throw new Error(`The photo "${photoId}" is missing or cannot be decoded.`);
