@@ -1,11 +1,8 @@
-import type { ImageSize, Photo, PhotoVariant } from '@/domain/photos';
-import { createJpegDataUri } from '@/lib/jpeg';
-import type { SqlExecutor } from '@/services/databaseFile';
+import { fromByteArray, toByteArray } from 'base64-js';
 
-const JPEG_TABLES: Record<PhotoVariant, string> = {
-  full: 'photo_images',
-  thumbnail: 'photo_thumbnails',
-};
+import type { ImageSize, Photo, PhotoVariant } from '@/domain/photos';
+import { JPEG_DATA_URI_PREFIX } from '@/lib/jpeg';
+import type { SqlExecutor } from '@/services/databaseFile';
 
 const IS_LISTED = 'IN (SELECT value FROM json_each(?))';
 
@@ -26,48 +23,48 @@ export async function insertPhoto(
     photo.height,
     Number(isDraft),
   ]);
-  const insertJpeg = (variant: PhotoVariant, jpeg: Uint8Array) =>
-    // With a SELECT, SQLite could copy the blob to a temporary table.
-    sql.query(
-      `INSERT INTO ${JPEG_TABLES[variant]} VALUES ((SELECT row_id FROM photos WHERE id = ?), ?)`,
-      [id, jpeg],
-    );
-  await insertJpeg('full', photo.jpeg);
-  await insertJpeg('thumbnail', photo.thumbnailJpeg);
+  // With `INSERT … SELECT`, SQLite could copy the image to a temporary table.
+  const values = 'VALUES ((SELECT row_id FROM photos WHERE id = ?), ?)';
+  await sql.query(`INSERT INTO photo_images ${values}`, [id, photo.jpeg]);
+  await sql.query(`INSERT INTO photo_thumbnails ${values}`, [
+    id,
+    fromByteArray(photo.thumbnailJpeg),
+  ]);
 }
 
-interface StoredImage extends ImageSize {
-  jpeg: Uint8Array;
-}
-
-/** The size is that of the full image for either `variant`. */
-async function readPhotoImage(
-  sql: SqlExecutor,
-  id: string,
-  variant: PhotoVariant,
-): Promise<StoredImage | null> {
-  const [image] = await sql.query<StoredImage>(
-    `SELECT width, height, jpeg FROM photos JOIN ${JPEG_TABLES[variant]} ON photo_row_id = row_id
-     WHERE id = ?`,
+async function readFullImage(sql: SqlExecutor, id: string) {
+  const [image] = await sql.query<ImageSize & { jpeg: Uint8Array }>(
+    'SELECT width, height, jpeg FROM photos JOIN photo_images ON photo_row_id = row_id WHERE id = ?',
     [id],
   );
   return image ?? null;
 }
 
+async function readThumbnail(sql: SqlExecutor, id: string) {
+  const [thumbnail] = await sql.query<ImageSize & { base64: string }>(
+    `SELECT width, height, jpeg_base64 AS base64
+     FROM photos JOIN photo_thumbnails ON photo_row_id = row_id WHERE id = ?`,
+    [id],
+  );
+  return thumbnail ?? null;
+}
+
 /** Reads a photo as a data URI, with the size of its full image. */
 export async function readPhotoSource(sql: SqlExecutor, id: string, variant: PhotoVariant) {
-  const image = await readPhotoImage(sql, id, variant);
-  return image && { width: image.width, height: image.height, uri: createJpegDataUri(image.jpeg) };
+  const image = await (variant === 'full' ? readFullImage(sql, id) : readThumbnail(sql, id));
+  if (!image) return null;
+  const base64 = 'jpeg' in image ? fromByteArray(image.jpeg) : image.base64;
+  return { width: image.width, height: image.height, uri: JPEG_DATA_URI_PREFIX + base64 };
 }
 
 export async function readPhotoJpeg(sql: SqlExecutor, id: string): Promise<Uint8Array | null> {
-  return (await readPhotoImage(sql, id, 'full'))?.jpeg ?? null;
+  return (await readFullImage(sql, id))?.jpeg ?? null;
 }
 
 export async function readPhoto(sql: SqlExecutor, id: string): Promise<Photo | null> {
-  const image = await readPhotoImage(sql, id, 'full');
-  const thumbnail = await readPhotoImage(sql, id, 'thumbnail');
-  return image && thumbnail && { ...image, thumbnailJpeg: thumbnail.jpeg };
+  const image = await readFullImage(sql, id);
+  const thumbnail = await readThumbnail(sql, id);
+  return image && thumbnail && { ...image, thumbnailJpeg: toByteArray(thumbnail.base64) };
 }
 
 /** Lists each photo of an entry once, except of entries deleted at or before `retentionCutoff`. */

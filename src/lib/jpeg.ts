@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+export const JPEG_DATA_URI_PREFIX = 'data:image/jpeg;base64,';
 
 const MARKER_PREFIX = 0xff;
 const MARKERS = {
@@ -73,8 +73,4 @@ export function removeJpegMetadata(jpeg: Uint8Array): Uint8Array {
     offset += segment.length;
   }
   return result;
-}
-
-export function createJpegDataUri(jpeg: Uint8Array): string {
-  return `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
 }

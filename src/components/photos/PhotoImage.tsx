@@ -21,7 +21,7 @@ interface PhotoImageProps {
 export function PhotoImage(props: PhotoImageProps) {
   const { photoId, variant = 'thumbnail', className, resizeMode = 'cover' } = props;
   const { t } = useTranslation();
-  const { data: source, isError } = usePhotoSource(photoId, variant);
+  const source = usePhotoSource(photoId, variant);
   return (
     <View className={`items-center justify-center overflow-hidden bg-surfaceMuted ${className}`}>
       {source && (
@@ -30,11 +30,12 @@ export function PhotoImage(props: PhotoImageProps) {
           source={{ uri: source.uri }}
           resizeMode={resizeMode}
           resizeMethod="resize"
+          fadeDuration={0}
           accessibilityIgnoresInvertColors
           style={StyleSheet.absoluteFill}
         />
       )}
-      {(isError || source === null) && (
+      {source === null && (
         <View role="img" aria-label={t('photos.unavailable')}>
           <Icon name="alert-circle-outline" size={24} color="textSubtle" />
         </View>

@@ -120,6 +120,7 @@ const REPLACE_ENTRIES = `
 
 // `entries.photo_ids` is a JSON array of `photos.id`, and two entries can share a photo. The bytes
 // have their own tables, so that changing `is_draft` or reading a thumbnail touches no full image.
+// A thumbnail is base64, so that a scrolling list does not encode it in JavaScript.
 const CREATE_PHOTOS = `
   CREATE TABLE photos (
     row_id INTEGER PRIMARY KEY,
@@ -136,7 +137,7 @@ const CREATE_PHOTOS = `
 
   CREATE TABLE photo_thumbnails (
     photo_row_id INTEGER PRIMARY KEY REFERENCES photos ON DELETE CASCADE,
-    jpeg BLOB NOT NULL
+    jpeg_base64 TEXT NOT NULL
   ) STRICT;
 `;
 

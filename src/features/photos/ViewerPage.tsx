@@ -11,15 +11,16 @@ export function ViewerPage({ photoId }: { photoId: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const { data: source, isPending } = usePhotoSource(photoId, 'full');
+  const source = usePhotoSource(photoId, 'full');
 
-  if (isPending) return <ActivityIndicator color={colors.onSky} />;
-  if (!source) return <AppText color="onSky">{t('photos.unavailable')}</AppText>;
+  if (source === undefined) return <ActivityIndicator color={colors.onSky} />;
+  if (source === null) return <AppText color="onSky">{t('photos.unavailable')}</AppText>;
   return (
     <Image
       testID={`viewer-photo-${photoId}`}
       source={{ uri: source.uri }}
       resizeMethod="scale"
+      fadeDuration={0}
       accessibilityIgnoresInvertColors
       style={fitContainer(source.width / source.height, { width, height })}
     />

@@ -6,9 +6,18 @@ import {
   listSavedPhotoIds,
   openAppWithPhotoEntry,
 } from './photoActions';
-import { enterPasscode, flushPendingWork, press, setAppStatus } from '../../support/app';
+import {
+  enterPasscode,
+  flushPendingWork,
+  openApp,
+  openTab,
+  press,
+  setAppStatus,
+} from '../../support/app';
 import { withDatabase } from '../../support/device';
 import { restartAndUnlock } from '../../support/drafts';
+import { addEntry } from '../../support/records';
+import { addDraftPhotos } from '../../support/testImages';
 
 async function openViewer() {
   const device = await openAppWithPhotoEntry(5);
@@ -67,6 +76,34 @@ test('a photo whose image is missing says so, and the text stays readable', asyn
   await press('Close');
 
   expect(screen.getByText('A calm day')).toBeOnTheScreen();
+});
+
+test('On This Day shows the first photo of its entry', async () => {
+  await openApp({
+    async seed(transaction) {
+      const photoIds = await addDraftPhotos(transaction, 2);
+      await addEntry(transaction, { day: '2026-02-12', photoIds });
+    },
+  });
+
+  expect(countVisiblePhotos()).toBe(1);
+});
+
+test.each([
+  ['on', 2],
+  ['off', 0],
+])('with the switch %s, the PDF has %i photos', async (switchState, expectedCount) => {
+  const device = await openAppWithPhotoEntry(2);
+  const printPdf = jest.spyOn(device.exportFiles, 'printPdf');
+  await openTab('Settings');
+  await press(/^Export/);
+  await press(/PDF/, 'radio');
+  if (switchState === 'off') await press('Include photos', 'switch');
+
+  await press('Export PDF');
+  await enterPasscode();
+
+  expect(printPdf.mock.lastCall![0].match(/<img /g) ?? []).toHaveLength(expectedCount);
 });
 
 test('Undo restores a deleted entry with its photos', async () => {

@@ -1,6 +1,8 @@
+import { fromByteArray } from 'base64-js';
+
 import { readPhotoJpeg } from '@/db/photos';
 import { limitImageSize } from '@/domain/photos';
-import { createJpegDataUri } from '@/lib/jpeg';
+import { JPEG_DATA_URI_PREFIX } from '@/lib/jpeg';
 import { html, type Markup } from '@/lib/markup';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { ImageDecoder } from '@/services/images';
@@ -19,7 +21,7 @@ export async function renderPhoto(
   if (!image) throw new Error(`The photo "${photoId}" is missing or cannot be decoded.`);
   try {
     const printJpeg = await image.encodeJpeg(limitImageSize(image, PRINT_SIDE_LENGTH));
-    return html`<img alt="" src="${createJpegDataUri(printJpeg)}" />`;
+    return html`<img alt="" src="${JPEG_DATA_URI_PREFIX + fromByteArray(printJpeg)}" />`;
   } finally {
     image.release();
   }
