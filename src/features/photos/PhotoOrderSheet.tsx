@@ -78,7 +78,7 @@ function SheetContent({
         photoId={photoId}
         variant="full"
         resizeMode="contain"
-        className={`rounded-card ${isCompact ? 'h-36' : 'h-64'}`}
+        className={`rounded-card ${isCompact ? 'h-36' : 'aspect-[4/3]'}`}
       />
       {total > 1 && (
         <>

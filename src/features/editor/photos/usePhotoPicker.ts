@@ -60,15 +60,12 @@ export function usePhotoPicker(
     );
   }
 
-  const addInterruptedPick = useEffectEvent(async () => {
-    try {
-      const pickedImages = await images.takeInterruptedPick();
+  const addInterruptedPick = useEffectEvent(() => {
+    images.takeInterruptedPick().then((pickedImages) => {
       if (pickedImages.length > 0) addPhotos(() => Promise.resolve(pickedImages));
-    } catch (error) {
-      showFailure(error);
-    }
+    }, showFailure);
   });
-  useEffect(() => void addInterruptedPick(), []);
+  useEffect(() => addInterruptedPick(), []);
 
   function pickPhotos() {
     if (countFreePhotoSlots(store) > 0) addPhotos(openPicker);
