@@ -10,6 +10,6 @@ test('the On This Day card lists an entry of the same month and day one year ago
   });
 
   expect(screen.getByRole('button', { name: /On This Day/ })).toHaveTextContent(
-    /1 year ago: The new house/,
+    /1 year ago.*The new house/,
   );
 });

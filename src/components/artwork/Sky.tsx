@@ -74,9 +74,7 @@ export function Sky({
         </Defs>
         <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
-      {dayPeriod !== 'night' && (
-        <HorizonGlow height={horizonHeight} />
-      )}
+      {dayPeriod !== 'night' && <HorizonGlow height={horizonHeight} />}
       {hasStars &&
         isStarlit &&
         STARS.map((star) => (

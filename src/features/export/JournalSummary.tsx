@@ -10,7 +10,7 @@ import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { RECORD_COUNT_NAMES } from './recordCountNames';
 
-/** What the journal holds. An export does not depend on the counts, so a dash stands in for them. */
+/** What the journal holds. A dash stands in for a count that is unread, or zero and so a mere dot. */
 export function JournalSummary() {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
@@ -32,7 +32,7 @@ export function JournalSummary() {
                 align="center"
                 maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
               >
-                {counts ? formatNumber(counts[name]) : '–'}
+                {counts?.[name] ? formatNumber(counts[name]) : '–'}
               </AppText>
               <AppText
                 variant="caption"
@@ -40,7 +40,7 @@ export function JournalSummary() {
                 align="center"
                 maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
               >
-                {t(`exporting.counts.${name}`)}
+                {t(`common.recordUnits.${name}`, { count: counts?.[name] ?? 0 })}
               </AppText>
             </View>
           ))}

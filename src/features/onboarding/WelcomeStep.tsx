@@ -40,7 +40,13 @@ export function WelcomeStep({
           <LanguageControl onChange={onChangeLanguage} />
           <DigitControl onChange={onChangeDigits} />
           <Button label={t('onboarding.start')} onPress={onNext} />
-          <Button label={t('backup.restore.title')} variant="plain" size="small" className="-my-2" onPress={onRestore} />
+          <Button
+            label={t('backup.restore.title')}
+            variant="plain"
+            size="small"
+            className="-my-2"
+            onPress={onRestore}
+          />
         </>
       }
     >

@@ -2,7 +2,7 @@ export const report = {
   ar: {
     open: 'تقرير',
     title: 'تقرير المزاج',
-    weekCount_zero: '{{count}} أسبوع',
+    weekCount_zero: 'أقل من أسبوع',
     weekCount_one: 'أسبوع',
     weekCount_two: 'أسبوعان',
     weekCount_few: '{{count}} أسابيع',
@@ -39,7 +39,7 @@ export const report = {
       description: 'مسار المزاج: المتوسط {{mean}}، والأدنى {{lowest}}، والأعلى {{highest}}',
     },
     // After a preposition, the dual takes another ending.
-    periodWeeks_zero: '{{count}} أسبوع',
+    periodWeeks_zero: 'أقل من أسبوع',
     periodWeeks_one: 'أسبوع',
     periodWeeks_two: 'أسبوعين',
     periodWeeks_few: '{{count}} أسابيع',

@@ -14,7 +14,7 @@ export function renderCover(context: PdfContext, range: DayRange, counts: Record
     (name) =>
       html`<li>
         <strong>${formatNumber(counts[name])}</strong>
-        <small>${t(`exporting.counts.${name}`)}</small>
+        <small>${t(`common.recordUnits.${name}`, { count: counts[name] })}</small>
       </li>`,
   );
   return html`<header class="cover">
