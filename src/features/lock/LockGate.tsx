@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { HideableView } from '@/components/layout/HideableView';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { dismissToasts } from '@/components/overlays/toast';
 import { IsLockedContext, useIsLocked } from '@/hooks/JournalContext';
@@ -11,7 +12,6 @@ import { useSession } from '@/session/SessionProvider';
 
 import { AppSwitcherCover } from './AppSwitcherCover';
 import { DisguiseContext } from './DisguiseContext';
-import { HideableView } from '@/components/layout/HideableView';
 import { ShowPromptContext, usePromptState } from './keypadPrompt';
 import { LockScreen } from './LockScreen';
 import { UnlockNoticeSheet } from './UnlockNoticeSheet';

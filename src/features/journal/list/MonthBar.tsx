@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/artwork/Icon';
+import { MonthPicker } from '@/components/calendar/MonthPicker';
+import { useMonthTitles } from '@/components/calendar/useMonthTitles';
 import { Touchable } from '@/components/controls/Touchable';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
@@ -14,8 +16,6 @@ import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
-import { MonthPicker } from '@/components/calendar/MonthPicker';
-import { useMonthTitles } from '@/components/calendar/useMonthTitles';
 
 function ResultCount({ filter }: { filter: JournalFilter }) {
   const { t } = useTranslation();

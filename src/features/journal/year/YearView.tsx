@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PeriodStepper } from '@/components/calendar/PeriodStepper';
+import { useMonthTitles } from '@/components/calendar/useMonthTitles';
 import { Card } from '@/components/layout/Card';
 import { ScreenScroll } from '@/components/layout/Screen';
 import { ErrorState } from '@/components/status/EmptyState';
@@ -15,10 +17,8 @@ import { useLocale } from '@/i18n/LocaleProvider';
 
 import { countMoodDays } from './countMoodDays';
 import { describeMoodDays } from './describeMoodDays';
-import { MonthRow, MoonRow } from './YearRows';
 import { MoodLegend } from './MoodLegend';
-import { PeriodStepper } from '@/components/calendar/PeriodStepper';
-import { useMonthTitles } from '@/components/calendar/useMonthTitles';
+import { MonthRow, MoonRow } from './YearRows';
 
 function mapScoresByDay(calendarDays: CalendarDay[]): Map<DayKey, MoodScore> {
   const scoresByDay = new Map<DayKey, MoodScore>();
