@@ -10,7 +10,6 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { OccasionMark } from './MonthOccasions';
-import { Icon } from '../artwork/Icon';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
 
@@ -26,9 +25,15 @@ interface DayCellProps extends CellStyle {
   isDisabled: boolean;
   /** What the fill means, for screen readers. */
   description?: string;
-  /** Marks the cell with a pencil. */
+  /** Marks the cell with a `WritingMark`. */
   hasWriting?: boolean;
   onPress: () => void;
+}
+
+/** A short line, because a dot or a small icon beside Arabic-Indic digits reads as another digit. */
+export function WritingMark({ color }: { color: ColorName }) {
+  const { colors } = useTheme();
+  return <View className="h-[2.5px] w-4 rounded-full" style={{ backgroundColor: colors[color] }} />;
 }
 
 /** A day's number in both calendars, with a crescent if an occasion starts on it. */
@@ -77,8 +82,8 @@ export function DayCell(props: DayCellProps) {
         </AppText>
       </View>
       {hasWriting && (
-        <View className="absolute bottom-[7px] start-[5px]">
-          <Icon name="pencil" size={10} color={textColor} />
+        <View className="absolute inset-x-0 bottom-[3px] items-center">
+          <WritingMark color={textColor} />
         </View>
       )}
       {occasion && (

@@ -1,56 +1,36 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { checkRangesForRecords } from '@/db/journalList';
 import { getMonthRange } from '@/domain/calendar';
-import { getCalendarYear, type CalendarYear } from '@/domain/calendarYear';
-import { getAdjacentDay, MAX_DAY, MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
-import type { JournalFilter } from '@/domain/journalFilter';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { MIN_DAY, type DayKey, type DayRange } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { PeriodStepper } from './PeriodStepper';
+import { usePickerYear, type PickerYear } from './usePickerYear';
 import { Button } from '../controls/Button';
 import { SheetBody } from '../overlays/Sheet';
 import { AppText } from '../text/AppText';
 
-/** Which choices are enabled: those with a record that meets `filter`, or else all up to `today`. */
-function useEnabledChoices(year: CalendarYear, today: DayKey, filter: JournalFilter | undefined) {
-  const ranges = [
-    { firstDay: MIN_DAY, lastDay: getAdjacentDay(year, -1) },
-    { firstDay: getAdjacentDay(year, 1), lastDay: MAX_DAY },
-    ...year.months,
-  ];
-  const { data: hasRecords } = useDatabaseQuery(
-    ['rangesWithRecords', filter, ranges],
-    (sql) => checkRangesForRecords(sql, filter ?? {}, ranges),
-    { enabled: filter !== undefined, placeholderData: keepPreviousData },
-  );
-  const [hasPreviousYear = false, hasNextYear = false, ...enabledMonths] =
-    hasRecords ?? ranges.map(({ firstDay, lastDay }) => firstDay <= today && lastDay >= MIN_DAY);
-  return { hasPreviousYear, hasNextYear, enabledMonths };
-}
-
-interface MonthPickerProps {
+export interface MonthPickerProps {
   selectedMonth: DayRange;
   today: DayKey;
-  /** Limits the choices to the months that have a matching record. */
-  filter?: JournalFilter;
   onSelect: (month: DayRange) => void;
 }
 
-/** The content of a sheet that offers the twelve months of one year at a time. */
-export function MonthPicker({ selectedMonth, today, filter, onSelect }: MonthPickerProps) {
+interface MonthPickerBodyProps extends MonthPickerProps {
+  pickerYear: PickerYear;
+  /** One item for each of `pickerYear.choices`. By default, every choice up to today is enabled. */
+  enabledChoices?: boolean[];
+}
+
+export function MonthPickerBody(props: MonthPickerBodyProps) {
+  const { selectedMonth, today, onSelect, pickerYear, enabledChoices } = props;
   const { t } = useTranslation();
   const { primaryCalendar, adjustments, formatDateParts } = useLocale();
-  // A wrong clock can leave records centuries ahead, so the picker starts no later than today.
-  const [yearDay, setYearDay] = useState(
-    selectedMonth.firstDay < today ? selectedMonth.firstDay : today,
-  );
-  const year = getCalendarYear(yearDay, primaryCalendar, adjustments);
-  const { hasPreviousYear, hasNextYear, enabledMonths } = useEnabledChoices(year, today, filter);
+  const { year, stepYear, choices } = pickerYear;
+  const [hasPreviousYear = false, hasNextYear = false, ...enabledMonths] =
+    enabledChoices ??
+    choices.map(({ firstDay, lastDay }) => firstDay <= today && lastDay >= MIN_DAY);
 
   return (
     <SheetBody
@@ -66,7 +46,7 @@ export function MonthPicker({ selectedMonth, today, filter, onSelect }: MonthPic
         period="year"
         hasPrevious={hasPreviousYear}
         hasNext={hasNextYear}
-        onStep={(stepCount) => setYearDay(getAdjacentDay(year, stepCount))}
+        onStep={stepYear}
       >
         <AppText role="heading" variant="title">
           {formatDateParts(year.firstDay, primaryCalendar).year}
@@ -87,4 +67,10 @@ export function MonthPicker({ selectedMonth, today, filter, onSelect }: MonthPic
       </View>
     </SheetBody>
   );
+}
+
+/** The content of a sheet that offers the twelve months of any year up to the current one. */
+export function MonthPicker(props: MonthPickerProps) {
+  const pickerYear = usePickerYear(props.selectedMonth, props.today);
+  return <MonthPickerBody {...props} pickerYear={pickerYear} />;
 }

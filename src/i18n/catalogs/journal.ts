@@ -90,7 +90,7 @@ export const journal = {
     year: {
       noMoods: 'No moods logged',
       summary_one: '“{{mood}}” on the only day logged',
-      summary_other: 'Most often “{{mood}}”, over {{count}} days logged',
+      summary_other: 'Most often “{{mood}}”, across {{count}} days',
     },
   },
 };

@@ -20,8 +20,8 @@ async function openYear(options = {}) {
 }
 
 test.each([
-  ['hijri', 'Most often “Good”, over 3 days logged'],
-  ['gregorian', 'Most often “Good”, over 2 days logged'],
+  ['hijri', 'Most often “Good”, across 3 days'],
+  ['gregorian', 'Most often “Good”, across 2 days'],
 ])('the summary covers the %s year', async (primaryCalendar, expectedSummary) => {
   await openYear({ settings: { primaryCalendar } });
   expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
@@ -77,5 +77,5 @@ test('a retry loads a year that failed', async () => {
 
   await press('Try again');
 
-  expect(screen.getByText(/over 3 days logged/)).toBeOnTheScreen();
+  expect(screen.getByText(/across 3 days/)).toBeOnTheScreen();
 });

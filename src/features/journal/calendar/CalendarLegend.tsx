@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/artwork/Icon';
 import { MoodFace } from '@/components/artwork/MoodFace';
+import { WritingMark } from '@/components/calendar/DayCell';
 import { AppText } from '@/components/text/AppText';
 import { MOOD_SCORES } from '@/domain/records';
 
@@ -23,7 +23,7 @@ export function CalendarLegend() {
         </AppText>
       </View>
       <View className="flex-row items-center gap-1.5">
-        <Icon name="pencil" size={12} />
+        <WritingMark color="text" />
         <AppText variant="caption" color="textSubtle">
           {t('journal.legend.writing')}
         </AppText>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/artwork/Icon';
-import { MonthPicker } from '@/components/calendar/MonthPicker';
 import { useMonthTitles } from '@/components/calendar/useMonthTitles';
 import { Touchable } from '@/components/controls/Touchable';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -16,6 +15,7 @@ import { useScreenQuery } from '@/hooks/useDatabaseQuery';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
+import { RecordMonthPicker } from './RecordMonthPicker';
 
 function ResultCount({ filter }: { filter: JournalFilter }) {
   const { t } = useTranslation();
@@ -77,7 +77,7 @@ export function MonthBar({ month, filter, onJump }: MonthBarProps) {
         </AppText>
       )}
       <Sheet isOpen={pickerSheet.isOpen} onClose={pickerSheet.close}>
-        <MonthPicker
+        <RecordMonthPicker
           key={month.firstDay}
           selectedMonth={month}
           today={today}
