@@ -79,6 +79,12 @@ describe.each(PALETTES)(
       expect(pairs.filter(({ ratio }) => ratio < MIN_CONTRAST_RATIO)).toEqual([]);
     });
 
+    test('has a readable keypad error in the middle of the sky', () => {
+      const ratio = calculateContrastRatio(colors.moon, colors.skyTop, `${colors.skyBottom}80`);
+
+      expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+    });
+
     test('has readable text on the shade over the horizon', () => {
       const ratios = ['skyHorizon', 'duneFar'].map((background) =>
         calculateContrastRatio(colors.onSky, colors[background], colors.horizonShade),
