@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { DayRecord, EntrySummary } from '@/domain/dayRecords';
 import { getTimeOfDay, type Moment } from '@/domain/moment';
@@ -20,6 +20,9 @@ import { HighlightedText } from '../text/HighlightedText';
 
 const BADGE_SIZE = 36;
 const ROW_CLASSES = 'flex-row items-start gap-3 py-3';
+
+/** Tags that would wrap between a mood's name and its time take a full line instead. */
+const MIN_WIDTH_FOR_TWO_TAGS = 375;
 
 interface ContentProps<Record> {
   record: Record;
@@ -80,6 +83,15 @@ function FavoriteMark() {
   );
 }
 
+function TagLine({ tagIds }: { tagIds: string[] }) {
+  if (tagIds.length === 0) return null;
+  return (
+    <View className="pt-1.5">
+      <TagPills tagIds={tagIds} />
+    </View>
+  );
+}
+
 function EntryContent({ record, searchTerms }: ContentProps<EntrySummary>) {
   const { title, preview, moment, tagIds, isFavorite } = record;
   const excerpt = <Excerpt text={preview} searchTerms={searchTerms} />;
@@ -104,26 +116,25 @@ function EntryContent({ record, searchTerms }: ContentProps<EntrySummary>) {
       </Headline>
       {title ? excerpt : null}
       <PhotoStrip photoIds={record.photoIds} />
-      {tagIds.length > 0 && (
-        <View className="pt-1.5">
-          <TagPills tagIds={tagIds} />
-        </View>
-      )}
+      <TagLine tagIds={tagIds} />
     </>
   );
 }
 
 function MoodLogContent({ record, searchTerms }: ContentProps<MoodLog>) {
   const { t } = useTranslation();
+  const maxHeadlineTagCount = useWindowDimensions().width < MIN_WIDTH_FOR_TWO_TAGS ? 1 : 2;
+  const hasTagLine = record.tagIds.length > maxHeadlineTagCount;
   return (
     <>
       <Headline moment={record.moment}>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 py-1">
           <AppText variant="headline">{t(`common.moods.${record.score}`)}</AppText>
-          <TagPills tagIds={record.tagIds} />
+          {!hasTagLine && <TagPills tagIds={record.tagIds} />}
         </View>
       </Headline>
       <Excerpt text={record.note ?? ''} searchTerms={searchTerms} />
+      {hasTagLine && <TagLine tagIds={record.tagIds} />}
     </>
   );
 }

@@ -31,7 +31,8 @@ export function FilterChip({ title, hint, selectedLabels, onClear, children }: F
     <>
       <Chip
         label={label}
-        endIcon="chevron-down"
+        // A selection is longer than the title, and takes the chevron's space to stay on its line.
+        endIcon={selectedCount === 0 ? 'chevron-down' : undefined}
         isSelected={selectedCount > 0}
         onPress={sheet.open}
       />
