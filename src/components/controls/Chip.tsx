@@ -28,7 +28,7 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'checkbox' ? isSelected : undefined}
       onPress={onPress}
-      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full border px-3.5 ${
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${
         isSelected ? 'border-primary bg-primarySoft' : 'border-border bg-surface'
       }`}
     >
