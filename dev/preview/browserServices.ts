@@ -32,11 +32,6 @@ function createBrowserStorage(prefix: string): DraftStorage {
 /** The browser's SQLite has no file locks, so a second connection shares the first. */
 let journalDatabase: SQLiteDatabase | null = null;
 
-async function serializeJournal(): Promise<Uint8Array> {
-  if (!journalDatabase) throw new Error('The journal database is closed.');
-  return journalDatabase.serializeAsync();
-}
-
 /**
  * The browser build of SQLite has no encryption and no way to ask whether a file exists. While the
  * localStorage item `queryErrorMessage` is set, every query fails with it, which shows error states.
@@ -87,7 +82,7 @@ export function createBrowserServices() {
   const fakes = createFakeServices((error, operation) => console.warn(operation, error));
   return {
     ...fakes,
-    ...createBrowserBackups(serializeJournal),
+    ...createBrowserBackups(),
     cryptography,
     databaseFile,
     images: browserImages,

@@ -10,6 +10,7 @@ const deviceModules: Record<string, Record<string, jest.Mock>> = {
     isActivityStopped: jest.fn(() => true),
     addListener: jest.fn(() => ({ remove: jest.fn() })),
   },
+  DirectoryBookmark: { pickDirectory: jest.fn(), resolveBookmark: jest.fn() },
   HomeWidget: { writeSnapshots: jest.fn(), deleteSnapshots: jest.fn() },
   StoreBilling: {
     queryPrice: jest.fn(),

@@ -12,7 +12,7 @@ export function KeyHeading({ title, message }: { title: string; message: string 
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
-      <AppText color="textMuted" align="center" className="max-w-xs">
+      <AppText color="textMuted" align="center" className="max-w-[270px]">
         {message}
       </AppText>
     </View>

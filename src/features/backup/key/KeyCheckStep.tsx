@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { AppText } from '@/components/text/AppText';
 import { RECOVERY_KEY_GROUP_SIZE, splitIntoGroups } from '@/domain/recoveryKey';
+import { useLocale } from '@/i18n/LocaleProvider';
 
 import { DigitsField } from '../DigitsField';
 import { KeyboardForm } from '../KeyboardForm';
@@ -21,6 +22,7 @@ interface KeyCheckStepProps {
 
 export function KeyCheckStep({ recoveryKey, onShowKey, onPass }: KeyCheckStepProps) {
   const { t } = useTranslation();
+  const { direction } = useLocale();
   const [digitsByIndex, setDigitsByIndex] = useState<Record<number, string>>({});
   const [showsErrors, setShowsErrors] = useState(false);
   const groups = splitIntoGroups(recoveryKey);
@@ -40,7 +42,7 @@ export function KeyCheckStep({ recoveryKey, onShowKey, onPass }: KeyCheckStepPro
   return (
     <KeyboardForm footer={<Button label={t('backup.key.check.confirm')} onPress={submitGroups} />}>
       <KeyHeading title={t('backup.key.check.title')} message={t('backup.key.check.message')} />
-      <View className="flex-row gap-3 pt-1">
+      <View className={`gap-3 pt-1 ${direction === 'rtl' ? 'flex-row-reverse' : 'flex-row'}`}>
         {CHECKED_GROUP_INDEXES.map((index) => {
           const label = t('backup.key.group', { number: index + 1 });
           return (

@@ -1,0 +1,118 @@
+import { act, screen } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { backupDirectories } from '@/platform/backupDirectories';
+import { backupFiles } from '@/platform/backupFiles';
+
+import {
+  confirmShownKey,
+  enterRecoveryKey,
+  openBackupScreen,
+} from '../features/backup/backupActions';
+import { openAppWithAdapters } from '../support/adapters';
+import { enterPasscode, flushPendingWork, press } from '../support/app';
+import { mockDirectoryPicker, mockSqlite } from '../support/mockBackupLibraries';
+import { mockDocumentPicker } from '../support/mockDocumentPicker';
+import { addEntry } from '../support/records';
+import { takeReportedOperations } from '../support/reportedErrors';
+
+jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
+jest.mock('expo-application', () => ({ applicationId: 'app.maknun.journal' }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({
+  StorageAccessFramework: { readDirectoryAsync: jest.fn() },
+}));
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+/** Android's pickers send the app to the background, so the app comes back locked. */
+async function returnFromPicker(closePicker: () => void): Promise<void> {
+  act(closePicker);
+  await flushPendingWork();
+  if (Platform.OS === 'android') await enterPasscode();
+}
+
+async function showNewKey() {
+  const device = await openAppWithAdapters(
+    (fakes) => {
+      mockSqlite(fakes);
+      return { backupDirectories, backupFiles };
+    },
+    { seed: addEntry },
+  );
+  await openBackupScreen();
+  await press('Set up backups');
+  await enterPasscode();
+  return { device, picker: mockDirectoryPicker(device) };
+}
+
+async function setUpBackups() {
+  const { device, picker } = await showNewKey();
+  const recoveryKey = await confirmShownKey();
+  await press('Choose a folder');
+  await returnFromPicker(picker.selectDirectory);
+  return { device, directory: picker.directory, recoveryKey };
+}
+
+test('a picked directory gets a backup that restores through the document picker', async () => {
+  const { device, directory, recoveryKey } = await setUpBackups();
+  expect(screen.getByText('Documents')).toBeOnTheScreen();
+  const [file] = directory.list();
+  const documentPicker = mockDocumentPicker(device.appState);
+
+  await press('Restore from a backup');
+  await press('Choose another file');
+  await returnFromPicker(() => documentPicker.selectFile(file.name, file.bytesSync()));
+  await enterRecoveryKey(recoveryKey);
+
+  expect(screen.getByText('Your backup is intact')).toBeOnTheScreen();
+  expect(documentPicker.listRemainingCopies()).toEqual([]);
+});
+
+test('rotation keeps three backups and the other files of the directory', async () => {
+  const { directory } = await setUpBackups();
+  directory.createFile('passport.pdf', 'application/pdf');
+
+  for (let index = 0; index < 3; index += 1) await press('Back up now');
+
+  const extensions = directory.list().map((file) => file.extension);
+  expect(extensions.sort()).toEqual(['.bin', '.bin', '.bin', '.pdf']);
+  expect(new Directory(Paths.cache, 'backups').list()).toEqual([]);
+});
+
+test('a deleted directory is named', async () => {
+  const { directory } = await setUpBackups();
+  directory.delete();
+
+  await press('Back up now');
+
+  expect(screen.getByRole('heading', { name: 'Can’t reach the backup folder' })).toBeOnTheScreen();
+  expect(takeReportedOperations()).toEqual(['createBackup', 'listBackups']);
+});
+
+test('closing the directory picker is not an error, and a copy can still be sent', async () => {
+  const { picker } = await showNewKey();
+  await confirmShownKey();
+  await press('Choose a folder');
+  await returnFromPicker(picker.cancelPick);
+
+  await press('Send a copy off this phone');
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.bin$/), {
+    mimeType: 'application/octet-stream',
+  });
+});
+
+test('closing the print dialog is not an error', async () => {
+  printAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_PRINT_INCOMPLETE' }));
+  await showNewKey();
+
+  await press('Print');
+
+  expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('Recovery key') });
+  expect(screen.queryByText(/didn’t print/)).toBeNull();
+});

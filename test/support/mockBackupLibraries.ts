@@ -1,0 +1,104 @@
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+
+import { Directory, File } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import type { SqlConnection, SqlValue } from '@/services/databaseFile';
+
+import type { Device } from './device';
+import { openSqlCipherConnection } from './sqlCipherFile';
+import { createTemporaryPath } from './temporaryFiles';
+import { showSystemScreen } from '../../dev/fakes/systemUi';
+import { getDirectoryBookmarkModule } from '../../modules/directory-bookmark';
+
+const TREE_URI = 'content://com.android.externalstorage.documents/tree/primary%3ADocuments';
+
+/**
+ * expo-file-system's mock keeps files in memory, where SQLCipher cannot open them. This gives a
+ * connection a real copy of each file that it opens or attaches, and copies it back on close.
+ */
+function mirrorFiles(openConnection: (mirror: (uri: string) => string) => SqlConnection) {
+  const pathsByUri = new Map<string, string>();
+  function mirrorFile(uri: string): string {
+    const filePath = createTemporaryPath('mirror.db');
+    if (new File(uri).exists) writeFileSync(filePath, new File(uri).bytesSync());
+    pathsByUri.set(uri, filePath);
+    return filePath;
+  }
+  function copyBack(): void {
+    for (const [uri, filePath] of pathsByUri) {
+      if (existsSync(filePath)) new File(uri).write(new Uint8Array(readFileSync(filePath)));
+      rmSync(filePath, { force: true });
+    }
+    pathsByUri.clear();
+  }
+
+  const connection = openConnection(mirrorFile);
+  return {
+    async execute(statements: string) {
+      await connection.execute(statements);
+      if (statements.includes('DETACH')) copyBack();
+    },
+    query<Row>(statement: string, parameters: SqlValue[] = []) {
+      const [filePath, ...otherParameters] = parameters;
+      return statement.startsWith('ATTACH')
+        ? connection.query<Row>(statement, [mirrorFile(`file://${filePath}`), ...otherParameters])
+        : connection.query<Row>(statement, parameters);
+    },
+    close: () => connection.close().then(copyBack),
+  };
+}
+
+/** Runs expo-sqlite's calls, and the journal's attachments, on real SQLCipher. */
+export function mockSqlite({ databaseFile }: Device): void {
+  const { open } = databaseFile;
+  databaseFile.open = async (keyHex) => {
+    const connection = await open(keyHex);
+    return mirrorFiles(() => connection);
+  };
+  jest.mocked(openDatabaseAsync).mockImplementation(async (name, _options, directoryUri = '') => {
+    const { execute, query, close } = mirrorFiles((mirrorFile) =>
+      openSqlCipherConnection(mirrorFile(new File(directoryUri, name).uri)),
+    );
+    return { execAsync: execute, getAllAsync: query, closeAsync: close } as never;
+  });
+}
+
+/**
+ * Follows `FileSystemModule.kt`, whose picker is another activity that rejects on Back, and
+ * `DirectoryBookmarkModule.swift`, whose picker is a sheet inside the app.
+ */
+export function mockDirectoryPicker({ appState }: Device) {
+  const directory = new Directory(Platform.OS === 'ios' ? 'file:///iCloud/Documents' : TREE_URI);
+  directory.create({ intermediates: true, idempotent: true });
+  for (const file of directory.list()) file.delete();
+  let closePicker: (isPicked: boolean) => void = () => undefined;
+  const openPicker = () => new Promise<boolean>((resolve) => (closePicker = resolve));
+
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockImplementation(async () => {
+    showSystemScreen(appState);
+    const isPicked = await openPicker().finally(() => appState.setStatus('active'));
+    if (isPicked) return directory;
+    throw Object.assign(new Error('cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+  });
+  jest
+    .mocked(StorageAccessFramework.readDirectoryAsync)
+    .mockImplementation(async () => directory.list().map(({ uri }) => uri));
+
+  const bookmarkModule = jest.mocked(getDirectoryBookmarkModule());
+  bookmarkModule.pickDirectory.mockImplementation(async () =>
+    (await openPicker()) ? { token: 'Ym9va21hcms=', name: 'Documents' } : null,
+  );
+  bookmarkModule.resolveBookmark.mockImplementation(async () => {
+    if (!directory.exists) throw new Error('The file couldn’t be opened because it doesn’t exist.');
+    return directory.uri;
+  });
+
+  return {
+    directory,
+    selectDirectory: () => closePicker(true),
+    cancelPick: () => closePicker(false),
+  };
+}
