@@ -39,7 +39,9 @@ export async function enterRecoveryKey(phone: Phone, text: string): Promise<void
 export async function chooseFile(phone: Phone, buttonName: string, buffer: Buffer): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.pressControl(buttonName);
-  await (await fileChooser).setFiles({ name: 'a.bin', mimeType: 'application/octet-stream', buffer });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'a.bin', mimeType: 'application/octet-stream', buffer });
 }
 
 /** Leaves the app and returns to its lock screen. */

@@ -8,15 +8,11 @@ const SAMPLE_BYTE_COUNT = 256;
 const MIN_DISTINCT_VALUE_COUNT = 125;
 
 /** Compressed formats, whose bytes can be as varied as ciphertext. */
-const COMPRESSED_SIGNATURE = /^(?:%PDF|PK\x03\x04|\x1f\x8b\x08|\xff\xd8\xff|\x89PNG|GIF8|RIFF|.{4}ftyp)/s;
+const COMPRESSED_SIGNATURE =
+  /^(?:%PDF|PK\x03\x04|\x1f\x8b\x08|\xff\xd8\xff|\x89PNG|GIF8|RIFF|.{4}ftyp)/s;
 
 export type BackupFileCause =
-  | 'empty'
-  | 'otherFile'
-  | 'truncated'
-  | 'wrongKey'
-  | 'damaged'
-  | 'newerVersion';
+  'empty' | 'otherFile' | 'truncated' | 'wrongKey' | 'damaged' | 'newerVersion';
 
 export class BackupFileError extends Error {
   constructor(

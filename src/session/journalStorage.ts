@@ -31,8 +31,7 @@ export interface JournalStorage {
 
 /** A restored journal goes on with the backup's key, and with `directory` when it is known. */
 type InitialContent =
-  | { tags: TagContent[] }
-  | { backup: PreparedBackup; directory: DirectoryReference | null };
+  { tags: TagContent[] } | { backup: PreparedBackup; directory: DirectoryReference | null };
 
 export type JournalSetup = InitialContent & { passcode: string; settings: Settings };
 
@@ -103,7 +102,11 @@ async function writeInitialContent(services: Services, database: Database, setup
   const backupSecret = createSecrets(services.secureStorage).backup;
   if ('backup' in setup) {
     const { backup, directory, settings } = setup;
-    await backupSecret.write({ ...EMPTY_BACKUP_RECORD, recoveryKey: backup.recoveryKey, directory });
+    await backupSecret.write({
+      ...EMPTY_BACKUP_RECORD,
+      recoveryKey: backup.recoveryKey,
+      directory,
+    });
     await copyBackup(database, services.backupFiles, backup, settings);
     await truncateWal(database, services.reportError);
     return;

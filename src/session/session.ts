@@ -62,7 +62,9 @@ export function createSession(services: Services) {
     setState({ status: 'loading' });
     try {
       await deleteTemporaryFiles(services);
-      await backupFiles.deleteAll().catch((error: unknown) => reportError(error, 'deleteBackupCopy'));
+      await backupFiles
+        .deleteAll()
+        .catch((error: unknown) => reportError(error, 'deleteBackupCopy'));
       const journal = await openJournal(services, {
         onProgress: (migrationFraction) => setState({ status: 'loading', migrationFraction }),
       });

@@ -6,8 +6,8 @@ import path from 'node:path';
 
 import { openDatabase } from '@/db/database';
 import { commitWrite } from '@/db/write';
-import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { BackupDirectories } from '@/services/backupDirectories';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { createBackupManager } from '@/session/backups/backupManager';
 import { getLatestBackup } from '@/session/backups/backupState';
 
@@ -41,7 +41,10 @@ function slowDown(directories: BackupDirectories, directoryPath: string): Backup
       return {
         listFiles: () => waitOneStep().then(directory.listFiles).finally(waitOneStep),
         async addFile(uri) {
-          const [filePath, bytes] = [path.join(directoryPath, path.basename(uri)), readFileSync(uri)];
+          const [filePath, bytes] = [
+            path.join(directoryPath, path.basename(uri)),
+            readFileSync(uri),
+          ];
           writeFileSync(filePath, bytes.subarray(0, bytes.length >> 1));
           await waitOneStep();
           writeFileSync(filePath, bytes);

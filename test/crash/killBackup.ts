@@ -45,7 +45,9 @@ async function verifyDirectory(rootDirectory: string, acknowledgedCount: number)
   const newPhoneDirectory = path.join(rootDirectory, 'newPhone');
   mkdirSync(newPhoneDirectory);
   const newPhone = await openBackupJournal(newPhoneDirectory);
-  await newPhone.restore(filePaths.find((file) => path.basename(file) === backups[0]?.fileId) ?? '');
+  await newPhone.restore(
+    filePaths.find((file) => path.basename(file) === backups[0]?.fileId) ?? '',
+  );
   const { entryCount } = await newPhone.database.read(countRecords);
   assert.ok(entryCount >= acknowledgedCount, `${entryCount} of ${acknowledgedCount} entries.`);
   await newPhone.database.close();

@@ -58,10 +58,10 @@ async function addRecord(transaction: Transaction, record: Generated<typeof reco
 
 /** Adds the tags, and the records of `content`. */
 export async function addJournalContent(transaction: Transaction, content?: JournalContent) {
-    for (const name of TAG_NAMES) await createTag(transaction, { name, emoji: '🌿' });
-    for (const record of content?.records ?? []) await addRecord(transaction, record);
-    for (const tag of await listTags(transaction)) {
-      const archived = content?.archivedTagNames.includes(tag.name) ?? false;
-      await updateTag(transaction, { ...tag, archived });
-    }
+  for (const name of TAG_NAMES) await createTag(transaction, { name, emoji: '🌿' });
+  for (const record of content?.records ?? []) await addRecord(transaction, record);
+  for (const tag of await listTags(transaction)) {
+    const archived = content?.archivedTagNames.includes(tag.name) ?? false;
+    await updateTag(transaction, { ...tag, archived });
+  }
 }

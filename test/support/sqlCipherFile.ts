@@ -7,19 +7,19 @@ import type { DatabaseFile, SqlConnection, SqlValue } from '@/services/databaseF
 /** The connection has no key yet. */
 export function openSqlCipherConnection(filePath: string): SqlConnection {
   const database = new SqlCipherDatabase(filePath);
-      return {
-        execute: async (statements) => database.exec(statements),
-        async query<Row>(statement: string, parameters: SqlValue[] = []) {
-          const preparedStatement = database.prepare(statement);
-          try {
-            // The addon creates rows outside Jest's realm, where `toEqual` rejects their prototypes.
-            return Array.from(preparedStatement.all(parameters as never[])) as Row[];
-          } finally {
-            preparedStatement.close();
-          }
-        },
-        close: async () => database.close(),
-      };
+  return {
+    execute: async (statements) => database.exec(statements),
+    async query<Row>(statement: string, parameters: SqlValue[] = []) {
+      const preparedStatement = database.prepare(statement);
+      try {
+        // The addon creates rows outside Jest's realm, where `toEqual` rejects their prototypes.
+        return Array.from(preparedStatement.all(parameters as never[])) as Row[];
+      } finally {
+        preparedStatement.close();
+      }
+    },
+    close: async () => database.close(),
+  };
 }
 
 /** A real SQLCipher file at `filePath`, for Node. */

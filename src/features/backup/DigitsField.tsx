@@ -10,10 +10,16 @@ interface DigitsFieldProps extends Omit<ComponentProps<typeof TextField>, 'value
   onChangeDigits: (digits: string) => void;
 }
 
+/** An ordinary space would let a right-to-left field reverse the groups. This one joins them as one number. */
+const GROUP_SEPARATOR = '\u00a0';
+
 function formatDigits(digits: string): string {
-  return splitIntoGroups(digits)
-    .map((group, index) => (index === 0 ? '' : index % GROUPS_PER_LINE === 0 ? '\n' : ' ') + group)
-    .join('');
+  const groups = splitIntoGroups(digits);
+  const lines = [groups.slice(0, GROUPS_PER_LINE), groups.slice(GROUPS_PER_LINE)];
+  return lines
+    .map((line) => line.join(GROUP_SEPARATOR))
+    .join('\n')
+    .trimEnd();
 }
 
 /** Takes digits of any script, and lays them out as the key is shown: ASCII, from the left. */
@@ -24,7 +30,7 @@ export function DigitsField({ digits, onChangeDigits, ...fieldProps }: DigitsFie
       onChangeText={(text) => onChangeDigits(extractDigits(text))}
       inputMode="numeric"
       autoCorrect={false}
-      placeholder=""
+      placeholder={undefined}
       variant="recoveryKey"
       style={{ textAlign: 'center', writingDirection: 'ltr' }}
       {...fieldProps}

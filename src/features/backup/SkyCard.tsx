@@ -40,7 +40,13 @@ export function SkyCard({ icon, title, children }: SkyCardProps) {
 
 export function SkyCardLine({ text }: { text: string }) {
   return (
-    <AppText variant="label" font="sans" color="onSky" align="center" className="max-w-[280px] self-center">
+    <AppText
+      variant="label"
+      font="sans"
+      color="onSky"
+      align="center"
+      className="max-w-[280px] self-center"
+    >
       {text}
     </AppText>
   );

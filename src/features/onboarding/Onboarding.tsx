@@ -138,7 +138,11 @@ export function Onboarding({ keptBackup }: OnboardingProps) {
   return (
     <AppFrame settings={settings}>
       <OverlayHost>
-        <OnboardingSteps keptBackup={keptBackup} settings={settings} onChangeSettings={changeSettings} />
+        <OnboardingSteps
+          keptBackup={keptBackup}
+          settings={settings}
+          onChangeSettings={changeSettings}
+        />
       </OverlayHost>
     </AppFrame>
   );

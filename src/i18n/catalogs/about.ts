@@ -8,7 +8,8 @@ export const about = {
     privacyFeatures: {
       offline: {
         title: 'يومياتك تبقى على جهازك',
-        description: 'لا حساب ولا خادم، والنسخ الاحتياطية في مكان من اختيارك. لا يصلنا شيء مما في يومياتك.',
+        description:
+          'لا حساب ولا خادم، والنسخ الاحتياطية في مكان من اختيارك. لا يصلنا شيء مما في يومياتك.',
       },
       encrypted: {
         title: 'مقفلة ومشفّرة',
@@ -25,7 +26,8 @@ export const about = {
       },
       noRecovery: {
         title: 'لا نسخة لدينا',
-        description: 'إن ضاع الجهاز أو نُسي الرمز، فلا تعود يومياتك إلا من نسخة احتياطية مع مفتاحها، أو من ملف مصدَّر.',
+        description:
+          'إن ضاع الجهاز أو نُسي الرمز، فلا تعود يومياتك إلا من نسخة احتياطية مع مفتاحها، أو من ملف مصدَّر.',
       },
     },
     licenses: 'التراخيص',
@@ -46,7 +48,8 @@ export const about = {
     privacyFeatures: {
       offline: {
         title: 'Your journal stays on your phone',
-        description: 'No account and no server, and backups go only where you choose. Nothing you write ever reaches us.',
+        description:
+          'No account and no server, and backups go only where you choose. Nothing you write ever reaches us.',
       },
       encrypted: {
         title: 'Locked and encrypted',

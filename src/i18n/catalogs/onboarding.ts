@@ -85,7 +85,10 @@ export const onboarding = {
       privacy: 'The reminder says nothing about your journal or mood.',
     },
     restore: {
-      passcode: { title: 'A new passcode', description: 'You choose it next. The old one isn’t needed' },
+      passcode: {
+        title: 'A new passcode',
+        description: 'You choose it next. The old one isn’t needed',
+      },
       key: { title: 'The same recovery key', description: 'It opens your next backups too' },
       appearance: {
         title: 'Your theme and icon',

@@ -34,7 +34,8 @@ export const restoring = {
       },
       truncated: {
         title: 'الملف غير مكتمل',
-        message: 'انقطع نسخه أو تنزيله، أو هو من تطبيق آخر. يمكن تنزيله من جديد، أو اختيار نسخة أقدم.',
+        message:
+          'انقطع نسخه أو تنزيله، أو هو من تطبيق آخر. يمكن تنزيله من جديد، أو اختيار نسخة أقدم.',
       },
       damaged: {
         title: 'النسخة تالفة',
@@ -59,7 +60,10 @@ export const restoring = {
     start: {
       title: 'Bring your journal back',
       message: 'You need two things, and it all happens on your phone.',
-      file: { title: 'The backup file', description: 'Its name starts with a date and ends in .bin' },
+      file: {
+        title: 'The backup file',
+        description: 'Its name starts with a date and ends in .bin',
+      },
       key: { title: 'Your recovery key', description: 'The 30 digits you saved during setup' },
     },
     chooseFile: 'Choose the backup file',
@@ -80,7 +84,8 @@ export const restoring = {
     errors: {
       empty: {
         title: 'This file is empty',
-        message: 'It may not have finished downloading. Download it again, or choose an earlier backup.',
+        message:
+          'It may not have finished downloading. Download it again, or choose an earlier backup.',
       },
       otherFile: {
         title: 'This isn’t a backup file',
@@ -103,7 +108,8 @@ export const restoring = {
       },
       diskFull: {
         title: 'Your phone is full',
-        message: 'A restore needs about three times the file’s size. Free some space and try again.',
+        message:
+          'A restore needs about three times the file’s size. Free some space and try again.',
       },
       unreadable: {
         title: 'This file can’t be read',

@@ -1,11 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { prepareBackup } from '@/db/backup';
-import {
-  isBackupOld,
-  type BackupFailure,
-  type DirectoryReference,
-} from '@/domain/backupRecord';
+import { isBackupOld, type BackupFailure, type DirectoryReference } from '@/domain/backupRecord';
 import { classifyStorageError } from '@/domain/storageFailure';
 import { CancelledError } from '@/lib/cancellableProgress';
 import { createTaskQueue } from '@/lib/taskQueue';

@@ -52,7 +52,11 @@ beforeAll(async () => {
   const journal = await openJournal();
   await journal.write(async (transaction) => {
     await addEntry(transaction, { title: MARKER, body: `${MARKER} `.repeat(500) });
-    await savePurchase(transaction, { productId: PREMIUM_PRODUCT_ID, state: 'owned', verifiedAt: 1 });
+    await savePurchase(transaction, {
+      productId: PREMIUM_PRODUCT_ID,
+      state: 'owned',
+      verifiedAt: 1,
+    });
     await updateSettings(transaction, { biometricsOn: true, themeId: 'rose', language: 'en' });
   });
   backupBytes = readFileSync(await createBackupFile(journal));

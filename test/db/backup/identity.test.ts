@@ -46,7 +46,9 @@ test('a merge carries the photos', async () => {
   );
 
   expect(backup.counts.photoCount).toBe(2);
-  expect(await newPhone.database.read(readPhotos)).toEqual(await oldPhone.database.read(readPhotos));
+  expect(await newPhone.database.read(readPhotos)).toEqual(
+    await oldPhone.database.read(readPhotos),
+  );
 });
 
 test('the photo of a draft is not in a backup', async () => {
@@ -55,7 +57,9 @@ test('the photo of a draft is not in a backup', async () => {
 
   await newPhone.restore(await createBackupFile(oldPhone));
 
-  expect(await newPhone.database.read((sql) => sql.query('SELECT * FROM photo_images'))).toEqual([]);
+  expect(await newPhone.database.read((sql) => sql.query('SELECT * FROM photo_images'))).toEqual(
+    [],
+  );
 });
 
 test('a flipped bit is found on every page', async () => {

@@ -200,7 +200,9 @@ describe('a failed backup', () => {
   });
 
   test('that the directory stored wrongly does not count', async () => {
-    interceptCopies((filePath) => writeFileSync(filePath, readFileSync(filePath).fill(0, 9_000, 9_010)));
+    interceptCopies((filePath) =>
+      writeFileSync(filePath, readFileSync(filePath).fill(0, 9_000, 9_010)),
+    );
 
     expect(await journal.backups.backUpNow()).toBe(false);
 

@@ -39,14 +39,18 @@ test.each(fileNames)('%s restores whole', async (fileName) => {
       { body: 'Deleted' },
     ]);
     expect(await getStreakSummary(sql, '2027-02-12')).toMatchObject({ current: 3 });
-    expect(Buffer.from(await readPhotoJpeg(sql, photoId)).equals(createTestJpeg({ shade: 0 }))).toBe(true);
+    expect(
+      Buffer.from(await readPhotoJpeg(sql, photoId)).equals(createTestJpeg({ shade: 0 })),
+    ).toBe(true);
     expect(await getSettings(sql)).toMatchObject({ language: 'en', reminderTime: '21:30' });
   });
 });
 
 test('a backup of an earlier schema is migrated, and the picked file is left as it was', async () => {
   const { database, restore, services } = await openJournal();
-  const items = JSON.parse(readFileSync(path.join(FIXTURE_DIRECTORY, 'storage-v1/items.json'), 'utf8'));
+  const items = JSON.parse(
+    readFileSync(path.join(FIXTURE_DIRECTORY, 'storage-v1/items.json'), 'utf8'),
+  );
   const [journalPath, backupPath] = ['journal.db', 'backup.bin'].map(createTemporaryPath);
   copyFileSync(path.join(FIXTURE_DIRECTORY, 'storage-v1/journal.db'), journalPath);
   const [keyHex] = JSON.stringify(items).match(/(?<=databaseKeyHex\W+)[0-9a-f]{64}/);

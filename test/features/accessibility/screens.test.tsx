@@ -12,7 +12,7 @@ import { addEntry, addMoodLog } from '../../support/records';
 const { t } = createI18n('ar');
 
 /** Names that are the same in both languages, and the currency code in the store's price. */
-const LATIN_NAMES = /JSON|CSV|PDF|Daylio|English|SAR/g;
+const LATIN_NAMES = /JSON|CSV|PDF|Daylio|English|SAR|bin/g;
 
 async function insertJournal(transaction) {
   const tagNames = ['العمل'];
@@ -55,6 +55,8 @@ const PATHS = {
   'Change passcode': [tab('Settings'), button('lock.changePasscode')],
   Tags: [tab('Settings'), button('tags.title')],
   'the tag editor': [tab('Settings'), button('tags.title'), button('tags.newTag')],
+  Backup: [tab('Settings'), button('backup.title')],
+  Restore: [tab('Settings'), button('backup.title'), button('backup.restore.title')],
   Export: [tab('Settings'), button('exporting.title')],
   Import: [tab('Settings'), button('importing.title')],
   'Recently deleted': [tab('Settings'), button('deleted.title')],

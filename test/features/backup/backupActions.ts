@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { screen } from '@testing-library/react-native';
+
 import { createBackupManager } from '@/session/backups/backupManager';
 import { createSecrets } from '@/session/secrets';
 
@@ -16,7 +18,6 @@ import { listBackupPaths } from '../../support/backups';
 import { TEST_DIRECTORY, TEST_RECOVERY_KEY } from '../../support/backupServices';
 import type { Device } from '../../support/device';
 import { addEntry } from '../../support/records';
-import { screen } from '@testing-library/react-native';
 
 export const BACKED_UP_BODY = 'The sea was calm';
 

@@ -5,7 +5,11 @@ import { writeJsonExport } from '@/features/export/writeJsonExport';
 
 import { importText, type TestDatabase } from './files';
 import { createFakeExportFiles } from '../../../dev/fakes/exportFiles';
-import { addJournalContent, journalArbitrary, type JournalContent } from '../../support/randomJournals';
+import {
+  addJournalContent,
+  journalArbitrary,
+  type JournalContent,
+} from '../../support/randomJournals';
 import { openTestDatabase } from '../../support/testDatabase';
 
 jest.useRealTimers();
@@ -35,10 +39,8 @@ function parseUnordered(text: string): JournalExport {
   );
 }
 
-const openOldPhone = (content: JournalContent) =>
-  openJournal('2027-02-01T10:00:00Z', content);
-const openNewPhone = (content?: JournalContent) =>
-  openJournal('2027-02-12T10:00:00Z', content);
+const openOldPhone = (content: JournalContent) => openJournal('2027-02-01T10:00:00Z', content);
+const openNewPhone = (content?: JournalContent) => openJournal('2027-02-12T10:00:00Z', content);
 
 test('export, reset, import and export again gives the same records', async () => {
   const property = fc.asyncProperty(journalArbitrary, async (content) => {

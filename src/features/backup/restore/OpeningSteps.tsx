@@ -100,7 +100,9 @@ function ErrorStep({ opener, failure }: { opener: BackupOpener; failure: Opening
 }
 
 /** Asks for a file and its key, and then shows `children` for the verified backup. */
-export function OpeningSteps(props: StepProps & { children: (backup: PreparedBackup) => ReactNode }) {
+export function OpeningSteps(
+  props: StepProps & { children: (backup: PreparedBackup) => ReactNode },
+) {
   const { opener, keptBackup, children } = props;
   const { state } = opener;
   switch (state.step) {
