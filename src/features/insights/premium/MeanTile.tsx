@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MoodFace } from '@/components/artwork/MoodFace';
 import { AppText } from '@/components/text/AppText';
 import { roundMoodScore } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
+
+const MIN_TILE_WIDTH = 76;
 
 const VARIANTS = {
   surface: { className: 'bg-surfaceMuted', color: 'text', captionColor: 'textMuted' },
@@ -23,6 +25,7 @@ interface MeanTileProps {
 export function MeanTile({ label, meanScore, logCount, variant }: MeanTileProps) {
   const { t } = useTranslation();
   const { formatList, formatNumber } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const { className, color, captionColor } = VARIANTS[variant];
   const average = meanScore === null ? null : formatNumber(meanScore, 1);
   const count = t('insights.logCount', { count: logCount });
@@ -32,7 +35,8 @@ export function MeanTile({ label, meanScore, logCount, variant }: MeanTileProps)
     <View
       accessible
       aria-label={formatList([label, ...spokenAverage, count])}
-      className={`grow basis-[76px] rounded-field px-0.5 py-2.5 ${className}`}
+      className={`grow rounded-field px-0.5 py-2.5 ${className}`}
+      style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
     >
       <View className="flex-row items-center justify-center gap-1.5 pb-0.5">
         {meanScore !== null && <MoodFace score={roundMoodScore(meanScore)} size={26} />}

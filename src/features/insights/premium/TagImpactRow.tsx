@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/artwork/Icon';
 import { MoodFace } from '@/components/artwork/MoodFace';
@@ -55,6 +55,8 @@ export function TagImpactRow(props: { tagImpact: TagImpact; onPress: () => void 
   const { tag, impact, isSignificant, taggedLogCount, untaggedLogCount } = tagImpact;
   const { t } = useTranslation();
   const { formatList, formatNumber } = useLocale();
+  // Large text needs the whole width for the name.
+  const isStacked = useWindowDimensions().fontScale > FIXED_CONTROL_FONT_SCALE;
   const sign = classifyImpact(impact);
   const value = formatNumber(Math.abs(impact), 1);
   const counts = t('insights.impact.counts', {
@@ -78,9 +80,9 @@ export function TagImpactRow(props: { tagImpact: TagImpact; onPress: () => void 
     <Touchable
       aria-label={formatList(spokenParts)}
       onPress={onPress}
-      className="flex-row items-center gap-1 py-2"
+      className="flex-row flex-wrap items-center gap-1 py-2"
     >
-      <View className="min-w-0 flex-1">
+      <View className={isStacked ? 'w-full' : 'min-w-0 flex-1'}>
         <AppText variant="label" numberOfLines={2}>
           {formatTagLabel(tag)}
         </AppText>
@@ -88,7 +90,7 @@ export function TagImpactRow(props: { tagImpact: TagImpact; onPress: () => void 
           {counts}
         </AppText>
       </View>
-      <View className="w-[43%]">
+      <View className={isStacked ? 'flex-1' : 'w-[39%]'}>
         <ImpactTrack tagImpact={tagImpact} />
         <AppText
           variant="caption"
