@@ -1,17 +1,11 @@
+import { decodeUtf8 } from '@/lib/decodeUtf8';
 import type { PickedFile } from '@/services/importFiles';
 
 /** Adds `readText` to a file that has only bytes. */
 export function createPickedFile(file: Omit<PickedFile, 'readText'>): PickedFile {
   return {
     ...file,
-    async readText(offset, byteCount) {
-      const bytes = await file.readBytes(offset, byteCount);
-      try {
-        return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes);
-      } catch {
-        return null;
-      }
-    },
+    readText: (offset, byteCount) => file.readBytes(offset, byteCount).then(decodeUtf8),
   };
 }
 

@@ -64,8 +64,8 @@ const databaseFile: DatabaseFile = {
 };
 
 /** The browser cannot print to a file, so a PDF export downloads its HTML. */
-function downloadExport({ uri, mimeType, text }: SharedFile): void {
-  downloadFile(mimeType === 'application/pdf' ? `${uri}.html` : uri, new Blob([text]));
+function downloadExport({ uri, mimeType, chunks }: SharedFile): void {
+  downloadFile(mimeType === 'application/pdf' ? `${uri}.html` : uri, new Blob(chunks));
 }
 
 async function pickImportFile(): Promise<PickedFile | null> {

@@ -24,7 +24,7 @@ export const EXPORT_FORMAT = 'maknun-journal';
 /** Increment it for any change that the previous release would misread or refuse. */
 export const EXPORT_FORMAT_VERSION = 2;
 
-const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+export const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 /** Formats `timestamp` as the export stores every instant: ISO 8601 in UTC, with milliseconds. */
 export function formatInstant(timestamp: number): string {

@@ -1,6 +1,6 @@
 /** A partial file. It has its final name only after `commit`. */
 export interface ExportFileWriter {
-  /** Appends text as UTF-8. Bytes must be whole UTF-8 characters. */
+  /** Appends text as UTF-8. The bytes of a text file must be whole characters. */
   append(content: string | Uint8Array): Promise<void>;
   /** Closes the file, moves it to its final name and resolves to its URI. */
   commit(): Promise<string>;

@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import {
+  buildDaylioBackup,
+  buildDayOneJson,
+  buildDayOnePhotoFields,
+} from '../../../test/support/foreignFiles';
+import { buildZip, setMemberField } from '../../../test/support/zipFiles';
 import type { Phone } from '../../support/phone';
 import type { Scene } from '../scene';
 
@@ -31,11 +37,13 @@ async function chooseFile(
   { page, pressControl }: Phone,
   buttonName: string,
   name: string,
-  text: string,
+  content: string | Uint8Array,
 ) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressControl(buttonName);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
 }
 
 /** Has a later version of one entry of the fixture, and an earlier version of another. */
@@ -46,7 +54,55 @@ function buildConflictingExport(): string {
   return JSON.stringify(journal);
 }
 
+function buildDayOneArchive(): Uint8Array {
+  const names = [...'abcdefghijkl'];
+  const json = buildDayOneJson(
+    { ...buildDayOnePhotoFields([...names, 'missing']), starred: true },
+    { text: '# العيد\nزرنا **الجدة** بعد الصلاة\\.', tags: ['سفر'], videos: [{}, {}] },
+    { creationDate: '2019-06-04T05:00:00Z', text: 'First day', audios: [{}] },
+    { text: '' },
+  );
+  const photo = readFileSync(path.join(__dirname, '../../../assets/android/defaultForeground.png'));
+  const photos = Object.fromEntries(names.map((name) => [`photos/${name}.png`, photo]));
+  return buildZip({ 'Journal.json': json, ...photos });
+}
+
 export const scenes: Scene[] = [
+  {
+    name: 'import-archives',
+    options: { journal: 'empty' },
+    async run(phone, capture) {
+      const { page, t, pressControl, unlock, openTab } = phone;
+      const findText = (text: string) => page.getByText(text, { exact: true });
+      const archive = buildDayOneArchive();
+      await unlock();
+      await openTab('Settings');
+      await pressControl(t('importing.title'));
+      await findText(t('importing.start.privacy')).scrollIntoViewIfNeeded();
+      await capture('1-guidance');
+
+      await chooseFile(
+        phone,
+        t('importing.chooseFile'),
+        'a.zip',
+        setMemberField(archive, 'flags', 1),
+      );
+      await findText(t('importing.errors.encryptedArchive.title')).waitFor();
+      await capture('2-encrypted');
+
+      const backup = buildDaylioBackup([{ tags: [1], assets: [1, 3] }, { isFavorite: true }]);
+      await chooseFile(phone, t('importing.chooseAnother'), 'backup_2027_02_11.daylio', backup);
+      await findText(t('importing.omissions.previewTitle')).waitFor();
+      await capture('3-daylio');
+
+      await chooseFile(phone, t('importing.chooseAnother'), 'Export.zip', archive);
+      await findText(t('importing.notices.dayOneOmissions')).scrollIntoViewIfNeeded();
+      await capture('4-day-one');
+      await pressControl(t('importing.confirm'));
+      await findText(t('importing.omissions.doneTitle')).scrollIntoViewIfNeeded();
+      await capture('5-done');
+    },
+  },
   {
     name: 'import-conflicts',
     options: { journal: 'empty' },
@@ -139,7 +195,7 @@ export const scenes: Scene[] = [
       );
       await page.getByText(t('importing.unknownMoods.title')).waitFor();
       await capture('2-cut-row');
-      await page.getByText(t('importing.notices.daylioOmissions')).scrollIntoViewIfNeeded();
+      await page.getByText(t('importing.notices.daylioCsvOmissions')).scrollIntoViewIfNeeded();
       await capture('3-notes');
     },
   },

@@ -1,7 +1,7 @@
 import type { Photo } from '@/domain/photos';
 import { isBlank } from '@/domain/text';
-import type { SqlExecutor } from '@/services/databaseFile';
 
+import type { MergeContext } from './mergeContext';
 import { listVersionPhotoIds, type Version } from './versions';
 import { filterStoredPhotoIds, insertPhoto } from '../photos';
 
@@ -24,7 +24,7 @@ function removePhotos(version: Version, removedIds: ReadonlySet<string>): Versio
 
 /** Follows the photos of one merge. Without `readPhoto`, it counts them and writes nothing. */
 export function createPhotoMerge(
-  sql: SqlExecutor,
+  context: MergeContext,
   readPhoto: PhotoReader | null,
   reportPhotos: (photoCount: number) => Promise<void>,
 ) {
@@ -32,8 +32,9 @@ export function createPhotoMerge(
   const unreadableIds = new Set<string>();
 
   async function addPhoto(id: string): Promise<void> {
-    const photo = await readPhoto?.(id);
-    if (photo) await insertPhoto(sql, id, photo);
+    const isMissing = context.hasPhoto?.(id) === false;
+    const photo = isMissing ? null : await readPhoto?.(id);
+    if (photo) await insertPhoto(context, id, photo);
     (photo === null ? unreadableIds : addedIds).add(id);
     await reportPhotos(1);
   }
@@ -45,7 +46,7 @@ export function createPhotoMerge(
     /** Stores the photos of `versions` that the journal lacks, holding one at a time in memory. */
     async addMissingPhotos(versions: Version[]): Promise<void> {
       const ids = versions.flatMap(listVersionPhotoIds);
-      const storedIds = new Set(await filterStoredPhotoIds(sql, ids));
+      const storedIds = new Set(await filterStoredPhotoIds(context, ids));
       for (const id of ids) {
         if (!storedIds.has(id) && !addedIds.has(id) && !unreadableIds.has(id)) await addPhoto(id);
       }

@@ -8,7 +8,7 @@ export type MergeOutcome =
 export interface MergeSummary {
   addedCounts: Record<keyof ExportedRecords, number>;
   addedPhotoCount: number;
-  /** Photos that the source lacks or that cannot be decoded. A plan reads none, and counts 0. */
+  /** Photos that the source lacks or that cannot be decoded. A plan counts only the former. */
   unreadablePhotoCount: number;
   updatedCount: number;
   /** Records that the file has in Recently deleted. A new one that has expired is left out. */

@@ -5,9 +5,9 @@ import { groupItems } from '@/lib/groupItems';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { isLaterVersion } from './compareVersions';
-import { isUneditedImport } from './matchImportedVersions';
 import type { MergeContext } from './mergeContext';
 import { createEmptyPlan, planAddition, type PagePlan } from './pagePlan';
+import { isUneditedImport } from './pairImportedVersions';
 import {
   containsContent,
   copyVersion,
@@ -15,6 +15,7 @@ import {
   getMainRow,
   getTimestamp,
   incrementEditTime,
+  IS_LISTED,
   isLive,
   replaceMoodLogId,
   selectEntryVersions,
@@ -23,8 +24,6 @@ import {
   updateVersion,
   type Version,
 } from './versions';
-
-const IS_LISTED = 'IN (SELECT value FROM json_each(?))';
 
 /** Reads the stored records that have an entry id or a mood log id of `versions`. */
 async function readStoredVersions(sql: SqlExecutor, versions: Version[]) {

@@ -16,6 +16,9 @@ export type Version =
   | { entry: ExportedEntry; moodLog: ExportedMoodLog | null }
   | { entry: null; moodLog: ExportedMoodLog };
 
+/** Its parameter is a JSON array. */
+export const IS_LISTED = 'IN (SELECT value FROM json_each(?))';
+
 type SharedFields = Pick<ExportedEntry, 'tagIds' | 'updatedAt' | 'deletedAt'>;
 
 export function getMainRow(version: Version): ExportedEntry | ExportedMoodLog {

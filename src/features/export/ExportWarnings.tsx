@@ -9,12 +9,19 @@ import type { ExportLimitations } from './createExportFile';
 /** Says why a JSON export cannot restore the whole journal. */
 export function ExportWarnings({ limitations }: { limitations: ExportLimitations }) {
   const { t } = useTranslation();
-  const { unreadableCount, incompleteCount, isTooLargeToImport } = limitations;
+  const {
+    unreadableCount,
+    incompleteCount,
+    unreadablePhotoCount = 0,
+    isTooLargeToImport,
+  } = limitations;
   const limit = MAX_JSON_IMPORT_BYTE_COUNT / BYTES_PER_MEGABYTE;
   const warnings = [
-    unreadableCount + incompleteCount > 0 && t('exporting.warnings.damaged'),
+    unreadableCount + incompleteCount + unreadablePhotoCount > 0 && t('exporting.warnings.damaged'),
     unreadableCount > 0 && t('exporting.warnings.unreadable', { count: unreadableCount }),
     incompleteCount > 0 && t('exporting.warnings.incomplete', { count: incompleteCount }),
+    unreadablePhotoCount > 0 &&
+      t('exporting.warnings.unreadablePhotos', { number: unreadablePhotoCount }),
     isTooLargeToImport && t('exporting.warnings.tooLargeToImport', { limit }),
   ].filter((warning) => typeof warning === 'string');
 

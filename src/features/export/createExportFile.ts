@@ -1,5 +1,6 @@
 import type { Database } from '@/db/database';
 import type { ExportDamage } from '@/db/exportCollections';
+import { listExportedPhotoIds } from '@/db/exportPhotos';
 import { listRecords } from '@/db/records';
 import type { DayKey, DayRange } from '@/domain/day';
 import { TIMED_RECORD_TYPES } from '@/domain/dayRecords';
@@ -12,12 +13,20 @@ import { buildPdfHtml, type PdfHtmlResult } from './pdf/buildPdfHtml';
 import { readPrintFonts } from './readPrintFonts';
 import { replaceExportFiles } from './replaceExportFiles';
 import { writeCsvExport } from './writeCsvExport';
-import { writeJsonExport, type JsonExportResult } from './writeJsonExport';
+import { writeJsonExport } from './writeJsonExport';
+import { writeZipExport } from './writeZipExport';
 
 export const FILE_FORMATS = ['json', 'pdf', 'csv'] as const;
 export type FileFormat = (typeof FILE_FORMATS)[number];
 
-export const MIME_TYPES = { json: 'application/json', pdf: 'application/pdf', csv: 'text/csv' };
+export const MIME_TYPES = {
+  json: 'application/json',
+  zip: 'application/zip',
+  pdf: 'application/pdf',
+  csv: 'text/csv',
+};
+
+type FileExtension = keyof typeof MIME_TYPES;
 
 export interface ExportRequest {
   format: FileFormat;
@@ -30,10 +39,13 @@ export interface ExportRequest {
 /** The reasons why a JSON export cannot restore the whole journal. */
 export interface ExportLimitations extends ExportDamage {
   isTooLargeToImport: boolean;
+  unreadablePhotoCount?: number;
 }
 
 export interface ExportFile {
   format: FileFormat;
+  /** The JSON export of a journal with photos is a zip. */
+  extension: FileExtension;
   name: string;
   uri: string;
   limitations?: ExportLimitations;
@@ -47,13 +59,29 @@ type ExportServices = Pick<
   'clock' | 'deviceLocale' | 'exportFiles' | 'images' | 'reportError'
 >;
 
-function buildFileName({ format, range }: ExportRequest, today: DayKey): string {
-  return `maknun-${range ? `${range.firstDay}-to-${range.lastDay}` : today}.${format}`;
+function buildFileName(extension: FileExtension, today: DayKey, range?: DayRange): string {
+  return `maknun-${range ? `${range.firstDay}-to-${range.lastDay}` : today}.${extension}`;
 }
 
-function findLimitations({ byteCount, damage }: JsonExportResult): ExportLimitations | undefined {
+async function writeFullExport(
+  { exportFiles, clock }: ExportServices,
+  database: Database,
+  onProgress: ProgressListener,
+): Promise<ExportFile> {
+  const { timestamp: exportedAt, day } = getCurrentMoment(clock);
+  const photoIds = await database.read((sql) => listExportedPhotoIds(sql, exportedAt));
+  const extension = photoIds.length > 0 ? 'zip' : 'json';
+  const name = buildFileName(extension, day);
+  const writeExport = extension === 'zip' ? writeZipExport : writeJsonExport;
+  const writer = await exportFiles.createWriter(name);
+  const { uri, byteCount, damage } = await writeExport(database, writer, {
+    exportedAt,
+    onProgress,
+  });
+
   const limitations = { ...damage, isTooLargeToImport: byteCount > MAX_JSON_IMPORT_BYTE_COUNT };
-  return Object.values(limitations).some(Boolean) ? limitations : undefined;
+  const isLimited = Object.values(limitations).some(Boolean);
+  return { format: 'json', extension, name, uri, limitations: isLimited ? limitations : undefined };
 }
 
 async function hasTimedRecords(database: Database, range: DayRange): Promise<boolean> {
@@ -69,31 +97,25 @@ async function writeFile(
 ): Promise<ExportResult> {
   const { exportFiles, clock, deviceLocale } = services;
   const { format, range } = request;
-  const now = getCurrentMoment(clock);
-  const name = buildFileName(request, now.day);
+  if (format === 'json') {
+    return { status: 'ready', file: await writeFullExport(services, database, onProgress) };
+  }
 
+  const name = buildFileName(format, getCurrentMoment(clock).day, range);
   if (format === 'pdf') {
     const fonts = await readPrintFonts(exportFiles);
     const images = request.omitsPhotos ? undefined : services.images;
     const result = await buildPdfHtml(database, { range, fonts, deviceLocale, images, onProgress });
     if (result.status !== 'built') return result;
     const uri = await exportFiles.printPdf(result.html, name);
-    return { status: 'ready', file: { format, name, uri } };
+    return { status: 'ready', file: { format, extension: format, name, uri } };
   }
 
   if (range && !(await hasTimedRecords(database, range))) return { status: 'empty' };
 
   const writer = await exportFiles.createWriter(name);
-  if (format === 'csv') {
-    const uri = await writeCsvExport(database, writer, { range, onProgress });
-    return { status: 'ready', file: { format, name, uri } };
-  }
-
-  const result = await writeJsonExport(database, writer, { exportedAt: now.timestamp, onProgress });
-  return {
-    status: 'ready',
-    file: { format, name, uri: result.uri, limitations: findLimitations(result) },
-  };
+  const uri = await writeCsvExport(database, writer, { range, onProgress });
+  return { status: 'ready', file: { format, extension: format, name, uri } };
 }
 
 /** Replaces earlier exports with a new file. A failed or cancelled export leaves no file. */

@@ -24,7 +24,7 @@ export function useShareFile(file: ExportFile, onShared?: () => void): () => voi
     // Not `keepDuring`: on Android, sharing resolves only on the user's return, which can take days.
     temporaryFiles.recordUse();
     try {
-      await exportFiles.share(file.uri, MIME_TYPES[file.format]);
+      await exportFiles.share(file.uri, MIME_TYPES[file.extension]);
     } catch (error) {
       reportError(error, 'shareExport');
       showToast({ message: t('exporting.shareError'), isError: true });

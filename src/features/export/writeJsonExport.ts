@@ -53,9 +53,9 @@ async function readHeader(sql: SqlExecutor, exportedAt: number): Promise<ExportH
   };
 }
 
-async function writeDocument(
+export async function writeJsonDocument(
   sql: SqlExecutor,
-  writer: ExportFileWriter,
+  writer: Pick<ExportFileWriter, 'append'>,
   { exportedAt, onProgress }: JsonExportOptions,
 ): Promise<Omit<JsonExportResult, 'uri'>> {
   const reportPage = createProgressCounter(await countStoredRecords(sql), onProgress);
@@ -101,6 +101,6 @@ export async function writeJsonExport(
   writer: ExportFileWriter,
   options: JsonExportOptions,
 ): Promise<JsonExportResult> {
-  const result = await database.read((sql) => writeDocument(sql, writer, options));
+  const result = await database.read((sql) => writeJsonDocument(sql, writer, options));
   return { ...result, uri: await writer.commit() };
 }

@@ -4,29 +4,33 @@ import { Button } from '@/components/controls/Button';
 import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
 import { EmptyState } from '@/components/status/EmptyState';
 import type { MergeSummary } from '@/db/merge';
-import { useAppNavigation } from '@/hooks/navigation';
+import { useJournalLink } from '@/features/journal';
 
 import { Footnote } from './Footnote';
+import { addUnreadablePhotos } from './importContent';
+import { OmissionCard } from './OmissionCard';
 import { SkippedAppearanceNote } from './SkippedAppearanceNote';
+import type { OmissionCounts } from './sources/importSource';
 import { SummaryCard } from './SummaryCard';
 
 interface DoneStepProps {
   summary: MergeSummary;
   hasRestoredPreferences: boolean;
   hasSkippedAppearance: boolean;
+  omissionCounts?: OmissionCounts;
 }
 
-export function DoneStep({ summary, hasRestoredPreferences, hasSkippedAppearance }: DoneStepProps) {
+export function DoneStep({
+  summary,
+  hasRestoredPreferences,
+  hasSkippedAppearance,
+  omissionCounts,
+}: DoneStepProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openJournal = useJournalLink();
   return (
     <ScreenScrollWithFooter
-      footer={
-        <Button
-          label={t('importing.done.openJournal')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Journal' })}
-        />
-      }
+      footer={<Button label={t('importing.done.openJournal')} onPress={() => openJournal()} />}
     >
       <EmptyState
         illustration="book"
@@ -34,6 +38,10 @@ export function DoneStep({ summary, hasRestoredPreferences, hasSkippedAppearance
         message={t('importing.done.message')}
       />
       <SummaryCard summary={summary} />
+      <OmissionCard
+        title={t('importing.omissions.doneTitle')}
+        counts={addUnreadablePhotos(omissionCounts, summary)}
+      />
       {hasRestoredPreferences && (
         <Footnote icon="options-outline" text={t('importing.done.preferences')} />
       )}

@@ -11,6 +11,7 @@ import { FileCard } from './FileCard';
 import { Footnote } from './Footnote';
 import type { ImportChoices } from './importContent';
 import { NoticeList } from './NoticeList';
+import { listOmissionKinds, OmissionCard } from './OmissionCard';
 import { SkippedAppearanceNote } from './SkippedAppearanceNote';
 import { SummaryCard } from './SummaryCard';
 import { UnknownMoodList } from './UnknownMoodList';
@@ -44,6 +45,7 @@ function PreferencesSwitch({ preview, choices, onChangeChoices }: PreviewStepPro
 
 function NothingNew({ preview, onChooseFile }: PreviewStepProps) {
   const { t } = useTranslation();
+  const hasOmissions = listOmissionKinds(preview.omissionCounts).length > 0;
   return (
     <ScreenScrollWithFooter
       footer={
@@ -53,8 +55,9 @@ function NothingNew({ preview, onChooseFile }: PreviewStepProps) {
       <EmptyState
         illustration="book"
         title={t('importing.nothingNew.title')}
-        message={t('importing.nothingNew.message')}
+        message={t(`importing.nothingNew.${hasOmissions ? 'messageWithOmissions' : 'message'}`)}
       />
+      <OmissionCard title={t('importing.omissions.previewTitle')} counts={preview.omissionCounts} />
       {preview.preferencePlan.skipsPremiumAppearance && <SkippedAppearanceNote />}
     </ScreenScrollWithFooter>
   );
@@ -106,6 +109,7 @@ export function PreviewStep(props: PreviewStepProps) {
         <Footnote icon="time-outline" text={t('importing.unknownMoods.previousFaces')} />
       )}
       <SummaryCard summary={summary} />
+      <OmissionCard title={t('importing.omissions.previewTitle')} counts={preview.omissionCounts} />
       {hasDifferingRecords && (
         <DifferingVersionsSwitch
           differingCount={summary.differingCount}

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { IconBadge } from '@/components/artwork/IconBadge';
 import { Card } from '@/components/layout/Card';
 import { DividedList } from '@/components/layout/DividedList';
-import { AppText } from '@/components/text/AppText';
 import type { MergeSummary } from '@/db/merge';
-import { useLocale } from '@/i18n/LocaleProvider';
+
+import { CountRow } from './CountRow';
 
 const COUNT_BADGES = {
   entries: { icon: 'book', tone: 'primary' },
+  photos: { icon: 'image', tone: 'primary' },
   moodLogs: { icon: 'happy', tone: 'primary' },
   gratitudeNotes: { icon: 'heart', tone: 'primary' },
   tags: { icon: 'pricetag', tone: 'primary' },
@@ -21,27 +20,12 @@ const COUNT_BADGES = {
 
 type CountName = keyof typeof COUNT_BADGES;
 
-function CountRow({ name, count }: { name: CountName; count: number }) {
-  const { t } = useTranslation();
-  const { formatNumber } = useLocale();
-  const label = t(`importing.counts.${name}`);
-  return (
-    <View
-      accessible
-      aria-label={`${label}: ${formatNumber(count)}`}
-      className="min-h-14 flex-row items-center gap-3 py-2"
-    >
-      <IconBadge {...COUNT_BADGES[name]} size={32} />
-      <AppText className="flex-1">{label}</AppText>
-      <AppText variant="headline">{formatNumber(count)}</AppText>
-    </View>
-  );
-}
-
 /** Lists the counts that are above zero. */
 export function SummaryCard({ summary }: { summary: MergeSummary }) {
+  const { t } = useTranslation();
   const counts: Record<CountName, number> = {
     ...summary.addedCounts,
+    photos: summary.addedPhotoCount,
     updated: summary.updatedCount,
     keptVersions: summary.keptVersionCount,
     deleted: summary.deletedCount,
@@ -53,7 +37,12 @@ export function SummaryCard({ summary }: { summary: MergeSummary }) {
     <Card className="px-4">
       <DividedList>
         {names.map((name) => (
-          <CountRow key={name} name={name} count={counts[name]} />
+          <CountRow
+            key={name}
+            {...COUNT_BADGES[name]}
+            label={t(`importing.counts.${name}`)}
+            count={counts[name]}
+          />
         ))}
       </DividedList>
     </Card>

@@ -15,12 +15,14 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 import { applyMoodScores, readPreviousScores, type ScoresByLabel } from './moodScores';
 import type { ImportContent } from './readImportFile';
+import type { OmissionCounts } from './sources/importSource';
 
 export interface ImportPreview {
   summary: MergeSummary;
   /** The days of the file's records, or null when it has none. */
   dayRange: DayRange | null;
   preferencePlan: PreferencePlan;
+  omissionCounts: OmissionCounts;
   /** The faces that an earlier import chose. `summary` assumes that they stay. */
   previousScoresByLabel: ScoresByLabel;
 }
@@ -51,6 +53,14 @@ function findDayRange({ entries, moodLogs, gratitudeNotes }: ExportedRecords): D
   return firstDay && lastDay ? { firstDay, lastDay } : null;
 }
 
+/** Adds the photos that the merge found missing or unreadable to those that the source counted. */
+export function addUnreadablePhotos(
+  counts: OmissionCounts | undefined,
+  { unreadablePhotoCount }: MergeSummary,
+): OmissionCounts {
+  return { ...counts, missingPhotos: (counts?.missingPhotos ?? 0) + unreadablePhotoCount };
+}
+
 export async function previewImport(
   sql: SqlExecutor,
   content: ImportContent,
@@ -60,11 +70,18 @@ export async function previewImport(
   const { conflictRule } = content.source;
   const previousScoresByLabel = await readPreviousScores(sql, content);
   const records = applyMoodScores(content, previousScoresByLabel);
-  const summary = await planMerge(sql, records, { conflictRule, now }, onProgress);
+  const hasPhoto = (id: string) => content.photoMembersById.has(id);
+  const summary = await planMerge(sql, records, { conflictRule, now, hasPhoto }, onProgress);
   const preferencePlan = content.preferences
     ? await planPreferences(sql, content.preferences)
     : NO_PREFERENCE_CHANGES;
-  return { summary, dayRange: findDayRange(records), preferencePlan, previousScoresByLabel };
+  return {
+    summary,
+    dayRange: findDayRange(records),
+    preferencePlan,
+    omissionCounts: addUnreadablePhotos(content.omissionCounts, summary),
+    previousScoresByLabel,
+  };
 }
 
 export async function importContent(
@@ -82,6 +99,7 @@ export async function importContent(
     await updateSettings(transaction, changes);
   }
   const records = applyMoodScores(content, scoresByLabel);
-  const options = { conflictRule: content.source.conflictRule, addsDifferingVersions };
+  const { source, readPhoto } = content;
+  const options = { conflictRule: source.conflictRule, addsDifferingVersions, readPhoto };
   return mergeRecords(transaction, records, options, onProgress);
 }

@@ -2,13 +2,18 @@ import type { ExportedRecords } from '@/domain/exportFormat';
 
 type FileCause =
   | 'unreadable'
+  | 'expired'
   | 'journalUnreadable'
   | 'notUtf8'
   | 'empty'
   | 'wrongFile'
+  | 'backupFile'
   | 'pdfFile'
   | 'imageFile'
   | 'zipFile'
+  | 'corruptArchive'
+  | 'encryptedArchive'
+  | 'unsupportedArchive'
   | 'truncated'
   | 'newerVersion'
   | 'oldDaylio';
@@ -31,8 +36,9 @@ export type RecordCause = 'invalidValue' | 'invalidRecordDate' | 'duplicateValue
 /** Why a file cannot be imported, and where. It never holds journal text. Numbers start at 1. */
 export type ImportErrorDetails =
   | { cause: FileCause }
-  | { cause: 'tooLarge'; maxMegabytes: number }
+  | { cause: 'tooLarge' | 'inflatesTooLarge'; maxMegabytes: number }
   | { cause: 'tooManyRows'; maxRowCount: number }
+  | { cause: 'tooManyEntries'; maxEntryCount: number }
   | { cause: 'missingColumn' | 'duplicateColumn' | 'invalidField'; field: string }
   | { cause: RowCause; rowNumber: number }
   | { cause: RecordCause; collection: keyof ExportedRecords; recordNumber: number; field: string };

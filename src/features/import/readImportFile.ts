@@ -1,18 +1,23 @@
+import type { PhotoReader } from '@/db/merge';
 import { BYTES_PER_MEGABYTE } from '@/domain/importLimits';
 import { isBlank } from '@/domain/text';
 import type { ProgressListener } from '@/lib/batches';
+import { createPhoto, type Images } from '@/services/images';
 import type { PickedFile } from '@/services/importFiles';
 
 import { ImportFileError } from './importFileError';
 import { IMPORT_SOURCES } from './sources';
-import { readFileHead, type FileHead } from './sources/fileHead';
 import type { ImportSource, SourceContent, SourceServices } from './sources/importSource';
+import { inspectFile, type InspectedFile } from './sources/inspectFile';
 
 export interface ImportContent extends SourceContent {
   source: ImportSource;
+  /** Rejects with an `ImportFileError` when the archive is corrupt at that photo. */
+  readPhoto: PhotoReader;
 }
 
 const UNSUPPORTED_FILE_CAUSES = {
+  ciphertext: 'backupFile',
   pdf: 'pdfFile',
   image: 'imageFile',
   zip: 'zipFile',
@@ -21,11 +26,12 @@ const UNSUPPORTED_FILE_CAUSES = {
   text: 'wrongFile',
 } as const;
 
-function findSource(head: FileHead): ImportSource {
-  const source = IMPORT_SOURCES.find(({ matchesFile }) => matchesFile(head));
-  if (source) return source;
-  const isEmpty = head.type === 'text' && isBlank(head.text);
-  throw new ImportFileError({ cause: isEmpty ? 'empty' : UNSUPPORTED_FILE_CAUSES[head.type] });
+function findSource(file: InspectedFile): ImportSource {
+  const source = IMPORT_SOURCES.find(({ matchesFile }) => matchesFile(file));
+  // Random bytes can start like any format.
+  if (source && file.type !== 'ciphertext') return source;
+  const isEmpty = file.type === 'text' && isBlank(file.headText);
+  throw new ImportFileError({ cause: isEmpty ? 'empty' : UNSUPPORTED_FILE_CAUSES[file.type] });
 }
 
 /**
@@ -33,14 +39,21 @@ function findSource(head: FileHead): ImportSource {
  * `ImportFileError` for a file that cannot be imported.
  */
 export async function readImportFile(
-  file: PickedFile,
-  services: SourceServices,
+  pickedFile: PickedFile,
+  services: SourceServices & { images: Pick<Images, 'decodeImage'> },
   onProgress?: ProgressListener,
 ): Promise<ImportContent> {
-  const source = findSource(await readFileHead(file));
-  if (file.byteCount > source.maxByteCount) {
+  const file = await inspectFile(pickedFile);
+  const source = findSource(file);
+  if (file.type !== 'zip' && file.byteCount > source.maxByteCount) {
     const maxMegabytes = source.maxByteCount / BYTES_PER_MEGABYTE;
     throw new ImportFileError({ cause: 'tooLarge', maxMegabytes });
   }
-  return { source, ...(await source.readContent(file, services, onProgress)) };
+  const content = await source.readContent(file, services, onProgress);
+
+  async function readPhoto(id: string) {
+    const member = content.photoMembersById.get(id);
+    return member ? createPhoto(services.images, await member.readContent()) : null;
+  }
+  return { ...content, source, readPhoto };
 }

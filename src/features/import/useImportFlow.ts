@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { showSaveErrorToast } from '@/components/overlays/toast';
 import type { MergeSummary } from '@/db/merge';
@@ -23,6 +23,7 @@ import {
 } from './importContent';
 import { ImportFileError, type ImportErrorDetails } from './importFileError';
 import { readImportFile, type ImportContent } from './readImportFile';
+import type { OmissionCounts } from './sources/importSource';
 
 export interface PreviewState {
   step: 'preview';
@@ -43,7 +44,13 @@ export type ImportState =
       summary: MergeSummary;
       hasRestoredPreferences: boolean;
       hasSkippedAppearance: boolean;
+      omissionCounts: OmissionCounts;
     };
+
+/** The merge reads photos from the picked file. Everything else is in memory. */
+function needsPickedFile(state: ImportState): boolean {
+  return state.step === 'preview' && state.content.photoMembersById.size > 0;
+}
 
 export function useImportFlow() {
   const services = useServices();
@@ -54,9 +61,34 @@ export function useImportFlow() {
   const [state, setState] = useState<ImportState>({ step: 'start' });
   const { fraction, startTask, cancelTask } = useTaskProgress();
 
-  function showError(details: ImportErrorDetails): void {
+  // The picker's copy is not encrypted. If deleting it fails, it expires like an export.
+  const deletePickedFile = useCallback(
+    () =>
+      importFiles.deleteAll().catch((error: unknown) => reportError(error, 'deleteImportFiles')),
+    [importFiles, reportError],
+  );
+
+  useEffect(() => () => void deletePickedFile(), [deletePickedFile]);
+
+  // The screen must not offer to import photos from a file that has been deleted.
+  useEffect(
+    () =>
+      temporaryFiles.subscribeToExpiry(() =>
+        setState((current) =>
+          needsPickedFile(current) ? { step: 'error', details: { cause: 'expired' } } : current,
+        ),
+      ),
+    [temporaryFiles],
+  );
+
+  async function showResult(nextState: ImportState): Promise<void> {
+    setState(nextState);
+    if (!needsPickedFile(nextState)) await deletePickedFile();
+  }
+
+  function showError(details: ImportErrorDetails): Promise<void> {
     haptics.play('warning');
-    setState({ step: 'error', details });
+    return showResult({ step: 'error', details });
   }
 
   async function readPreview(content: ImportContent, onProgress: ProgressListener) {
@@ -76,7 +108,7 @@ export function useImportFlow() {
     const content = await readImportFile(file, services, reportReading);
     const preview = await readPreview(content, reportPlanning);
     const choices = { ...DEFAULT_IMPORT_CHOICES, scoresByLabel: preview.previousScoresByLabel };
-    setState({ step: 'preview', fileName: file.name, content, preview, choices });
+    await showResult({ step: 'preview', fileName: file.name, content, preview, choices });
   }
 
   const chooseFile = useSingleFlight(async () => {
@@ -87,13 +119,10 @@ export function useImportFlow() {
         if (file) await showPreview(file);
       });
     } catch (error) {
-      if (error instanceof CancelledError) return setState({ step: 'start' });
+      if (error instanceof CancelledError) return showResult({ step: 'start' });
       if (error instanceof ImportFileError) return showError(error.details);
       reportError(error, 'readImportFile');
-      showError({ cause: 'unreadable' });
-    } finally {
-      // The picker's copy is not encrypted. If this fails, it expires like an export.
-      await importFiles.deleteAll();
+      await showError({ cause: 'unreadable' });
     }
   });
 
@@ -104,15 +133,23 @@ export function useImportFlow() {
     setState({ step: 'merging' });
     try {
       await reportProgress(0);
-      const summary = await write((transaction) =>
-        importContent(transaction, content, choices, reportProgress),
+      const summary = await temporaryFiles.keepDuring(() =>
+        write((transaction) => importContent(transaction, content, choices, reportProgress)),
       );
       haptics.play('success');
       const hasRestoredPreferences = Object.keys(restoredPreferences).length > 0;
       const hasSkippedAppearance =
         choices.restoresPreferences && preview.preferencePlan.skipsPremiumAppearance;
-      setState({ step: 'done', summary, hasRestoredPreferences, hasSkippedAppearance });
+      const { omissionCounts } = content;
+      await showResult({
+        step: 'done',
+        summary,
+        hasRestoredPreferences,
+        hasSkippedAppearance,
+        omissionCounts,
+      });
     } catch (error) {
+      if (error instanceof ImportFileError) return showError(error.details);
       if (!(error instanceof CancelledError)) {
         reportError(error, 'importContent');
         showSaveErrorToast(error);

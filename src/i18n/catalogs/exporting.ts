@@ -27,6 +27,7 @@ export const exporting = {
     damagedMessage: 'النسخة الكاملة تحفظ كل ما يمكن قراءته.',
     warnings: {
       damaged: 'جزء من يومياتك تالف، وفي هذا الملف كل ما أمكنت قراءته.',
+      unreadablePhotos: 'صور تعذّرت قراءتها: {{number}}.',
       unreadable_zero: 'تعذّرت قراءة {{count}} عنصر.',
       unreadable_one: 'تعذّرت قراءة عنصر واحد.',
       unreadable_two: 'تعذّرت قراءة عنصرين.',
@@ -78,6 +79,7 @@ export const exporting = {
     damagedMessage: 'A full export keeps everything that can still be read.',
     warnings: {
       damaged: 'Part of your journal is damaged. This file has everything that could be read.',
+      unreadablePhotos: 'Photos that couldn’t be read: {{number}}.',
       unreadable_one: '{{count}} record couldn’t be read.',
       unreadable_other: '{{count}} records couldn’t be read.',
       incomplete_one: '{{count}} record may be missing its tags or mood.',

@@ -19,27 +19,57 @@ export const importErrors = {
       },
       notUtf8: {
         title: 'الملف ليس نصًا بترميز UTF-8',
-        message:
-          'يلزم ملف JSON من مكنون أو CSV من Daylio. إن حُفظ من برنامج جداول فيُرجى حفظه بصيغة CSV UTF-8.',
+        message: 'يلزم الملف كما صدّره التطبيق. إن حُفظ من برنامج جداول فيُرجى حفظه بصيغة CSV UTF-8.',
       },
       empty: { title: 'الملف فارغ', message: 'ليس فيه ما يُستورد. يُرجى تصديره من جديد.' },
       wrongFile: {
         title: 'ملف غير معروف',
         message:
-          'يلزم ملف JSON من مكنون أو CSV من Daylio. أما ما يصدّره مكنون بصيغة CSV أو PDF فللقراءة فقط.',
+          'يلزم ملف صدّره مكنون أو Day One أو Daylio. أما ما يصدّره مكنون بصيغة CSV أو PDF فللقراءة فقط.',
+      },
+      backupFile: {
+        title: 'يبدو أن هذا ملف مشفّر',
+        message:
+          'تُفتح نسخة مكنون الاحتياطية بمفتاحها من الإعدادات، ثم «النسخ الاحتياطي»، ثم الاستعادة.',
       },
       pdfFile: {
         title: 'لا يمكن استيراد ملف PDF',
-        message: 'ليس نسخة من مكنون ولا سجلًّا من Daylio. يلزم ملف JSON من مكنون أو CSV من Daylio.',
+        message:
+          'يلزم تصدير اليوميات من جديد: بصيغة JSON من مكنون أو Day One، أو نسخة احتياطية من Daylio.',
       },
       imageFile: {
         title: 'هذه صورة، وليست ملف يوميات',
-        message: 'يلزم ملف JSON من مكنون أو CSV من Daylio.',
+        message: 'يلزم ملف صدّره مكنون أو Day One أو Daylio.',
       },
       zipFile: {
-        title: 'هذا ملف مضغوط',
+        title: 'لا يوميات في هذا الملف المضغوط',
         message:
-          'ليس ملف JSON من مكنون ولا CSV من Daylio. إن كان أحدهما بداخله فيلزم فكّ الضغط ثم اختياره.',
+          'ليس تصديرًا من مكنون أو Day One أو Daylio. إن كان بداخله ملف منها فيلزم فكّ الضغط ثم اختياره.',
+      },
+      corruptArchive: {
+        title: 'الملف المضغوط ناقص أو تالف',
+        message: 'ربما انقطع نقله، أو تغيّر جزء منه. يُرجى نسخه أو تصديره من جديد.',
+      },
+      encryptedArchive: {
+        title: 'الملف المضغوط محمي بكلمة مرور',
+        message: 'يُرجى تصديره من جديد، أو فكّه ثم ضغطه دون كلمة مرور.',
+      },
+      unsupportedArchive: {
+        title: 'طريقة ضغط غير مدعومة',
+        message: 'يلزم الملف كما صدّره التطبيق، أو فكّه ثم ضغطه بصيغة zip العادية.',
+      },
+      inflatesTooLarge: {
+        title: 'محتوى الملف المضغوط كبير جدًا',
+        message:
+          'يتجاوز بعد فكّه الحدّ، وهو {{maxMegabytes}} ميغابايت. إن كان الملف المقصود فيُرجى تصديره على أجزاء.',
+      },
+      tooManyEntries: {
+        title: 'تدوينات الملف كثيرة جدًا',
+        message: 'أكبر عدد من التدوينات في الملف الواحد {{maxEntryCount}}. يُرجى تصديره على أجزاء.',
+      },
+      expired: {
+        title: 'يلزم اختيار الملف من جديد',
+        message: 'حذف مكنون نسخته المؤقتة من الملف أثناء غيابك، لأنها غير مشفّرة.',
       },
       journalUnreadable: {
         title: 'تعذّرت قراءة يومياتك',
@@ -122,8 +152,8 @@ export const importErrors = {
           'يتجاوز نص الصف {{rowNumber}} حدّ التدوينة، وهو {{maxCharacterCount}} حرف. يلزم تقسيمه على صفين.',
       },
       invalidField: {
-        title: 'النسخة تالفة',
-        message: 'الحقل {{field}} مفقود أو غير صحيح. يُرجى تصدير النسخة من جديد.',
+        title: 'ملف التصدير تالف',
+        message: 'الحقل {{field}} مفقود أو غير صحيح. يُرجى تصدير الملف من جديد.',
       },
       invalidValue: {
         title: 'قيمة غير صحيحة',
@@ -163,27 +193,58 @@ export const importErrors = {
       notUtf8: {
         title: 'This isn’t UTF-8 text',
         message:
-          'Choose a Maknun JSON file or a Daylio CSV file. From a spreadsheet, save it as CSV UTF-8.',
+          'Choose the file as the app exported it. From a spreadsheet, save it as CSV UTF-8.',
       },
       empty: { title: 'This file is empty', message: 'It has nothing to import. Export it again.' },
       wrongFile: {
         title: 'This isn’t a file we know',
         message:
-          'Choose a Maknun JSON file or a Daylio CSV file. Maknun’s own CSV and PDF are only for reading.',
+          'Choose an export from Maknun, Day One or Daylio. Maknun’s own CSV and PDF are only for reading.',
+      },
+      backupFile: {
+        title: 'This looks like an encrypted file',
+        message:
+          'A Maknun backup opens with its key: go to Settings, Backup, then Restore from a backup.',
       },
       pdfFile: {
         title: 'A PDF can’t be imported',
-        message:
-          'It isn’t a Maknun backup or a Daylio history. Choose a Maknun JSON file or a Daylio CSV file.',
+        message: 'Export again, as JSON from Maknun or Day One, or as a backup from Daylio.',
       },
       imageFile: {
         title: 'An image can’t be imported',
-        message: 'It isn’t a journal file. Choose a Maknun JSON file or a Daylio CSV file.',
+        message: 'It isn’t a journal file. Choose an export from Maknun, Day One or Daylio.',
       },
       zipFile: {
-        title: 'This is a zip archive',
+        title: 'This zip has no journal',
         message:
-          'It isn’t a Maknun JSON file or a Daylio CSV file. If it holds one, unzip it and choose that file.',
+          'It isn’t an export from Maknun, Day One or Daylio. If it holds one, unzip it and choose that file.',
+      },
+      corruptArchive: {
+        title: 'This zip is cut off or damaged',
+        message:
+          'Its transfer may have stopped early, or part of it has changed. Copy or export it again.',
+      },
+      encryptedArchive: {
+        title: 'This zip has a password',
+        message: 'Export it again, or unzip it and zip it without a password.',
+      },
+      unsupportedArchive: {
+        title: 'This kind of zip isn’t supported',
+        message: 'Choose the file as the app exported it, or unzip it and make an ordinary zip.',
+      },
+      inflatesTooLarge: {
+        title: 'This zip unpacks to too much',
+        message:
+          'Its contents pass the limit of {{maxMegabytes}} MB. If it’s the right file, export it in parts.',
+      },
+      tooManyEntries: {
+        title: 'This file has too many entries',
+        message: 'The limit is {{maxEntryCount}} entries in one file. Export it in parts.',
+      },
+      expired: {
+        title: 'Choose the file again',
+        message:
+          'Maknun deleted its temporary copy while you were away, because it isn’t encrypted.',
       },
       journalUnreadable: {
         title: 'Your journal couldn’t be read',
@@ -268,8 +329,8 @@ export const importErrors = {
           'Row {{rowNumber}} has more than the {{maxCharacterCount}} characters that an entry holds. Split it into two rows.',
       },
       invalidField: {
-        title: 'This backup is damaged',
-        message: 'Its {{field}} field is missing or invalid. Export the backup again.',
+        title: 'This export is damaged',
+        message: 'Its {{field}} field is missing or invalid. Export the file again.',
       },
       invalidValue: {
         title: 'A value isn’t valid',

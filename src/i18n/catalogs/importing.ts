@@ -7,13 +7,23 @@ export const importing = {
     chooseAnother: 'اختيار ملف آخر',
     confirm: 'استيراد',
     sources: {
-      maknunJson: {
-        name: 'نسخة من مكنون',
-        description: 'ملف JSON من شاشة التصدير، بكل ما فيه من تدوينات ومزاج وامتنان ووسوم.',
+      maknunExport: {
+        name: 'تصدير من مكنون',
+        description: 'ملف JSON أو zip من «التصدير» في الإعدادات.',
+      },
+      dayOne: {
+        name: 'يوميات من Day One',
+        description:
+          'في Day One: الإعدادات، ثم «الاستيراد والتصدير»، ثم التصدير بصيغة JSON مع الوسائط. يُختار الملف المضغوط كما هو.',
+      },
+      daylioBackup: {
+        name: 'نسخة Daylio الاحتياطية',
+        description:
+          'في Daylio: المزيد، ثم «النسخ الاحتياطي والاستعادة»، ثم «خيارات متقدمة»، ثم «تصدير». تشمل الصور والمفضّلة.',
       },
       daylioCsv: {
-        name: 'سجلّ من Daylio',
-        description: 'ملف CSV من خيار التصدير في Daylio. تصبح الأنشطة وسومًا.',
+        name: 'جدول من Daylio',
+        description: 'في Daylio: المزيد، ثم «تصدير الإدخالات»، ثم CSV. لا يشمل الصور.',
       },
     },
     start: {
@@ -30,6 +40,7 @@ export const importing = {
     lastDay: 'إلى',
     counts: {
       entries: 'تدوينات جديدة',
+      photos: 'صور جديدة',
       moodLogs: 'تسجيلات مزاج جديدة',
       gratitudeNotes: 'أيام امتنان جديدة',
       tags: 'وسوم جديدة',
@@ -69,8 +80,28 @@ export const importing = {
     notices: {
       unterminatedRow:
         'قد يكون الملف مقطوعًا عند صفه الأخير، الصف {{rowNumber}}. يُرجى التأكد من اكتماله قبل الاستيراد:',
-      untaggedActivities: 'لا يزيد اسم الوسم على {{limit}} حرفًا، فتُحفظ هذه الأنشطة في نص الملاحظة:',
-      daylioOmissions: 'لا يشمل الاستيراد من Daylio المقاييس والصور والتسجيلات الصوتية.',
+      untaggedLabels: 'لا يزيد اسم الوسم على {{limit}} حرفًا، فتُحفظ هذه الأسماء في النص:',
+      daylioCsvOmissions:
+        'لا تُستورد المقاييس، وليس في ملف CSV صور ولا مفضّلة. يمكن إضافتهما لاحقًا باستيراد نسخة Daylio الاحتياطية، دون تكرار.',
+      daylioBackupOmissions: 'تصبح الأنشطة وسومًا. لا تُستورد المقاييس ولا الأهداف.',
+      dayOneOmissions:
+        'تجتمع كل الدفاتر في يومياتك نصًا دون تنسيق. لا تُستورد أسماؤها ولا الأماكن ولا الطقس.',
+    },
+    omissions: {
+      previewTitle: 'ما لن يُستورد',
+      doneTitle: 'ما لم يُستورد',
+      kinds: {
+        unreadableEntries: 'تدوينات تعذّرت قراءة تاريخها أو نصها',
+        futureEntries: 'تدوينات بتاريخ لم يأتِ بعد',
+        emptyEntries: 'تدوينات دون نص أو صورة',
+        missingPhotos: 'صور ليست في الملف أو تعذّر فتحها',
+        excessPhotos: 'صور بعد العاشرة في التدوينة',
+        videos: 'مقاطع فيديو',
+        audioRecordings: 'مقاطع صوتية',
+        attachments: 'مرفقات PDF',
+        moodLogFavorites: 'نجوم على مزاج دون نص أو صورة',
+        unreadableLabels: 'حالات مزاج وأنشطة لا يعرّفها الملف',
+      },
     },
     moreQuotations: 'و{{number}} غيرها',
     preferences: {
@@ -80,7 +111,11 @@ export const importing = {
         'لا تُستعاد السمة والأيقونة دون «مكنون المميّز». يمكن استعادة الشراء من الإعدادات، ثم استيراد الملف من جديد.',
       iconChange: 'ستتغير أيقونة التطبيق عند فتحه في المرة القادمة، وقد يُغلق حينها.',
     },
-    nothingNew: { title: 'لا جديد في هذا الملف', message: 'كل ما فيه موجود لديك من قبل.' },
+    nothingNew: {
+      title: 'لا جديد في هذا الملف',
+      message: 'كل ما فيه موجود لديك من قبل.',
+      messageWithOmissions: 'ليس فيه ما يمكن إضافته إلى يومياتك.',
+    },
     done: {
       title: 'اكتمل الاستيراد',
       message: 'صارت ذكرياتك في اليوميات والبحث والتحليلات.',
@@ -95,13 +130,23 @@ export const importing = {
     chooseAnother: 'Choose another file',
     confirm: 'Import',
     sources: {
-      maknunJson: {
-        name: 'Maknun backup',
-        description: 'The JSON file from Export, with all your entries, moods, gratitude and tags.',
+      maknunExport: {
+        name: 'Maknun export',
+        description: 'The JSON or zip file from Export in Settings.',
+      },
+      dayOne: {
+        name: 'Day One journal',
+        description:
+          'In Day One, open Settings, then Import/Export, and export JSON with media. Choose the zip as it is.',
+      },
+      daylioBackup: {
+        name: 'Daylio backup',
+        description:
+          'In Daylio, open More, Backup & Restore, Advanced Options, then Export. It has your photos and favourites.',
       },
       daylioCsv: {
-        name: 'Daylio history',
-        description: 'The CSV file from Daylio’s export. Activities become tags.',
+        name: 'Daylio table',
+        description: 'In Daylio, open More, Export Entries, then CSV. It has no photos.',
       },
     },
     start: {
@@ -119,6 +164,7 @@ export const importing = {
     lastDay: 'To',
     counts: {
       entries: 'New entries',
+      photos: 'New photos',
       moodLogs: 'New mood logs',
       gratitudeNotes: 'New gratitude notes',
       tags: 'New tags',
@@ -147,9 +193,29 @@ export const importing = {
     notices: {
       unterminatedRow:
         'The file may be cut off in its last row, row {{rowNumber}}. Check that it’s complete before you import:',
-      untaggedActivities:
-        'A tag has at most {{limit}} characters, so these activities are kept in the note instead:',
-      daylioOmissions: 'Daylio’s scales, photos and voice memos aren’t imported.',
+      untaggedLabels:
+        'A tag has at most {{limit}} characters, so these are kept in the text instead:',
+      daylioCsvOmissions:
+        'Scales aren’t imported, and a CSV file has no photos or favourites. Importing Daylio’s backup later adds those, without duplicates.',
+      daylioBackupOmissions: 'Activities become tags. Scales and goals aren’t imported.',
+      dayOneOmissions:
+        'All journals in the file join yours as plain text. Their names, places and weather aren’t imported.',
+    },
+    omissions: {
+      previewTitle: 'Won’t be imported',
+      doneTitle: 'Not imported',
+      kinds: {
+        unreadableEntries: 'Entries with an unreadable date or text',
+        futureEntries: 'Entries dated in the future',
+        emptyEntries: 'Entries with no text or photo',
+        missingPhotos: 'Missing or unreadable photos',
+        excessPhotos: 'Photos after an entry’s tenth',
+        videos: 'Videos',
+        audioRecordings: 'Audio recordings',
+        attachments: 'PDF attachments',
+        moodLogFavorites: 'Stars on moods with no text or photo',
+        unreadableLabels: 'Moods and activities the file doesn’t define',
+      },
     },
     moreQuotations: 'And {{number}} more',
     preferences: {
@@ -159,7 +225,11 @@ export const importing = {
         'This file’s theme and icon aren’t restored without Premium. Restore your purchase in Settings, then import the file again.',
       iconChange: 'The icon changes the next time you open the app, which may close it once.',
     },
-    nothingNew: { title: 'Nothing new here', message: 'You already have everything in this file.' },
+    nothingNew: {
+      title: 'Nothing new here',
+      message: 'You already have everything in this file.',
+      messageWithOmissions: 'It has nothing more that can join your journal.',
+    },
     done: {
       title: 'Import complete',
       message: 'Your history is now in your journal, search and insights.',

@@ -162,7 +162,7 @@ test('Import waits for a face for each unknown mood', async () => {
 test('the preview names an activity that cannot be a tag', async () => {
   await previewFile(buildDaylioCsv({ activities: 'a long walk beside the old harbour wall' }));
 
-  expect(screen.getByText(/kept in the note instead/)).toBeOnTheScreen();
+  expect(screen.getByText(/kept in the text instead/)).toBeOnTheScreen();
   expect(screen.getByText('a long walk beside the old harbour wall')).toBeOnTheScreen();
 });
 

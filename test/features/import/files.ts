@@ -4,11 +4,14 @@ import path from 'node:path';
 import {
   DEFAULT_IMPORT_CHOICES,
   importContent,
+  previewImport,
   type ImportChoices,
 } from '@/features/import/importContent';
 import { readImportFile } from '@/features/import/readImportFile';
+import { getCurrentMoment } from '@/services/clock';
 
 import { createMemoryFile } from '../../../dev/fakes/importFiles';
+import { nodeImages } from '../../support/nodeImages';
 import type { openTestDatabase } from '../../support/testDatabase';
 
 export type TestDatabase = Awaited<ReturnType<typeof openTestDatabase>>;
@@ -39,12 +42,23 @@ export function createFile(content: string | Uint8Array) {
   return createMemoryFile('file', content);
 }
 
+export function readContent(journal: TestDatabase, content: string | Uint8Array) {
+  return readImportFile(createFile(content), { ...journal.services, images: nodeImages });
+}
+
+export async function previewContent(journal: TestDatabase, content: string | Uint8Array) {
+  const importedContent = await readContent(journal, content);
+  return journal.read((sql) =>
+    previewImport(sql, importedContent, getCurrentMoment(journal.clock)),
+  );
+}
+
 export async function importText(
   journal: TestDatabase,
-  text: string,
+  text: string | Uint8Array,
   choices: Partial<ImportChoices> = {},
 ) {
-  const content = await readImportFile(createFile(text), journal.services);
+  const content = await readContent(journal, text);
   const allChoices = { ...DEFAULT_IMPORT_CHOICES, ...choices };
   return journal.write((transaction) => importContent(transaction, content, allChoices));
 }

@@ -7,6 +7,7 @@ import { readImportFile } from '@/features/import/readImportFile';
 import { createFile, DAYLIO_HEADER, importText, readFixture, type TestDatabase } from './files';
 import { buildMoodLog, readExportedRecords } from '../../support/exportedRecords';
 import { openTestDatabase } from '../../support/testDatabase';
+import { buildZip } from '../../support/zipFiles';
 
 const fixtureText = readFixture('export-v1.json');
 const fixture = JSON.parse(fixtureText);
@@ -127,7 +128,7 @@ describe('an import error', () => {
     ['a JPEG', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 0x10), 'imageFile'],
     ['a PNG', Buffer.from('\x89PNG\r\n\x1a\n\0\0', 'latin1'), 'imageFile'],
     ['a HEIC photo', '\0\0\0\x18ftypheic', 'imageFile'],
-    ['a zip', 'PK\x03\x04\x14\0activities.csv', 'zipFile'],
+    ['a zip', buildZip({ 'activities.csv': 'a' }), 'zipFile'],
     ['a database', 'SQLite format 3\0 activities', 'wrongFile'],
     ['UTF-16 text', Uint8Array.of(0xff, 0xfe, 0x7b, 0x00), 'notUtf8'],
     ['a newer version', '{"format":"maknun-journal","formatVersion":99}', 'newerVersion'],

@@ -10,9 +10,9 @@ export async function openImportScreen(): Promise<Device> {
   return device;
 }
 
-export async function previewFile(text: string): Promise<Device> {
+export async function previewFile(content: string | Uint8Array): Promise<Device> {
   const device = await openImportScreen();
-  device.importFiles.setNextFile('history', text);
+  device.importFiles.setNextFile('history', content);
   await press('Choose a file');
   return device;
 }

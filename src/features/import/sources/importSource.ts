@@ -4,10 +4,10 @@ import type { ConflictRule } from '@/db/merge';
 import type { ExportedRecords, Preferences } from '@/domain/exportFormat';
 import type { Messages } from '@/i18n/messages';
 import type { ProgressListener } from '@/lib/batches';
-import type { PickedFile } from '@/services/importFiles';
 import type { Services } from '@/services/services';
 
-import type { FileHead } from './fileHead';
+import type { ArchiveMember } from './archive';
+import type { InspectedFile } from './inspectFile';
 
 export type SourceServices = Pick<Services, 'clock' | 'cryptography'>;
 
@@ -27,6 +27,11 @@ export interface ImportNotice {
   quotations?: string[];
 }
 
+/** Something that the file has and the journal cannot take. */
+export type OmissionKind = keyof Messages['importing']['omissions']['kinds'];
+
+export type OmissionCounts = Partial<Record<OmissionKind, number>>;
+
 /** What every source returns for a file that is valid as a whole. */
 export interface SourceContent {
   /** The logs of `unknownMoods` have a provisional score, which the user's choice replaces. */
@@ -34,6 +39,9 @@ export interface SourceContent {
   preferences: Preferences | null;
   unknownMoods: UnknownMood[];
   notices: ImportNotice[];
+  omissionCounts: OmissionCounts;
+  /** The image of each photo id that the file has one for. Reading it needs the picked file. */
+  photoMembersById: ReadonlyMap<string, ArchiveMember>;
 }
 
 /** One file format. */
@@ -41,11 +49,12 @@ export interface ImportSource {
   id: keyof Messages['importing']['sources'];
   badge: { icon: IconName; tone: Tone };
   conflictRule: ConflictRule;
+  /** The limit of a file that is not an archive. */
   maxByteCount: number;
-  matchesFile(head: FileHead): boolean;
+  matchesFile(file: InspectedFile): boolean;
   /** Rejects with an `ImportFileError` for the first fault of `file`. */
   readContent(
-    file: PickedFile,
+    file: InspectedFile,
     services: SourceServices,
     onProgress?: ProgressListener,
   ): Promise<SourceContent>;

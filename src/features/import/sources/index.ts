@@ -1,6 +1,13 @@
+import { daylioBackupSource } from './daylioBackup';
 import { daylioCsvSource } from './daylioCsv';
+import { dayOneSource } from './dayOne';
 import type { ImportSource } from './importSource';
-import { maknunJsonSource } from './maknunJson';
+import { maknunExportSource } from './maknunExport';
 
 /** The first source that matches a file reads it. The Import screen lists them in this order. */
-export const IMPORT_SOURCES: ImportSource[] = [maknunJsonSource, daylioCsvSource];
+export const IMPORT_SOURCES: ImportSource[] = [
+  maknunExportSource,
+  dayOneSource,
+  daylioBackupSource,
+  daylioCsvSource,
+];

@@ -1,21 +1,16 @@
-import {
-  ENTRY_DEFAULTS,
-  formatInstant,
-  TAG_DEFAULTS,
-  type ExportedTag,
-  type ExportedRecords,
-} from '@/domain/exportFormat';
+import { ENTRY_DEFAULTS, formatInstant, type ExportedRecords } from '@/domain/exportFormat';
 import { createMomentAt } from '@/domain/moment';
 import type { MoodScore } from '@/domain/records';
-import { cleanTagName, normalizeTagName } from '@/domain/tags';
 import { createBatchRunner, type ProgressListener } from '@/lib/batches';
 import { memoize } from '@/lib/memoize';
 import { getCurrentMoment, resolveLocalTime } from '@/services/clock';
 
 import type { DaylioTable, DaylioTableRow } from './daylioTable';
-import { createTextArranger } from './daylioText';
 import { createRowParser, type DaylioRow } from './parseDaylioCsv';
-import { createRowIdSource, normalizeLabel, type RowIds } from './rowIds';
+import { createRowIdSource, normalizeLabel } from './rowIds';
+import { createTextArranger } from '../../conversion/arrangeText';
+import type { DerivedIds } from '../../conversion/createIdDeriver';
+import { createTagCollector } from '../../conversion/createTagCollector';
 import { ImportFileError } from '../../importFileError';
 import type { SourceServices, UnknownMood } from '../importSource';
 
@@ -36,28 +31,6 @@ const DEFAULT_SCORES = new Map<string, MoodScore>([
   ['bad', 2],
   ['awful', 1],
 ]);
-
-function createTagCollector({ clock, cryptography }: SourceServices) {
-  const now = formatInstant(clock.getTimestamp());
-  const tagsByName = new Map<string, ExportedTag>();
-
-  function resolveTagId(name: string): string {
-    const normalizedName = normalizeTagName(name);
-    const tag = tagsByName.get(normalizedName) ?? {
-      ...TAG_DEFAULTS,
-      id: cryptography.createUuid(),
-      name: cleanTagName(name),
-      emoji: null,
-      archived: false,
-      createdAt: now,
-      updatedAt: now,
-    };
-    tagsByName.set(normalizedName, tag);
-    return tag.id;
-  }
-
-  return { listTags: () => [...tagsByName.values()], resolveTagId: memoize(resolveTagId) };
-}
 
 function createMoodCollector() {
   const unknownMoods = new Map<string, UnknownMood>();
@@ -105,13 +78,13 @@ export async function convertDaylioRows(
     return { row, ids: await deriveRowIds(row, tableRow) };
   }
 
-  function addRecords(row: DaylioRow, { moodLogId, entryId }: RowIds): void {
-    const text = arrangeText(row);
+  function addRecords(row: DaylioRow, { moodLogId, entryId }: DerivedIds): void {
+    const text = arrangeText(row.title, row.note, row.activities);
     const { timestamp, utcOffsetMinutes } = resolveLocalTime(services.clock, row.day, row.time);
     const instant = formatInstant(timestamp);
     const tagIds = text.tagNames.map(resolveTagId);
 
-    text.untaggedActivities.forEach((activity) => untaggedActivities.add(activity));
+    text.untaggedLabels.forEach((activity) => untaggedActivities.add(activity));
     records.moodLogs.push({
       id: moodLogId,
       loggedAt: instant,

@@ -1,9 +1,9 @@
 import { MAX_CSV_IMPORT_BYTE_COUNT } from '@/domain/importLimits';
-import { TEXT_LIMITS } from '@/domain/records';
 import { splitProgress } from '@/lib/splitProgress';
 
 import { convertDaylioRows } from './convertDaylioRows';
 import { readDaylioTable, type DaylioTable } from './daylioTable';
+import { listUntaggedNotices } from '../../conversion/arrangeText';
 import { ImportFileError } from '../../importFileError';
 import type { ImportNotice, ImportSource } from '../importSource';
 import { readFileText } from '../readFileText';
@@ -20,24 +20,17 @@ function listNotices({ unterminatedRow }: DaylioTable, untaggedActivities: strin
       quotations: [unterminatedRow.text],
     });
   }
-  if (untaggedActivities.length > 0) {
-    notices.push({
-      messageKey: 'untaggedActivities',
-      severity: 'note',
-      values: { limit: TEXT_LIMITS.tagName },
-      quotations: untaggedActivities,
-    });
-  }
-  notices.push({ messageKey: 'daylioOmissions', severity: 'note' });
+  notices.push(...listUntaggedNotices(untaggedActivities));
+  notices.push({ messageKey: 'daylioCsvOmissions', severity: 'note' });
   return notices;
 }
 
 export const daylioCsvSource: ImportSource = {
   id: 'daylioCsv',
-  badge: { icon: 'happy', tone: 'accent' },
+  badge: { icon: 'grid', tone: 'accent' },
   conflictRule: 'keepStored',
   maxByteCount: MAX_CSV_IMPORT_BYTE_COUNT,
-  matchesFile: ({ type, text }) => type === 'text' && HEADER_CELL.test(text),
+  matchesFile: ({ type, headText }) => type === 'text' && HEADER_CELL.test(headText),
 
   async readContent(file, services, onProgress) {
     const [reportDecoding, reportConversion] = splitProgress(onProgress, 0.1);
@@ -46,6 +39,13 @@ export const daylioCsvSource: ImportSource = {
     const conversion = await convertDaylioRows(table, services, reportConversion);
     const { records, unknownMoods, untaggedActivities } = conversion;
     const notices = listNotices(table, untaggedActivities);
-    return { records, preferences: null, unknownMoods, notices };
+    return {
+      records,
+      preferences: null,
+      unknownMoods,
+      notices,
+      omissionCounts: {},
+      photoMembersById: new Map(),
+    };
   },
 };

@@ -5,9 +5,13 @@ import { isWithinLimit } from '@/domain/text';
 import { memoize } from '@/lib/memoize';
 
 import { detectDateOrder, parseDaylioDate, parseDaylioTime } from './daylioDates';
-import { convertMarkupToText, decodeEntities, repairLineBreakTags } from './daylioMarkup';
 import { readDaylioTable, type DaylioTable, type DaylioTableRow } from './daylioTable';
-import { createTextArranger } from './daylioText';
+import { createTextArranger } from '../../conversion/arrangeText';
+import {
+  convertMarkupToText,
+  decodeEntities,
+  repairLineBreakTags,
+} from '../../conversion/daylioMarkup';
 import { ImportFileError } from '../../importFileError';
 
 export interface DaylioRow {
@@ -57,7 +61,8 @@ export function createRowParser({ rows, getCell }: DaylioTable) {
       title: decodeEntities(getCell(tableRow, 'note_title')),
       note: convertMarkupToText(repairLineBreakTags(getCell(tableRow, 'note'))),
     };
-    if (!isWithinLimit(arrangeText(row).body, TEXT_LIMITS.entryBody)) {
+    const { body } = arrangeText(row.title, row.note, row.activities);
+    if (!isWithinLimit(body, TEXT_LIMITS.entryBody)) {
       throw new ImportFileError({ cause: 'noteTooLong', rowNumber });
     }
     return row;

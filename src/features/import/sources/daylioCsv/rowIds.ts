@@ -1,36 +1,26 @@
-import { encodeHex } from '@/lib/hex';
 import { memoize } from '@/lib/memoize';
 import { normalizeUnicode } from '@/lib/normalizeUnicode';
 import type { Cryptography } from '@/services/cryptography';
 
-import { convertMarkupToText } from './daylioMarkup';
 import type { DaylioTable, DaylioTableRow } from './daylioTable';
 import type { DaylioRow } from './parseDaylioCsv';
-
-export interface RowIds {
-  moodLogId: string;
-  entryId: string;
-}
+import { createIdDeriver, type DerivedIds } from '../../conversion/createIdDeriver';
+import { convertMarkupToText } from '../../conversion/daylioMarkup';
 
 export function normalizeLabel(label: string): string {
   return normalizeUnicode(label, 'NFKC').toLowerCase();
 }
 
-function formatUuidV8(bytes: Uint8Array): string {
-  return encodeHex(bytes).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12})$/, '$1-$2-8$3-8$4-$5');
-}
-
 /**
- * Daylio rows have no id, so ids are derived from the content, and from the occurrence number among
- * identical rows. Journals hold these ids: never change the derivation.
+ * Daylio rows have no id, so ids are derived from the content. Journals hold these ids: never change
+ * the key.
  */
 export function createRowIdSource({ getCell }: DaylioTable, cryptography: Cryptography) {
-  const occurrenceCounts = new Map<string, number>();
+  const deriveIds = createIdDeriver(cryptography);
   const normalize = memoize(normalizeLabel);
-  const encoder = new TextEncoder();
 
-  return async (row: DaylioRow, tableRow: DaylioTableRow): Promise<RowIds> => {
-    const key = JSON.stringify([
+  return (row: DaylioRow, tableRow: DaylioTableRow): Promise<DerivedIds> =>
+    deriveIds([
       row.day,
       row.time,
       normalize(row.moodLabel),
@@ -39,12 +29,4 @@ export function createRowIdSource({ getCell }: DaylioTable, cryptography: Crypto
       getCell(tableRow, 'note_title'),
       convertMarkupToText(getCell(tableRow, 'note')),
     ]);
-    const occurrenceNumber = (occurrenceCounts.get(key) ?? 0) + 1;
-    occurrenceCounts.set(key, occurrenceNumber);
-    const digest = await cryptography.digestSha256(encoder.encode(`${key}${occurrenceNumber}`));
-    return {
-      moodLogId: formatUuidV8(digest.subarray(0, 16)),
-      entryId: formatUuidV8(digest.subarray(16)),
-    };
-  };
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import {
-  EXPORT_FORMAT,
   EXPORT_FORMAT_VERSION,
   exportSignatureSchema,
   journalExportSchema,
@@ -24,15 +23,6 @@ const envelopeSchema = journalExportSchema.extend({
   entries: z.array(z.unknown()),
   gratitudeNotes: z.array(z.unknown()),
 });
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    // The SyntaxError is dropped because its message quotes the file.
-    throw new ImportFileError({ cause: text.includes(EXPORT_FORMAT) ? 'truncated' : 'wrongFile' });
-  }
-}
 
 function parseEnvelope(json: unknown) {
   const signature = exportSignatureSchema.safeParse(json).data;
