@@ -17,6 +17,6 @@ export function createReportFile(
     const html = renderReport(report, await readPrintFonts(exportFiles));
     await onProgress(1);
     const uri = await exportFiles.printPdf(html, name);
-    return { status: 'ready', file: { format: 'pdf', name, uri } };
+    return { status: 'ready', file: { format: 'pdf', extension: 'pdf', name, uri } };
   });
 }
