@@ -2,7 +2,6 @@ export const exporting = {
   ar: {
     title: 'التصدير',
     heading: 'يومياتك معك أينما كنت',
-    counts: { entryCount: 'التدوينات', moodLogCount: 'المزاج', gratitudeNoteCount: 'الامتنان' },
     formats: {
       json: {
         title: 'نسخة كاملة (JSON)',
@@ -28,13 +27,13 @@ export const exporting = {
     warnings: {
       damaged: 'جزء من يومياتك تالف، وفي هذا الملف كل ما أمكنت قراءته.',
       unreadablePhotos: 'صور تعذّرت قراءتها: {{number}}.',
-      unreadable_zero: 'تعذّرت قراءة {{count}} عنصر.',
+      unreadable_zero: 'قُرئت كل العناصر.',
       unreadable_one: 'تعذّرت قراءة عنصر واحد.',
       unreadable_two: 'تعذّرت قراءة عنصرين.',
       unreadable_few: 'تعذّرت قراءة {{count}} عناصر.',
       unreadable_many: 'تعذّرت قراءة {{count}} عنصرًا.',
       unreadable_other: 'تعذّرت قراءة {{count}} عنصر.',
-      incomplete_zero: 'قد تنقص الوسوم أو المزاج في {{count}} عنصر.',
+      incomplete_zero: 'لا ينقص شيء من الوسوم أو المزاج.',
       incomplete_one: 'قد تنقص الوسوم أو المزاج في عنصر واحد.',
       incomplete_two: 'قد تنقص الوسوم أو المزاج في عنصرين.',
       incomplete_few: 'قد تنقص الوسوم أو المزاج في {{count}} عناصر.',
@@ -57,7 +56,6 @@ export const exporting = {
   en: {
     title: 'Export',
     heading: 'Your journal, to keep',
-    counts: { entryCount: 'Entries', moodLogCount: 'Moods', gratitudeNoteCount: 'Gratitude' },
     formats: {
       json: { title: 'Full export (JSON)', description: 'Everything, to restore on a new phone' },
       pdf: { title: 'Printable journal (PDF)', description: 'Laid out to read, month by month' },

@@ -164,12 +164,12 @@ export const importErrors = {
         message: 'الحقل {{field}} في {{record}} ليس تاريخًا صحيحًا، أو لا يوافق وقته.',
       },
       duplicateValue: {
-        title: 'سجل مكرّر',
+        title: 'عنصر مكرّر',
         message: 'قيمة الحقل {{field}} في {{record}} وردت قبله في الملف.',
       },
       missingRecord: {
-        title: 'سجل مفقود',
-        message: 'يشير الحقل {{field}} في {{record}} إلى سجل ليس في الملف.',
+        title: 'عنصر مفقود',
+        message: 'يشير الحقل {{field}} في {{record}} إلى عنصر ليس في الملف.',
       },
     },
   },
