@@ -58,7 +58,8 @@ test('each row has the streak that the app would calculate on its day', () => {
 });
 
 test.each([
-  [3.49, 3],
+  [3.44, 3],
+  [38 / 11, 4],
   [3.5, 4],
   [4.5, 5],
 ])('a mean score of %d is mood %d', (meanScore, expectedMood) => {
