@@ -1,5 +1,5 @@
 // Converts line by line, because a CommonMark parser would drop the user's own blank lines, indents
-// and numbers. Each pattern stops at the next delimiter, so the time is linear in the text.
+// and numbers. Each pattern stops at the next delimiter or at a fixed length, so the time is linear.
 
 const ESCAPED_PUNCTUATION = /\\([!-/:-@[-`{-~])/g;
 const PUNCTUATION = /[!-/:-@[-`{-~]/g;
