@@ -46,6 +46,8 @@ const PATHS = {
   'the mood filter': [tab('Journal'), button('mood.label')],
   'the tag filter': [tab('Journal'), button('tags.title')],
   'the Journal calendar': [tab('Journal'), [t('journal.views.calendar'), 'radio']],
+  'the Journal year': [tab('Journal'), [t('journal.views.year'), 'radio']],
+  'the Journal type filter': [tab('Journal'), button('journal.typeFilter')],
   Insights: [tab('Insights')],
   Settings: [tab('Settings')],
   'the Hijri adjustment': [tab('Settings'), button('settings.hijriOffset')],
