@@ -11,45 +11,58 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-/** Tests in these directories import nothing from React Native, so they run once. */
-const NODE_TEST_DIRECTORIES = '/test/(db|domain|i18n|lib|theme)/';
-
 const sharedConfig = {
   roots: ['<rootDir>/test'],
+  testPathIgnorePatterns: ['<rootDir>/test/(exhaustive|native)/'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/emptyModule.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
   },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  setupFiles: ['<rootDir>/test/support/setupHermes.ts'],
 };
 
-/** These launch the app hundreds of times and exercise no platform code, so they run for iOS only. */
-const EXHAUSTIVE_TESTS = '(faultInjection|lockModel)\\.test';
+/** Compiles for Hermes, as Metro does. Without `engine`, Babel compiles to ES5, which is slower. */
+function createTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  return { '\\.[jt]sx?$': ['babel-jest', { caller }] };
+}
 
-function createPlatformProject(platform, ignoredPatterns = []) {
+function createPlatformProject(platform, testMatch) {
   return {
     ...sharedConfig,
     displayName: platform,
+    testMatch,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    testMatch: ['**/*.test.ts?(x)'],
-    testPathIgnorePatterns: [NODE_TEST_DIRECTORIES, '<rootDir>/test/native/', ...ignoredPatterns],
-    setupFiles: ['<rootDir>/test/support/setupHermes.ts'],
+    transform: createTransform(platform),
     setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.ts'],
   };
 }
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/jest.sequencer.js',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedConfig,
       displayName: 'node',
-      testRegex: `${NODE_TEST_DIRECTORIES}.*\\.test\\.ts$`,
-      setupFiles: ['<rootDir>/test/support/setupHermes.ts'],
+      testMatch: ['**/*.test.ts', '!**/test/platform/*'],
+      moduleNameMapper: {
+        '\\.ttf$': '<rootDir>/test/support/emptyModule.ts',
+        ...sharedConfig.moduleNameMapper,
+      },
+      transform: createTransform('ios'),
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android', [EXHAUSTIVE_TESTS]),
+    createPlatformProject('ios', [
+      '**/*.test.tsx',
+      '**/test/platform/*.test.ts',
+      '!**/test/android/*',
+    ]),
+    createPlatformProject('android', [
+      '**/test/{acceptance,android,integration,platform}/*.test.*',
+    ]),
   ],
 };

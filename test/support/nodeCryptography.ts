@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, hash, randomBytes, randomUUID } from 'node:crypto';
 
 import type { Cryptography } from '@/services/cryptography';
 
@@ -9,7 +9,7 @@ const TAG_BYTE_COUNT = 16;
 export const nodeCryptography: Cryptography = {
   createUuid: () => randomUUID(),
   generateRandomHex: async (byteCount) => randomBytes(byteCount).toString('hex'),
-  digestSha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
+  digestSha256: async (bytes) => new Uint8Array(hash('sha256', bytes, 'buffer')),
 
   async encryptText(keyHex, plaintext) {
     const nonce = randomBytes(NONCE_BYTE_COUNT);

@@ -1,11 +1,4 @@
-import { act } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { flushPendingWork } from './app';
-
+/** For test/integration and test/platform, which run for both platforms. */
 export const testOnAndroid = Platform.OS === 'android' ? test : () => undefined;
-
-export async function pressBackButton(): Promise<void> {
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await flushPendingWork();
-}

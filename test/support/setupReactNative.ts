@@ -5,6 +5,16 @@ import { toast } from 'sonner-native';
 
 import { assertNoReportedErrors } from './reportedErrors';
 
+// Each export is a getter that calls `require`, which Jest would resolve again for every element.
+jest.mock('react-native', () => {
+  const cachedExports = new Map();
+  return new Proxy(jest.requireActual('react-native'), {
+    get(reactNative, name) {
+      if (!cachedExports.has(name)) cachedExports.set(name, reactNative[name]);
+      return cachedExports.get(name);
+    },
+  });
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -15,10 +25,13 @@ jest.mock(
 
 jest.requireActual('react-native-reanimated').setUpTests();
 
+// The preset's `performance.now` is a mock, which would record each call of React's scheduler.
+performance.now = Date.now;
+
 jest.useFakeTimers();
 
 // React captures a stack for every element, and Jest's limit of 100 frames slows each render.
-Error.stackTraceLimit = 12;
+Error.stackTraceLimit = 4;
 
 // react-native-modal uses InteractionManager, whose deprecation notice would repeat in every file.
 const { warn } = console;

@@ -66,17 +66,29 @@ test('a full disk is shown on Today', async () => {
   expect(takeReportedOperations()).toContain('createBackup');
 });
 
-test('a revoked folder is shown on Today, and choosing it again fixes it', async () => {
-  const device = await openBackedUpApp();
-  device.backupDirectories.isRevoked = true;
-  await returnAfterDays(device, 1);
+describe('with a revoked folder', () => {
+  async function openRevokedNotice() {
+    const device = await openBackedUpApp();
+    device.backupDirectories.isRevoked = true;
+    await returnAfterDays(device, 1);
+    await press(/Can’t reach the backup folder/);
+  }
 
-  await press(/Can’t reach the backup folder/);
-  expect(screen.queryByText(/Last backup/)).toBeNull();
-  await press('Choose a folder');
+  test('no last backup is claimed', async () => {
+    await openRevokedNotice();
 
-  expect(screen.getByText('Your journal is backed up')).toBeOnTheScreen();
-  expect(takeReportedOperations()).toContain('listBackups');
+    expect(screen.queryByText(/Last backup/)).toBeNull();
+    expect(takeReportedOperations()).toContain('listBackups');
+  });
+
+  test('choosing the folder again resumes the backups', async () => {
+    await openRevokedNotice();
+
+    await press('Choose a folder');
+
+    expect(screen.getByText('Your journal is backed up')).toBeOnTheScreen();
+    expect(takeReportedOperations()).toContain('listBackups');
+  });
 });
 
 test('a deleted backup has no date', async () => {

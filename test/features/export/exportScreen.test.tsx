@@ -65,24 +65,42 @@ describe('while an export runs', () => {
     expect(screen.getByRole('progressbar', { name: 'Preparing your file' })).toBeOnTheScreen();
   });
 
-  test.each(['Cancel', 'Back'])('%s shares nothing and leaves no file', async (buttonName) => {
-    const { exportFiles, resumeExport } = await startDeferredExport();
+  describe.each(['Cancel', 'Back'])('%s', (buttonName) => {
+    async function abortExport() {
+      const { exportFiles, resumeExport } = await startDeferredExport();
+      await press(buttonName);
+      await resumeExport();
+      return exportFiles;
+    }
 
-    await press(buttonName);
-    await resumeExport();
+    test('shares nothing', async () => {
+      expect((await abortExport()).sharedFiles).toEqual([]);
+    });
 
-    expect([exportFiles.sharedFiles, exportFiles.files.size]).toEqual([[], 0]);
+    test('leaves no file', async () => {
+      expect((await abortExport()).files.size).toBe(0);
+    });
   });
 
-  test('a lock delays the share sheet until the app is unlocked', async () => {
+  async function finishExportWhileLocked() {
     const { device, exportFiles, resumeExport } = await startDeferredExport();
     await setAppStatus(device, 'background');
     await setAppStatus(device, 'active');
-
     await resumeExport();
+    return exportFiles;
+  }
+
+  test('no share sheet opens over the lock screen', async () => {
+    const exportFiles = await finishExportWhileLocked();
+
     expect(exportFiles.sharedFiles).toHaveLength(0);
+  });
+
+  test('an unlock opens the share sheet that the lock delayed', async () => {
+    const exportFiles = await finishExportWhileLocked();
 
     await enterPasscode();
+
     expect(exportFiles.sharedFiles).toHaveLength(1);
   });
 });
@@ -174,9 +192,14 @@ describe('when the share sheet fails', () => {
     return exportFiles;
   }
 
+  test('the screen says so', async () => {
+    await failShare();
+
+    expect(screen.getByText(/share sheet didn’t open/)).toBeOnTheScreen();
+  });
+
   test('the same file can be shared again', async () => {
     const exportFiles = await failShare();
-    expect(screen.getByText(/share sheet didn’t open/)).toBeOnTheScreen();
 
     await press('Save or share');
 
@@ -185,30 +208,31 @@ describe('when the share sheet fails', () => {
 });
 
 describe('a PDF', () => {
-  test('covers the chosen date range', async () => {
+  async function exportPdfRange(firstDay, lastDay) {
     const { exportFiles } = await openExportScreen({
       seed: (transaction) => addDailyEntries(transaction, 40),
     });
-
-    await selectPdfRange('2027-01-10', '2027-01-12');
+    await selectPdfRange(firstDay, lastDay);
     await startExport('PDF');
+    return exportFiles.sharedFiles[0];
+  }
 
-    const [{ uri, text }] = exportFiles.sharedFiles;
-    expect([uri, text.match(/Entry body/g).length]).toEqual([
-      'maknun-2027-01-10-to-2027-01-12.pdf',
-      3,
-    ]);
+  test('covers the chosen date range', async () => {
+    const { text } = await exportPdfRange('2027-01-10', '2027-01-12');
+
+    expect(text.match(/Entry body/g)).toHaveLength(3);
+  });
+
+  test('is named after the chosen date range', async () => {
+    const { uri } = await exportPdfRange('2027-01-10', '2027-01-12');
+
+    expect(uri).toBe('maknun-2027-01-10-to-2027-01-12.pdf');
   });
 
   test('range that would end before it starts becomes that one day', async () => {
-    const { exportFiles } = await openExportScreen({
-      seed: (transaction) => addDailyEntries(transaction, 40),
-    });
+    const { uri } = await exportPdfRange('2027-02-01', '2027-01-12');
 
-    await selectPdfRange('2027-02-01', '2027-01-12');
-    await startExport('PDF');
-
-    expect(exportFiles.sharedFiles[0].uri).toBe('maknun-2027-01-12-to-2027-01-12.pdf');
+    expect(uri).toBe('maknun-2027-01-12-to-2027-01-12.pdf');
   });
 
   test('of an empty journal says that there is nothing to print', async () => {

@@ -65,27 +65,42 @@ describe('with one damaged entry', () => {
     return device;
   }
 
-  test('the list says that the journal is damaged, and a mood can still be logged', async () => {
+  test('the list says that the journal is damaged', async () => {
     await openDamagedJournal();
+
     await openTab('Journal');
+
     expect(screen.getByText('Part of your journal is damaged')).toBeOnTheScreen();
     expect(takeReportedOperations()).toEqual(['query:journalPages']);
+  });
 
+  test('a mood can be logged after the list has failed', async () => {
+    await openDamagedJournal();
+    await openTab('Journal');
+    expect(takeReportedOperations()).toEqual(['query:journalPages']);
     await openTab('Today');
+
     await press('Good');
     await press('Done');
 
     expect(screen.getByText('Your day')).toBeOnTheScreen();
   });
 
-  test('the export counts it before the share sheet opens, and holds the rest', async () => {
+  test('the export counts it before the share sheet opens', async () => {
     const { exportFiles } = await openDamagedExportScreen();
 
     await startExport('JSON');
+
     expect(screen.getByText(/1 record couldn’t be read/)).toBeOnTheScreen();
     expect(exportFiles.sharedFiles).toEqual([]);
+  });
+
+  test('the export holds the other entry', async () => {
+    const { exportFiles } = await openDamagedExportScreen();
+    await startExport('JSON');
 
     await press('Save or share');
+
     expect(JSON.parse(exportFiles.sharedFiles[0].text).entries).toMatchObject([{ body: 'Intact' }]);
   });
 

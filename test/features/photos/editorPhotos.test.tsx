@@ -23,9 +23,14 @@ async function startEntryWithImages(images: Uint8Array[]) {
 }
 
 describe('picking', () => {
-  test('photos picked behind the lock are saved in order, and no copy remains', async () => {
+  test('photos picked behind the lock leave no copy', async () => {
     const device = await startEntryWithImages(createImages(30, 10, 20));
+
     expect(device.images.copyCount).toBe(0);
+  });
+
+  test('photos picked behind the lock are saved in order', async () => {
+    const device = await startEntryWithImages(createImages(30, 10, 20));
 
     await press('Save');
 

@@ -6,18 +6,12 @@ import {
   listSavedPhotoIds,
   openAppWithPhotoEntry,
 } from './photoActions';
-import {
-  enterPasscode,
-  flushPendingWork,
-  openApp,
-  openTab,
-  press,
-  setAppStatus,
-} from '../../support/app';
+import { enterPasscode, flushPendingWork, openApp, openTab, press } from '../../support/app';
 import { withDatabase } from '../../support/device';
 import { restartAndUnlock } from '../../support/drafts';
 import { addEntry } from '../../support/records';
 import { addDraftPhotos } from '../../support/testImages';
+import { leaveAndReturn } from '../lock/lockActions';
 
 async function openViewer() {
   const device = await openAppWithPhotoEntry(5);
@@ -40,9 +34,14 @@ test('a row shows three thumbnails and counts the rest', async () => {
   expect(screen.getByText('+2', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test('the viewer opens on the pressed photo and steps to the next', async () => {
-  const device = await openViewer();
+test('the viewer opens on the pressed photo', async () => {
+  await openViewer();
+
   expect(screen.getByText('Photo 2 of 5')).toBeOnTheScreen();
+});
+
+test('the viewer steps to the next photo', async () => {
+  const device = await openViewer();
 
   await press('Next photo');
 
@@ -53,12 +52,17 @@ test('the viewer opens on the pressed photo and steps to the next', async () => 
   );
 });
 
-test('the lock hides an open photo, and unlocking returns to it', async () => {
+test('the lock hides an open photo', async () => {
   const device = await openViewer();
 
-  await setAppStatus(device, 'background');
-  await setAppStatus(device, 'active');
+  await leaveAndReturn(device);
+
   expect(screen.queryAllByTestId(/photo-/)).toEqual([]);
+});
+
+test('unlocking returns to the open photo', async () => {
+  await leaveAndReturn(await openViewer());
+
   await enterPasscode();
 
   expect(screen.getByText('Photo 2 of 5')).toBeOnTheScreen();

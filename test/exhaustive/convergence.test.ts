@@ -11,10 +11,9 @@ import { createMomentAt } from '@/domain/moment';
 import { MOOD_SCORES } from '@/domain/records';
 import { findTagByName } from '@/domain/tags';
 
-import { openMergeDatabase } from './openMergeDatabase';
+import { openMergeDatabase } from '../db/merge/openMergeDatabase';
 
 const PARAMETERS = { seed: 1448, numRuns: 100 };
-const TIMEOUT_MILLISECONDS = 120_000;
 const EXCHANGE_COUNT = 2;
 /** Edits share these times, so that edit times tie and the clock goes back. */
 const CLOCK_TIMES = ['2027-02-11T09:00Z', '2027-02-12T09:00Z', '2027-02-13T09:00Z'];
@@ -138,8 +137,6 @@ function checkProperty(check: (steps: Step[]) => Promise<unknown>) {
     PARAMETERS,
   );
 }
-
-jest.setTimeout(TIMEOUT_MILLISECONDS);
 
 test('no import loses a stored word', () =>
   checkProperty((steps) =>

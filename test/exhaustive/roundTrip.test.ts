@@ -3,16 +3,14 @@ import fc from 'fast-check';
 import type { JournalExport } from '@/domain/exportFormat';
 import { writeJsonExport } from '@/features/export/writeJsonExport';
 
-import { importText, type TestDatabase } from './files';
-import { createFakeExportFiles } from '../../../dev/fakes/exportFiles';
+import { importText, type TestDatabase } from '../features/import/files';
+import { createFakeExportFiles } from '../../dev/fakes/exportFiles';
 import {
   addJournalContent,
   journalArbitrary,
   type JournalContent,
-} from '../../support/randomJournals';
-import { openTestDatabase } from '../../support/testDatabase';
-
-jest.useRealTimers();
+} from '../support/randomJournals';
+import { openTestDatabase } from '../support/testDatabase';
 
 const PARAMETERS = { seed: 1448, numRuns: 40 };
 

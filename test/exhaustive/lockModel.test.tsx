@@ -11,7 +11,7 @@ import {
   press,
   restartApp,
   setAppStatus,
-} from '../../support/app';
+} from '../support/app';
 
 const LOCKOUT_SECONDS_BY_ATTEMPT_COUNT = { 5: 30, 6: 60, 7: 120, 8: 240, 9: 480 };
 
@@ -148,4 +148,4 @@ test('after any sequence of events, content is visible exactly when the model is
     ),
     { seed: 1448, numRuns: 20, endOnFailure: true },
   );
-}, 600_000);
+});
