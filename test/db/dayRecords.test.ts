@@ -31,12 +31,12 @@ describe('listCalendarDays', () => {
   test('averages the scores of a day, counting the mood of an entry once', async () => {
     await addRecord(addEntry, { day: DAY, moodScore: 5 });
     await addRecord(addMoodLog, { day: DAY, score: 2 });
-    expect(await readDays()).toEqual([{ day: DAY, meanScore: 3.5 }]);
+    expect(await readDays()).toEqual([{ day: DAY, meanScore: 3.5, writingCount: 1 }]);
   });
 
   test.each([addEntry, addGratitudeNote])('has no mean for a day written by %p', async (add) => {
     await addRecord(add, { day: DAY });
-    expect(await readDays()).toEqual([{ day: DAY, meanScore: null }]);
+    expect(await readDays()).toEqual([{ day: DAY, meanScore: null, writingCount: 1 }]);
   });
 
   test('omits a deleted record', async () => {

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import type { JournalExport } from '@/domain/exportFormat';
 import { writeJsonExport } from '@/features/export/writeJsonExport';
 
-import { importText, type TestDatabase } from '../features/import/files';
 import { createFakeExportFiles } from '../../dev/fakes/exportFiles';
+import { importText, type TestDatabase } from '../features/import/files';
 import {
   addJournalContent,
   journalArbitrary,

@@ -2,9 +2,8 @@ import { createExportFile } from '@/features/export/createExportFile';
 import { CancelledError, createCancellableListener } from '@/lib/cancellableProgress';
 
 import { addDailyEntries } from './addDailyEntries';
-import { createFakeServices } from '../../../dev/fakes';
+import { createExportServices } from './exportServices';
 import { addEntry } from '../../support/records';
-import { recordReportedError } from '../../support/reportedErrors';
 import { openTestDatabase } from '../../support/testDatabase';
 
 jest.useRealTimers();
@@ -13,7 +12,7 @@ let journal;
 let services;
 beforeEach(async () => {
   journal = await openTestDatabase();
-  services = createFakeServices(recordReportedError);
+  services = createExportServices();
   await journal.write((transaction) => addDailyEntries(transaction, 600));
 });
 afterEach(() => journal.database.close());

@@ -6,11 +6,10 @@ import { commitWrite } from '@/db/write';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createExportFile } from '@/features/export/createExportFile';
 
-import { createFakeServices } from '../../../dev/fakes';
+import { createExportServices } from './exportServices';
 import { findPages, flipBits } from '../../support/damagedFile';
 import { readExportedRecords } from '../../support/exportedRecords';
 import { addEntry } from '../../support/records';
-import { recordReportedError } from '../../support/reportedErrors';
 import { createSqlCipherFile } from '../../support/sqlCipherFile';
 import { createTemporaryPath } from '../../support/temporaryFiles';
 import { openTestDatabase, TEST_KEY_HEX } from '../../support/testDatabase';
@@ -34,7 +33,7 @@ async function addEntryWithPhotos(photoCount) {
 }
 
 async function exportJournal({ database, clock } = journal) {
-  const services = { ...createFakeServices(recordReportedError), clock };
+  const services = { ...createExportServices(), clock };
   const { file } = await createExportFile(services, database, { format: 'json' }, () => undefined);
   const chunks = services.exportFiles.files.get(file.uri).map((chunk) => Buffer.from(chunk));
   return { ...file, bytes: new Uint8Array(Buffer.concat(chunks)) };
