@@ -65,7 +65,7 @@ describe('the automatic backup', () => {
 
   test.each([
     ['a new mood', addMoodLog],
-    ['a star', (transaction) => setEntryFavorite(transaction, entryId, true)],
+    ['a star', (transaction) => setEntryFavorite(transaction, { id: entryId, isFavorite: true })],
     ['a deletion', (transaction) => softDeleteRecord(transaction, { type: 'entry', id: entryId })],
     ['a purge', (transaction) => purgeRecord(transaction, { type: 'entry', id: entryId })],
     ['a preference', (transaction) => updateSettings(transaction, { language: 'en' })],
