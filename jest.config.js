@@ -51,7 +51,8 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts', '!**/test/platform/*'],
       moduleNameMapper: {
-        '\\.ttf$': '<rootDir>/test/support/emptyModule.ts',
+        // A font package requires its file as an asset.
+        '^\\./.+\\.ttf$': '<rootDir>/test/support/emptyModule.ts',
         ...sharedConfig.moduleNameMapper,
       },
       transform: createTransform('ios'),

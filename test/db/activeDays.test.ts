@@ -27,7 +27,7 @@ const tagIds = fc.constant([]);
 const moodLog = fc.record({ id, moment, score, tagIds, note: fc.constant(null) });
 const entry = fc
   .record({ id, moment, moodScore: fc.option(score), tagIds })
-  .map((fields) => ({ ...fields, title: '', body: 'Entry body' }));
+  .map((fields) => ({ ...fields, title: '', body: 'Entry body', photoIds: [] }));
 const gratitudeNote = fc.record({ day, items: fc.constantFrom(['Rain', '', ''], ['', '', '']) });
 const recordReference = fc.record({ id, type: fc.constantFrom('entry', 'moodLog') });
 
