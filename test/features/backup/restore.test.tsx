@@ -173,14 +173,24 @@ describe('in Settings', () => {
     expect(await listStoredItems(device)).toHaveLength(1);
 
     await press('Restore');
+    await enterPasscode();
 
     expect(await listStoredItems(device)).toHaveLength(2);
     expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
   });
 
+  test('a journal does not take the key of a backup without the identity check', async () => {
+    const device = await openBackupInSettings(await createBackupPath());
+
+    await press('Restore');
+
+    expect(await readRecoveryKey(device)).toBeUndefined();
+  });
+
   test('the same backup has nothing to restore a second time', async () => {
     await openBackupInSettings(await createBackupPath());
     await press('Restore');
+    await enterPasscode();
     await press('Back');
 
     await press('Restore from a backup');

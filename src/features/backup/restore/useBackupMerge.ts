@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { showSaveErrorToast } from '@/components/overlays/toast';
 import {
@@ -9,6 +10,7 @@ import {
   type PreparedBackup,
 } from '@/db/backup';
 import type { MergeSummary } from '@/db/merge';
+import { useIdentityCheck } from '@/features/lock';
 import { useJournal } from '@/hooks/JournalContext';
 import { useBackups } from '@/hooks/useBackups';
 import { useWrite } from '@/hooks/useDatabaseMutation';
@@ -26,9 +28,11 @@ type MergeState =
 
 /** Previews the merge of `backup` on mount. `onCancel` is called when the user stops the preview. */
 export function useBackupMerge(backup: PreparedBackup, onCancel: () => void) {
+  const { t } = useTranslation();
   const { backupFiles, clock, haptics, reminders, reportError } = useServices();
   const { database } = useJournal();
   const backups = useBackups();
+  const confirmIdentity = useIdentityCheck();
   const write = useWrite();
   const [state, setState] = useState<MergeState>({ step: 'planning' });
   const { fraction, startTask, cancelTask } = useTaskProgress();
@@ -53,6 +57,9 @@ export function useBackupMerge(backup: PreparedBackup, onCancel: () => void) {
 
   const confirmMerge = useSingleFlight(
     async (plan: BackupMergePlan, choices: BackupMergeChoices) => {
+      // A journal without a key takes that of `backup`, whose owner can then read every later backup.
+      const adoptsKey = !backups.store.getState().record?.recoveryKey;
+      if (adoptsKey && !(await confirmIdentity({ title: t('backup.restore.title') }))) return;
       const reportProgress = startTask();
       setState({ step: 'merging' });
       try {
