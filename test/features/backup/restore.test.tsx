@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { getSettings } from '@/db/settings';
 import { localizeDigits } from '@/i18n/numbers';
@@ -13,8 +14,18 @@ import {
   openBackupScreen,
   readRecoveryKey,
 } from './backupActions';
-import { enterPasscode, launchApp, openApp, press, restartApp, typeText } from '../../support/app';
+import {
+  enterPasscode,
+  launchApp,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  setAppStatus,
+  typeText,
+} from '../../support/app';
 import { TEST_RECOVERY_KEY } from '../../support/backupServices';
+import { createDeferred } from '../../support/deferred';
 import { createDevice, listStoredItems, readDatabase } from '../../support/device';
 import { addEntry } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
@@ -185,6 +196,25 @@ describe('in Settings', () => {
     await press('Restore');
 
     expect(await readRecoveryKey(device)).toBeUndefined();
+  });
+
+  test('the return from the picker does not delete the picker’s copy', async () => {
+    const device = await openApp();
+    await openTab('Settings');
+    await press('Import');
+    await press('Choose a file');
+    await press('Back');
+    await press(/^Backup/);
+    await press('Restore from a backup');
+    device.backupFiles.pickFile = () => createDeferred<boolean>().promise;
+    const deleteCopies = jest.spyOn(device.importFiles, 'deleteAll');
+
+    await press('Choose the backup file');
+    await setAppStatus(device, 'background');
+    device.clock.sleep(millisecondsInHour);
+    await setAppStatus(device, 'active');
+
+    expect(deleteCopies).not.toHaveBeenCalled();
   });
 
   test('the same backup has nothing to restore a second time', async () => {

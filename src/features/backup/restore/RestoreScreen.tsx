@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/status/EmptyState';
 import { ProgressView } from '@/components/status/ProgressView';
 import { DEFAULT_MERGE_CHOICES, type PreparedBackup } from '@/db/backup';
 import { DoneStep } from '@/features/import';
+import { useJournal } from '@/hooks/JournalContext';
 import { useBackupState } from '@/hooks/useBackups';
 import { getLatestBackup } from '@/session/backups/backupState';
 
@@ -66,7 +67,7 @@ function MergeSteps({ backup, opener }: { backup: PreparedBackup; opener: Backup
 /** Merges a backup into the open journal. */
 export function RestoreScreen() {
   const { t } = useTranslation();
-  const opener = useBackupOpener();
+  const opener = useBackupOpener(useJournal().temporaryFiles);
   const latestBackup = getLatestBackup(useBackupState());
   return (
     <StackScreen title={t('backup.restore.title')}>

@@ -7,6 +7,7 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useServices } from '@/services/ServicesContext';
 import type { KeptBackup } from '@/session/backups/backupState';
 import { deleteWorkingFile } from '@/session/backups/workingFiles';
+import type { TemporaryFiles } from '@/session/temporaryFiles';
 
 export type OpeningFailure = Exclude<BackupFileCause, 'wrongKey'> | 'diskFull' | 'unreadable';
 
@@ -18,8 +19,11 @@ type OpenerState =
 
 export type BackupOpener = ReturnType<typeof useBackupOpener>;
 
-/** The steps from a file to a verified backup. Its working copy lasts until it is replaced or unmounted. */
-export function useBackupOpener() {
+/**
+ * The steps from a file to a verified backup. Its working copy lasts until it is replaced or
+ * unmounted. `temporaryFiles` is that of the open journal, if there is one.
+ */
+export function useBackupOpener(temporaryFiles?: TemporaryFiles) {
   const services = useServices();
   const { backupDirectories, backupFiles, cryptography, haptics, reportError } = services;
   const [state, setState] = useState<OpenerState>({ step: 'start' });
@@ -60,6 +64,12 @@ export function useBackupOpener() {
     }
   }
 
+  /** The return from Android's picker is a foreground, which deletes expired temporary files. */
+  function copyPickedFile(uri: string): Promise<boolean> {
+    const pickFile = () => backupFiles.pickFile(uri);
+    return temporaryFiles ? temporaryFiles.keepDuring(pickFile) : pickFile();
+  }
+
   async function copyKeptBackup({ directory, fileId }: KeptBackup, uri: string) {
     const files = await (await backupDirectories.open(directory)).listFiles();
     const file = files.find(({ id }) => id === fileId);
@@ -81,7 +91,7 @@ export function useBackupOpener() {
   return {
     state,
     isBusy,
-    chooseFile: () => runStep(() => copyFile(backupFiles.pickFile)),
+    chooseFile: () => runStep(() => copyFile(copyPickedFile)),
     chooseKeptBackup: (keptBackup: KeptBackup) =>
       runStep(() => copyFile((uri) => copyKeptBackup(keptBackup, uri))),
     submitKey: (uri: string, recoveryKey: string) => runStep(() => openFile(uri, recoveryKey)),
