@@ -31,6 +31,8 @@ export function createBackupManager(services: BackupServices) {
   const records = createRecordStore(services.secureStorage, (record) => store.setState({ record }));
   const enqueue = createTaskQueue();
   let sharedUri: string | null = null;
+  /** False from a failure to the next `refresh`. A retry after each save could fill the disk again. */
+  let canRetry = true;
 
   function reportFailure(error: unknown, operation: string): void {
     if (!(error instanceof CancelledError)) reportError(error, operation);
@@ -61,18 +63,30 @@ export function createBackupManager(services: BackupServices) {
     await rotateBackups(records, directory).catch(reportCleanup);
   }
 
+  /** Rejects only after a reset, when the failure is of no interest. */
+  async function recordFailure(failure: BackupFailure): Promise<void> {
+    try {
+      await records.update(() => ({ failure }));
+    } catch (error) {
+      if (error instanceof CancelledError) throw error;
+      reportError(error, 'recordBackupFailure');
+      store.setState({ unstoredFailure: failure });
+    }
+  }
+
   /** Resolves to whether a backup was verified. A failure is kept in the record. */
   async function runBackup(): Promise<boolean> {
     const { directory, recoveryKey } = await records.read();
     if (!directory || !recoveryKey) return false;
-    store.setState({ isRunning: true });
+    store.setState({ isRunning: true, unstoredFailure: null });
     try {
       await records.update(({ attemptCount }) => ({ attemptCount: attemptCount + 1 }));
       await writeAndRotate(directory, recoveryKey);
+      canRetry = true;
       return true;
     } catch (error) {
-      // After a reset this rejects, and the failure is of no interest.
-      await records.update(() => ({ failure: classifyBackupError(error) }));
+      canRetry = false;
+      await recordFailure(classifyBackupError(error));
       reportError(error, 'createBackup');
       return false;
     } finally {
@@ -83,6 +97,7 @@ export function createBackupManager(services: BackupServices) {
   async function isBackupDue(): Promise<boolean> {
     const { record, fileIds } = store.getState();
     if (!record?.isAutomatic || !record.directory || !Array.isArray(fileIds)) return false;
+    if (!canRetry) return false;
     const latestBackup = getLatestBackup(store.getState());
     if (!latestBackup || record.attemptCount > 0) return true;
     if (!isBackupOld(latestBackup, clock.getTimestamp())) return false;
@@ -108,12 +123,14 @@ export function createBackupManager(services: BackupServices) {
     store,
     close: records.close,
 
-    /** Never rejects. */
-    refresh: () =>
-      refreshState().catch((readError: unknown) => {
+    /** Also lets `backUpIfDue` retry a failed backup. Never rejects. */
+    refresh(): Promise<void> {
+      canRetry = true;
+      return refreshState().catch((readError: unknown) => {
         reportFailure(readError, 'readBackups');
         store.setState({ readError });
-      }),
+      });
+    },
 
     /** Never rejects. */
     backUpIfDue: () =>

@@ -15,6 +15,8 @@ export interface BackupState {
   /** What the directory held when it was last listed. */
   fileIds: string[] | 'unknown' | 'unavailable';
   isRunning: boolean;
+  /** The failure of the last attempt, when secure storage rejected it too, as on a full disk. */
+  unstoredFailure: BackupFailure | null;
 }
 
 /** A backup that outlives a reset, and where it is. */
@@ -27,6 +29,7 @@ export const INITIAL_BACKUP_STATE: BackupState = {
   readError: null,
   fileIds: 'unknown',
   isRunning: false,
+  unstoredFailure: null,
 };
 
 /** Null unless the last listing of the directory had the file. */
@@ -38,7 +41,8 @@ export function getLatestBackup({ record, fileIds }: BackupState): KeptBackup | 
 
 /** The failure that the user has to act on. */
 export function getLastingFailure(state: BackupState): BackupFailure | null {
-  const { record, fileIds, isRunning } = state;
+  const { record, fileIds, isRunning, unstoredFailure } = state;
   if (!record?.directory || isRunning) return null;
-  return fileIds === 'unavailable' ? 'directoryUnavailable' : findLastingFailure(record);
+  if (fileIds === 'unavailable') return 'directoryUnavailable';
+  return unstoredFailure ?? findLastingFailure(record);
 }

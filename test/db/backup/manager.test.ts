@@ -216,8 +216,28 @@ describe('a failed backup', () => {
     await journal.backups.backUpIfDue();
     expect(getLastingFailure(getState())).toBeNull();
 
+    await journal.backups.refresh();
     await journal.backups.backUpIfDue();
     expect(getLastingFailure(getState())).toBe('other');
+  });
+
+  test('is not tried again after each save', async () => {
+    journal.services.backupDirectories.writeError = new Error('ENOSPC');
+    await journal.backups.backUpIfDue();
+
+    await journal.write(addMoodLog);
+    await journal.backups.backUpIfDue();
+
+    expect(getState().record?.attemptCount).toBe(1);
+  });
+
+  test('is shown when secure storage cannot record it', async () => {
+    await createBackupFile(journal);
+    journal.services.secureStorage.setItem = () => Promise.reject(new Error('ENOSPC'));
+
+    expect(await journal.backups.backUpNow()).toBe(false);
+
+    expect(getLastingFailure(getState())).toBe('diskFull');
   });
 
   test('is forgotten after a success', async () => {
@@ -225,6 +245,7 @@ describe('a failed backup', () => {
     await journal.backups.backUpNow();
     journal.services.backupDirectories.writeError = null;
 
+    await journal.backups.refresh();
     await journal.backups.backUpIfDue();
 
     expect(getLastingFailure(getState())).toBeNull();
