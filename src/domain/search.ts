@@ -35,8 +35,14 @@ function isPlausible({ stem, hasAffix, hasArticle }: Reading): boolean {
   return stem.length > MIN_STEM_LENGTH || !hasAffix || hasArticle || TWO_LETTER_STEMS.has(stem);
 }
 
+/** An indivisible stem gives a word its only reading, as كل does for كلنا. */
+function listPlausibleReadings(spelling: string): Reading[] {
+  const readings = listReadings(spelling);
+  return readings.length === 1 ? readings : readings.filter(isPlausible);
+}
+
 function createTerm(word: Word): SearchTerm {
-  const readings = word.map((spelling) => listReadings(spelling).filter(isPlausible));
+  const readings = word.map(listPlausibleReadings);
   const stems = [...new Set(readings.flat().map(({ stem }) => stem))];
   // Without its final hamza, أسماء would start أسماك.
   const hasFinalHamza = word.some((spelling) => spelling.endsWith('ء'));

@@ -1,3 +1,5 @@
+import { groupItems } from '@/lib/groupItems';
+
 import { INDIVISIBLE_WORDS } from './searchLexicon';
 import { parseWords } from './searchWords';
 
@@ -22,6 +24,10 @@ const SUFFIXES = ['ي', 'ك', 'ه', 'ها', 'هم', 'هن', 'هما', 'كم', '�
   LONG_STEM_SUFFIXES,
 );
 
+// A query of one letter reads thousands of words, each of which then tries only a few affixes.
+const PREFIX_FORMS_BY_FIRST_LETTER = groupItems(PREFIX_FORMS, ({ prefix }) => prefix.charAt(0));
+const SUFFIXES_BY_LAST_LETTER = groupItems(SUFFIXES, (suffix) => suffix.slice(-1));
+
 /** Before a suffix, these can take a long vowel, for their case or their dual: أبوه, أخيك, يديه. */
 const STEMS_WITH_CASE_VOWEL = ['اب', 'اخ', 'يد', 'عين', 'قدم', 'رجل', 'والد'];
 const CASE_VOWELS = ['و', 'ا', 'ي'];
@@ -40,7 +46,7 @@ export interface Reading {
   hasArticle: boolean;
 }
 
-const foldTaMarbuta = (word: string) => word.replace(/ة$/, 'ه');
+const foldTaMarbuta = (word: string) => (word.endsWith('ة') ? `${word.slice(0, -1)}ه` : word);
 
 const INDIVISIBLE_STEMS = new Set(parseWords(INDIVISIBLE_WORDS).flat().map(foldTaMarbuta));
 
@@ -79,29 +85,37 @@ export function getInvariantPart(stem: string): string {
 }
 
 function listStemsBeforeSuffix(base: string): string[] {
-  return SUFFIXES.filter((suffix) => {
+  const stems: string[] = [];
+  for (const suffix of SUFFIXES_BY_LAST_LETTER.get(base.slice(-1)) ?? []) {
     const minStemLength = MIN_STEM_LENGTH + (LONG_STEM_SUFFIXES.includes(suffix) ? 1 : 0);
-    return base.endsWith(suffix) && base.length - suffix.length >= minStemLength;
-  }).flatMap((suffix) => listStemsOfBoundForm(base.slice(0, -suffix.length)));
+    if (base.endsWith(suffix) && base.length - suffix.length >= minStemLength) {
+      stems.push(...listStemsOfBoundForm(base.slice(0, -suffix.length)));
+    }
+  }
+  return stems;
+}
+
+function removePrefix(word: string, prefix: string, hasArticle: boolean): Reading {
+  const rest = word.slice(prefix.length);
+  const base = rest === NAME_OF_GOD_AFTER_LAM ? NAME_OF_GOD : rest;
+  return { base, stem: foldTaMarbuta(base), hasAffix: prefix !== '', hasArticle };
 }
 
 /** Lists the readings without a suffix first. */
 function listPossibleReadings(word: string): Reading[] {
-  const readings = PREFIX_FORMS.filter(
-    ({ prefix }) =>
-      prefix === '' || (word.startsWith(prefix) && word.length - prefix.length >= MIN_STEM_LENGTH),
-  ).map(({ prefix, hasArticle }) => {
-    const rest = word.slice(prefix.length);
-    const base = rest === NAME_OF_GOD_AFTER_LAM ? NAME_OF_GOD : rest;
-    return { base, stem: foldTaMarbuta(base), hasAffix: prefix !== '', hasArticle };
-  });
+  const readings = [removePrefix(word, '', false)];
+  for (const { prefix, hasArticle } of PREFIX_FORMS_BY_FIRST_LETTER.get(word.charAt(0)) ?? []) {
+    if (word.startsWith(prefix) && word.length - prefix.length >= MIN_STEM_LENGTH) {
+      readings.push(removePrefix(word, prefix, hasArticle));
+    }
+  }
   // A word with the article takes no pronoun.
-  const suffixedReadings = readings
-    .filter(({ hasArticle }) => !hasArticle)
-    .flatMap((reading) =>
-      listStemsBeforeSuffix(reading.base).map((stem) => ({ ...reading, stem, hasAffix: true })),
-    );
-  return [...readings, ...suffixedReadings];
+  for (const { base } of readings.filter(({ hasArticle }) => !hasArticle)) {
+    for (const stem of listStemsBeforeSuffix(base)) {
+      readings.push({ base, stem, hasAffix: true, hasArticle: false });
+    }
+  }
+  return readings;
 }
 
 /** Lists the readings of one spelling. The longest indivisible stem excludes all the others. */

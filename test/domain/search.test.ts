@@ -1,4 +1,11 @@
-import { hasSearchWords, normalizeSearchText } from '@/domain/search';
+import {
+  hasSearchWords,
+  matchesTerm,
+  normalizeSearchText,
+  parseSearchQuery,
+} from '@/domain/search';
+import { INDIVISIBLE_WORDS, TWO_LETTER_WORDS } from '@/domain/searchLexicon';
+import { parseWords } from '@/domain/searchWords';
 
 describe('normalizeSearchText', () => {
   test.each([
@@ -19,4 +26,18 @@ describe('normalizeSearchText', () => {
 
 test.each(['', ' \n', '\u064e\u0640', '،؟!', '""', '\0'])('the query %j has no words', (query) => {
   expect(hasSearchWords(query)).toBe(false);
+});
+
+test('every word of the lexicon matches itself, with or without affixes', () => {
+  const stems = `${INDIVISIBLE_WORDS} ${TWO_LETTER_WORDS}`.trim().split(/\s+/);
+  const words = stems.flatMap((stem) =>
+    ['_', 'و_', 'ب_', 'ال_', '_ي', '_نا', 'ف_هم'].map((form) => form.replace('_', stem)),
+  );
+
+  const unmatchedWords = words.filter((word) => {
+    const [[term]] = parseSearchQuery(word);
+    return !parseWords(word)[0].some((spelling) => matchesTerm(spelling, term));
+  });
+
+  expect(unmatchedWords).toEqual([]);
 });
