@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { AppFrame } from '@/components/layout/AppFrame';
 import { ToastHost } from '@/components/overlays/toast';
@@ -10,7 +10,7 @@ import { LockGate } from '@/features/lock';
 import { ReminderProvider } from '@/features/reminders';
 import { useStarterTagSync } from '@/features/tags';
 import { useWidgetSync } from '@/features/widgets';
-import { IsLockedContext, JournalContext } from '@/hooks/JournalContext';
+import { IsLockedContext, JournalContext, useIsLocked } from '@/hooks/JournalContext';
 import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
 import type { JournalStorage } from '@/session/journalStorage';
@@ -31,6 +31,12 @@ function BackgroundTasks() {
   return null;
 }
 
+/** At launch the lock screen is committed alone. The navigator follows in an interruptible render. */
+function DeferredNavigator() {
+  const isMounted = useDeferredValue(true, !useIsLocked());
+  return isMounted ? <RootNavigator /> : null;
+}
+
 function JournalFrame() {
   const { reportError } = useServices();
   return (
@@ -39,7 +45,7 @@ function JournalFrame() {
       <ReminderProvider>
         <LockGate>
           <ErrorBoundary reportError={reportError}>
-            <RootNavigator />
+            <DeferredNavigator />
           </ErrorBoundary>
           <ToastHost />
         </LockGate>

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { getSettings, updateSettings } from '@/db/settings';
 import type { Settings } from '@/domain/settings';
 
@@ -7,7 +9,12 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useSettings(): Settings {
   const { initialSettings } = useJournal();
-  return useDatabaseQuery(['settings'], getSettings).data ?? initialSettings;
+  const { data } = useDatabaseQuery(['settings'], getSettings, {
+    placeholderData: initialSettings,
+    // An equal first result keeps the identity of `initialSettings`, so the app does not render again.
+    structuralSharing: (previous, next) => replaceEqualDeep(previous ?? initialSettings, next),
+  });
+  return data ?? initialSettings;
 }
 
 export function useUpdateSettings() {
