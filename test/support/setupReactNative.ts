@@ -31,7 +31,8 @@ performance.now = Date.now;
 jest.useFakeTimers();
 
 // React captures a stack for every element, and Jest's limit of 100 frames slows each render.
-Error.stackTraceLimit = 4;
+// jest-expo finds a native module's mock through the stack, which needs more than 4.
+Error.stackTraceLimit = 12;
 
 // react-native-modal uses InteractionManager, whose deprecation notice would repeat in every file.
 const { warn } = console;
