@@ -140,7 +140,7 @@ export const backup = {
       exists: {
         title: 'نسختك الاحتياطية باقية',
         description:
-          'آخر نسخة {{time}}. تُستعاد بعد المسح بمفتاح الاستعادة، فيلزم أن يكون معك: لن يُعرض مرة أخرى.',
+          'آخر نسخة {{time}}، وما أُضيف بعدها سيضيع. تُستعاد النسخة بعد المسح بمفتاح الاستعادة، فيلزم أن يكون معك: لن يُعرض مرة أخرى.',
       },
       none: {
         title: 'لم نجد نسخة احتياطية',
@@ -287,7 +287,7 @@ export const backup = {
       exists: {
         title: 'Your backup will be kept',
         description:
-          'Last backup {{time}}. You can restore it next with your recovery key. Make sure you have the key: it won’t be shown again.',
+          'Last backup {{time}}. Anything newer will be lost. You can restore the backup next with your recovery key. Make sure you have the key: it won’t be shown again.',
       },
       none: {
         title: 'No backup was found',
