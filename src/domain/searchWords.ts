@@ -39,6 +39,7 @@ const WORD = new RegExp(
   `[${ARABIC_LETTERS}]+|(?:${OTHER_LETTER})+(?:'(?:${OTHER_LETTER})+)*|[${UNSPACED_LETTERS}]|${SYMBOL}`,
   'gu',
 );
+const TOKEN_SEPARATORS = ['\n', '.', ',', '،'];
 const PLAIN_WORD = /^(?:[ا-غف-وي]+|[a-z0-9]+)$/;
 
 const PREFIX = '[وف]?(?:[بك]?ال|لل|[بكل])?';
@@ -89,7 +90,8 @@ export function isPlainWord(token: string): boolean {
 
 /** Splits `text` at each space, line feed, full stop and comma. A token can hold any number of words. */
 export function splitTokens(text: string): string[] {
-  return text.replace(/[\n.,،]/g, ' ').split(' ');
+  // On Hermes, one regular expression takes three times as long.
+  return TOKEN_SEPARATORS.reduce((line, mark) => line.replaceAll(mark, ' '), text).split(' ');
 }
 
 /** One pass over all `tokens` is far faster than a call for each. None may contain a line feed. */

@@ -1,12 +1,14 @@
 export type Direction = 'ltr' | 'rtl';
 
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
+const NUL_OR_SURROGATE = /[\0\ud800-\udfff]/;
 const PAIR_OR_UNSTORABLE_CHARACTER = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 const VISIBLE_CHARACTER = /[^\s\0\ud800-\udfff]|[\ud800-\udbff][\udc00-\udfff]/;
 
 /** Removes NUL, at which SQLite on iOS truncates text, and unpaired surrogates. */
 export function sanitizeText(text: string): string {
-  return text.replace(PAIR_OR_UNSTORABLE_CHARACTER, '$1');
+  // On Hermes, the test takes a quarter of the time of the replacement, which few texts need.
+  return NUL_OR_SURROGATE.test(text) ? text.replace(PAIR_OR_UNSTORABLE_CHARACTER, '$1') : text;
 }
 
 /** Counts code points, as SQLite's `length` does. Every text limit uses this unit. */
