@@ -10,6 +10,7 @@ import {
   type DirectoryFile,
 } from '@/services/backupDirectories';
 
+import { copyDocument } from './documents';
 import { getDirectoryBookmarkModule } from '../../modules/directory-bookmark';
 
 /** The provider of the phone's own storage, whose document ids are paths. */
@@ -22,7 +23,7 @@ function createDirectoryFile(uri: string, id: string, name: string): DirectoryFi
   return {
     id,
     name,
-    copyTo: (workingUri) => new File(uri).copy(new File(workingUri)),
+    copyTo: (workingUri) => copyDocument(uri, workingUri),
     delete: async () => new File(uri).delete(),
   };
 }
@@ -36,6 +37,13 @@ function openDirectory(uri: string, listFiles: BackupDirectory['listFiles']): Ba
 
 function getLastPathSegment(contentUri: string): string {
   return decodeURIComponent(contentUri).split(/[:/]/).findLast(Boolean) ?? '';
+}
+
+/** The legacy API lists only the phone's own storage. `list` queries each file on the JavaScript thread. */
+async function listDocumentUris(treeUri: string): Promise<string[]> {
+  return treeUri.startsWith(EXTERNAL_STORAGE_URI)
+    ? StorageAccessFramework.readDirectoryAsync(treeUri)
+    : new Directory(treeUri).list().map(({ uri }) => uri);
 }
 
 const androidDirectories: BackupDirectories = {
@@ -53,8 +61,7 @@ const androidDirectories: BackupDirectories = {
 
   open: async ({ token }) =>
     openDirectory(token, async () => {
-      // `Directory.list` would query the provider for each file, on the JavaScript thread.
-      const uris = await StorageAccessFramework.readDirectoryAsync(token);
+      const uris = await listDocumentUris(token);
       return uris.map((uri) => createDirectoryFile(uri, uri, getLastPathSegment(uri)));
     }),
 };

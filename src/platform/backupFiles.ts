@@ -1,5 +1,4 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a thrown file error into a rejection. */
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -10,6 +9,7 @@ import type { BackupFiles } from '@/services/backupFiles';
 
 import { createBackupCipher } from './backupCipher';
 import { deleteIfExists } from './deleteIfExists';
+import { copyPickedDocument } from './documents';
 import { importFiles, readByteRange } from './importFiles';
 import { createSqliteConnection } from './sqliteConnection';
 
@@ -39,10 +39,7 @@ export const backupFiles: BackupFiles = {
 
   async pickFile(uri) {
     try {
-      const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-      const asset = result.assets?.[0];
-      if (asset) await new File(asset.uri).move(new File(uri));
-      return asset !== undefined;
+      return (await copyPickedDocument(uri)) !== null;
     } finally {
       await importFiles.deleteAll();
     }

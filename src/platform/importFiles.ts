@@ -1,6 +1,5 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a thrown file error into a rejection. */
 import { applicationId } from 'expo-application';
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
@@ -8,8 +7,13 @@ import { Platform } from 'react-native';
 import type { ImportFiles } from '@/services/importFiles';
 
 import { deleteIfExists } from './deleteIfExists';
+import { copyPickedDocument } from './documents';
 
 const REPLACEMENT_CHARACTER = '\ufffd';
+
+function getCopyDirectory(): Directory {
+  return new Directory(Paths.cache, 'DocumentPicker');
+}
 
 export function readByteRange(file: File, offset: number, byteCount: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
@@ -38,15 +42,14 @@ async function readTextRange(file: File, offset: number, byteCount: number) {
 
 export const importFiles: ImportFiles = {
   async pickFile() {
-    // Providers report JSON and CSV under many MIME types, so a filter would hide valid files.
-    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    const asset = result.assets?.[0];
-    if (!asset) return null;
+    const directory = getCopyDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, 'pickedFile');
+    const name = await copyPickedDocument(file.uri);
+    if (name === null) return null;
 
-    // `asset.size` is absent when an Android provider does not report it.
-    const file = new File(asset.uri);
     return {
-      name: asset.name,
+      name,
       byteCount: file.size,
       readBytes: async (offset, byteCount) => readByteRange(file, offset, byteCount),
       readText: (offset, byteCount) => readTextRange(file, offset, byteCount),
@@ -54,9 +57,9 @@ export const importFiles: ImportFiles = {
   },
 
   async deleteAll() {
-    deleteIfExists(new Directory(Paths.cache, 'DocumentPicker'));
+    deleteIfExists(getCopyDirectory());
     if (Platform.OS === 'ios') {
-      // UIDocumentPickerViewController makes its own copy before expo-document-picker does.
+      // UIDocumentPickerViewController makes a copy of its own.
       deleteIfExists(
         new Directory(Paths.document.parentDirectory, 'tmp', `${applicationId}-Inbox`),
       );

@@ -14,7 +14,7 @@ import {
 } from '../features/backup/backupActions';
 import { openAppWithAdapters } from '../support/adapters';
 import { enterPasscode, flushPendingWork, press } from '../support/app';
-import { mockDirectoryPicker, mockSqlite } from '../support/mockBackupLibraries';
+import { CLOUD_TREE_URI, mockDirectoryPicker, mockSqlite } from '../support/mockBackupLibraries';
 import { mockDocumentPicker } from '../support/mockDocumentPicker';
 import { addEntry } from '../support/records';
 import { takeReportedOperations } from '../support/reportedErrors';
@@ -23,6 +23,7 @@ jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExp
 jest.mock('expo-application', () => ({ applicationId: 'app.maknun.journal' }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system/legacy', () => ({
+  copyAsync: jest.fn(),
   StorageAccessFramework: { readDirectoryAsync: jest.fn() },
 }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
@@ -36,7 +37,7 @@ async function returnFromPicker(closePicker: () => void): Promise<void> {
   if (Platform.OS === 'android') await enterPasscode();
 }
 
-async function showNewKey() {
+async function showNewKey(treeUri?: string) {
   const device = await openAppWithAdapters(
     (fakes) => {
       mockSqlite(fakes);
@@ -47,11 +48,11 @@ async function showNewKey() {
   await openBackupScreen();
   await press('Set up backups');
   await enterPasscode();
-  return { device, picker: mockDirectoryPicker(device) };
+  return { device, picker: mockDirectoryPicker(device, treeUri) };
 }
 
-async function setUpBackups() {
-  const { device, picker } = await showNewKey();
+async function setUpBackups(treeUri?: string) {
+  const { device, picker } = await showNewKey(treeUri);
   const recoveryKey = await confirmShownKey();
   await press('Choose a folder');
   await returnFromPicker(picker.selectDirectory);
@@ -82,6 +83,15 @@ test('rotation keeps three backups and the other files of the directory', async 
   const extensions = directory.list().map((file) => file.extension);
   expect(extensions.sort()).toEqual(['.bin', '.bin', '.bin', '.pdf']);
   expect(new Directory(Paths.cache, 'backups').list()).toEqual([]);
+});
+
+test('a cloud directory gets verified backups, which rotate', async () => {
+  const { directory } = await setUpBackups(CLOUD_TREE_URI);
+
+  for (let index = 0; index < 3; index += 1) await press('Back up now');
+
+  expect(takeReportedOperations()).toEqual([]);
+  expect(directory.list()).toHaveLength(3);
 });
 
 test('a deleted directory is named', async () => {

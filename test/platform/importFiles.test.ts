@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { importFiles } from '@/platform/importFiles';
@@ -11,13 +11,13 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 function createFile(...pathSegments) {
   const file = new File(...pathSegments);
-  file.create({ intermediates: true });
+  file.create({ intermediates: true, overwrite: true });
   file.write('abc');
   return file;
 }
 
 function mockPickedFile() {
-  const file = createFile(Paths.cache, 'DocumentPicker', 'copy.json');
+  const file = createFile('content://org.example.documents/document/42');
   const assets = [{ uri: file.uri, name: 'journal.json', size: undefined }];
   getDocumentAsync.mockResolvedValue({ canceled: false, assets });
   return file;
@@ -38,6 +38,14 @@ test('reports the original name, and the size even when the provider omits it', 
   mockPickedFile();
 
   expect(await importFiles.pickFile()).toMatchObject({ name: 'journal.json', byteCount: 3 });
+});
+
+test('the picker does not copy on the main thread', async () => {
+  mockPickedFile();
+
+  await importFiles.pickFile();
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: false });
 });
 
 test('reads a range of the picked file', async () => {
@@ -74,12 +82,14 @@ test('rejects when the picker cannot copy the file', async () => {
   await expect(importFiles.pickFile()).rejects.toThrow('Failed to read');
 });
 
-test("deleteAll removes the library's copy", async () => {
-  const copy = mockPickedFile();
+test('deleteAll removes the copy and keeps the original', async () => {
+  const original = mockPickedFile();
+  await importFiles.pickFile();
 
   await importFiles.deleteAll();
 
-  expect(copy.exists).toBe(false);
+  expect(new Directory(Paths.cache, 'DocumentPicker').exists).toBe(false);
+  expect(original.exists).toBe(true);
 });
 
 test('deleteAll removes the copy that iOS made', async () => {

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { Directory, File } from 'expo-file-system';
-import { StorageAccessFramework } from 'expo-file-system/legacy';
+import { copyAsync, StorageAccessFramework } from 'expo-file-system/legacy';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
@@ -13,7 +13,9 @@ import { createTemporaryPath } from './temporaryFiles';
 import { showSystemScreen } from '../../dev/fakes/systemUi';
 import { getDirectoryBookmarkModule } from '../../modules/directory-bookmark';
 
-const TREE_URI = 'content://com.android.externalstorage.documents/tree/primary%3ADocuments';
+const EXTERNAL_STORAGE_URI = 'content://com.android.externalstorage.documents/';
+const DOCUMENTS_TREE_URI = `${EXTERNAL_STORAGE_URI}tree/primary%3ADocuments`;
+export const CLOUD_TREE_URI = 'content://org.example.cloud.documents/tree/7f3a';
 
 /**
  * expo-file-system's mock keeps files in memory, where SQLCipher cannot open them. This gives a
@@ -66,12 +68,32 @@ export function mockSqlite({ databaseFile }: Device): void {
   });
 }
 
+const { copy: copySeekableFile } = File.prototype;
+
+/**
+ * Follows `FileSystemLegacyModule.kt`, which lists only external storage, and `copyFileViaChannel`,
+ * which copies nothing from a provider that serves a file through a pipe.
+ */
+function mockDocumentProviders(): void {
+  jest.mocked(StorageAccessFramework.readDirectoryAsync).mockImplementation(async (uri) => {
+    if (!uri.startsWith(EXTERNAL_STORAGE_URI)) throw new Error('Not a Storage Access Framework URI');
+    return new Directory(uri).list().map((file) => file.uri);
+  });
+  jest
+    .mocked(copyAsync)
+    .mockImplementation(async ({ from, to }) => new File(to).write(new File(from).bytesSync()));
+  File.prototype.copy = async function copyFile(this: File, destination, options) {
+    if (this.uri.startsWith(CLOUD_TREE_URI)) new File(destination.uri).create();
+    else await copySeekableFile.call(this, destination, options);
+  };
+}
+
 /**
  * Follows `FileSystemModule.kt`, whose picker is another activity that rejects on Back, and
  * `DirectoryBookmarkModule.swift`, whose picker is a sheet inside the app.
  */
-export function mockDirectoryPicker({ appState }: Device) {
-  const directory = new Directory(Platform.OS === 'ios' ? 'file:///iCloud/Documents' : TREE_URI);
+export function mockDirectoryPicker({ appState }: Device, treeUri = DOCUMENTS_TREE_URI) {
+  const directory = new Directory(Platform.OS === 'ios' ? 'file:///iCloud/Documents' : treeUri);
   directory.create({ intermediates: true, idempotent: true });
   for (const file of directory.list()) file.delete();
   let closePicker: (isPicked: boolean) => void = () => undefined;
@@ -83,9 +105,7 @@ export function mockDirectoryPicker({ appState }: Device) {
     if (isPicked) return directory;
     throw Object.assign(new Error('cancelled'), { code: 'ERR_PICKER_CANCELLED' });
   });
-  jest
-    .mocked(StorageAccessFramework.readDirectoryAsync)
-    .mockImplementation(async () => directory.list().map(({ uri }) => uri));
+  mockDocumentProviders();
 
   const bookmarkModule = jest.mocked(getDirectoryBookmarkModule());
   bookmarkModule.pickDirectory.mockImplementation(async () =>
