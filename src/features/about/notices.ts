@@ -94,5 +94,21 @@ export const NOTICES: Record<NoticeCategory, Notice[]> = {
       licenseId: 'BSD-3-Clause-Google',
       copyright: 'Copyright 2006-2011, the V8 project authors',
     },
+    { name: 'Glide', licenseId: 'BSD-2-Clause', copyright: 'Copyright 2014 Google, Inc.' },
+    {
+      name: 'Android Image Cropper',
+      licenseId: 'Apache-2.0',
+      copyright: 'Copyright 2016, Arthur Teplitzki, 2013, Edmodo, Inc.',
+    },
+    {
+      name: 'SDWebImage, SDWebImageWebPCoder',
+      licenseId: 'MIT',
+      copyright: 'Copyright (c) Olivier Poitrey and contributors',
+    },
+    {
+      name: 'libwebp',
+      licenseId: 'BSD-3-Clause-Google',
+      copyright: 'Copyright (c) 2010, Google Inc.',
+    },
   ],
 };

@@ -14,7 +14,7 @@ export const about = {
       encrypted: {
         title: 'مقفلة ومشفّرة',
         description:
-          'التدوينات والمزاج والمسودات كلها مشفّرة، ولا يُفتح التطبيق إلا برمزك أو ببصمتك.',
+          'التدوينات والمزاج والصور والمسودات كلها مشفّرة، ولا يُفتح التطبيق إلا برمزك أو ببصمتك.',
       },
       noTracking: {
         title: 'لا إعلانات ولا تتبّع',
@@ -27,7 +27,7 @@ export const about = {
       noRecovery: {
         title: 'لا نسخة لدينا',
         description:
-          'إن ضاع الجهاز أو نُسي الرمز، فلا تعود يومياتك إلا من نسخة احتياطية مع مفتاحها، أو من ملف مصدَّر.',
+          'إن ضاع الجهاز أو تعذّر فتح القفل، فلا تعود يومياتك إلا من نسخة احتياطية مع مفتاحها، أو من ملف مصدَّر.',
       },
     },
     licenses: 'التراخيص',
@@ -54,7 +54,7 @@ export const about = {
       encrypted: {
         title: 'Locked and encrypted',
         description:
-          'Entries, moods and drafts are encrypted. Only your passcode, face or fingerprint opens the app.',
+          'Entries, moods, photos and drafts are encrypted. Only your passcode, face or fingerprint opens the app.',
       },
       noTracking: {
         title: 'No ads, no tracking',
@@ -68,7 +68,7 @@ export const about = {
       noRecovery: {
         title: 'We have no spare copy',
         description:
-          'If you lose your phone or forget your passcode, only your own backup and its recovery key, or an export, can bring your journal back.',
+          'If you lose your phone or can’t unlock the app, only your own backup and its recovery key, or an export, can bring your journal back.',
       },
     },
     licenses: 'Licences',
