@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a thrown file error into a rejection. */
 import { applicationId } from 'expo-application';
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
@@ -44,7 +45,7 @@ export const importFiles: ImportFiles = {
   async pickFile() {
     const directory = getCopyDirectory();
     directory.create({ idempotent: true });
-    const file = new File(directory, 'pickedFile');
+    const file = new File(directory, `${randomUUID()}.copy`);
     const name = await copyPickedDocument(file.uri);
     if (name === null) return null;
 
