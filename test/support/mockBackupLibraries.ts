@@ -76,7 +76,8 @@ const { copy: copySeekableFile } = File.prototype;
  */
 function mockDocumentProviders(): void {
   jest.mocked(StorageAccessFramework.readDirectoryAsync).mockImplementation(async (uri) => {
-    if (!uri.startsWith(EXTERNAL_STORAGE_URI)) throw new Error('Not a Storage Access Framework URI');
+    if (!uri.startsWith(EXTERNAL_STORAGE_URI))
+      throw new Error('Not a Storage Access Framework URI');
     return new Directory(uri).list().map((file) => file.uri);
   });
   jest
