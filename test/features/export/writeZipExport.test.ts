@@ -19,6 +19,9 @@ import { importText, previewContent } from '../import/files';
 
 const JSON_NAME = 'maknun-journal.json';
 
+// A file holds the time of its export, so two files are equal only while the clock stands still.
+jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
 let journal;
 beforeEach(async () => {
   journal = await openTestDatabase();
