@@ -26,10 +26,10 @@ test.each(Object.keys(SCREEN_PATHS).filter((name) => name !== 'Today'))(
     await openScreen(screenName);
 
     for (let pressCount = 0; pressCount < SCREEN_PATHS[screenName].length; pressCount += 1) {
-      if (!screen.queryByText(t('mood.question'))) await pressBackButton();
+      if (!screen.queryByText(t('mood.questions.now'))) await pressBackButton();
     }
 
-    expect(screen.getByText(t('mood.question'))).toBeVisible();
+    expect(screen.getByText(t('mood.questions.now'))).toBeVisible();
   },
 );
 

@@ -50,6 +50,8 @@ export const SCREEN_PATHS = {
   Insights: [tab('Insights')],
   Settings: [tab('Settings')],
   'the Hijri adjustment': [tab('Settings'), button('settings.hijriOffset')],
+  'the month names': [tab('Settings'), button('settings.monthNames')],
+  Widgets: [tab('Settings'), button('widgets.title')],
   'the Premium sheet': [tab('Settings'), button('premium.title')],
   'Change passcode': [tab('Settings'), button('lock.changePasscode')],
   Tags: [tab('Settings'), button('tags.title')],
