@@ -1,54 +1,87 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { screen } from '@testing-library/react-native';
 
-import items from '../../fixtures/storage-v1/items.json';
 import { enterPasscode, launchApp, openTab, press, typeText } from '../../support/app';
-import { createDevice } from '../../support/device';
+import { TEST_RECOVERY_KEY } from '../../support/backupServices';
+import { createDevice, listStoredItems } from '../../support/device';
+import { readRecoveryKey } from '../backup/backupActions';
+import { countVisiblePhotos } from '../photos/photoActions';
 
-// The fixture holds the stored formats of version 1.0.0, with test keys. It is never regenerated.
-beforeEach(async () => {
+/** Each fixture holds the stored formats of one release, with test keys. It is never regenerated. */
+async function openReleasedStorage(fixtureName) {
+  const directory = path.join(__dirname, '../../fixtures', fixtureName);
   const device = createDevice();
-  copyFileSync(path.join(__dirname, '../../fixtures/storage-v1/journal.db'), device.databasePath);
+  copyFileSync(path.join(directory, 'journal.db'), device.databasePath);
+  const items = JSON.parse(readFileSync(path.join(directory, 'items.json'), 'utf8'));
   for (const [storageName, storedItems] of Object.entries(items)) {
     for (const [key, value] of Object.entries(storedItems))
       device[storageName].items.set(key, value);
   }
   await launchApp(device);
   await enterPasscode('123456');
+  return device;
+}
+
+describe.each(['storage-v1', 'storage-v1.1'])('%s', (fixtureName) => {
+  beforeEach(() => openReleasedStorage(fixtureName));
+
+  test('Today shows the stored records, settings and entry draft', () => {
+    for (const text of [
+      'Stored entry',
+      'Family',
+      'Stored note',
+      'Work',
+      '2-day streak',
+      '6 Ramadan 1448',
+      'Stored draft',
+    ]) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+  });
+
+  test('the gratitude editor shows the stored draft', async () => {
+    await press(/gratitude/);
+
+    expect(screen.getByDisplayValue('Stored gratitude draft')).toBeVisible();
+  });
+
+  test('search finds the stored text', async () => {
+    await openTab('Journal');
+
+    await typeText(/Search/, 'مدرسه');
+
+    expect(screen.getByText('Stored entry')).toBeVisible();
+  });
+
+  test('Premium is still owned', async () => {
+    await openTab('Settings');
+
+    expect(screen.getByText('Unlocked. Thank you!')).toBeVisible();
+  });
 });
 
-test('Today shows the stored records, settings and entry draft', () => {
-  for (const text of [
-    'Stored entry',
-    'Family',
-    'Stored note',
-    'Work',
-    '2-day streak',
-    '6 Ramadan 1448',
-    'Stored draft',
-  ]) {
-    expect(screen.getByText(text)).toBeVisible();
-  }
-});
+describe('what version 1.1 added', () => {
+  test('an entry keeps its star and its photo', async () => {
+    const device = await openReleasedStorage('storage-v1.1');
 
-test('the gratitude editor shows the stored draft', async () => {
-  await press(/gratitude/);
+    expect(await listStoredItems(device)).toContainEqual(
+      expect.objectContaining({ isFavorite: true, photoIds: [expect.any(String)] }),
+    );
+  });
 
-  expect(screen.getByDisplayValue('Stored gratitude draft')).toBeVisible();
-});
+  test('a draft keeps its photo', async () => {
+    await openReleasedStorage('storage-v1.1');
 
-test('search finds the stored text', async () => {
-  await openTab('Journal');
+    await press(/Continue your draft/);
 
-  await typeText(/Search/, 'مدرسه');
+    expect(countVisiblePhotos()).toBe(1);
+  });
 
-  expect(screen.getByText('Stored entry')).toBeVisible();
-});
+  test('secure storage keeps the recovery key', async () => {
+    const device = await openReleasedStorage('storage-v1.1');
 
-test('Premium is still owned', async () => {
-  await openTab('Settings');
-
-  expect(screen.getByText('Unlocked. Thank you!')).toBeVisible();
+    expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
+  });
 });
