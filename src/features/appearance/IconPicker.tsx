@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppIconImage } from '@/components/artwork/AppIconImage';
 import { SwitchIndicator } from '@/components/controls/SwitchIndicator';
 import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
@@ -14,7 +15,6 @@ import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
 
 import { AppearanceOption, LockBadge } from './AppearanceOption';
-import { AppIconImage } from '@/components/artwork/AppIconImage';
 import { IconPreview } from './IconPreview';
 import { useChangeAppIcon } from './useAppIcon';
 

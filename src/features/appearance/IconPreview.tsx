@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { AppIconImage } from '@/components/artwork/AppIconImage';
 import { Sky } from '@/components/artwork/Sky';
 import { Button } from '@/components/controls/Button';
 import { SheetBody } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
 import type { IconId } from '@/domain/settings';
 import { useIsPremium } from '@/features/premium';
-
-import { AppIconImage } from '@/components/artwork/AppIconImage';
 
 interface IconPreviewProps {
   iconId: IconId;

@@ -8,6 +8,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { useBackupOpener } from '@/features/backup';
 import { PasscodeCreation, useBiometricMethod } from '@/features/lock';
 import { useBackButton } from '@/hooks/useBackButton';
+import { listStarterTags } from '@/i18n/starterTags';
 import { useServices } from '@/services/ServicesContext';
 import type { KeptBackup } from '@/session/backups/backupState';
 import { useSession } from '@/session/SessionProvider';
@@ -15,7 +16,6 @@ import { useSession } from '@/session/SessionProvider';
 import { BiometricsStep } from './BiometricsStep';
 import { ReminderStep } from './ReminderStep';
 import { RestoreStep } from './RestoreStep';
-import { listStarterTags } from '@/i18n/starterTags';
 import { WelcomeStep } from './WelcomeStep';
 
 interface OnboardingProps {

@@ -1,5 +1,5 @@
-import { parseDaylioCsv } from '@/features/import/sources/daylioCsv/parseDaylioCsv';
 import { ImportFileError, type ImportErrorDetails } from '@/features/import/importFileError';
+import { parseDaylioCsv } from '@/features/import/sources/daylioCsv/parseDaylioCsv';
 
 import { buildDaylioCsv, DAYLIO_HEADER, readFixture } from './files';
 
