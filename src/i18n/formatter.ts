@@ -1,5 +1,5 @@
 import { getCalendarDate, getOtherCalendar, type Calendar } from '@/domain/calendar';
-import { getWeekdayIndex, type CalendarDate, type DayKey } from '@/domain/day';
+import { getWeekdayIndex, type CalendarDate, type DayKey, type DayRange } from '@/domain/day';
 import { listAdjustments, type HijriSettings } from '@/domain/hijriSettings';
 import { parseTimeOfDay, type TimeOfDay } from '@/domain/moment';
 import { getDigitSet, type Settings } from '@/domain/settings';
@@ -72,6 +72,27 @@ export function createFormatter(options: FormatterOptions) {
     ];
   }
 
+  /** Writes a month or a year that both ends of the range share only once. */
+  function formatRange({ firstDay, lastDay }: DayRange, calendar: Calendar): string {
+    const end = formatDate(lastDay, calendar);
+    if (firstDay === lastDay) return end;
+    const first = formatDateParts(firstDay, calendar);
+    const last = formatDateParts(lastDay, calendar);
+    const hasYear = first.year !== last.year;
+    const isSameMonth = !hasYear && first.month === last.month;
+    const start = isSameMonth ? first.dayOfMonth : formatDate(firstDay, calendar, { hasYear });
+    // No-break spaces inside each date make a long range wrap at its dash.
+    return [start, end].map((date) => date.replaceAll(' ', '\u00a0')).join(' – ');
+  }
+
+  /** Returns the range in the primary calendar, then in the other one. */
+  function formatRangePair(range: DayRange): [string, string] {
+    return [
+      formatRange(range, primaryCalendar),
+      formatRange(range, getOtherCalendar(primaryCalendar)),
+    ];
+  }
+
   function formatMonth(day: DayKey, calendar: Calendar): string {
     const { month, year } = formatDateParts(day, calendar);
     return `${month} ${year}`;
@@ -98,6 +119,7 @@ export function createFormatter(options: FormatterOptions) {
     formatWeekday,
     formatDate,
     formatDatePair,
+    formatRangePair,
     formatMonth,
     formatTime,
   };

@@ -7,7 +7,6 @@ import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFoot
 import { SettingsGroup, SettingsRow } from '@/components/layout/SettingsRow';
 import { EmptyState } from '@/components/status/EmptyState';
 import type { DayRange } from '@/domain/day';
-import { formatRangePair } from '@/i18n/formatRangePair';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import type { FileFormat } from './createExportFile';
@@ -39,7 +38,7 @@ interface PdfPartsViewProps {
 /** Suggests the ranges into which a journal that is too large for one PDF divides. */
 export function PdfPartsView({ parts, exportedParts, onSelect, onBack }: PdfPartsViewProps) {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const { formatRangePair } = useLocale();
   const exportedCount = parts.filter((part) => exportedParts.includes(part)).length;
   const progressText = t('exporting.partsExported', { exportedCount, partCount: parts.length });
   const footer =
@@ -60,7 +59,7 @@ export function PdfPartsView({ parts, exportedParts, onSelect, onBack }: PdfPart
       </View>
       <SettingsGroup title={exportedCount > 0 ? progressText : undefined}>
         {parts.map((part) => {
-          const [primaryRange, secondaryRange] = formatRangePair(locale, part);
+          const [primaryRange, secondaryRange] = formatRangePair(part);
           const isExported = exportedParts.includes(part);
           return (
             <SettingsRow

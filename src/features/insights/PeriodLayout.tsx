@@ -17,8 +17,7 @@ import {
 import { useIsPremium } from '@/features/premium';
 import { useToday } from '@/hooks/useClock';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
-
-import { useRangeFormatter } from './useRangeFormatter';
+import { useLocale } from '@/i18n/LocaleProvider';
 
 interface SelectionProps {
   selection: PeriodSelection;
@@ -28,7 +27,7 @@ interface SelectionProps {
 /** Steps from the period that ends today back to the one that has the journal's first log. */
 function RangeStepper({ selection, onChange }: SelectionProps) {
   const range = getPeriodRange(selection, useToday());
-  const [primaryDates, secondaryDates] = useRangeFormatter()(range);
+  const [primaryDates, secondaryDates] = useLocale().formatRangePair(range);
   const { data: firstLogDay = null } = useScreenQuery(['firstLogDay'], findFirstLogDay);
   const { period, stepsBack } = selection;
 

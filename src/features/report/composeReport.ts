@@ -1,7 +1,6 @@
 import { summarizeDays, type ReportData } from '@/domain/report';
 import type { Language, Settings } from '@/domain/settings';
 import { createLocale } from '@/i18n/createLocale';
-import { formatRangePair } from '@/i18n/formatRangePair';
 import type { DeviceLocale } from '@/services/deviceLocale';
 import { getColors } from '@/theme/colors';
 
@@ -30,7 +29,7 @@ export function composeReport(
     range: data.range,
     title: locale.t('report.title'),
     source: locale.t('report.source'),
-    dateRanges: formatRangePair(locale, data.range),
+    dateRanges: locale.formatRangePair(data.range),
     /** Null when the range has no log. */
     scorePage: summary && buildScorePage(locale, data, summary),
     textPage: summary && hasText ? buildTextPage(locale, data, summary.logCount) : null,

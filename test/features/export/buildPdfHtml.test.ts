@@ -65,7 +65,7 @@ test('the title page has the first and last day in both calendars, and the count
   const html = await buildHtml(addEntriesAcrossRamadanStart);
 
   expect(listElementTexts(html, 'header')[0]).toMatch(
-    /^My Journal 30 Sha.ban 1448 – 5 Ramadan 1448 7 February 2027 – 12 February 2027 3 Entries/,
+    /^My Journal 30 Sha.ban – 5 Ramadan 1448 7 – 12 February 2027 3 Entries/,
   );
 });
 

@@ -34,7 +34,7 @@ describe('a CSV file with a date range', () => {
 });
 
 describe('a PDF of two parts', () => {
-  const FIRST_PART = /24 January 2027 –/;
+  const FIRST_PART = /24 January –/;
   const LAST_PART = /– 12 February 2027/;
 
   async function openParts() {

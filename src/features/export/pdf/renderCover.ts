@@ -1,6 +1,5 @@
 import type { RecordCounts } from '@/db/exportRecords';
 import type { DayRange } from '@/domain/day';
-import { formatRangePair } from '@/i18n/formatRangePair';
 import { html, type Markup } from '@/lib/markup';
 
 import { RECORD_COUNT_NAMES } from '../recordCountNames';
@@ -9,7 +8,7 @@ import type { PdfContext } from './pdfContext';
 
 export function renderCover(context: PdfContext, range: DayRange, counts: RecordCounts): Markup {
   const { t, formatNumber } = context;
-  const [primaryRange, secondaryRange] = formatRangePair(context, range);
+  const [primaryRange, secondaryRange] = context.formatRangePair(range);
   const totals = RECORD_COUNT_NAMES.filter((name) => counts[name] > 0).map(
     (name) =>
       html`<li>

@@ -11,20 +11,24 @@ import {
 import { roundMoodScore } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-import { useRangeFormatter } from '../useRangeFormatter';
-
 const HOURS_PER_DAY = 24;
 
 /** The written and spoken text of the trend chart. */
 export function useTrendLabels({ trend, scoreCounts, meanChange }: MoodSummary) {
   const { t } = useTranslation();
-  const { formatDate, formatList, formatMonth, formatNumber, formatTime, primaryCalendar } =
-    useLocale();
-  const formatRange = useRangeFormatter();
+  const {
+    formatDate,
+    formatList,
+    formatMonth,
+    formatNumber,
+    formatRangePair,
+    formatTime,
+    primaryCalendar,
+  } = useLocale();
   const { axis, points } = trend;
   const meanScore = calculateMeanScore(sumScoreCounts(scoreCounts));
   const average = formatNumber(meanScore, 1);
-  const [dates] = formatRange(axis.range);
+  const [dates] = formatRangePair(axis.range);
 
   function describeAverage(): string {
     if (meanChange === null) return t('insights.trend.average', { average });
@@ -41,7 +45,7 @@ export function useTrendLabels({ trend, scoreCounts, meanChange }: MoodSummary) 
   }
 
   function formatPointCaptions({ range, time }: TrendPoint): [string, string] {
-    return time ? [formatTime(time), dates] : formatRange(range);
+    return time ? [formatTime(time), dates] : formatRangePair(range);
   }
 
   function describePoint(point: TrendPoint): string {
