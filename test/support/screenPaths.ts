@@ -36,7 +36,7 @@ export const SCREEN_PATHS = {
   'the entry editor': [['عنوان', 'button'], button('editor.edit')],
   'the date picker': [
     button('common.write'),
-    [new RegExp(t('editor.changeDate', { date: '' })), 'button'],
+    [new RegExp(t('dates.changeDate', { date: '' })), 'button'],
   ],
   'the delete dialog': [['عنوان', 'button'], button('editor.menu'), button('editor.deleteEntry')],
   Gratitude: [button('gratitude.cardTitle')],

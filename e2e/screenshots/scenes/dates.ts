@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
       await unlock();
       await capture('2-eid');
       await pressControl(t('common.write'));
-      await pressControl(t('editor.changeDate', { date: '' }));
+      await pressControl(t('dates.changeDate', { date: '' }));
       await capture('3-day-picker');
       await pressControl(t('common.done'));
       await pressControl(t('common.close'));

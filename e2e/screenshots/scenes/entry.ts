@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
       await unlock();
       await pressControl(t('common.write'));
       await fill(t('editor.body'), MIXED_BODY);
-      await pressControl(t('editor.changeDate', { date: '' }));
+      await pressControl(t('dates.changeDate', { date: '' }));
       await page.getByRole('radio', { disabled: false }).first().click();
       await pressControl(t('common.done'));
       await page.getByText(t('common.draft.saved')).waitFor();

@@ -43,7 +43,7 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
     if (nextDay > now.day) return refuseFutureMoment();
     if (nextDay < MIN_DAY) {
       const date = formatDate(MIN_DAY, 'gregorian');
-      return showToast({ message: t('editor.tooEarly', { date }), isError: true });
+      return showToast({ message: t('dates.tooEarly', { date }), isError: true });
     }
     // Moving an evening record to this morning's date keeps it out of the future.
     const nextMoment = resolveLocalTime(clock, nextDay, time);
@@ -60,7 +60,7 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
   return (
     <View className="max-w-full flex-row items-center self-start rounded-[22px] border border-border bg-surface">
       <Touchable
-        aria-label={t('editor.changeDate', { date: formatList(formatDatePair(day)) })}
+        aria-label={t('dates.changeDate', { date: formatList(formatDatePair(day)) })}
         onPress={dayPrompt.open}
         className="min-h-11 shrink flex-row items-center gap-2 py-1 pe-2 ps-3"
       >
@@ -69,7 +69,7 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
       </Touchable>
       <InlineDivider />
       <Touchable
-        aria-label={t('editor.changeTime', { time: formatTime(time) })}
+        aria-label={t('dates.changeTime', { time: formatTime(time) })}
         onPress={timePrompt.open}
         className="min-h-11 min-w-11 justify-center pe-3 ps-2"
       >
@@ -80,7 +80,7 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
       <DateTimePrompt
         prompt={dayPrompt}
         mode="date"
-        title={t('editor.date')}
+        title={t('dates.date')}
         value={day}
         maxDay={today}
         onConfirm={changeDay}
@@ -88,7 +88,7 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
       <DateTimePrompt
         prompt={timePrompt}
         mode="time"
-        title={t('editor.time')}
+        title={t('dates.time')}
         value={time}
         onConfirm={changeTime}
       />

@@ -33,7 +33,7 @@ export function DaySelector({ day, onChange }: { day: DayKey; onChange: (day: Da
         onPress={() => onChange(addDays(day, -1))}
       />
       <Touchable
-        aria-label={t('editor.changeDate', { date: formatList(dates) })}
+        aria-label={t('dates.changeDate', { date: formatList(dates) })}
         onPress={prompt.open}
         className="min-h-11 flex-1 justify-center py-1.5"
       >
@@ -54,7 +54,7 @@ export function DaySelector({ day, onChange }: { day: DayKey; onChange: (day: Da
       <DateTimePrompt
         prompt={prompt}
         mode="date"
-        title={t('editor.date')}
+        title={t('dates.date')}
         value={day}
         maxDay={today}
         onConfirm={selectPickedDay}
