@@ -24,7 +24,7 @@ export const onboarding = {
       passcodeTitle: 'رمزك يعمل دائمًا',
       passcodeDescription: 'أما رمز قفل الجهاز فلا يفتح يومياتك',
       sharedTitle: 'هل يشاركك أحد جهازك؟',
-      sharedDescription: 'كل بصمة مسجّلة على الجهاز تفتح اليوميات',
+      sharedDescription: 'كل بصمة مسجّلة عليه الآن تفتح يومياتك، وما يُضاف لاحقًا لا يفتحها',
     },
     reminder: {
       title: 'دقيقة كل يوم',
@@ -77,7 +77,7 @@ export const onboarding = {
       passcodeTitle: 'Your passcode always works',
       passcodeDescription: 'Your phone’s own PIN never opens the journal',
       sharedTitle: 'Do you share this phone?',
-      sharedDescription: 'Any face or finger enrolled on it can unlock',
+      sharedDescription: 'Any face or finger on it now can unlock. One added later can’t',
     },
     reminder: {
       title: 'A minute a day',
