@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
     options: { journal: 'demo' },
     isMain: true,
     async run({ page, t, pressControl, fill, unlock, openTab }, capture) {
-      await page.getByText(t('lock.enterPasscode')).waitFor();
+      await page.getByText(t('lock.enterPasscode'), { exact: true }).waitFor();
       await capture('1-lock');
       await unlock();
       await capture('2-records');

@@ -23,6 +23,7 @@ export const scenes: Scene[] = [
       await capture('1-list');
       await fill(t('journal.search'), SEARCH_WORDS[language]);
       await page.getByText(RESULT_COUNT).waitFor();
+      await waitUntilLoaded(page);
       await capture('2-search');
       await pressControl(t('mood.label'));
       await pressControl(t('common.moods.4'), 'checkbox');
