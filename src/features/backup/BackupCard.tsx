@@ -26,7 +26,7 @@ function SetupOffer({ hasRecoveryKey }: { hasRecoveryKey: boolean }) {
         title={t(`backup.${textGroup}.title`)}
         description={t(`backup.${textGroup}.description`)}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap justify-center gap-2">
         <Button
           label={t('backup.setUp')}
           variant="secondary"

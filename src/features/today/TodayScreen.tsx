@@ -26,8 +26,8 @@ export function TodayScreen() {
           <TodayMoodCard />
           <DraftCards />
           <TodayTimeline today={today} />
-          <BackupCard />
           <OnThisDayCard today={today} />
+          <BackupCard />
           <GratitudeCard today={today} />
         </View>
       </ScrollView>
