@@ -28,8 +28,12 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { haptics } = useServices();
+
+  // A shadow is invisible on a dark track, so an outline marks the selection there.
+  const selectedClasses =
+    colorScheme === 'dark' ? 'border-primary bg-primarySoft' : 'border-transparent bg-surface';
 
   function selectSegment(segment: Segment<Value>) {
     haptics.play('selection');
@@ -48,9 +52,9 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={segment.accessibilityLabel ?? segment.label}
             aria-checked={isSelected}
             onPress={() => selectSegment(segment)}
-            className={`min-h-11 min-w-12 flex-row items-center justify-center gap-1 rounded-[14px] px-1 ${
-              segment.isIconOnly ? '' : 'flex-1'
-            } ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+            className={`min-h-11 min-w-12 flex-row items-center justify-center gap-1 rounded-[14px] border px-0.5 ${
+              segment.isIconOnly ? '' : 'shrink grow'
+            } ${isSelected ? selectedClasses : 'border-transparent bg-transparent'}`}
             style={isSelected && { boxShadow: `0 1px 4px ${colors.shadow}` }}
           >
             {segment.icon && (
