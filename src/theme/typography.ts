@@ -25,3 +25,10 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** The font scale limit for text in a control that cannot grow, such as a tab or a calendar cell. */
 export const FIXED_CONTROL_FONT_SCALE = 1.3;
+
+/** Headings grow less than body text, so that they keep their order of size and their words whole. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.65,
+  sentence: 1.75,
+};

@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { detectTextDirection } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
-import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
 const SELECTION_ALPHA_HEX = '40';
 
@@ -28,6 +28,7 @@ export function AppTextInput({ label, variant = 'body', style, ...inputProps }: 
       aria-label={label}
       autoComplete="off"
       importantForAutofill="no"
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textSubtle}
       // iOS learns from every input that it corrects, so only running text is corrected.

@@ -4,7 +4,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import type { ColorName } from '@/theme/colors';
 import type { FontName } from '@/theme/fonts';
 import { useTheme } from '@/theme/ThemeProvider';
-import { FIXED_CONTROL_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/theme/typography';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
 // On Text, React Native swaps left and right in a right-to-left layout.
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
@@ -31,8 +31,7 @@ export function AppText({
   return (
     <Text
       className={`${ALIGNMENT_CLASSES[align]} ${className}`}
-      // Display text is already large, and would break inside words at 200%.
-      maxFontSizeMultiplier={variant === 'display' ? FIXED_CONTROL_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TEXT_STYLES[variant],
         { fontFamily: font, color: colors[color], writingDirection: direction },
