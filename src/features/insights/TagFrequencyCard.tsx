@@ -19,7 +19,7 @@ function FrequencyChip({ tag, onPress }: { tag: TagFrequency; onPress: () => voi
     <Touchable
       aria-label={t('insights.times', { name: tag.name, count: tag.recordCount })}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-1"
     >
       <View className="flex-row items-center gap-2 rounded-full bg-surfaceMuted px-3 py-1.5">
         <AppText variant="label" numberOfLines={1} className="shrink">

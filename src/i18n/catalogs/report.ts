@@ -25,7 +25,7 @@ export const report = {
       mean: 'متوسط المزاج',
       meanDetail: 'من ٥، {{mood}}',
       logs: 'التسجيلات',
-      logsDetail: 'أدناها {{lowest}} وأعلاها {{highest}}',
+      logsDetail: 'أدناها\u00a0{{lowest}} وأعلاها\u00a0{{highest}}',
       days: 'أيام التسجيل',
       daysDetail: 'من {{dayCount}}',
     },

@@ -17,6 +17,7 @@ import {
 import { roundMoodScore } from '@/domain/records';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
+import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { CardHeading } from '../CardHeading';
 
@@ -42,6 +43,7 @@ function GridLabel({ text, align }: { text: string; align: 'start' | 'center' })
       align={align}
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
       style={{ fontSize: font }}
     >
       {text}

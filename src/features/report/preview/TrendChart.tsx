@@ -63,7 +63,7 @@ export function TrendChart({ trend }: { trend: ScorePage['trend'] }) {
           <Drawing strokes={strokes} width={width} height={height} />
           <View className="flex-row">
             {axisSegments.map(({ dayCount, labelledDay }, index) => (
-              <View key={index} style={{ flex: dayCount }}>
+              <View key={index} className="pe-2" style={{ flex: dayCount }}>
                 {labelledDay && (
                   <PaperLabel color="textSubtle">{formatDatePair(labelledDay)[0]}</PaperLabel>
                 )}
