@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/layout/LinkCard';
@@ -8,24 +7,11 @@ import { useJournal } from '@/hooks/JournalContext';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useClock';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useServices } from '@/services/ServicesContext';
 
+import { useDraftListQuery } from './draftListQuery';
 import type { EntryDraft } from './entryDrafts';
-import { loadDraftList } from './loadDraftList';
 import { useInterruptedPickResume } from './photos/interruptedPick';
 import { UnreadableDraftCard } from './UnreadableDraftCard';
-
-/** Reads the drafts each time the calling screen gains focus. */
-function useDraftsQuery() {
-  const journal = useJournal();
-  const services = useServices();
-  return useQuery({
-    queryKey: ['entryDrafts'],
-    queryFn: () => loadDraftList(journal, services),
-    subscribed: useIsFocused(),
-    staleTime: 0,
-  });
-}
 
 function DraftCard({ draft: { key, entry } }: { draft: EntryDraft }) {
   const { t } = useTranslation();
@@ -54,7 +40,7 @@ function DraftCard({ draft: { key, entry } }: { draft: EntryDraft }) {
 export function DraftCards() {
   const { t } = useTranslation();
   const { drafts } = useJournal();
-  const query = useDraftsQuery();
+  const query = useDraftListQuery();
   useInterruptedPickResume();
   const removeMutation = useMutation({
     mutationFn: (key: string) => drafts.remove(key),

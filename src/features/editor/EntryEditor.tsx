@@ -10,6 +10,7 @@ import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useEditorCompletion } from '@/hooks/useEditorCompletion';
 import { useServices } from '@/services/ServicesContext';
 
+import { useCachedDraftRemoval } from './draftListQuery';
 import { DeleteEntryButton, SaveEntryButton } from './EntryActions';
 import { EntryMomentField } from './EntryMomentField';
 import { hasEntryChanges } from './entryRules';
@@ -46,8 +47,14 @@ export function EntryEditor({
     store,
     selectDraft: (form) => (selectHasChanges(form) ? selectEntry(form) : null),
   });
-  const { phase, finishAfter } = useEditorCompletion(autosave);
+  const removeCachedDraft = useCachedDraftRemoval();
+  const { phase, finishAfter } = useEditorCompletion({ ...autosave, clear: clearDraft });
   const picker = usePhotoPicker(store, autosave, draftKey);
+
+  function clearDraft() {
+    removeCachedDraft(draftKey);
+    return autosave.clear();
+  }
 
   return (
     <StackScreen
@@ -82,7 +89,7 @@ export function EntryEditor({
         store={store}
         selectHasChanges={(form) => form.pendingPhotoCount > 0 || selectHasChanges(form)}
         phase={phase}
-        onDiscard={autosave.clear}
+        onDiscard={clearDraft}
       />
     </StackScreen>
   );

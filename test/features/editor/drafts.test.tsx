@@ -38,6 +38,28 @@ test.each([
   expect(device.draftStorage.items.size).toBe(0);
 });
 
+test.each([
+  ['a save', ['Save']],
+  ['a confirmed discard', ['Close', 'Discard']],
+])(
+  'after %s, Today stops offering the draft before it lists the drafts',
+  async (_, buttonNames) => {
+    const { device, storageCalls } = await openInterceptedApp();
+    await startEntry('Unfinished');
+    await advanceTime(5_000);
+    await restartAndUnlock(device);
+    await press(/Continue your draft/);
+    storageCalls.setInterceptor((call) =>
+      call.startsWith('draftStorage.listKeys') ? new Promise(() => undefined) : undefined,
+    );
+
+    for (const name of buttonNames) await press(name);
+
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Continue your draft/ })).toBeNull();
+  },
+);
+
 describe('on Saturday, with a draft from Friday', () => {
   let device;
 
