@@ -5,16 +5,6 @@ import { toast } from 'sonner-native';
 
 import { assertNoReportedErrors } from './reportedErrors';
 
-// Each export is a getter that calls `require`, which Jest would resolve again for every element.
-jest.mock('react-native', () => {
-  const cachedExports = new Map();
-  return new Proxy(jest.requireActual('react-native'), {
-    get(reactNative, name) {
-      if (!cachedExports.has(name)) cachedExports.set(name, reactNative[name]);
-      return cachedExports.get(name);
-    },
-  });
-});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -24,6 +14,14 @@ jest.mock(
 );
 
 jest.requireActual('react-native-reanimated').setUpTests();
+
+// Each export is a getter that calls `require`, which Jest would resolve again for every element.
+// The first read comes after a test file's `jest.mock` calls, so they still apply.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value: unknown;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
 
 // The preset's `performance.now` is a mock, which would record each call of React's scheduler.
 performance.now = Date.now;
