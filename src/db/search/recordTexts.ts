@@ -4,7 +4,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 import { buildNumberCondition, SEARCH_SOURCES } from './searchSources';
 
 /** Bounds the text in memory, and the time for which JavaScript runs without a pause. */
-const PAGE_SIZE = 250;
+const PAGE_SIZE = 50;
 
 export interface RecordText {
   number: number;
