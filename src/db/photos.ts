@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 
 import type { ImageSize, Photo, PhotoVariant } from '@/domain/photos';
 import { JPEG_DATA_URI_PREFIX } from '@/lib/jpeg';
@@ -59,12 +59,6 @@ export async function readPhotoSource(sql: SqlExecutor, id: string, variant: Pho
 
 export async function readPhotoJpeg(sql: SqlExecutor, id: string): Promise<Uint8Array | null> {
   return (await readFullImage(sql, id))?.jpeg ?? null;
-}
-
-export async function readPhoto(sql: SqlExecutor, id: string): Promise<Photo | null> {
-  const image = await readFullImage(sql, id);
-  const thumbnail = await readThumbnail(sql, id);
-  return image && thumbnail && { ...image, thumbnailJpeg: toByteArray(thumbnail.base64) };
 }
 
 /** Lists each photo of an entry once, except of entries deleted at or before `retentionCutoff`. */

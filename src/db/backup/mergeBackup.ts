@@ -5,11 +5,14 @@ import type { BackupFiles } from '@/services/backupFiles';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { withBackup, type PreparedBackup } from './backupFile';
+import { copyPhoto } from './copyPhoto';
+import type { Database } from '../database';
 import {
   createDatabaseSource,
   mergeSource,
   planPreferences,
   planSourceMerge,
+  type MergeSource,
   type MergeSummary,
   type PreferencePlan,
 } from '../merge';
@@ -26,6 +29,11 @@ export interface BackupMergeChoices {
   addsDifferingVersions: boolean;
 }
 
+interface MergeTarget {
+  database: Database;
+  write: <Result>(task: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+}
+
 export const DEFAULT_MERGE_CHOICES: BackupMergeChoices = {
   restoresPreferences: true,
   addsDifferingVersions: false,
@@ -37,6 +45,16 @@ function planBackupPreferences(sql: SqlExecutor, { settings }: PreparedBackup) {
   return planPreferences(sql, preferencesSchema.parse(settings));
 }
 
+function withBackupSource(
+  backupFiles: BackupFiles,
+  backup: PreparedBackup,
+  task: (source: MergeSource) => Promise<MergeSummary>,
+): Promise<MergeSummary> {
+  return withBackup(backupFiles, backup, async (sql) =>
+    task(await createDatabaseSource(sql, copyPhoto)),
+  );
+}
+
 export async function planBackupMerge(
   sql: SqlExecutor,
   backupFiles: BackupFiles,
@@ -44,25 +62,35 @@ export async function planBackupMerge(
   now: Moment,
   onProgress?: ProgressListener,
 ): Promise<BackupMergePlan> {
-  const summary = await withBackup(backupFiles, backup, async (backupSql) =>
-    planSourceMerge(sql, await createDatabaseSource(backupSql), { conflictRule, now }, onProgress),
+  const summary = await withBackupSource(backupFiles, backup, (source) =>
+    planSourceMerge(sql, source, { conflictRule, now }, onProgress),
   );
   return { summary, preferencePlan: await planBackupPreferences(sql, backup) };
 }
 
-/** Merges `backup` into a journal that has records, by the rules of an import. */
+/** Merges `backup` into a journal that has records, by the rules of an import, in one `write`. */
 export async function mergeBackup(
-  transaction: Transaction,
+  { database, write }: MergeTarget,
   backupFiles: BackupFiles,
   backup: PreparedBackup,
   { restoresPreferences, addsDifferingVersions }: BackupMergeChoices,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  if (restoresPreferences) {
-    await updateSettings(transaction, (await planBackupPreferences(transaction, backup)).changes);
+  async function writeChanges(transaction: Transaction): Promise<MergeSummary> {
+    if (restoresPreferences) {
+      await updateSettings(transaction, (await planBackupPreferences(transaction, backup)).changes);
+    }
+    return withBackupSource(backupFiles, backup, (source) =>
+      mergeSource(transaction, source, { conflictRule, addsDifferingVersions }, onProgress),
+    );
   }
-  return withBackup(backupFiles, backup, async (backupSql) => {
-    const source = await createDatabaseSource(backupSql);
-    return mergeSource(transaction, source, { conflictRule, addsDifferingVersions }, onProgress);
-  });
+
+  // For `copyPhoto`. DETACH does not work inside a transaction.
+  await database.read((sql) => backupFiles.attach(sql, backup.uri, backup.recoveryKey));
+  try {
+    return await write(writeChanges);
+  } finally {
+    // After damage the connection is a new one, which has nothing to detach.
+    await Promise.allSettled([database.read((sql) => sql.execute('DETACH backup'))]);
+  }
 }

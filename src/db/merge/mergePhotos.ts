@@ -1,5 +1,6 @@
 import type { Photo } from '@/domain/photos';
 import { isBlank } from '@/domain/text';
+import type { SqlExecutor } from '@/services/databaseFile';
 
 import type { MergeContext } from './mergeContext';
 import { listVersionPhotoIds, type Version } from './versions';
@@ -7,6 +8,17 @@ import { filterStoredPhotoIds, insertPhoto } from '../photos';
 
 /** Resolves to null when the source lacks the photo or it cannot be decoded. */
 export type PhotoReader = (id: string) => Promise<Photo | null>;
+
+/** Adds the source's photo `id` to the journal of `sql`, or resolves to false when it cannot. */
+export type PhotoWriter = (sql: SqlExecutor, id: string) => Promise<boolean>;
+
+export function createPhotoWriter(readPhoto?: PhotoReader): PhotoWriter {
+  return async (sql, id) => {
+    const photo = await readPhoto?.(id);
+    if (photo) await insertPhoto(sql, id, photo);
+    return Boolean(photo);
+  };
+}
 
 /** Returns what remains of `version` without the photos `removedIds`, if anything does. */
 function removePhotos(version: Version, removedIds: ReadonlySet<string>): Version[] {
@@ -22,10 +34,10 @@ function removePhotos(version: Version, removedIds: ReadonlySet<string>): Versio
   return moodLog ? [{ entry: null, moodLog }] : [];
 }
 
-/** Follows the photos of one merge. Without `readPhoto`, it counts them and writes nothing. */
+/** Follows the photos of one merge. Without `writePhoto`, it counts them and writes nothing. */
 export function createPhotoMerge(
   context: MergeContext,
-  readPhoto: PhotoReader | null,
+  writePhoto: PhotoWriter | null,
   reportPhotos: (photoCount: number) => Promise<void>,
 ) {
   const addedIds = new Set<string>();
@@ -33,9 +45,8 @@ export function createPhotoMerge(
 
   async function addPhoto(id: string): Promise<void> {
     const isMissing = context.hasPhoto?.(id) === false;
-    const photo = isMissing ? null : await readPhoto?.(id);
-    if (photo) await insertPhoto(context, id, photo);
-    (photo === null ? unreadableIds : addedIds).add(id);
+    const isAdded = !isMissing && (writePhoto === null || (await writePhoto(context, id)));
+    (isAdded ? addedIds : unreadableIds).add(id);
     await reportPhotos(1);
   }
 

@@ -36,14 +36,14 @@ async function runMerge(
   transaction: Transaction | null,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  const { tags, versionPages, gratitudePages, photoCount, readPhoto } = source;
+  const { tags, versionPages, gratitudePages, photoCount, writePhoto } = source;
   const summary = createEmptySummary();
   // Converting one photo takes about as long as merging one page.
   const reportSteps = createProgressCounter(
     versionPages.length + gratitudePages.length + photoCount,
     onProgress,
   );
-  const photos = createPhotoMerge(context, transaction && readPhoto, reportSteps);
+  const photos = createPhotoMerge(context, transaction && writePhoto, reportSteps);
 
   const tagPlan = planTags(tags, await selectRows(context, TAG_TABLE), context.conflictRule);
   countOutcomes(summary, tagPlan.outcomes);

@@ -1,7 +1,7 @@
 import type { ExportedGratitudeNote, ExportedTag } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import type { PhotoReader } from './mergePhotos';
+import { createPhotoWriter, type PhotoReader, type PhotoWriter } from './mergePhotos';
 import {
   listVersionPhotoIds,
   selectEntryVersions,
@@ -9,12 +9,16 @@ import {
   type Version,
 } from './versions';
 import { GRATITUDE_NOTE_TABLE } from '../gratitude';
-import { listPhotoIds, readPhoto } from '../photos';
+import { listPhotoIds } from '../photos';
 import { selectRows } from '../table';
 import { TAG_TABLE } from '../tags';
 
 const ENTRY_PAGE_SIZE = 500;
 const SHORT_RECORD_PAGE_SIZE = 2_000;
+
+// A database source is not in memory, so its page size sets the peak. An entry can take 100 KB.
+const DATABASE_ENTRY_PAGE_SIZE = 50;
+const DATABASE_SHORT_RECORD_PAGE_SIZE = 500;
 
 type PageReader<Item> = () => Item[] | Promise<Item[]>;
 
@@ -25,7 +29,7 @@ export interface MergeSource {
   gratitudePages: PageReader<ExportedGratitudeNote>[];
   /** The number of distinct photo ids in the entries. */
   photoCount: number;
-  readPhoto: PhotoReader;
+  writePhoto: PhotoWriter;
 }
 
 function listPages<Item>(
@@ -49,7 +53,7 @@ export function createMemorySource(
   tags: ExportedTag[],
   versions: Version[],
   gratitudeNotes: ExportedGratitudeNote[],
-  photoReader: PhotoReader = () => Promise.resolve(null),
+  readPhoto?: PhotoReader,
 ): MergeSource {
   const entryVersions = versions.filter(({ entry }) => entry !== null);
   const logVersions = versions.filter(({ entry }) => entry === null);
@@ -61,12 +65,15 @@ export function createMemorySource(
     ],
     gratitudePages: splitIntoPages(gratitudeNotes, SHORT_RECORD_PAGE_SIZE),
     photoCount: new Set(entryVersions.flatMap(listVersionPhotoIds)).size,
-    readPhoto: photoReader,
+    writePhoto: createPhotoWriter(readPhoto),
   };
 }
 
 /** Reads another journal of the current schema through `sql`, which must stay open for the merge. */
-export async function createDatabaseSource(sql: SqlExecutor): Promise<MergeSource> {
+export async function createDatabaseSource(
+  sql: SqlExecutor,
+  writePhoto: PhotoWriter,
+): Promise<MergeSource> {
   async function listTablePages<Item>(
     tableName: string,
     pageSize: number,
@@ -83,15 +90,19 @@ export async function createDatabaseSource(sql: SqlExecutor): Promise<MergeSourc
   return {
     tags: await selectRows(sql, TAG_TABLE),
     versionPages: [
-      ...(await listTablePages('entries', ENTRY_PAGE_SIZE, selectEntryVersions)),
-      ...(await listTablePages('mood_logs', SHORT_RECORD_PAGE_SIZE, selectStandaloneLogVersions)),
+      ...(await listTablePages('entries', DATABASE_ENTRY_PAGE_SIZE, selectEntryVersions)),
+      ...(await listTablePages(
+        'mood_logs',
+        DATABASE_SHORT_RECORD_PAGE_SIZE,
+        selectStandaloneLogVersions,
+      )),
     ],
     gratitudePages: await listTablePages(
       'gratitude_notes',
-      SHORT_RECORD_PAGE_SIZE,
+      DATABASE_SHORT_RECORD_PAGE_SIZE,
       (_, condition, bounds) => selectRows(sql, GRATITUDE_NOTE_TABLE, condition, bounds),
     ),
     photoCount: (await listPhotoIds(sql)).length,
-    readPhoto: (id) => readPhoto(sql, id),
+    writePhoto,
   };
 }

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { DEFAULT_MERGE_CHOICES, mergeBackup } from '@/db/backup';
-import { listPhotoIds, readPhoto } from '@/db/photos';
+import { listPhotoIds, readPhotoSource } from '@/db/photos';
 import { BACKUP_PAGE_BYTE_COUNT } from '@/domain/backupFile';
 
 import { createBackupFile, openJournal } from './openJournal';
@@ -18,7 +18,12 @@ async function addPhotoEntry(transaction) {
 
 async function readPhotos(sql) {
   const photoIds = (await listPhotoIds(sql)).sort();
-  return Promise.all(photoIds.map((id) => readPhoto(sql, id)));
+  return Promise.all(
+    photoIds.flatMap((id) => [
+      readPhotoSource(sql, id, 'full'),
+      readPhotoSource(sql, id, 'thumbnail'),
+    ]),
+  );
 }
 
 test('a restore to a new phone gives the same schema and rows', async () => {
@@ -41,14 +46,25 @@ test('a merge carries the photos', async () => {
   await oldPhone.write(addPhotoEntry);
   const backup = await newPhone.openBackup(await createBackupFile(oldPhone));
 
-  await newPhone.write((transaction) =>
-    mergeBackup(transaction, newPhone.services.backupFiles, backup, DEFAULT_MERGE_CHOICES),
-  );
+  await mergeBackup(newPhone, newPhone.services.backupFiles, backup, DEFAULT_MERGE_CHOICES);
 
   expect(backup.counts.photoCount).toBe(2);
   expect(await newPhone.database.read(readPhotos)).toEqual(
     await oldPhone.database.read(readPhotos),
   );
+});
+
+test('a merge succeeds after a cancelled one', async () => {
+  const [oldPhone, newPhone] = [await openJournal(), await openJournal()];
+  await oldPhone.write(addPhotoEntry);
+  const backup = await newPhone.openBackup(await createBackupFile(oldPhone));
+  const runMerge = (onProgress?) =>
+    mergeBackup(newPhone, newPhone.services.backupFiles, backup, DEFAULT_MERGE_CHOICES, onProgress);
+  await expect(runMerge(() => Promise.reject(new Error('Cancelled')))).rejects.toThrow('Cancelled');
+
+  const summary = await runMerge();
+
+  expect(summary.addedPhotoCount).toBe(2);
 });
 
 test('the photo of a draft is not in a backup', async () => {

@@ -64,9 +64,8 @@ export function useBackupMerge(backup: PreparedBackup, onCancel: () => void) {
       setState({ step: 'merging' });
       try {
         await reportProgress(0);
-        const summary = await write((transaction) =>
-          mergeBackup(transaction, backupFiles, backup, choices, reportProgress),
-        );
+        const target = { database, write };
+        const summary = await mergeBackup(target, backupFiles, backup, choices, reportProgress);
         haptics.play('success');
         setState({ step: 'done', plan, summary });
       } catch (error) {
