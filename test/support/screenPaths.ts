@@ -40,7 +40,7 @@ export const SCREEN_PATHS = {
   ],
   'the delete dialog': [['عنوان', 'button'], button('editor.menu'), button('editor.deleteEntry')],
   Gratitude: [button('gratitude.cardTitle')],
-  'On This Day': [button('onThisDay.title')],
+  'On This Day': [[new RegExp(t('onThisDay.title')), 'button']],
   'the Journal list': [tab('Journal')],
   'the mood filter': [tab('Journal'), button('mood.label')],
   'the tag filter': [tab('Journal'), button('tags.title')],

@@ -5,7 +5,7 @@ import { createDevice } from '../../support/device';
 import { openScreen, SCREEN_PATHS, t } from '../../support/screenPaths';
 
 /** Names that are the same in both languages, and the currency code in the store's price. */
-const LATIN_NAMES = /JSON|CSV|PDF|Daylio|English|SAR|bin/g;
+const LATIN_NAMES = /JSON|CSV|PDF|zip|Day One|Daylio|English|SAR|bin/g;
 
 function getText(node) {
   return typeof node === 'string' ? node : node.children.map(getText).join('');
