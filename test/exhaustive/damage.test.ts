@@ -33,7 +33,7 @@ async function addRecords(transaction) {
   await createTag(transaction, { name: 'Work', emoji: null });
   for (let index = 0; index < 110; index++) {
     const day = addDays('2025-01-01', index);
-    const body = `Start of ${index}. ${'word '.repeat(index % 10 === 0 ? 2_000 : 40)}End of ${index}.`;
+    const body = `Start of ${index}. ${'word '.repeat(index % 10 === 0 ? 4_000 : 40)}End of ${index}.`;
     await addEntry(transaction, { day, body, moodScore: 4, tagNames: index % 5 ? [] : ['Work'] });
     if (index % 3 > 0) continue;
     await addMoodLog(transaction, { day, note: `Note ${index}` });
