@@ -40,6 +40,13 @@ async function writeAndBackUp() {
   return setUpBackups(phone);
 }
 
+/** Resolves to the bytes of the shared file. */
+async function sendCopy() {
+  const download = phone.page.waitForEvent('download');
+  await phone.pressControl(phone.t('backup.sendCopy'));
+  return readFile(await (await download).path());
+}
+
 async function finishRestore(recoveryKey) {
   const { t, pressControl, enterPasscode } = phone;
   await enterRecoveryKey(phone, recoveryKey);
@@ -73,9 +80,7 @@ test('a forgotten passcode leads through the reset and the backup to a new passc
 
 test('a copy that was sent off the phone restores on a new one', async () => {
   const recoveryKey = await writeAndBackUp();
-  const download = phone.page.waitForEvent('download');
-  await phone.pressControl(phone.t('backup.sendCopy'));
-  const bytes = await readFile(await (await download).path());
+  const bytes = await sendCopy();
   await phone.close();
 
   phone = await openPhone(browser, server.url);
@@ -84,4 +89,26 @@ test('a copy that was sent off the phone restores on a new one', async () => {
   await finishRestore(recoveryKey);
 
   await waitForText(phone, phone.t('backup.directoryOffer.title'));
+});
+
+test('a backup that is restored in Settings merges into another journal', async () => {
+  const recoveryKey = await writeAndBackUp();
+  const bytes = await sendCopy();
+  await phone.close();
+  phone = await openPhone(browser, server.url, { journal: 'empty' });
+  const { page, t, pressControl } = phone;
+  await phone.unlock();
+
+  await phone.openTab('Settings');
+  await pressControl(t('backup.title'));
+  await pressControl(t('backup.restore.title'));
+  await chooseFile(phone, t('backup.restore.chooseFile'), bytes);
+  await enterRecoveryKey(phone, recoveryKey);
+  await waitForText(phone, t('backup.restore.opened'));
+  await pressControl(t('backup.restore.confirm'));
+  await phone.enterPasscode('123456');
+  await pressControl(t('importing.done.openJournal'));
+
+  await page.getByRole('tablist').waitFor();
+  await waitForText(phone, BODY);
 });
