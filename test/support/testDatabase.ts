@@ -11,7 +11,10 @@ import { createFakeClock } from '../../dev/fakes/clock';
 export const TEST_KEY_HEX = 'ab'.repeat(32);
 
 /** A database, by default in memory, with default settings and no tags, for tests that render nothing. */
-export async function openTestDatabase(now = '2027-02-12T19:40:00+03:00', file = createSqlCipherFile(':memory:')) {
+export async function openTestDatabase(
+  now = '2027-02-12T19:40:00+03:00',
+  file = createSqlCipherFile(':memory:'),
+) {
   const clock = createFakeClock();
   clock.setTimeZone('Asia/Riyadh');
   clock.setDateTime(now);
