@@ -4,6 +4,7 @@ import { sanitizeText } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { mapBoolean, mapInstant, mapJson, mapReference, mapValue } from './columns';
+import { softDeleteRecord } from './deletion';
 import { MOOD_LOG_TABLE, saveMoodLog } from './moodLogs';
 import { commitDraftPhotos, deleteUnusedPhotos, filterStoredPhotoIds } from './photos';
 import { findRow, upsertRows, type Table } from './table';
@@ -36,15 +37,26 @@ export async function upsertEntries(sql: SqlExecutor, rows: ExportedEntry[]): Pr
   await replaceTagLinks(sql, 'entries', rows);
 }
 
-/** Resolves to null when the entry does not exist or is deleted. */
-export async function findEntry(sql: SqlExecutor, id: string): Promise<StoredEntry | null> {
-  const row = await findRow(sql, ENTRY_TABLE, id);
-  if (!row || row.deletedAt !== null) return null;
-  const { title, body, tagIds, photoIds, isFavorite, utcOffsetMinutes } = row;
+async function readEntry(sql: SqlExecutor, row: ExportedEntry): Promise<StoredEntry> {
+  const { id, title, body, tagIds, photoIds, isFavorite, utcOffsetMinutes } = row;
   const moment = { timestamp: Date.parse(row.writtenAt), utcOffsetMinutes, day: row.entryDate };
   const moodLog = await findRow(sql, MOOD_LOG_TABLE, row.moodLogId);
   const moodScore = moodLog?.score ?? null;
   return { id, moment, title, body, tagIds, photoIds, isFavorite, moodScore };
+}
+
+/** Resolves to null when the entry does not exist or is deleted. */
+export async function findEntry(sql: SqlExecutor, id: string): Promise<StoredEntry | null> {
+  const row = await findRow(sql, ENTRY_TABLE, id);
+  return row && row.deletedAt === null ? readEntry(sql, row) : null;
+}
+
+export async function findEntryIncludingDeleted(
+  sql: SqlExecutor,
+  id: string,
+): Promise<StoredEntry | null> {
+  const row = await findRow(sql, ENTRY_TABLE, id);
+  return row ? readEntry(sql, row) : null;
 }
 
 /** Creates, updates or removes the mood log that `entry` owns, and resolves to its id. */
@@ -53,13 +65,17 @@ async function saveOwnedMoodLog(
   { moment, moodScore, tagIds }: Entry,
   storedLogId: string | null,
 ): Promise<string | null> {
-  if (moodScore === null) {
-    if (storedLogId) await transaction.query('DELETE FROM mood_logs WHERE id = ?', [storedLogId]);
-    return null;
+  // Only an import gives an owned log a note. The editor has no field for it, and must not erase it.
+  const note = (await findRow(transaction, MOOD_LOG_TABLE, storedLogId))?.note ?? null;
+  if (moodScore !== null) {
+    const id = storedLogId ?? transaction.createId();
+    await saveMoodLog(transaction, { id, moment, score: moodScore, tagIds, note });
+    return id;
   }
-  const id = storedLogId ?? transaction.createId();
-  await saveMoodLog(transaction, { id, moment, score: moodScore, tagIds, note: null });
-  return id;
+  if (storedLogId === null) return null;
+  if (note === null) await transaction.query('DELETE FROM mood_logs WHERE id = ?', [storedLogId]);
+  else await softDeleteRecord(transaction, { type: 'moodLog', id: storedLogId });
+  return null;
 }
 
 /** Inserts `entry`, or replaces the content of the entry with its id and restores it. */

@@ -1,3 +1,4 @@
+import { calculateGratitudeChecksum } from './contentChecksum';
 import { countDaysBetween, MIN_DAY, type DayKey } from './day';
 import { TEXT_LIMITS, type GratitudeItems } from './records';
 import { isBlank, isWithinLimit, sanitizeText } from './text';
@@ -8,20 +9,28 @@ export type GratitudeItemIndex = (typeof GRATITUDE_ITEM_INDEXES)[number];
 /** The unsaved items of each day whose text differs from its stored note. */
 export type GratitudeEdits = Record<DayKey, GratitudeItems>;
 
+export interface GratitudeDraft {
+  edits: GratitudeEdits;
+  /** For each day, the checksum of the stored items that its edit started from, where known. */
+  baseChecksums: Record<DayKey, number>;
+}
+
 export function hasEdits(edits: GratitudeEdits): boolean {
   return Object.keys(edits).length > 0;
 }
 
-/** Returns `edits` with `items` as the text of `day`. Text equal to `savedItems` is not an edit. */
+/** Returns `draft` with `items` as the text of `day`. Text equal to `savedItems` is not an edit. */
 export function applyGratitudeEdit(
-  edits: GratitudeEdits,
+  draft: GratitudeDraft,
   day: DayKey,
   items: GratitudeItems,
   savedItems: GratitudeItems,
-): GratitudeEdits {
-  const nextEdits = { ...edits, [day]: items };
-  if (items.every((item, index) => item === savedItems[index])) delete nextEdits[day];
-  return nextEdits;
+): GratitudeDraft {
+  const edits = { ...draft.edits, [day]: items };
+  if (items.every((item, index) => item === savedItems[index])) delete edits[day];
+  const baseChecksums = { ...draft.baseChecksums };
+  if (!(day in draft.edits)) baseChecksums[day] = calculateGratitudeChecksum(savedItems);
+  return { edits, baseChecksums };
 }
 
 /** Whether saving `items` would store what `savedItems` already holds. */

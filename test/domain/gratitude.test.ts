@@ -27,18 +27,18 @@ describe.each(['ar', 'en'])('the %s prompts', (language) => {
 });
 
 test('an edit keeps the edits of other days', () => {
-  const edits = { '2027-02-11': ['a', '', ''] };
+  const draft = { edits: { '2027-02-11': ['a', '', ''] }, baseChecksums: {} };
 
-  expect(applyGratitudeEdit(edits, '2027-02-12', ['b', '', ''], ['', '', ''])).toEqual({
+  expect(applyGratitudeEdit(draft, '2027-02-12', ['b', '', ''], ['', '', '']).edits).toEqual({
     '2027-02-11': ['a', '', ''],
     '2027-02-12': ['b', '', ''],
   });
 });
 
 test('typing the stored text again removes the edit', () => {
-  const edits = { '2027-02-12': ['ab', '', ''] };
+  const draft = { edits: { '2027-02-12': ['ab', '', ''] }, baseChecksums: {} };
 
-  expect(applyGratitudeEdit(edits, '2027-02-12', ['a', '', ''], ['a', '', ''])).toEqual({});
+  expect(applyGratitudeEdit(draft, '2027-02-12', ['a', '', ''], ['a', '', '']).edits).toEqual({});
 });
 
 test.each([

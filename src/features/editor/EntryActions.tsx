@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { showToast } from '@/components/overlays/toast';
-import { saveEntry } from '@/db/entries';
+import { saveEntryEdit } from '@/db/editorSaves';
 import type { Entry } from '@/domain/records';
 import { isBlank } from '@/domain/text';
 import { useDeleteRecord } from '@/features/deleted';
@@ -36,14 +36,17 @@ export function SaveEntryButton({
     store,
     (form) => form.pendingPhotoCount === 0 && validateEntry(form, savedEntry) === null,
   );
-  const saveMutation = useDatabaseMutation(saveEntry);
+  const saveMutation = useDatabaseMutation(saveEntryEdit);
 
   async function saveContent() {
     const entry = selectEntry(store.getState());
-    await saveMutation.mutateAsync(entry);
+    const { baseChecksum } = store.getState();
+    const { hasKeptVersion } = await saveMutation.mutateAsync({ entry, baseChecksum });
     const { day } = entry.moment;
     const previousDay = savedEntry?.moment.day ?? getCurrentMoment(clock).day;
-    if (day !== previousDay) {
+    if (hasKeptVersion) {
+      showToast({ message: t('common.keptVersion') });
+    } else if (day !== previousDay) {
       showToast({ message: t('editor.savedToDay', { date: formatList(formatDatePair(day)) }) });
     }
   }
@@ -62,7 +65,7 @@ export function SaveEntryButton({
 export function DeleteEntryButton({ store, savedEntry, finishAfter }: EntryActionProps<Entry>) {
   const { t } = useTranslation();
   const dialog = useOverlayState();
-  const saveMutation = useDatabaseMutation(saveEntry);
+  const saveMutation = useDatabaseMutation(saveEntryEdit);
   const deleteRecord = useDeleteRecord();
 
   function getEntryToRetain(): Entry {
@@ -79,7 +82,8 @@ export function DeleteEntryButton({ store, savedEntry, finishAfter }: EntryActio
 
   async function deleteEntry() {
     const entry = getEntryToRetain();
-    if (hasEntryChanges(entry, savedEntry)) await saveMutation.mutateAsync(entry);
+    const { baseChecksum } = store.getState();
+    if (hasEntryChanges(entry, savedEntry)) await saveMutation.mutateAsync({ entry, baseChecksum });
     await deleteRecord({ type: 'entry', id: entry.id });
   }
 

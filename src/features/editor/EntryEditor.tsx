@@ -45,7 +45,8 @@ export function EntryEditor({
   const autosave = useDraftAutosave({
     key: draftKey,
     store,
-    selectDraft: (form) => (selectHasChanges(form) ? selectEntry(form) : null),
+    selectDraft: (form) =>
+      selectHasChanges(form) ? { ...selectEntry(form), baseChecksum: form.baseChecksum } : null,
   });
   const removeCachedDraft = useCachedDraftRemoval();
   const { phase, finishAfter } = useEditorCompletion({ ...autosave, clear: clearDraft });

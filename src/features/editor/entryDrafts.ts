@@ -9,7 +9,12 @@ import { isDraftCommitted } from './entryRules';
 
 const KEY_PREFIX = 'entry:';
 
-const entryDraftSchema: ZodType<Entry> = z.object({
+interface EntryDraftContent extends Entry {
+  /** Of the saved entry that the edit started from. Absent for a new entry and in earlier versions. */
+  baseChecksum?: number;
+}
+
+const entryDraftSchema: ZodType<EntryDraftContent> = z.object({
   id: z.string(),
   moment: z.object({
     timestamp: z.number(),
@@ -21,11 +26,12 @@ const entryDraftSchema: ZodType<Entry> = z.object({
   moodScore: z.literal(MOOD_SCORES).nullable().catch(null),
   tagIds: z.array(z.string()).catch([]),
   photoIds: z.array(z.string()).catch([]),
+  baseChecksum: z.number().optional(),
 });
 
 export interface EntryDraft {
   key: string;
-  entry: Entry;
+  entry: EntryDraftContent;
 }
 
 export function getSavedEntryDraftKey(entryId: string): string {

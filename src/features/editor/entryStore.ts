@@ -11,6 +11,8 @@ export interface EntryForm extends Entry {
   isMomentAutomatic: boolean;
   /** Picked photos that are still being converted. */
   pendingPhotoCount: number;
+  /** Of the saved entry that the edit started from, which a draft can outlive. */
+  baseChecksum?: number;
 }
 
 /** Each field subscribes to its own value, so a keystroke renders only that field. */

@@ -1,6 +1,7 @@
 import { findEntry } from '@/db/entries';
 import { filterStoredPhotoIds } from '@/db/photos';
 import { resolveTagIds } from '@/db/tagRemoval';
+import { calculateEntryChecksum } from '@/domain/contentChecksum';
 import type { DayKey } from '@/domain/day';
 import { getTimeOfDay } from '@/domain/moment';
 import type { Entry } from '@/domain/records';
@@ -59,6 +60,7 @@ export async function loadEditorContent(
     photoIds,
     isMomentAutomatic: false,
     pendingPhotoCount: 0,
+    baseChecksum: draft ? draft.entry.baseChecksum : calculateEntryChecksum(entry),
   };
   return { draftKey, initialForm, savedEntry };
 }

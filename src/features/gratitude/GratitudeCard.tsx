@@ -15,13 +15,13 @@ import { loadGratitudeDraft, useGratitudeItemsQuery } from './gratitudeQueries';
 /** Reads the draft each time the calling screen gains focus. */
 function useDraftDays(): DayKey[] {
   const journal = useJournal();
-  const { data: edits = {} } = useQuery({
+  const { data: draft } = useQuery({
     queryKey: ['gratitudeDraft'],
     queryFn: () => loadGratitudeDraft(journal),
     subscribed: useIsFocused(),
     staleTime: 0,
   });
-  return Object.keys(edits).sort();
+  return Object.keys(draft?.edits ?? {}).sort();
 }
 
 /** Opens today's note. A second card offers the latest other day that has unsaved text. */

@@ -17,14 +17,18 @@ import {
   applyGratitudeEdit,
   areItemsWithinLimit,
   hasEdits,
-  type GratitudeEdits,
+  type GratitudeDraft,
 } from '@/domain/gratitude';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useEditorCompletion } from '@/hooks/useEditorCompletion';
 
 import { DaySelector } from './DaySelector';
 import { GratitudeFields } from './GratitudeFields';
-import { GRATITUDE_DRAFT_KEY, useGratitudeItemsQuery } from './gratitudeQueries';
+import {
+  GRATITUDE_DRAFT_KEY,
+  serializeGratitudeDraft,
+  useGratitudeItemsQuery,
+} from './gratitudeQueries';
 import { OtherEditedDays } from './OtherEditedDays';
 import { useSaveGratitude } from './useSaveGratitude';
 import { useSelectedDay } from './useSelectedDay';
@@ -34,22 +38,23 @@ const CARET_CLEARANCE = 72;
 
 interface GratitudeEditorProps {
   initialDay: DayKey;
-  draft: GratitudeEdits;
+  initialDraft: GratitudeDraft;
 }
 
 /** Edits stay while the user moves between days, and Save commits all of them together. */
-export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
+export function GratitudeEditor({ initialDay, initialDraft }: GratitudeEditorProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [store] = useState(() => createStore(() => draft));
-  const edits = useStore(store);
+  const [store] = useState(() => createStore(() => initialDraft));
+  const draft = useStore(store);
+  const { edits } = draft;
   const { day, selectDay } = useSelectedDay(initialDay, edits);
   const savedItemsQuery = useGratitudeItemsQuery(day);
   const saveGratitude = useSaveGratitude();
   const autosave = useDraftAutosave({
     key: GRATITUDE_DRAFT_KEY,
     store,
-    selectDraft: (state) => (hasEdits(state) ? state : null),
+    selectDraft: serializeGratitudeDraft,
   });
   const { phase, finishAfter } = useEditorCompletion(autosave);
 
@@ -62,7 +67,7 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
           label={t('common.save')}
           size="small"
           disabled={!Object.values(edits).every(areItemsWithinLimit)}
-          onPress={() => finishAfter(() => saveGratitude(edits))}
+          onPress={() => finishAfter(() => saveGratitude(draft))}
         />
       }
     >
@@ -91,7 +96,7 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
                 day={day}
                 items={edits[day] ?? savedItems}
                 onChange={(items) =>
-                  store.setState(applyGratitudeEdit(edits, day, items, savedItems), true)
+                  store.setState(applyGratitudeEdit(draft, day, items, savedItems))
                 }
               />
             )}
@@ -103,7 +108,7 @@ export function GratitudeEditor({ initialDay, draft }: GratitudeEditorProps) {
       </KeyboardAwareScrollView>
       <DiscardGuard
         store={store}
-        selectHasChanges={hasEdits}
+        selectHasChanges={(state) => hasEdits(state.edits)}
         phase={phase}
         onDiscard={autosave.clear}
       />

@@ -21,7 +21,8 @@ export function GratitudeScreen({ route }: ScreenProps<'Gratitude'>) {
     gcTime: 0,
   });
 
-  if (query.data) return <GratitudeEditor initialDay={route.params.day} draft={query.data} />;
+  if (query.data)
+    return <GratitudeEditor initialDay={route.params.day} initialDraft={query.data} />;
   return (
     <StackScreen isEditor title={t('gratitude.title')}>
       <QueryContent query={query}>{() => null}</QueryContent>
