@@ -44,6 +44,8 @@ export function createSession(services: Services) {
 
   let backups = createBackupManager(services);
   let lockSettings: LockSettings = DEFAULT_SETTINGS;
+  /** The last backup of an erased journal. It outlives each failed attempt, until onboarding ends. */
+  let keptBackup: KeptBackup | null = null;
   let backgroundCount = 0;
   let backgroundUptimeMilliseconds: number | null = null;
 
@@ -57,8 +59,7 @@ export function createSession(services: Services) {
     setState({ status: 'locked', journal: state.journal, isLockedByUser });
   }
 
-  /** `keptBackup` is the last backup of a journal that was just erased. */
-  async function startSession(keptBackup: KeptBackup | null = null): Promise<void> {
+  async function startSession(): Promise<void> {
     setState({ status: 'loading' });
     try {
       await deleteTemporaryFiles(services);
@@ -118,6 +119,7 @@ export function createSession(services: Services) {
   async function completeOnboarding(setup: JournalSetup): Promise<void> {
     const initialBackgroundCount = backgroundCount;
     const journal = await createJournal(services, passcodeGuard, setup);
+    keptBackup = null;
     setState({ status: hasLeftApp(initialBackgroundCount) ? 'locked' : 'unlocked', journal });
   }
 
@@ -148,7 +150,7 @@ export function createSession(services: Services) {
 
   /** Deleting the database is the commit point. `startSession` then erases everything else. */
   async function eraseAllData(): Promise<void> {
-    const keptBackup = getLatestBackup(backups.store.getState());
+    keptBackup ??= getLatestBackup(backups.store.getState());
     try {
       await closeJournal();
       await databaseFile.delete();
@@ -158,7 +160,7 @@ export function createSession(services: Services) {
       return;
     }
     notices.store.setState([], true);
-    await startSession(keptBackup);
+    await startSession();
   }
 
   return {

@@ -156,6 +156,34 @@ describe('after a forgotten passcode', () => {
     expect(readFileSync(filePath).equals(backupBytes)).toBe(true);
   });
 
+  test('a retry of a failed erase leads to the kept backup', async () => {
+    const device = await createBackedUpDevice();
+    await launchApp(device);
+    jest.spyOn(device.databaseFile, 'delete').mockRejectedValueOnce(new Error('Injected failure.'));
+    await press(/Forgot/);
+    await typeText(/to confirm/, 'erase');
+    await press('Erase everything');
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Restore the last backup' })).toBeVisible();
+    expect(takeReportedOperations()).toEqual(['eraseJournal']);
+  });
+
+  test('a retry of the cleanup that follows the erase leads to the kept backup', async () => {
+    const device = await createBackedUpDevice();
+    await launchApp(device);
+    jest.spyOn(device.databaseFile, 'exists').mockRejectedValueOnce(new Error('Injected failure.'));
+    await press(/Forgot/);
+    await typeText(/to confirm/, 'erase');
+    await press('Erase everything');
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Restore the last backup' })).toBeVisible();
+    expect(takeReportedOperations()).toEqual(['openJournal']);
+  });
+
   test('the reset sheet promises no backup that is out of reach', async () => {
     const device = await createBackedUpDevice();
     device.backupDirectories.isRevoked = true;
