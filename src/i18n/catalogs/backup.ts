@@ -108,6 +108,11 @@ export const backup = {
       noCopy: { title: 'لا نسخة منه لدينا', description: 'إن ضاع مع الجهاز فلن تُفتح النسخ' },
       saved: 'حفظته، متابعة',
       print: 'طباعة',
+      printWarning: {
+        title: 'القفل لا يخفي شاشة الطباعة',
+        message:
+          'يبقى مفتاحك ظاهرًا فيها ما دامت مفتوحة. يلزم إتمام الطباعة أو إغلاق الشاشة قبل ترك الجهاز.',
+      },
       printError: 'تعذّرت الطباعة. يمكن كتابة المفتاح على ورقة.',
       page: {
         purpose: 'يفتح هذا المفتاح نسخك الاحتياطية من تطبيق مكنون. لا نسخة منه لدى أحد غيرك.',
@@ -259,6 +264,11 @@ export const backup = {
       },
       saved: 'I’ve saved it',
       print: 'Print',
+      printWarning: {
+        title: 'The lock can’t hide the print screen',
+        message:
+          'It shows your key for as long as it’s open. Print or close it before you put your phone down.',
+      },
       printError: 'That didn’t print. You can write the key down instead.',
       page: {
         purpose: 'This key opens your Maknun backups. Nobody else has a copy of it.',

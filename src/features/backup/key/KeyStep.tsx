@@ -4,13 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { FeatureRow } from '@/components/layout/FeatureRow';
 import { ScreenScrollWithFooter } from '@/components/layout/ScreenScrollWithFooter';
-import { showToast } from '@/components/overlays/toast';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useLocale } from '@/i18n/LocaleProvider';
-import { useServices } from '@/services/ServicesContext';
 
-import { buildKeyPage } from './buildKeyPage';
 import { KeyGrid } from './KeyGrid';
+import { PrintKeyButton } from './PrintKeyButton';
 import { KeyHeading } from '../KeyHeading';
 
 const ADVICE = [
@@ -28,22 +24,11 @@ interface KeyStepProps {
 
 export function KeyStep({ recoveryKey, title, confirmLabel, onConfirm, children }: KeyStepProps) {
   const { t } = useTranslation();
-  const { direction } = useLocale();
-  const { backupFiles, reportError } = useServices();
-
-  const printKey = useSingleFlight(async () => {
-    try {
-      await backupFiles.printPage(buildKeyPage(recoveryKey, t, direction));
-    } catch (error) {
-      reportError(error, 'printRecoveryKey');
-      showToast({ message: t('backup.key.printError'), isError: true });
-    }
-  });
 
   const footer = (
     <>
       <Button label={confirmLabel} onPress={onConfirm} />
-      <Button label={t('backup.key.print')} variant="secondary" icon="print" onPress={printKey} />
+      <PrintKeyButton recoveryKey={recoveryKey} />
     </>
   );
 
