@@ -27,9 +27,15 @@ export function createFakeImportFiles() {
     },
     /** The names of the copies that the picker has made and `deleteAll` has not removed. */
     copiedFileNames: [] as string[],
-    async pickFile() {
-      if (fake.nextFile) fake.copiedFileNames.push(fake.nextFile.name);
-      return fake.nextFile;
+    /** The copy lasts until this settles. */
+    copyCompletion: Promise.resolve(),
+    async pickFile(onCopyStart?: () => void) {
+      const file = fake.nextFile;
+      if (!file) return null;
+      onCopyStart?.();
+      await fake.copyCompletion;
+      fake.copiedFileNames.push(file.name);
+      return file;
     },
     async deleteAll() {
       fake.copiedFileNames = [];

@@ -12,7 +12,10 @@ export async function copyDocument(sourceUri: string, destinationUri: string): P
 }
 
 /** Resolves to the name of the picked file, or to null when the user cancels. */
-export async function copyPickedDocument(destinationUri: string): Promise<string | null> {
+export async function copyPickedDocument(
+  destinationUri: string,
+  onCopyStart?: () => void,
+): Promise<string | null> {
   const { assets } = await getDocumentAsync({
     // Providers report one format under many MIME types, so a filter would hide valid files.
     type: '*/*',
@@ -21,6 +24,7 @@ export async function copyPickedDocument(destinationUri: string): Promise<string
   });
   const asset = assets?.[0];
   if (!asset) return null;
+  onCopyStart?.();
   await copyDocument(asset.uri, destinationUri);
   return asset.name;
 }

@@ -42,11 +42,11 @@ async function readTextRange(file: File, offset: number, byteCount: number) {
 }
 
 export const importFiles: ImportFiles = {
-  async pickFile() {
+  async pickFile(onCopyStart) {
     const directory = getCopyDirectory();
     directory.create({ idempotent: true });
     const file = new File(directory, `${randomUUID()}.copy`);
-    const name = await copyPickedDocument(file.uri);
+    const name = await copyPickedDocument(file.uri, onCopyStart);
     if (name === null) return null;
 
     return {

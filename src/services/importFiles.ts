@@ -9,8 +9,11 @@ export interface PickedFile {
 }
 
 export interface ImportFiles {
-  /** Resolves to null when the user cancels the system picker. */
-  pickFile(): Promise<PickedFile | null>;
+  /**
+   * Resolves to null when the user cancels the system picker. `onCopyStart` is called once a file
+   * is picked. The copy that follows reports no progress and cannot be cancelled.
+   */
+  pickFile(onCopyStart?: () => void): Promise<PickedFile | null>;
   /** Deletes the copies that the system picker made. */
   deleteAll(): Promise<void>;
 }

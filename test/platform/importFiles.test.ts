@@ -40,6 +40,25 @@ test('reports the original name, and the size even when the provider omits it', 
   expect(await importFiles.pickFile()).toMatchObject({ name: 'journal.json', byteCount: 3 });
 });
 
+test('onCopyStart is not called when the user cancels', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  const onCopyStart = jest.fn();
+
+  await importFiles.pickFile(onCopyStart);
+
+  expect(onCopyStart).not.toHaveBeenCalled();
+});
+
+test('onCopyStart is called before the copy', async () => {
+  mockPickedFile();
+  const copySpy = jest.spyOn(File.prototype, 'copy');
+  const onCopyStart = jest.fn();
+
+  await importFiles.pickFile(onCopyStart);
+
+  expect(onCopyStart.mock.invocationCallOrder[0]).toBeLessThan(copySpy.mock.invocationCallOrder[0]);
+});
+
 test('the picker does not copy on the main thread', async () => {
   mockPickedFile();
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout/Screen';
 import { ProgressView } from '@/components/status/ProgressView';
 
+import { CopyingStep } from './CopyingStep';
 import { DoneStep } from './DoneStep';
 import { ErrorStep } from './ErrorStep';
 import { PreviewStep } from './PreviewStep';
@@ -21,6 +22,8 @@ function CurrentStep() {
   switch (state.step) {
     case 'start':
       return <StartStep onChooseFile={chooseFile} />;
+    case 'copying':
+      return <CopyingStep />;
     case 'reading':
     case 'merging':
       return (

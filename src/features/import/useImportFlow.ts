@@ -36,7 +36,7 @@ export interface PreviewState {
 
 export type ImportState =
   | { step: 'start' }
-  | { step: 'reading' | 'merging' }
+  | { step: 'copying' | 'reading' | 'merging' }
   | { step: 'error'; details: ImportErrorDetails }
   | PreviewState
   | {
@@ -102,9 +102,10 @@ export function useImportFlow() {
     }
   }
 
-  async function showPreview(file: PickedFile): Promise<void> {
+  async function showPreview(file: PickedFile, onProgress: ProgressListener): Promise<void> {
+    await onProgress(0);
     setState({ step: 'reading' });
-    const [reportReading, reportPlanning] = splitProgress(startTask(), 0.7);
+    const [reportReading, reportPlanning] = splitProgress(onProgress, 0.7);
     const content = await readImportFile(file, services, reportReading);
     const preview = await readPreview(content, reportPlanning);
     const choices = { ...DEFAULT_IMPORT_CHOICES, scoresByLabel: preview.previousScoresByLabel };
@@ -115,8 +116,10 @@ export function useImportFlow() {
     try {
       // The return from Android's picker is a foreground, which deletes expired temporary files.
       await temporaryFiles.keepDuring(async () => {
-        const file = await importFiles.pickFile();
-        if (file) await showPreview(file);
+        // Before the copy, so that leaving the screen during it cancels the reading.
+        const reportProgress = startTask();
+        const file = await importFiles.pickFile(() => setState({ step: 'copying' }));
+        if (file) await showPreview(file, reportProgress);
       });
     } catch (error) {
       if (error instanceof CancelledError) return showResult({ step: 'start' });

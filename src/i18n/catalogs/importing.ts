@@ -31,6 +31,7 @@ export const importing = {
       message: 'يُضاف ما في الملف إلى يومياتك الحالية، بعد مراجعتك له.',
       privacy: 'يُقرأ الملف على جهازك ولا يغادره. استيراده مرتين لا يكرّر شيئًا.',
     },
+    copying: { title: 'جارٍ فتح الملف', message: 'قد يستغرق الملف الكبير بضع دقائق.' },
     reading: { title: 'جارٍ فحص الملف', message: 'لن يُضاف شيء قبل موافقتك.' },
     merging: {
       title: 'جارٍ الاستيراد',
@@ -155,6 +156,7 @@ export const importing = {
       privacy:
         'The file is read on this phone and never leaves it. Importing it twice adds nothing.',
     },
+    copying: { title: 'Opening the file', message: 'A large file can take a few minutes.' },
     reading: { title: 'Checking the file', message: 'Nothing is added until you confirm.' },
     merging: {
       title: 'Importing',
