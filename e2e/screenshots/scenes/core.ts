@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
     options: { journal: 'demo' },
     async run({ page, t, pressControl, fill, unlock }, capture) {
       await unlock();
-      await pressControl(t('onboarding.starterTags.work'));
+      await pressControl(t('onboarding.starterTags.work'), 'checkbox');
       await capture('1-mood-log');
       await pressControl(t('tags.newTag'));
       await fill(t('mood.note'), `${t('onboarding.tagline')} `.repeat(20));

@@ -12,7 +12,7 @@ export const scenes: Scene[] = [
       await pressControl(t('editor.deleteEntry'));
       await pressControl(t('common.delete'));
       await page.getByText(t('deleted.toast.entry')).waitFor();
-      await pressControl(t('onboarding.starterTags.work'));
+      await pressControl(t('onboarding.starterTags.work'), 'checkbox');
       await pressControl(t('common.delete'));
       await page.getByText(t('deleted.toast.moodLog')).waitFor({ state: 'visible' });
       await page.getByText(t('deleted.toast.moodLog')).waitFor({ state: 'hidden' });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -27,7 +27,12 @@ import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { MoodLogSheet } from './MoodLogSheet';
 
-function MoodButton({ score, onPress }: { score: MoodScore; onPress: () => void }) {
+interface MoodButtonProps {
+  score: MoodScore;
+  onPress: (score: MoodScore) => void;
+}
+
+const MoodButton = memo(function MoodButton({ score, onPress }: MoodButtonProps) {
   const label = useTranslation().t(`common.moods.${score}`);
   const faceSize = useWindowDimensions().width < 360 ? 44 : 52;
   const scale = useSharedValue(1);
@@ -37,7 +42,7 @@ function MoodButton({ score, onPress }: { score: MoodScore; onPress: () => void 
     scale.set(
       withSequence(withTiming(1.18, { duration: DURATION_MILLISECONDS.short }), withSpring(1)),
     );
-    onPress();
+    onPress(score);
   }
 
   return (
@@ -55,7 +60,7 @@ function MoodButton({ score, onPress }: { score: MoodScore; onPress: () => void 
       </AppText>
     </Touchable>
   );
-}
+});
 
 interface MoodCardProps {
   question: string;
@@ -92,7 +97,7 @@ export function MoodCard({ question, day, action, onLogged }: MoodCardProps) {
       </View>
       <View className="flex-row">
         {MOOD_SCORES.map((score) => (
-          <MoodButton key={score} score={score} onPress={() => logScore(score)} />
+          <MoodButton key={score} score={score} onPress={logScore} />
         ))}
       </View>
       <MoodLogSheet sheet={sheet} isNew />

@@ -1,16 +1,15 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getRecentTagUsage } from '@/db/tagUsage';
 import type { MoodScore, Tag, TagKind } from '@/domain/records';
-import { sortTags, type TagUsage } from '@/domain/tagOrder';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { sortTags } from '@/domain/tagOrder';
 import { toggleItem } from '@/lib/toggleItem';
 import { useServices } from '@/services/ServicesContext';
 
 import { TagChipGroup } from './TagChipGroup';
 import { useTagSearch } from './useTagSearch';
+import { useInitialTagUsage } from './useTagUsage';
 
 const INITIAL_COUNTS = { feeling: 6, activity: 10 };
 
@@ -31,12 +30,7 @@ export function TagChips(props: TagChipsProps) {
   const { tags, selectedIds, onChange, score = null, titles = 'kinds', children } = props;
   const { t } = useTranslation();
   const { haptics } = useServices();
-  // Loaded once for each opening, so that selecting a tag moves no chip.
-  const usageQuery = useDatabaseQuery(['recentTagUsage', useId()], getRecentTagUsage, {
-    staleTime: 'static',
-    gcTime: 0,
-  });
-  const sortedTags = sortTags(tags, usageQuery.data ?? new Map<string, TagUsage>(), score);
+  const sortedTags = sortTags(tags, useInitialTagUsage(), score);
   const { searchField, matchingTags } = useTagSearch(sortedTags);
 
   function toggleTag(tagId: string) {
@@ -54,9 +48,8 @@ export function TagChips(props: TagChipsProps) {
     };
   }
 
-  // While the order loads, the chips are transparent but give the sheet its height.
   return (
-    <View className="gap-3" style={{ opacity: usageQuery.isPending ? 0 : 1 }}>
+    <View className="gap-3">
       {searchField}
       <TagChipGroup {...getGroupProps('feeling')} />
       <TagChipGroup {...getGroupProps('activity')}>{children}</TagChipGroup>

@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createTag, listTags, updateTag } from '@/db/tags';
 
 import { openApp, openTab, press, startEntry, typeText } from '../../support/app';
+import { createDeferred } from '../../support/deferred';
 import { readDatabase } from '../../support/device';
 import { addMoodLog } from '../../support/records';
+import { openInterceptedApp } from '../../support/storageCalls';
 
 async function archiveWorkTag(transaction) {
   const [workTag] = await listTags(transaction);
@@ -108,6 +110,22 @@ describe('the order of the chips', () => {
     await press('Awful');
 
     expect(listChipNames().slice(0, 4)).toEqual(['Anxious', 'Sad', 'Angry', 'Lonely']);
+  });
+
+  test('the chips are visible and sorted without a read after the tap', async () => {
+    const { storageCalls } = await openInterceptedApp({
+      seed: (transaction) => addMoodLog(transaction, { tagNames: ['Travel'] }),
+    });
+    let isCommitted = false;
+    storageCalls.setInterceptor((call) => {
+      if (isCommitted) return createDeferred().promise;
+      isCommitted = call.includes('COMMIT');
+    });
+
+    await press('Great');
+
+    expect(screen.getByRole('checkbox', { name: /Travel/ })).toBeVisible();
+    expect(listChipNames().indexOf('Travel')).toBeLessThan(listChipNames().indexOf('Work'));
   });
 
   test('More unfolds the other feelings', async () => {
