@@ -7,16 +7,16 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { createStore } from 'zustand';
 
 import { AppText } from '@/components/text/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useServices } from '@/services/ServicesContext';
 import { PASSCODE_LENGTH } from '@/session/passcodeHash';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { useIsDisguised } from './DisguiseContext';
 import { Keypad, type IconKey } from './Keypad';
+import { PasscodeDots } from './PasscodeDots';
 
 const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
 const SHAKE_STEP_MILLISECONDS = 60;
@@ -31,36 +31,42 @@ interface PasscodePadProps {
   onSubmit: (passcode: string) => Promise<boolean>;
 }
 
+/** A complete passcode is being submitted, and cannot be edited. */
+function isComplete(passcode: string): boolean {
+  return passcode.length === PASSCODE_LENGTH;
+}
+
 export function PasscodePad(props: PasscodePadProps) {
   const { prompt, errorMessage, disabled = false, extraKey, onSubmit } = props;
   const { t } = useTranslation();
   const { appState, haptics } = useServices();
-  const { colors } = useTheme();
   const accentColor = useIsDisguised() ? 'onSky' : 'moon';
-  const isCompact = useIsCompactHeight();
-  const [passcode, setPasscode] = useState('');
+  // Only the dots subscribe, so a digit renders no key again.
+  const [passcodeStore] = useState(() => createStore(() => ''));
   const shakeOffset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
-  const isSubmitting = passcode.length === PASSCODE_LENGTH;
   // A disabled pad shows a countdown, which would be spoken every second.
   useAnnouncement(disabled ? t('lock.keypadDisabled') : (errorMessage ?? prompt));
 
   // Digits from before the user left would become the start of the next attempt.
-  useEffect(() => {
-    if (isSubmitting) return;
-    return appState.subscribe((status) => {
-      if (status !== 'active') setPasscode('');
-    });
-  }, [appState, isSubmitting]);
+  useEffect(
+    () =>
+      appState.subscribe((status) => {
+        if (status !== 'active' && !isComplete(passcodeStore.getState()))
+          passcodeStore.setState('');
+      }),
+    [appState, passcodeStore],
+  );
 
   async function appendDigit(digit: number) {
-    if (isSubmitting) return;
+    const passcode = passcodeStore.getState();
+    if (isComplete(passcode)) return;
     const nextPasscode = `${passcode}${digit}`;
-    setPasscode(nextPasscode);
-    if (nextPasscode.length < PASSCODE_LENGTH) return haptics.play('selection');
+    passcodeStore.setState(nextPasscode);
+    if (!isComplete(nextPasscode)) return haptics.play('selection');
 
     const isAccepted = await onSubmit(nextPasscode);
-    setPasscode('');
+    passcodeStore.setState('');
     haptics.play(isAccepted ? 'success' : 'warning');
     if (isAccepted) return;
     const steps = SHAKE_OFFSETS.map((offset) =>
@@ -70,7 +76,8 @@ export function PasscodePad(props: PasscodePadProps) {
   }
 
   function removeDigit() {
-    if (!isSubmitting) setPasscode(passcode.slice(0, -1));
+    const passcode = passcodeStore.getState();
+    if (!isComplete(passcode)) passcodeStore.setState(passcode.slice(0, -1));
   }
 
   return (
@@ -83,24 +90,7 @@ export function PasscodePad(props: PasscodePadProps) {
         {errorMessage ?? prompt}
       </AppText>
       <Animated.View style={shakeStyle}>
-        <View
-          accessible
-          role="status"
-          aria-label={t('lock.progress', { value: passcode.length, limit: PASSCODE_LENGTH })}
-          className={`flex-row gap-4 ${isCompact ? 'pb-1' : 'pb-6 pt-2'}`}
-          style={{ direction: 'ltr' }}
-        >
-          {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
-            <View
-              key={index}
-              className="h-[13px] w-[13px] rounded-full border"
-              style={{
-                borderColor: colors[accentColor],
-                backgroundColor: index < passcode.length ? colors[accentColor] : 'transparent',
-              }}
-            />
-          ))}
-        </View>
+        <PasscodeDots passcodeStore={passcodeStore} color={accentColor} />
       </Animated.View>
       <Keypad
         disabled={disabled}

@@ -19,21 +19,25 @@ export function useBiometricPrompt(): BiometricPrompt {
   return { message, cancelLabel: t('common.cancel') };
 }
 
-/** Returns null when the device has no enrolled biometric. It checks again on each foreground. */
-export function useBiometricMethod(): BiometricMethod | null {
+/**
+ * Returns null when the device has no enrolled biometric. It checks again on each foreground, and
+ * never while `isEnabled` is false.
+ */
+export function useBiometricMethod({ isEnabled = true } = {}): BiometricMethod | null {
   const { t } = useTranslation();
   const { biometrics, reportError } = useServices();
   const isActive = useAppStatus() === 'active';
   const [type, setType] = useState<BiometricType | null>(null);
 
   useEffect(() => {
+    if (!isEnabled) return;
     biometrics.getEnrolledType().then(setType, (error: unknown) => {
       reportError(error, 'readBiometricType');
       setType(null);
     });
-  }, [biometrics, isActive, reportError]);
+  }, [biometrics, isActive, isEnabled, reportError]);
 
-  if (type === null) return null;
+  if (!isEnabled || type === null) return null;
   return {
     icon: type === 'face' ? 'scan' : 'finger-print',
     label: t(`lock.biometrics.${type}`),

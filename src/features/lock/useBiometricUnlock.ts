@@ -19,7 +19,7 @@ interface BiometricUnlock {
 export function useBiometricUnlock(): BiometricUnlock {
   const { biometricGuard } = useSession();
   const { biometricsOn } = useSettings();
-  const method = useBiometricMethod();
+  const method = useBiometricMethod({ isEnabled: biometricsOn });
   const isActive = useAppStatus() === 'active';
   const status = useStore(biometricGuard.statusStore);
 
@@ -28,7 +28,7 @@ export function useBiometricUnlock(): BiometricUnlock {
   }, [biometricGuard, biometricsOn, isActive]);
 
   return {
-    method: biometricsOn && status === 'approved' ? method : null,
+    method: status === 'approved' ? method : null,
     hasEnrollmentChanged: biometricsOn && status === 'changed',
   };
 }
