@@ -6,6 +6,7 @@ import { getMoonPhase } from '@/domain/moonPhase';
 import { MOOD_SCORES } from '@/domain/records';
 import { getLayoutDirection, type Settings } from '@/domain/settings';
 import type { Formatter } from '@/i18n/formatter';
+import { memoize } from '@/lib/memoize';
 import { getColors, getMoodColor, type Colors } from '@/theme/colors';
 
 import { listDayStatuses, type DayStatus } from './snapshotDays';
@@ -26,6 +27,15 @@ export interface SnapshotInput {
   t: TFunction;
 }
 
+interface StreakTexts {
+  short: string;
+  long: string;
+}
+
+interface DayInput extends Pick<SnapshotInput, 'formatter' | 't'> {
+  getStreakTexts: (streak: number) => StreakTexts;
+}
+
 function buildPalette(colors: Colors): Palette {
   const { skyTop, skyBottom, duneFar, duneNear, moon, onSky, onMood } = colors;
   const moods = MOOD_SCORES.map((score) => getMoodColor(colors, score));
@@ -34,11 +44,12 @@ function buildPalette(colors: Colors): Palette {
 
 function buildHomeScreenDay(
   { day, streak, mood }: DayStatus,
-  { formatter, t }: SnapshotInput,
+  { formatter, t, getStreakTexts }: DayInput,
 ): HomeScreenDay {
   const [title, subtitle] = formatter.formatDatePair(day, { hasWeekday: true });
   const [shortTitle, shortSubtitle] = formatter.formatDatePair(day, { hasYear: false });
   const moon = getMoonPhase(formatter.getHijriDate(day).day);
+  const streakTexts = getStreakTexts(streak);
   return {
     day,
     hijriDate: formatter.formatDate(day, 'hijri'),
@@ -47,22 +58,18 @@ function buildHomeScreenDay(
     todayMood: mood,
     moodLabel: mood && t('widgets.moodLabel', { mood: t(`common.moods.${mood}`) }),
     moon,
-    small: {
-      title: shortTitle,
-      subtitle: shortSubtitle,
-      streakText: t('common.dayCount', { count: streak }),
-    },
-    medium: { title, subtitle, streakText: t('common.streak', { count: streak }) },
+    small: { title: shortTitle, subtitle: shortSubtitle, streakText: streakTexts.short },
+    medium: { title, subtitle, streakText: streakTexts.long },
   };
 }
 
 function buildLockScreenDay(
   { day, streak }: DayStatus,
-  { formatter, t }: SnapshotInput,
+  { formatter, getStreakTexts }: DayInput,
 ): LockScreenDay {
   const { dayOfMonth, month } = formatter.formatDateParts(day, 'hijri');
   const shortDate = formatter.formatDate(day, 'hijri', { hasYear: false });
-  const streakText = t('common.dayCount', { count: streak });
+  const streakText = getStreakTexts(streak).short;
   return {
     day,
     hijriDate: formatter.formatDate(day, 'hijri'),
@@ -79,10 +86,16 @@ export function buildSnapshots(input: SnapshotInput): {
   homeScreen: HomeScreenSnapshot;
   lockScreen: LockScreenSnapshot;
 } {
-  const { today, timestamp, activity, settings, t } = input;
+  const { today, timestamp, activity, settings, formatter, t } = input;
   // A mood face on the Home Screen would reveal what the disguised app is.
   const dailyMoods = settings.iconId === 'disguise' ? [] : activity.dailyMoods;
   const statuses = listDayStatuses(today, { ...activity, dailyMoods });
+  // Nearly every row has a streak of 0.
+  const getStreakTexts = memoize((count: number) => ({
+    short: t('common.dayCount', { count }),
+    long: t('common.streak', { count }),
+  }));
+  const dayInput = { formatter, t, getStreakTexts };
   const commonFields = {
     writtenAt: new Date(timestamp).toISOString(),
     isRightToLeft: getLayoutDirection(settings.language) === 'rtl',
@@ -93,11 +106,11 @@ export function buildSnapshots(input: SnapshotInput): {
       ...commonFields,
       lightPalette: buildPalette(getColors(settings.themeId, 'light')),
       darkPalette: buildPalette(getColors(settings.themeId, 'dark')),
-      days: statuses.map((status) => buildHomeScreenDay(status, input)),
+      days: statuses.map((status) => buildHomeScreenDay(status, dayInput)),
     },
     lockScreen: {
       ...commonFields,
-      days: statuses.map((status) => buildLockScreenDay(status, input)),
+      days: statuses.map((status) => buildLockScreenDay(status, dayInput)),
     },
   };
 }
