@@ -8,9 +8,12 @@ import { BACKUP_PAGE_BYTE_COUNT } from '@/domain/backupFile';
 
 import { createBackupFile, openJournal } from './openJournal';
 import { dumpDatabase } from '../../support/backups';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
 import { addJournalContent, journalArbitrary } from '../../support/randomJournals';
 import { addEntry } from '../../support/records';
 import { addDraftPhotos } from '../../support/testImages';
+
+reduceKeyDerivationCost();
 
 async function addPhotoEntry(transaction) {
   await addEntry(transaction, { photoIds: await addDraftPhotos(transaction, 2) });

@@ -14,7 +14,10 @@ import { createSecrets } from '@/session/secrets';
 
 import { createBackupFile, openJournal, type BackupJournal } from './openJournal';
 import { TEST_DIRECTORY, TEST_RECOVERY_KEY } from '../../support/backupServices';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
 import { addEntry } from '../../support/records';
+
+reduceKeyDerivationCost();
 
 const NEW_KEY = '1'.repeat(30);
 

@@ -27,10 +27,13 @@ import {
 import { TEST_RECOVERY_KEY } from '../../support/backupServices';
 import { createDeferred } from '../../support/deferred';
 import { createDevice, listStoredItems, readDatabase } from '../../support/device';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
 import { addEntry } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
 import { interceptStorageCalls } from '../../support/storageCalls';
 import { createTemporaryPath } from '../../support/temporaryFiles';
+
+reduceKeyDerivationCost();
 
 const NEW_PASSCODE = '654321';
 

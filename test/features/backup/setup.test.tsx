@@ -12,7 +12,10 @@ import {
 } from './backupActions';
 import { enterPasscode, openApp, press, setAppStatus, typeText } from '../../support/app';
 import { TEST_RECOVERY_KEY } from '../../support/backupServices';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
 import { addEntry } from '../../support/records';
+
+reduceKeyDerivationCost();
 
 async function showFirstKey() {
   const device = await openApp({ seed: addEntry });

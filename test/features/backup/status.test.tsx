@@ -16,9 +16,12 @@ import {
   setAppStatus,
 } from '../../support/app';
 import { createDeferred } from '../../support/deferred';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
 import { addMoodLog } from '../../support/records';
 import { takeReportedOperations } from '../../support/reportedErrors';
 import { buildDaylioCsv } from '../import/files';
+
+reduceKeyDerivationCost();
 
 const OFFER_TITLE = 'Your journal is only on this phone';
 
