@@ -1,78 +1,15 @@
-import { Platform } from 'react-native';
-
-import { createPurchases } from '@/platform/purchases';
-
-import { createFakeAppState } from '../../dev/fakes/appState';
-import { createFakeClock } from '../../dev/fakes/clock';
-import { createMemoryStorage } from '../../dev/fakes/storage';
 import { StoreBilling } from '../../modules/store-billing';
-import { recordReportedError, takeReportedOperations } from '../support/reportedErrors';
+import { createDeferred } from '../support/deferred';
+import { describePlatform, setUpPurchaseAdapter, storeError } from '../support/purchaseAdapter';
+import { takeReportedOperations } from '../support/reportedErrors';
 
 jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 
-function describePlatform(os, title, defineTests) {
-  describe(title, () => {
-    let replacedProperty;
-    beforeEach(() => {
-      replacedProperty = jest.replaceProperty(Platform, 'OS', os);
-    });
-    afterEach(() => replacedProperty.restore());
-    defineTests();
-  });
-}
-
-const storeError = new Error('The store returned an error.');
-const createUnsettledPromise = () => new Promise(() => undefined);
-
-let storage;
-let clock;
-let appState;
 let purchases;
 
-function createAdapter() {
-  return createPurchases({
-    appState,
-    clock,
-    reportError: recordReportedError,
-    secureStorage: storage,
-  });
-}
-
 beforeEach(() => {
-  for (const nativeFunction of Object.values(StoreBilling)) nativeFunction.mockReset();
-  StoreBilling.addListener.mockReturnValue({ remove: jest.fn() });
-  StoreBilling.acknowledgePurchases.mockResolvedValue(undefined);
-  StoreBilling.hasValidatedNetwork.mockResolvedValue(true);
-  StoreBilling.queryEntitlement.mockResolvedValue('absent');
-  storage = createMemoryStorage();
-  clock = createFakeClock();
-  clock.setTimeZone('UTC');
-  appState = createFakeAppState();
-  purchases = createAdapter();
+  ({ purchases } = setUpPurchaseAdapter());
 });
-
-/** Resolves to the list that collects each reported state. */
-async function subscribeToChanges(subject = purchases) {
-  const states = [];
-  subject.onChange((state) => states.push(state));
-  await jest.advanceTimersByTimeAsync(0);
-  return states;
-}
-
-async function emitAppStatus(status) {
-  appState.setStatus(status);
-  await jest.advanceTimersByTimeAsync(0);
-}
-
-/** Starts a new process on each day of February, and resolves to every reported state. */
-async function launchOnDays(daysOfMonth) {
-  const states = [];
-  for (const dayOfMonth of daysOfMonth) {
-    clock.setDateTime(`2027-02-${dayOfMonth}T12:00:00Z`);
-    states.push(...(await subscribeToChanges(createAdapter())));
-  }
-  return states;
-}
 
 describe('getProduct', () => {
   test('returns the price that the store formatted', async () => {
@@ -91,7 +28,7 @@ describe('getProduct', () => {
   });
 
   test('rejects when the store never answers', async () => {
-    StoreBilling.queryPrice.mockReturnValue(createUnsettledPromise());
+    StoreBilling.queryPrice.mockReturnValue(createDeferred().promise);
 
     const result = purchases.getProduct().catch((error) => error.message);
     await jest.advanceTimersByTimeAsync(20_000);
@@ -207,150 +144,6 @@ describe('restore', () => {
       StoreBilling.queryEntitlement.mockResolvedValue('owned');
 
       expect(await purchases.restore()).toEqual(['maknun_premium']);
-    });
-  });
-});
-
-describe('onChange', () => {
-  test.each([
-    ['owned', ['owned']],
-    ['pending', ['pending']],
-    ['revoked', ['none']],
-    ['absent', []],
-  ])('reports the status %s at launch as %j', async (status, expectedStates) => {
-    StoreBilling.queryEntitlement.mockResolvedValue(status);
-
-    expect(await subscribeToChanges()).toEqual(expectedStates);
-  });
-
-  test('finishes a revoked transaction', async () => {
-    StoreBilling.queryEntitlement.mockResolvedValue('revoked');
-
-    await subscribeToChanges();
-
-    expect(StoreBilling.acknowledgePurchases).toHaveBeenCalledWith('maknun_premium');
-  });
-
-  test('reports no state for an unverified purchase', async () => {
-    StoreBilling.queryEntitlement.mockResolvedValue('unverified');
-
-    expect(await subscribeToChanges()).toEqual([]);
-    expect(takeReportedOperations()).toEqual(['queryPurchase']);
-  });
-
-  test('reports no state on a store error', async () => {
-    StoreBilling.queryEntitlement.mockRejectedValue(storeError);
-
-    expect(await subscribeToChanges()).toEqual([]);
-    expect(takeReportedOperations()).toEqual(['queryPurchase']);
-  });
-
-  test('reports no state on a timeout', async () => {
-    StoreBilling.queryEntitlement.mockReturnValue(createUnsettledPromise());
-
-    const states = await subscribeToChanges();
-    await jest.advanceTimersByTimeAsync(60_000);
-
-    expect(states).toEqual([]);
-    expect(takeReportedOperations()).toEqual(['queryPurchase']);
-  });
-
-  test('never starts the App Store sync, which can ask for a sign-in', async () => {
-    await subscribeToChanges();
-
-    expect(StoreBilling.syncWithAppStore).not.toHaveBeenCalled();
-  });
-
-  test('reports a purchase that the store announces', async () => {
-    const states = await subscribeToChanges();
-    StoreBilling.queryEntitlement.mockResolvedValue('owned');
-
-    StoreBilling.addListener.mock.lastCall[1]();
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(states).toEqual(['owned']);
-  });
-
-  test('retries a failed acknowledgement at the next foreground', async () => {
-    StoreBilling.queryEntitlement.mockResolvedValue('owned');
-    StoreBilling.acknowledgePurchases.mockRejectedValueOnce(storeError);
-    await subscribeToChanges();
-
-    await emitAppStatus('background');
-    await emitAppStatus('active');
-
-    expect(StoreBilling.acknowledgePurchases).toHaveBeenCalledTimes(2);
-    expect(takeReportedOperations()).toEqual(['acknowledgePurchase']);
-  });
-
-  test('discards a revocation from a query that started before a new purchase', async () => {
-    let resolveQuery;
-    StoreBilling.queryEntitlement.mockReturnValue(
-      new Promise((resolve) => (resolveQuery = resolve)),
-    );
-    StoreBilling.launchPurchaseFlow.mockResolvedValue('owned');
-    const states = await subscribeToChanges();
-
-    await purchases.buy();
-    resolveQuery('revoked');
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(states).toEqual([]);
-  });
-
-  test('reports nothing after unsubscribing', async () => {
-    StoreBilling.queryEntitlement.mockResolvedValue('owned');
-    const listener = jest.fn();
-
-    purchases.onChange(listener)();
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(listener).not.toHaveBeenCalled();
-  });
-
-  describePlatform('ios', 'with repeated empty results on iOS', () => {
-    test('never reports none', async () => {
-      expect(await launchOnDays([10, 11, 12, 13])).toEqual([]);
-    });
-  });
-
-  describePlatform('android', 'with repeated empty results on Android', () => {
-    test('reports none on the third day', async () => {
-      expect(await launchOnDays([10, 11, 15])).toEqual(['none']);
-    });
-
-    test('counts each day once', async () => {
-      expect(await launchOnDays([10, 10, 11, 11])).toEqual([]);
-    });
-
-    test('counts no day without a network', async () => {
-      StoreBilling.hasValidatedNetwork.mockResolvedValue(false);
-
-      expect(await launchOnDays([10, 11, 12])).toEqual([]);
-    });
-
-    test('restarts the count when the purchase reappears', async () => {
-      StoreBilling.queryEntitlement
-        .mockResolvedValueOnce('absent')
-        .mockResolvedValueOnce('absent')
-        .mockResolvedValueOnce('owned');
-
-      expect(await launchOnDays([10, 11, 12, 13, 14])).toEqual(['owned']);
-    });
-
-    test('does not count the days before a purchase', async () => {
-      await launchOnDays([10, 11, 12]);
-      StoreBilling.launchPurchaseFlow.mockResolvedValue('owned');
-      await purchases.buy();
-
-      expect(await launchOnDays([13])).toEqual([]);
-    });
-
-    test('reports no state when the count is unreadable', async () => {
-      storage.getItem = () => Promise.reject(new Error('Storage is unreadable.'));
-
-      expect(await launchOnDays([10, 11, 12])).toEqual([]);
-      expect(takeReportedOperations()).toEqual(['queryPurchase']);
     });
   });
 });
