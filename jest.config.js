@@ -20,12 +20,14 @@ const sharedConfig = {
   },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   setupFiles: ['<rootDir>/test/support/setupHermes.ts'],
+  // Reading a global inside Jest's sandbox is a native call, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'Uint8Array'],
 };
 
 /** Compiles for Hermes, as Metro does. Without `engine`, Babel compiles to ES5, which is slower. */
 function createTransform(platform) {
   const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
-  return { '\\.[jt]sx?$': ['babel-jest', { caller }] };
+  return { '\\.[jt]sx?$': ['babel-jest', { caller, babelrc: false, inputSourceMap: false }] };
 }
 
 function createPlatformProject(platform, testMatch) {

@@ -8,6 +8,9 @@ import type { AppStatus } from '@/services/appState';
 import { createDevice, type Device, type DeviceOptions } from './device';
 import { installJournal, TEST_PASSCODE, type JournalOptions } from '../../dev/installJournal';
 
+// Each tick scans every pending timer, and an unmounted app leaves one for each cached query.
+afterEach(() => act(() => jest.runOnlyPendingTimers()));
+
 export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
@@ -48,9 +51,22 @@ export function openTab(name: string): Promise<void> {
   return press(name, 'tab');
 }
 
+function pressDigitKey(
+  digitKeys: ReturnType<typeof screen.getAllByLabelText>,
+  digit: string,
+): void {
+  const [digitKey, ...duplicates] = digitKeys.filter(
+    (key) => key.props.accessibilityLabel === digit,
+  );
+  if (!digitKey || duplicates.length > 0) throw new Error(`Expected one key labelled ${digit}.`);
+  fireEvent.press(digitKey);
+}
+
+/** Searches the whole screen once, because a search costs more than a press. */
 export async function enterPasscode(passcode = TEST_PASSCODE, language: Language = 'en') {
+  const digitKeys = await screen.findAllByLabelText(/^[0-9٠-٩]$/);
   for (const digit of localizeDigits(passcode, getDigitSet(language, 'arabicIndic'))) {
-    fireEvent.press(await screen.findByLabelText(digit));
+    pressDigitKey(digitKeys, digit);
   }
   await flushPendingWork();
 }

@@ -9,7 +9,12 @@ const TAG_BYTE_COUNT = 16;
 export const nodeCryptography: Cryptography = {
   createUuid: () => randomUUID(),
   generateRandomHex: async (byteCount) => randomBytes(byteCount).toString('hex'),
-  digestSha256: async (bytes) => new Uint8Array(hash('sha256', bytes, 'buffer')),
+
+  // A passcode takes 10,000 digests. The 'buffer' encoding would allocate native memory for each.
+  async digestSha256(bytes) {
+    const digest = Buffer.from(hash('sha256', bytes, 'binary'), 'binary');
+    return new Uint8Array(digest.buffer, digest.byteOffset, digest.length);
+  },
 
   async encryptText(keyHex, plaintext) {
     const nonce = randomBytes(NONCE_BYTE_COUNT);

@@ -28,7 +28,14 @@ performance.now = Date.now;
 
 jest.useFakeTimers();
 
-// React captures a stack for every element, and Jest's limit of 100 frames slows each render.
+// React captures a stack for every element, only to print it with a warning. All share one here.
+const elementStack = new Error('react-stack-top-frame');
+globalThis.Error = new Proxy(Error, {
+  apply: (createError, _this, [message, options]) =>
+    message === elementStack.message ? elementStack : createError(message, options),
+});
+
+// Each query of the testing library captures a stack, and Jest's limit of 100 frames slows it.
 // jest-expo finds a native module's mock through the stack, which needs more than 4.
 Error.stackTraceLimit = 12;
 
