@@ -1,53 +1,35 @@
-import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { after, afterEach, before, test } from 'node:test';
+import { test } from 'node:test';
 
-import { chooseFile, enterRecoveryKey, lockApp, setUpBackups, waitForText } from './support/backup';
-import { launchBrowser } from './support/browser';
-import { openPhone } from './support/phone';
-import { startPreviewServer } from './support/server';
+import { chooseFile, enterRecoveryKey, lockApp, setUpBackups } from './support/backup';
+import { waitForText } from './support/phone';
+import { setUpPreview } from './support/testPreview';
 
 const BODY = 'سطر لا أريد أن يضيع';
 const NEW_PASSCODE = '654321';
 
-let browser;
-let server;
-let phone;
+const { openPhone } = setUpPreview();
 
-before(async () => {
-  browser = await launchBrowser();
-  server = await startPreviewServer();
-});
-
-after(async () => {
-  await browser?.close();
-  server?.stop();
-});
-
-afterEach(async () => {
-  await phone.close();
-  assert.deepEqual(phone.pageErrors, [], 'The app threw an uncaught error.');
-});
-
-/** Resolves to the recovery key. */
 async function writeAndBackUp() {
-  phone = await openPhone(browser, server.url, { journal: 'empty' });
+  const phone = await openPhone({ journal: 'empty' });
   await phone.unlock();
   await phone.pressControl(phone.t('common.write'));
   await phone.fill('نص التدوينة', BODY);
   await phone.pressControl(phone.t('common.save'));
   await phone.page.getByRole('tablist').waitFor();
-  return setUpBackups(phone);
+  return { phone, recoveryKey: await setUpBackups(phone) };
 }
 
-/** Resolves to the bytes of the shared file. */
-async function sendCopy() {
+async function sendCopyFromOldPhone() {
+  const { phone, recoveryKey } = await writeAndBackUp();
   const download = phone.page.waitForEvent('download');
   await phone.pressControl(phone.t('backup.sendCopy'));
-  return readFile(await (await download).path());
+  const bytes = await readFile(await (await download).path());
+  await phone.close();
+  return { bytes, recoveryKey };
 }
 
-async function finishRestore(recoveryKey) {
+async function finishRestore(phone, recoveryKey) {
   const { t, pressControl, enterPasscode } = phone;
   await enterRecoveryKey(phone, recoveryKey);
   await pressControl(t('common.continue'));
@@ -59,7 +41,7 @@ async function finishRestore(recoveryKey) {
 }
 
 test('a forgotten passcode leads through the reset and the backup to a new passcode', async () => {
-  const recoveryKey = await writeAndBackUp();
+  const { phone, recoveryKey } = await writeAndBackUp();
   const { page, t, pressControl } = phone;
 
   await lockApp(phone);
@@ -68,7 +50,7 @@ test('a forgotten passcode leads through the reset and the backup to a new passc
   await page.getByRole('textbox').fill(t('lock.reset.word'));
   await pressControl(t('lock.reset.confirm'));
   await pressControl(t('backup.restore.useLatest'));
-  await finishRestore(recoveryKey);
+  await finishRestore(phone, recoveryKey);
 
   await page.reload();
   await phone.enterPasscode(NEW_PASSCODE);
@@ -79,23 +61,19 @@ test('a forgotten passcode leads through the reset and the backup to a new passc
 });
 
 test('a copy that was sent off the phone restores on a new one', async () => {
-  const recoveryKey = await writeAndBackUp();
-  const bytes = await sendCopy();
-  await phone.close();
+  const { bytes, recoveryKey } = await sendCopyFromOldPhone();
 
-  phone = await openPhone(browser, server.url);
+  const phone = await openPhone();
   await phone.pressControl(phone.t('backup.restore.title'));
   await chooseFile(phone, phone.t('backup.restore.chooseFile'), bytes);
-  await finishRestore(recoveryKey);
+  await finishRestore(phone, recoveryKey);
 
   await waitForText(phone, phone.t('backup.directoryOffer.title'));
 });
 
 test('a backup that is restored in Settings merges into another journal', async () => {
-  const recoveryKey = await writeAndBackUp();
-  const bytes = await sendCopy();
-  await phone.close();
-  phone = await openPhone(browser, server.url, { journal: 'empty' });
+  const { bytes, recoveryKey } = await sendCopyFromOldPhone();
+  const phone = await openPhone({ journal: 'empty' });
   const { page, t, pressControl } = phone;
   await phone.unlock();
 

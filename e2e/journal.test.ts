@@ -1,37 +1,14 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { after, afterEach, before, test } from 'node:test';
+import { test } from 'node:test';
 
-import { launchBrowser } from './support/browser';
-import { openPhone } from './support/phone';
-import { startPreviewServer } from './support/server';
+import { waitForText } from './support/phone';
+import { setUpPreview } from './support/testPreview';
 
-let browser;
-let server;
-let phone;
-
-before(async () => {
-  browser = await launchBrowser();
-  server = await startPreviewServer();
-});
-
-after(async () => {
-  await browser?.close();
-  server?.stop();
-});
-
-afterEach(async () => {
-  await phone.close();
-  assert.deepEqual(phone.externalUrls, [], 'The app requested a URL beyond the preview server.');
-  assert.deepEqual(phone.pageErrors, [], 'The app threw an uncaught error.');
-});
-
-async function assertVisible(text) {
-  await phone.page.getByText(text).filter({ visible: true }).first().waitFor();
-}
+const { openPhone } = setUpPreview();
 
 test('a new user onboards in Arabic, logs a mood, writes, and finds both after a reload', async () => {
-  phone = await openPhone(browser, server.url);
+  const phone = await openPhone();
   await phone.pressControl('لنبدأ');
   await phone.enterPasscode('123456');
   await phone.enterPasscode('123456');
@@ -56,16 +33,16 @@ test('a new user onboards in Arabic, logs a mood, writes, and finds both after a
     '٥ رمضان ١٤٤٨',
     'الجمعة، ١٢ فبراير ٢٠٢٧',
   ]) {
-    await assertVisible(text);
+    await waitForText(phone, text);
   }
 });
 
 test('a draft survives a reload', async () => {
-  phone = await openPhone(browser, server.url, { journal: 'empty', language: 'en' });
+  const phone = await openPhone({ journal: 'empty', language: 'en' });
   await phone.unlock();
   await phone.pressControl('Write');
   await phone.fill('Entry text', 'Half a thought');
-  await assertVisible('Draft saved');
+  await waitForText(phone, 'Draft saved');
 
   await phone.page.reload();
   await phone.unlock();
@@ -76,7 +53,7 @@ test('a draft survives a reload', async () => {
 });
 
 test('switching to English moves score 1 from the right edge to the left edge', async () => {
-  phone = await openPhone(browser, server.url, { journal: 'empty' });
+  const phone = await openPhone({ journal: 'empty' });
   const getButtonX = async (name) =>
     (await phone.page.getByRole('button', { name, exact: true }).boundingBox()).x;
   await phone.unlock();
@@ -91,7 +68,7 @@ test('switching to English moves score 1 from the right edge to the left edge', 
 });
 
 test('a JSON export of the demo journal restores on a new phone', async () => {
-  phone = await openPhone(browser, server.url, { journal: 'demo', language: 'en' });
+  const phone = await openPhone({ journal: 'demo', language: 'en' });
   await phone.unlock();
   await phone.openTab('Settings');
   await phone.pressControl('Export');
@@ -108,16 +85,16 @@ test('a JSON export of the demo journal restores on a new phone', async () => {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.pressControl('Choose a file');
   await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
-  await assertVisible('New entries');
+  await waitForText(phone, 'New entries');
   await phone.pressControl('Import');
   await phone.pressControl(phone.t('importing.done.openJournal'));
   await phone.openTab('Today');
 
-  await assertVisible('12-day streak');
+  await waitForText(phone, '12-day streak');
 });
 
 test('a search finds a word, and Older moves through its results', async () => {
-  phone = await openPhone(browser, server.url, { journal: 'empty', language: 'en' });
+  const phone = await openPhone({ journal: 'empty', language: 'en' });
   await phone.unlock();
   await phone.openTab('Settings');
   await phone.pressControl('Import');
@@ -131,12 +108,12 @@ test('a search finds a word, and Older moves through its results', async () => {
   ];
   const buffer = Buffer.from(`${rows.join('\n')}\n`);
   await (await fileChooser).setFiles({ name: 'daylio.csv', mimeType: 'text/csv', buffer });
-  await assertVisible('New entries');
+  await waitForText(phone, 'New entries');
   await phone.pressControl('Import');
   await phone.pressControl(phone.t('importing.done.openJournal'));
 
   await phone.fill('Search your journal', 'Saffron,');
-  await assertVisible('2 results');
+  await waitForText(phone, '2 results');
   await phone.pressControl('Dinner');
   await phone.pressControl('Older entry');
 
@@ -144,9 +121,9 @@ test('a search finds a word, and Older moves through its results', async () => {
 });
 
 test('a wide window frames the app at phone size and loads the demo journal', async () => {
-  phone = await openPhone(browser, server.url);
+  const phone = await openPhone();
   await phone.page.setViewportSize({ width: 1280, height: 900 });
-  await phone.page.goto(server.url);
+  await phone.page.goto(new URL(phone.page.url()).origin);
   const frame = phone.page.frameLocator('iframe');
   await frame.getByText('لنبدأ').waitFor();
 

@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { launchBrowser } from './support/browser';
-import { openPhone } from './support/phone';
 import { LANDSCAPE_PNG, pickImages, PORTRAIT_PNG } from './support/photos';
-import { startPreviewServer } from './support/server';
+import { setUpPreview } from './support/testPreview';
 
-test('a photo entry survives a reload as a draft, and opens with swipe and zoom', async (context) => {
-  const browser = await launchBrowser();
-  const server = await startPreviewServer();
-  context.after(() => browser.close().finally(server.stop));
-  const phone = await openPhone(browser, server.url, { journal: 'empty', language: 'en' });
+const { openPhone } = setUpPreview();
+
+test('a photo entry survives a reload as a draft, and opens with swipe and zoom', async () => {
+  const phone = await openPhone({ journal: 'empty', language: 'en' });
   const { page, pressControl } = phone;
 
   await phone.unlock();
@@ -44,7 +41,4 @@ test('a photo entry survives a reload as a draft, and opens with swipe and zoom'
     (element) => element.getBoundingClientRect().width > 2 * innerWidth,
     await image.elementHandle(),
   );
-
-  assert.deepEqual(phone.externalUrls, []);
-  assert.deepEqual(phone.pageErrors, []);
 });

@@ -1,4 +1,4 @@
-import type { Phone } from './phone';
+import { waitForText, type Phone } from './phone';
 
 export async function readShownKey({ page }: Phone): Promise<string> {
   const groups = page.getByText(/^\d{5}$/);
@@ -9,10 +9,6 @@ export async function readShownKey({ page }: Phone): Promise<string> {
 export async function typeKeyGroups({ t, fill }: Phone, recoveryKey: string): Promise<void> {
   await fill(t('backup.key.group', { number: 1 }), recoveryKey.slice(0, 5));
   await fill(t('backup.key.group', { number: 6 }), recoveryKey.slice(-5));
-}
-
-export function waitForText({ page }: Phone, text: string): Promise<void> {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 /** Starts on an unlocked tab, ends on the Backup screen, and resolves to the recovery key. */

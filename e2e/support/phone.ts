@@ -102,3 +102,7 @@ export async function openPhone(browser: Browser, serverUrl: string, options: Ph
   await page.goto(`${serverUrl}/?${parameters}`);
   return { ...createPhone(page, language), pageErrors, externalUrls };
 }
+
+export function waitForText({ page }: Phone, text: string): Promise<void> {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}

@@ -5,8 +5,8 @@ import {
   readShownKey,
   setUpBackups,
   typeKeyGroups,
-  waitForText,
 } from '../../support/backup';
+import { waitForText } from '../../support/phone';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
