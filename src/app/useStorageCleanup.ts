@@ -1,13 +1,17 @@
 import { useEffect } from 'react';
 
+import { overwriteErasedText } from '@/db/erasedText';
 import { truncateWal } from '@/db/wal';
 import { useJournal } from '@/hooks/JournalContext';
 import { useForegroundCount } from '@/hooks/useForegroundCount';
 import { useServices } from '@/services/ServicesContext';
 
-/** At launch and on each return, removes old temporary files and a WAL that a kill left behind. */
+/**
+ * At launch and on each return, removes old temporary files and a WAL that a kill left behind. On
+ * leaving, overwrites what remains of erased text.
+ */
 export function useStorageCleanup(): void {
-  const { reportError } = useServices();
+  const { appState, reportError } = useServices();
   const { database, temporaryFiles } = useJournal();
   const foregroundCount = useForegroundCount();
 
@@ -15,4 +19,13 @@ export function useStorageCleanup(): void {
     void temporaryFiles.deleteIfExpired();
     void truncateWal(database, reportError);
   }, [database, temporaryFiles, reportError, foregroundCount]);
+
+  // In the background, no screen waits for the database.
+  useEffect(
+    () =>
+      appState.subscribe((status) => {
+        if (status === 'background') void overwriteErasedText(database, reportError);
+      }),
+    [appState, database, reportError],
+  );
 }

@@ -1,6 +1,7 @@
 import { copyFileSync } from 'node:fs';
 
 import { openDatabase } from '@/db/database';
+import { overwriteErasedText } from '@/db/erasedText';
 import { COLLECTION_NAMES } from '@/db/exportJson';
 import { saveGratitudeNote } from '@/db/gratitude';
 import { saveSettings } from '@/db/settings';
@@ -167,6 +168,23 @@ test('a save into a damaged page names the damage', async () => {
   );
 
   expect(await result.catch(classifyStorageError)).toBe('corrupt');
+});
+
+test.each([
+  ['an error', findEntryPage],
+  ['zeros', findLastOverflowPage],
+])('overwriting erased text keeps a table with a page that gives %s', async (_result, findPage) => {
+  const expectedDamage = await withDamagedCopy([findPage()], verifyExport);
+  const reportError = jest.fn();
+
+  const damage = await withDamagedCopy([findPage()], async (database) => {
+    await database.read((sql) => sql.execute("INSERT INTO tables_to_rewrite VALUES ('entries')"));
+    await overwriteErasedText(database, reportError);
+    return verifyExport(database);
+  });
+
+  expect(damage).toEqual(expectedDamage);
+  expect(reportError).toHaveBeenCalledWith(expect.any(DamagedDatabaseError), 'overwriteErasedText');
 });
 
 test('a closed database is not reopened', async () => {

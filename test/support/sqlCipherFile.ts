@@ -5,8 +5,11 @@ import { Database as SqlCipherDatabase } from '@signalapp/sqlcipher';
 import type { DatabaseFile, SqlConnection, SqlValue } from '@/services/databaseFile';
 
 /** The connection has no key yet. */
-export function openSqlCipherConnection(filePath: string): SqlConnection {
-  const database = new SqlCipherDatabase(filePath);
+export function openSqlCipherConnection(
+  filePath: string,
+  DatabaseClass = SqlCipherDatabase,
+): SqlConnection {
+  const database = new DatabaseClass(filePath);
   return {
     execute: async (statements) => database.exec(statements),
     async query<Row>(statement: string, parameters: SqlValue[] = []) {

@@ -3,10 +3,10 @@ import type { BackupFiles } from '@/services/backupFiles';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import type { PreparedBackup } from './backupFile';
-import { listTableNames, quoteName } from './manifest';
+import { listTableNames } from './manifest';
+import { quoteName, runTableCopy } from '../bulkWrite';
 import type { Database } from '../database';
 import { saveSettings } from '../settings';
-import { runTransaction } from '../transaction';
 
 export async function isJournalEmpty(sql: SqlExecutor): Promise<boolean> {
   const rows = await sql.query(
@@ -27,18 +27,12 @@ export function getRestoredSettings({ settings }: PreparedBackup): Settings {
  * stored, one row at a time. The backup has the tables that triggers maintain.
  */
 async function copyTables(sql: SqlExecutor): Promise<void> {
-  const triggers = await sql.query<{ name: string; definition: string }>(
-    "SELECT name, sql AS definition FROM main.sqlite_schema WHERE type = 'trigger'",
-  );
   const tableNames = (await listTableNames(sql)).filter((name) => name !== 'purchases');
-
-  for (const { name } of triggers) await sql.execute(`DROP TRIGGER main.${quoteName(name)}`);
   for (const name of tableNames.map(quoteName)) {
     await sql.execute(
       `DELETE FROM main.${name}; INSERT INTO main.${name} SELECT * FROM backup.${name}`,
     );
   }
-  for (const { definition } of triggers) await sql.execute(definition);
 }
 
 /** Fills an empty journal from `backup` and saves `settings`, in one transaction. */
@@ -53,14 +47,16 @@ export function copyBackup(
     if (!(await isJournalEmpty(sql))) throw new Error('The journal has records; expected none.');
     await backupFiles.attach(sql, backup.uri, backup.recoveryKey);
     try {
-      await sql.execute('PRAGMA foreign_keys = OFF');
-      await runTransaction(sql, async () => {
+      // The WAL would have each page written twice. A rollback journal holds only the empty tables.
+      await sql.execute('PRAGMA main.journal_mode = DELETE');
+      await runTableCopy(sql, async () => {
         await copyTables(sql);
         await saveSettings(sql, settings);
       });
     } finally {
       // After damage the connection is a new one, which has nothing to detach.
-      await Promise.allSettled([sql.execute('PRAGMA foreign_keys = ON; DETACH backup')]);
+      await Promise.allSettled([sql.execute('DETACH backup')]);
+      await sql.execute('PRAGMA journal_mode = WAL');
     }
   });
 }

@@ -2,6 +2,7 @@ import { BackupFileError } from '@/domain/backupFile';
 import type { BackupCounts } from '@/domain/backupRecord';
 import type { SqlExecutor } from '@/services/databaseFile';
 
+import { quoteName } from '../bulkWrite';
 import { countRecords } from '../exportRecords';
 import { MIGRATIONS } from '../migrations';
 import { deleteAbandonedPhotos, listDraftPhotoIds, listPhotoIds } from '../photos';
@@ -43,10 +44,6 @@ export async function listTableNames(sql: SqlExecutor): Promise<string[]> {
     [MANIFEST_TABLE_NAME],
   );
   return rows.map(({ name }) => name);
-}
-
-export function quoteName(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
 }
 
 async function readRowCountsJson(sql: SqlExecutor): Promise<string> {

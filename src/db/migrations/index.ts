@@ -1,6 +1,7 @@
 import { createSchema } from './001-createSchema';
 import { addFavoritesFeelingsAndPhotos } from './002-addFavoritesFeelingsAndPhotos';
 import { createWordIndex } from './003-createWordIndex';
+import { trackErasedText } from './004-trackErasedText';
 import type { Migration } from './runMigrations';
 
 /**
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createSchema,
   addFavoritesFeelingsAndPhotos,
   createWordIndex,
+  trackErasedText,
 ];

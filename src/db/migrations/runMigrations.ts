@@ -1,7 +1,7 @@
 import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { runTransaction } from '../transaction';
+import { runTransactionWithoutForeignKeys } from '../bulkWrite';
 
 /** Runs with foreign keys off, so dropping a table for a rebuild deletes no row that references it. */
 export type Migration = (sql: SqlExecutor, onProgress: ProgressListener) => Promise<void>;
@@ -42,21 +42,13 @@ export async function runMigrations(
 
   await onProgress?.(0);
   await enableAutoVacuum(sql);
-  // This pragma has no effect inside a transaction.
-  await sql.execute('PRAGMA foreign_keys = OFF');
-  try {
-    await runTransaction(sql, async () => {
-      for (const [index, migrate] of pendingMigrations.entries()) {
-        await migrate(sql, (fraction) =>
-          onProgress?.((index + fraction) / pendingMigrations.length),
-        );
-      }
-      await checkForeignKeys(sql);
-      await sql.execute(`PRAGMA user_version = ${migrations.length}`);
-    });
-  } finally {
-    await sql.execute('PRAGMA foreign_keys = ON');
-  }
+  await runTransactionWithoutForeignKeys(sql, async () => {
+    for (const [index, migrate] of pendingMigrations.entries()) {
+      await migrate(sql, (fraction) => onProgress?.((index + fraction) / pendingMigrations.length));
+    }
+    await checkForeignKeys(sql);
+    await sql.execute(`PRAGMA user_version = ${migrations.length}`);
+  });
   await sql.execute('PRAGMA wal_checkpoint(TRUNCATE)');
   await onProgress?.(1);
 }
