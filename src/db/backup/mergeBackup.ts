@@ -16,6 +16,7 @@ import {
   type MergeSummary,
   type PreferencePlan,
 } from '../merge';
+import { copyBackupIndex } from '../search';
 import { updateSettings } from '../settings';
 import type { Transaction } from '../write';
 
@@ -41,6 +42,9 @@ export const DEFAULT_MERGE_CHOICES: BackupMergeChoices = {
 
 const conflictRule = 'newerWins';
 
+/** 1 MiB, because a merge reads the backup from start to end. */
+const SMALL_PAGE_CACHE = 'cache_size = -1024';
+
 function planBackupPreferences(sql: SqlExecutor, { settings }: PreparedBackup) {
   return planPreferences(sql, preferencesSchema.parse(settings));
 }
@@ -50,9 +54,12 @@ function withBackupSource(
   backup: PreparedBackup,
   task: (source: MergeSource) => Promise<MergeSummary>,
 ): Promise<MergeSummary> {
-  return withBackup(backupFiles, backup, async (sql) =>
-    task(await createDatabaseSource(sql, copyPhoto)),
-  );
+  return withBackup(backupFiles, backup, async (sql) => {
+    await sql.execute(`PRAGMA ${SMALL_PAGE_CACHE}`);
+    return task(
+      await createDatabaseSource(sql, { writePhoto: copyPhoto, indexText: copyBackupIndex }),
+    );
+  });
 }
 
 export async function planBackupMerge(
@@ -77,6 +84,7 @@ export async function mergeBackup(
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
   async function writeChanges(transaction: Transaction): Promise<MergeSummary> {
+    await transaction.execute(`PRAGMA backup.${SMALL_PAGE_CACHE}`);
     if (restoresPreferences) {
       await updateSettings(transaction, (await planBackupPreferences(transaction, backup)).changes);
     }
@@ -85,7 +93,7 @@ export async function mergeBackup(
     );
   }
 
-  // For `copyPhoto`. DETACH does not work inside a transaction.
+  // For `copyPhoto` and `copyBackupIndex`. DETACH does not work inside a transaction.
   await database.read((sql) => backupFiles.attach(sql, backup.uri, backup.recoveryKey));
   try {
     return await write(writeChanges);

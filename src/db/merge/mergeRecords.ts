@@ -13,7 +13,6 @@ import { planGratitude } from './planGratitude';
 import { planTags, writeTagPlan, type TagPlan } from './planTags';
 import { planVersions } from './planVersions';
 import { getMainRow, listVersions, updateVersion, type Version } from './versions';
-import { updateSearchIndex } from '../search';
 import { selectRows } from '../table';
 import { TAG_TABLE } from '../tags';
 import type { Transaction } from '../write';
@@ -110,8 +109,8 @@ export async function mergeSource(
   const summary = await runMerge({ ...transaction, ...options }, source, transaction, (fraction) =>
     onProgress?.(fraction / 2),
   );
-  // `commitWrite` would do this too, but without progress. It takes about as long as the merge.
-  await updateSearchIndex(transaction, (fraction) => onProgress?.((1 + fraction) / 2));
+  // Indexing takes about as long as the merge.
+  await source.indexText(transaction, (fraction) => onProgress?.((1 + fraction) / 2));
   return summary;
 }
 

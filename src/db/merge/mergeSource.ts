@@ -1,4 +1,5 @@
 import type { ExportedGratitudeNote, ExportedTag } from '@/domain/exportFormat';
+import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { createPhotoWriter, type PhotoReader, type PhotoWriter } from './mergePhotos';
@@ -10,6 +11,7 @@ import {
 } from './versions';
 import { GRATITUDE_NOTE_TABLE } from '../gratitude';
 import { listPhotoIds } from '../photos';
+import { updateSearchIndex } from '../search';
 import { selectRows } from '../table';
 import { TAG_TABLE } from '../tags';
 
@@ -17,8 +19,8 @@ const ENTRY_PAGE_SIZE = 500;
 const SHORT_RECORD_PAGE_SIZE = 2_000;
 
 // A database source is not in memory, so its page size sets the peak. An entry can take 100 KB.
-const DATABASE_ENTRY_PAGE_SIZE = 50;
-const DATABASE_SHORT_RECORD_PAGE_SIZE = 500;
+const DATABASE_ENTRY_PAGE_SIZE = 25;
+const DATABASE_SHORT_RECORD_PAGE_SIZE = 200;
 
 type PageReader<Item> = () => Item[] | Promise<Item[]>;
 
@@ -30,6 +32,8 @@ export interface MergeSource {
   /** The number of distinct photo ids in the entries. */
   photoCount: number;
   writePhoto: PhotoWriter;
+  /** Indexes the merged text for search. `commitWrite` indexes whatever it leaves. */
+  indexText: (sql: SqlExecutor, onProgress: ProgressListener) => Promise<void>;
 }
 
 function listPages<Item>(
@@ -66,13 +70,14 @@ export function createMemorySource(
     gratitudePages: splitIntoPages(gratitudeNotes, SHORT_RECORD_PAGE_SIZE),
     photoCount: new Set(entryVersions.flatMap(listVersionPhotoIds)).size,
     writePhoto: createPhotoWriter(readPhoto),
+    indexText: updateSearchIndex,
   };
 }
 
 /** Reads another journal of the current schema through `sql`, which must stay open for the merge. */
 export async function createDatabaseSource(
   sql: SqlExecutor,
-  writePhoto: PhotoWriter,
+  writers: Pick<MergeSource, 'writePhoto' | 'indexText'>,
 ): Promise<MergeSource> {
   async function listTablePages<Item>(
     tableName: string,
@@ -103,6 +108,6 @@ export async function createDatabaseSource(
       (_, condition, bounds) => selectRows(sql, GRATITUDE_NOTE_TABLE, condition, bounds),
     ),
     photoCount: (await listPhotoIds(sql)).length,
-    writePhoto,
+    ...writers,
   };
 }
