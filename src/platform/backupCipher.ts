@@ -8,11 +8,13 @@ export interface SqlCipherHost {
   getFilePath(uri: string): string;
 }
 
-// A working file is discarded after any failure, so it needs no rollback journal. The transaction
-// is deferred: it holds one snapshot of the journal, and locks only the new file.
+// A working file is discarded after any failure, so it needs no rollback journal and no fsync, behind
+// which the fsync of a save would wait. The transaction is deferred: it holds one snapshot of the
+// journal, and locks only the new file.
 const EXPORT_SNAPSHOT = `
   PRAGMA backup.auto_vacuum = FULL;
   PRAGMA backup.journal_mode = OFF;
+  PRAGMA backup.synchronous = OFF;
   BEGIN;
   SELECT sqlcipher_export('backup');
   COMMIT;

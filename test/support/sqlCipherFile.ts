@@ -37,7 +37,7 @@ export function createSqlCipherFile(filePath: string): DatabaseFile {
     },
 
     async delete() {
-      for (const suffix of ['', '-wal', '-shm']) rmSync(filePath + suffix, { force: true });
+      for (const suffix of ['', '-wal', '-shm', '-journal']) rmSync(filePath + suffix, { force: true });
     },
   };
 }

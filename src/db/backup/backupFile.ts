@@ -1,4 +1,4 @@
-import { BACKUP_PAGE_BYTE_COUNT, BackupFileError, checkBackupHead } from '@/domain/backupFile';
+import { BackupFileError, checkBackupHead } from '@/domain/backupFile';
 import type { BackupCounts } from '@/domain/backupRecord';
 import type { Settings } from '@/domain/settings';
 import { DamagedDatabaseError } from '@/domain/storageFailure';
@@ -6,6 +6,7 @@ import type { BackupFiles } from '@/services/backupFiles';
 import type { SqlConnection, SqlExecutor } from '@/services/databaseFile';
 
 import { countBackupRecords, finishBackup, verifyManifest, type Manifest } from './manifest';
+import { verifyPages } from './verifyPages';
 import { verifyEarlierReads } from '../damage';
 import { MIGRATIONS } from '../migrations';
 import { runMigrations } from '../migrations/runMigrations';
@@ -64,16 +65,6 @@ async function verifyKey(sql: SqlExecutor): Promise<void> {
   } catch (error) {
     if (!/not a database/.test(String(error))) throw error;
     throw new BackupFileError('wrongKey', error);
-  }
-}
-
-/** Reads every page, which checks its HMAC. `cipher_integrity_check` fails falsely above 4 GiB. */
-async function verifyPages(sql: SqlExecutor, byteCount: number): Promise<void> {
-  const [size] = await sql.query<{ page_count: number }>('PRAGMA page_count');
-  const [result] = await sql.query<{ quick_check: string }>('PRAGMA quick_check(1)');
-  await verifyEarlierReads(sql);
-  if (size?.page_count !== byteCount / BACKUP_PAGE_BYTE_COUNT || result?.quick_check !== 'ok') {
-    throw new BackupFileError('damaged');
   }
 }
 

@@ -71,6 +71,8 @@ export async function writeManifest(sql: SqlExecutor, manifest: Manifest): Promi
 
 /** Turns an exported copy of the journal into a backup. */
 export async function finishBackup(sql: SqlExecutor, fileName: string, timestamp: number) {
+  // The first commit would otherwise flush the whole working file, and delay every save meanwhile.
+  await sql.execute('PRAGMA synchronous = OFF');
   await sql.execute(REMOVE_DEVICE_STATE);
   // Drafts are not in a backup, so their photos are not either.
   await deleteAbandonedPhotos(sql, await listDraftPhotoIds(sql));

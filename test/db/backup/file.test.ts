@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { arePagesAuthentic } from '@/db/backup/verifyPages';
 import { countRecords } from '@/db/exportRecords';
 import { MIGRATIONS } from '@/db/migrations';
 import { savePurchase } from '@/db/purchases';
@@ -135,6 +136,15 @@ describe('a restore to a new phone', () => {
     expect(rows).toEqual([{ foreign_keys: 1 }]);
   });
 
+  test('leaves the journal in WAL mode', async () => {
+    const journal = await openJournal();
+
+    await journal.restore(writeFile(backupBytes));
+
+    const rows = await journal.database.read((sql) => sql.query('PRAGMA journal_mode'));
+    expect(rows).toEqual([{ journal_mode: 'wal' }]);
+  });
+
   test('refuses to replace a journal that has records', async () => {
     const journal = await openJournal();
     await journal.write(addEntry);
@@ -196,5 +206,18 @@ describe('a refused file', () => {
     const { openBackup } = await openJournal();
 
     await expect(openBackup(writeFile(await getBytes()))).rejects.toMatchObject({ code });
+  });
+});
+
+describe('the check of a file above 4 GiB', () => {
+  const checkPages = (bytes) =>
+    withShell(writeFile(bytes), (sql) => arePagesAuthentic(sql, 2 ** 33).catch(() => false));
+
+  test('passes a whole file', async () => {
+    expect(await checkPages(backupBytes)).toBe(true);
+  });
+
+  test('fails a flipped bit', async () => {
+    expect(await checkPages(flipBit(backupBytes.length - 100))).toBe(false);
   });
 });
