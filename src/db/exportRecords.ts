@@ -56,7 +56,7 @@ export function readPrintablePage(
       body: row.text,
       moodScore: row.moodScore,
       isFavorite: row.isFavorite === 1,
-      photoIds: JSON.parse(row.photoIdsJson) as string[],
+      photoIds: row.photoIds,
     }),
   );
 }

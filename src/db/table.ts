@@ -27,21 +27,35 @@ export function buildRowExpression<Row>(table: Table<Row>): string {
   return `json_object(${pairs.join(', ')})`;
 }
 
+/**
+ * Parses the column `row_json` of each row of `select`. One JSON value crosses the native boundary
+ * much faster than a row for each record.
+ */
+export async function selectJsonRows<Row>(
+  sql: SqlExecutor,
+  select: string,
+  parameters: SqlValue[],
+): Promise<Row[]> {
+  const [result] = await sql.query<{ rowsJson: string | null }>(
+    `SELECT group_concat(row_json) AS rowsJson FROM (${select})`,
+    parameters,
+  );
+  return JSON.parse(`[${result?.rowsJson ?? ''}]`) as Row[];
+}
+
 /** Lists the rows that meet the SQL `condition`, in insertion order. */
-export async function selectRows<Row>(
+export function selectRows<Row>(
   sql: SqlExecutor,
   table: Table<Row>,
   condition = 'true',
   parameters: SqlValue[] = [],
 ): Promise<Row[]> {
-  // One JSON value crosses the native boundary much faster than a row for each record.
-  const [result] = await sql.query<{ rowsJson: string | null }>(
-    `SELECT group_concat(row_json) AS rowsJson
-     FROM (SELECT ${buildRowExpression(table)} AS row_json FROM ${table.name}
-           WHERE ${condition} ORDER BY rowid)`,
+  return selectJsonRows(
+    sql,
+    `SELECT ${buildRowExpression(table)} AS row_json FROM ${table.name}
+     WHERE ${condition} ORDER BY rowid`,
     parameters,
   );
-  return JSON.parse(`[${result?.rowsJson ?? ''}]`) as Row[];
 }
 
 /** Lists the rows whose `column` is one of `values`. */

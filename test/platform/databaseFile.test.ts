@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { databaseFile } from '@/platform/databaseFile';
 
 import { DevicePrivacy } from '../../modules/device-privacy';
+import { createPrepare } from '../support/mockStatements';
 
 jest.mock('expo', () => jest.requireActual('../support/mockExpoModules').mockExpoModules());
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -13,13 +14,15 @@ const KEY_HEX = 'ab'.repeat(32);
 const directory = new Directory(Paths.document, 'database');
 
 let database;
+let query;
 
 beforeEach(() => {
   jest.resetAllMocks();
   if (directory.exists) directory.delete();
+  query = jest.fn(async () => [{ cipher_version: '4.7.0 community' }]);
   database = {
     execAsync: jest.fn(),
-    getAllAsync: jest.fn(async () => [{ cipher_version: '4.7.0 community' }]),
+    prepareAsync: createPrepare(query),
     closeAsync: jest.fn(),
   };
   openDatabaseAsync.mockImplementation(async (fileName, _options, directoryUri) => {
@@ -36,7 +39,7 @@ describe('open', () => {
 
     expect(database.execAsync.mock.calls).toEqual([[`PRAGMA key = "x'${KEY_HEX}'"`]]);
     expect(database.execAsync.mock.invocationCallOrder[0]).toBeLessThan(
-      database.getAllAsync.mock.invocationCallOrder[0],
+      query.mock.invocationCallOrder[0],
     );
   });
 
@@ -49,7 +52,7 @@ describe('open', () => {
   );
 
   test('refuses a build without SQLCipher and closes its connection', async () => {
-    database.getAllAsync.mockResolvedValue([]);
+    query.mockResolvedValue([]);
 
     await expect(databaseFile.open(KEY_HEX)).rejects.toThrow('useSQLCipher');
     expect(database.closeAsync).toHaveBeenCalledTimes(1);
@@ -63,10 +66,10 @@ describe('open', () => {
 
   test('returns a connection that binds query parameters', async () => {
     const connection = await databaseFile.open(KEY_HEX);
-    database.getAllAsync.mockResolvedValue([{ id: 'a' }]);
+    query.mockResolvedValue([{ id: 'a' }]);
 
     expect(await connection.query('SELECT ? AS id', ['a'])).toEqual([{ id: 'a' }]);
-    expect(database.getAllAsync).toHaveBeenLastCalledWith('SELECT ? AS id', ['a']);
+    expect(query).toHaveBeenLastCalledWith('SELECT ? AS id', ['a']);
   });
 });
 

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import type { SqlConnection, SqlValue } from '@/services/databaseFile';
 
 import type { Device } from './device';
+import { createPrepare } from './mockStatements';
 import { openSqlCipherConnection } from './sqlCipherFile';
 import { createTemporaryPath } from './temporaryFiles';
 import { showSystemScreen } from '../../dev/fakes/systemUi';
@@ -64,7 +65,7 @@ export function mockSqlite({ databaseFile }: Device): void {
     const { execute, query, close } = mirrorFiles((mirrorFile) =>
       openSqlCipherConnection(mirrorFile(new File(directoryUri, name).uri)),
     );
-    return { execAsync: execute, getAllAsync: query, closeAsync: close } as never;
+    return { execAsync: execute, prepareAsync: createPrepare(query), closeAsync: close } as never;
   });
 }
 

@@ -2,27 +2,30 @@ import { existsSync, rmSync } from 'node:fs';
 
 import { Database as SqlCipherDatabase } from '@signalapp/sqlcipher';
 
-import type { DatabaseFile, SqlConnection, SqlValue } from '@/services/databaseFile';
+import { createSqliteConnection } from '@/platform/sqliteConnection';
+import type { DatabaseFile, SqlConnection } from '@/services/databaseFile';
 
-/** The connection has no key yet. */
+/** The app's adapter on Node's SQLCipher. The connection has no key yet. */
 export function openSqlCipherConnection(
   filePath: string,
   DatabaseClass = SqlCipherDatabase,
 ): SqlConnection {
   const database = new DatabaseClass(filePath);
-  return {
-    execute: async (statements) => database.exec(statements),
-    async query<Row>(statement: string, parameters: SqlValue[] = []) {
-      const preparedStatement = database.prepare(statement);
-      try {
-        // The addon creates rows outside Jest's realm, where `toEqual` rejects their prototypes.
-        return Array.from(preparedStatement.all(parameters as never[])) as Row[];
-      } finally {
-        preparedStatement.close();
-      }
+  return createSqliteConnection({
+    execAsync: async (statements) => database.exec(statements),
+    async prepareAsync(source) {
+      const statement = database.prepare(source);
+      return {
+        async executeAsync(parameters) {
+          // The addon creates rows outside Jest's realm, where `toEqual` rejects their prototypes.
+          const rows = Array.from(statement.all(parameters as never[]));
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => statement.close(),
+      };
     },
-    close: async () => database.close(),
-  };
+    closeAsync: async () => database.close(),
+  });
 }
 
 /** A real SQLCipher file at `filePath`, for Node. */
@@ -37,7 +40,8 @@ export function createSqlCipherFile(filePath: string): DatabaseFile {
     },
 
     async delete() {
-      for (const suffix of ['', '-wal', '-shm', '-journal']) rmSync(filePath + suffix, { force: true });
+      for (const suffix of ['', '-wal', '-shm', '-journal'])
+        rmSync(filePath + suffix, { force: true });
     },
   };
 }

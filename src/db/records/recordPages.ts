@@ -18,19 +18,17 @@ export interface Page<Item> {
 }
 
 /** Returns the fields that entries and mood logs share. */
-export function parseTimedFields({ id, timestamp, utcOffsetMinutes, day, tagIdsJson }: RecordRow) {
-  const tagIds = JSON.parse(tagIdsJson) as string[];
+export function parseTimedFields({ id, timestamp, utcOffsetMinutes, day, tagIds }: RecordRow) {
   return { id, moment: { timestamp, utcOffsetMinutes, day }, tagIds };
 }
 
 export function parseTimedRecord(row: RecordRow): TimedRecord {
-  const { title, text, moodScore } = row;
+  const { title, text, moodScore, photoIds } = row;
   const fields = parseTimedFields(row);
   if (row.type === 'moodLog' && moodScore !== null) {
     return { type: 'moodLog', ...fields, score: moodScore, note: text || null };
   }
   const isFavorite = row.isFavorite === 1;
-  const photoIds = JSON.parse(row.photoIdsJson) as string[];
   return { type: 'entry', ...fields, title, preview: text, moodScore, photoIds, isFavorite };
 }
 

@@ -15,8 +15,8 @@ export interface RecordRow {
   utcOffsetMinutes: number;
   moodScore: MoodScore | null;
   isFavorite: 0 | 1;
-  tagIdsJson: string;
-  photoIdsJson: string;
+  tagIds: string[];
+  photoIds: string[];
   title: string;
   /** An entry's body, a mood log's note, or a gratitude note's items as a JSON array. */
   text: string;
@@ -49,8 +49,8 @@ export const RECORD_SOURCES: Record<RecordType, RecordSource> = {
       ...TIMED_COLUMNS,
       moodScore: '(SELECT score FROM mood_logs WHERE mood_logs.row_id = mood_log_row_id)',
       isFavorite: 'is_favorite',
-      tagIdsJson: buildTagIdsExpression('entries'),
-      photoIdsJson: 'photo_ids',
+      tagIds: buildTagIdsExpression('entries'),
+      photoIds: 'photo_ids',
       title: 'title',
       text: 'body',
     },
@@ -62,8 +62,8 @@ export const RECORD_SOURCES: Record<RecordType, RecordSource> = {
       ...TIMED_COLUMNS,
       moodScore: 'score',
       isFavorite: '0',
-      tagIdsJson: buildTagIdsExpression('mood_logs'),
-      photoIdsJson: `'[]'`,
+      tagIds: buildTagIdsExpression('mood_logs'),
+      photoIds: `'[]'`,
       title: `''`,
       text: `coalesce(note, '')`,
     },
@@ -79,8 +79,8 @@ export const RECORD_SOURCES: Record<RecordType, RecordSource> = {
       utcOffsetMinutes: '0',
       moodScore: 'NULL',
       isFavorite: '0',
-      tagIdsJson: `'[]'`,
-      photoIdsJson: `'[]'`,
+      tagIds: `'[]'`,
+      photoIds: `'[]'`,
       title: `''`,
       text: 'json_array(first_item, second_item, third_item)',
     },

@@ -4,6 +4,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 import { buildFilterConditions, type Condition, type RecordFilter } from './recordFilter';
 import { getDayEndKey, getDayStartKey, type RecordKey } from './recordKeys';
 import { RECORD_SOURCES, type RecordRow, type RecordSource } from './recordSources';
+import { selectJsonRows } from '../table';
 
 const PREVIEW_LENGTH = 240;
 
@@ -13,6 +14,12 @@ const BLANK_CHARACTERS = 'char(9, 10, 11, 12, 13, 32, 160, 8203, 8206, 8207, 823
 const ENTRY_PREVIEW = `substr(ltrim(body, ${BLANK_CHARACTERS}), 1, ${PREVIEW_LENGTH})`;
 
 const RECORD_TYPES = Object.keys(RECORD_SOURCES) as RecordType[];
+
+// Concatenation keeps `text` a string where a JSON function produced it.
+const ROW_JSON = `json_object('type', type, 'id', id, 'deletedAt', deletedAt, 'day', day,
+  'timestamp', timestamp, 'utcOffsetMinutes', utcOffsetMinutes, 'moodScore', moodScore,
+  'isFavorite', isFavorite, 'tagIds', json(tagIds), 'photoIds', json(photoIds), 'title', title,
+  'text', text || '')`;
 
 export interface RecordQuery extends RecordFilter {
   /** Defaults to `newestFirst`. */
@@ -68,14 +75,19 @@ function buildSelect(type: RecordType, query: BoundedFilter, resultColumns: stri
   };
 }
 
-function buildRowColumns(type: RecordType, { hasWholeBody, matches }: RecordQuery): string {
-  const { columns } = RECORD_SOURCES[type];
-  // A match can be anywhere in the body.
-  const text = type === 'entry' && !hasWholeBody && !matches ? ENTRY_PREVIEW : columns.text;
-  return Object.entries({ type: `'${type}'`, ...columns, text })
+function buildRowColumns(type: RecordType, text = RECORD_SOURCES[type].columns.text): string {
+  return Object.entries({ type: `'${type}'`, ...RECORD_SOURCES[type].columns, text })
     .map(([name, expression]) => `${expression} AS ${name}`)
     .join(', ');
 }
+
+const WHOLE_COLUMNS: Record<RecordType, string> = {
+  entry: buildRowColumns('entry'),
+  moodLog: buildRowColumns('moodLog'),
+  gratitudeNote: buildRowColumns('gratitudeNote'),
+};
+
+const PREVIEW_COLUMNS = { ...WHOLE_COLUMNS, entry: buildRowColumns('entry', ENTRY_PREVIEW) };
 
 /** Leaves out the types that a search did not match. */
 function listTypes({ types = RECORD_TYPES, matches }: RecordFilter): RecordType[] {
@@ -94,15 +106,18 @@ export async function countRecords(sql: SqlExecutor, filter: RecordFilter): Prom
 
 /** The one query behind every list of records. SQLite merges the tables' indexes up to `limit`. */
 export async function selectRecordRows(sql: SqlExecutor, query: RecordQuery): Promise<RecordRow[]> {
-  const selects = listTypes(query).map((type) =>
-    buildSelect(type, query, buildRowColumns(type, query)),
-  );
+  // A match can be anywhere in the body.
+  const columns = query.hasWholeBody || query.matches ? WHOLE_COLUMNS : PREVIEW_COLUMNS;
+  const selects = listTypes(query).map((type) => buildSelect(type, query, columns[type]));
   if (selects.length === 0) return [];
   const direction = query.order === 'oldestFirst' ? 'ASC' : 'DESC';
   const sortTerms = listKeyFields(query).map((field) => `${field} ${direction}`);
-  return sql.query<RecordRow>(
-    `${selects.map(({ expression }) => expression).join(' UNION ALL ')}
-     ORDER BY ${sortTerms.join(', ')} LIMIT ?`,
-    [...selects.flatMap(({ parameters }) => parameters), query.limit],
+  // SQLite would compile the statement again for each binding of a LIMIT parameter.
+  return selectJsonRows<RecordRow>(
+    sql,
+    `SELECT ${ROW_JSON} AS row_json FROM (
+       ${selects.map(({ expression }) => expression).join(' UNION ALL ')}
+       ORDER BY ${sortTerms.join(', ')} LIMIT ${query.limit})`,
+    selects.flatMap(({ parameters }) => parameters),
   );
 }
