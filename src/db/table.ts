@@ -70,6 +70,14 @@ export async function selectRowsIn<Row>(
   return selectRows(sql, table, condition, [JSON.stringify(values)]);
 }
 
+/**
+ * Returns a SELECT of the `row_id` of each stored id in its parameter, a JSON array. Unlike `id IN`,
+ * it does not first sort the ids.
+ */
+export function buildRowIdSelect(tableName: string): string {
+  return `SELECT row_id FROM json_each(?) CROSS JOIN ${tableName} ON ${tableName}.id = value`;
+}
+
 export async function findRow<Row>(
   sql: SqlExecutor,
   table: Table<Row>,

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { queryWithTuples } from './table';
+import { buildRowIdSelect } from './table';
 
 export const LINK_TABLES = {
   entries: { linkTable: 'entry_tags', ownerColumn: 'entry_row_id' },
@@ -25,16 +25,17 @@ export async function replaceTagLinks(
 ): Promise<void> {
   if (records.length === 0) return;
   const { linkTable, ownerColumn } = LINK_TABLES[table];
+  await sql.query(`DELETE FROM ${linkTable} WHERE ${ownerColumn} IN (${buildRowIdSelect(table)})`, [
+    JSON.stringify(records.map((record) => record.id)),
+  ]);
+  const members = records
+    .filter(({ tagIds }) => tagIds.length > 0)
+    .map(({ id, tagIds }) => `${JSON.stringify(id)}:${JSON.stringify(tagIds)}`);
   await sql.query(
-    `DELETE FROM ${linkTable} WHERE ${ownerColumn} IN
-       (SELECT row_id FROM json_each(?) CROSS JOIN ${table} ON ${table}.id = value)`,
-    [JSON.stringify(records.map((record) => record.id))],
-  );
-  await queryWithTuples(
-    sql,
-    records.flatMap(({ id, tagIds }) => tagIds.map((tagId) => [id, tagId])),
-    (valuesClause) => `INSERT OR IGNORE INTO ${linkTable} (${ownerColumn}, tag_row_id)
-      SELECT ${table}.row_id, tags.row_id FROM ${valuesClause}
-      CROSS JOIN ${table} ON ${table}.id = column1 CROSS JOIN tags ON tags.id = column2`,
+    `INSERT OR IGNORE INTO ${linkTable} (${ownerColumn}, tag_row_id)
+     SELECT ${table}.row_id, tags.row_id FROM json_each(?) AS owners
+     CROSS JOIN ${table} ON ${table}.id = owners.key
+     CROSS JOIN json_each(owners.value) AS tag_ids CROSS JOIN tags ON tags.id = tag_ids.value`,
+    [`{${members.join()}}`],
   );
 }

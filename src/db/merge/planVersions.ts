@@ -24,16 +24,17 @@ import {
   updateVersion,
   type Version,
 } from './versions';
+import { buildRowIdSelect } from '../table';
 
 /** Reads the stored records that have an entry id or a mood log id of `versions`. */
 async function readStoredVersions(sql: SqlExecutor, versions: Version[]) {
   const entryIds = JSON.stringify(versions.flatMap(({ entry }) => entry?.id ?? []));
   const logIds = JSON.stringify(versions.flatMap(({ moodLog }) => moodLog?.id ?? []));
-  const entryCondition = `id ${IS_LISTED}
-    OR mood_log_row_id IN (SELECT row_id FROM mood_logs WHERE id ${IS_LISTED})`;
+  const logRowIds = buildRowIdSelect('mood_logs');
+  const entryCondition = `row_id IN (${buildRowIdSelect('entries')}) OR mood_log_row_id IN (${logRowIds})`;
   const storedVersions = [
     ...(await selectEntryVersions(sql, entryCondition, [entryIds, logIds])),
-    ...(await selectStandaloneLogVersions(sql, `id ${IS_LISTED}`, [logIds])),
+    ...(await selectStandaloneLogVersions(sql, `row_id IN (${logRowIds})`, [logIds])),
   ];
   const byEntryId = new Map(storedVersions.map((version) => [version.entry?.id, version]));
   const byLogId = new Map(storedVersions.map((version) => [version.moodLog?.id, version]));

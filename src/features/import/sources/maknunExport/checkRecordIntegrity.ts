@@ -1,6 +1,7 @@
-import type { DayKey } from '@/domain/day';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import { getUtcMidnight, type DayKey } from '@/domain/day';
 import type { ExportedRecords } from '@/domain/exportFormat';
-import { createMoment } from '@/domain/moment';
 
 import { ImportFileError, type RecordCause } from '../../importFileError';
 
@@ -16,7 +17,9 @@ function createUniquenessTest() {
 }
 
 function isLocalDay(day: DayKey, instant: string, utcOffsetMinutes: number): boolean {
-  return createMoment(Date.parse(instant), utcOffsetMinutes).day === day;
+  // Formatting the instant as a day takes several times as long.
+  const timeOfDay = Date.parse(instant) + utcOffsetMinutes * millisecondsInMinute - getUtcMidnight(day);
+  return timeOfDay >= 0 && timeOfDay < millisecondsInDay;
 }
 
 /** Checks the rules that span fields or records. Throws an `ImportFileError` for the first fault. */

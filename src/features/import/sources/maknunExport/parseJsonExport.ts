@@ -61,9 +61,10 @@ export async function parseJsonExport(
   const runBatches = createBatchRunner(recordCount, onProgress);
 
   async function parseRecords<Item>(collection: keyof ExportedRecords, schema: z.ZodType<Item[]>) {
+    const compiledSchema = z.compile(schema);
     const records: Item[] = [];
     await runBatches(envelope[collection], BATCH_SIZE, (batch, startIndex) => {
-      const result = schema.safeParse(batch);
+      const result = compiledSchema.safeParse(batch);
       if (!result.success) throw createRecordError(result.error, collection, startIndex);
       records.push(...result.data);
     });
