@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
 import { overwriteErasedText } from '@/db/erasedText';
-import { truncateWal } from '@/db/wal';
+import { indexBacklog } from '@/db/search';
 import { useJournal } from '@/hooks/JournalContext';
 import { useForegroundCount } from '@/hooks/useForegroundCount';
 import { useServices } from '@/services/ServicesContext';
 
 /**
- * At launch and on each return, removes old temporary files and a WAL that a kill left behind. On
- * leaving, overwrites what remains of erased text.
+ * At launch and on each return, removes old temporary files, and finishes the indexing and the WAL
+ * that a kill left behind. On leaving, overwrites what remains of erased text.
  */
 export function useStorageCleanup(): void {
   const { appState, reportError } = useServices();
@@ -17,7 +17,7 @@ export function useStorageCleanup(): void {
 
   useEffect(() => {
     void temporaryFiles.deleteIfExpired();
-    void truncateWal(database, reportError);
+    void indexBacklog(database, reportError);
   }, [database, temporaryFiles, reportError, foregroundCount]);
 
   // In the background, no screen waits for the database.

@@ -3,7 +3,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 import { quoteName, runTableCopy } from './bulkWrite';
 import type { Database } from './database';
-import { ClosedDatabaseError } from './reopeningConnection';
+import { runMaintenance } from './maintenance';
 import { truncateWal } from './wal';
 
 function rewriteTable(sql: SqlExecutor, name: string): Promise<void> {
@@ -22,22 +22,17 @@ function rewriteTable(sql: SqlExecutor, name: string): Promise<void> {
 /**
  * `secure_delete` overwrites an erased row, but not a copy that SQLite 3.49 left in the unused space
  * of a page when it moved that row. Emptying a table overwrites its whole pages, so this refills each
- * table that has lost text. VACUUM would also copy every photo. A failure leaves it to the next call.
+ * table that has lost text. VACUUM would also copy every photo.
  */
-export async function overwriteErasedText(
-  database: Database,
-  reportError: ReportError,
-): Promise<void> {
-  try {
+export function overwriteErasedText(database: Database, reportError: ReportError): Promise<void> {
+  return runMaintenance('overwriteErasedText', reportError, async () => {
     const tables = await database.read((sql) =>
       sql.query<{ name: string }>('SELECT name FROM tables_to_rewrite'),
     );
-    if (tables.length === 0) return;
-    // Each table is a task of its own, so a save that leaving the app causes runs before them.
-    for (const { name } of tables) await database.read((sql) => rewriteTable(sql, name));
-  } catch (error) {
-    // A reset has closed the connection.
-    if (!(error instanceof ClosedDatabaseError)) reportError(error, 'overwriteErasedText');
-  }
-  await truncateWal(database, reportError);
+    for (const { name } of tables) {
+      // Each table is a task of its own, so a save that leaving the app causes runs before it.
+      await database.read((sql) => rewriteTable(sql, name));
+      await truncateWal(database, reportError);
+    }
+  });
 }

@@ -106,7 +106,7 @@ export function listColumns<Row>(table: Table<Row>): Omit<Column<Row>, 'selectEx
  * SQLite names `column1`, `column2` and so on. A statement is an asynchronous native call on a
  * phone, so each takes many tuples.
  */
-export async function queryWithTuples(
+async function queryWithTuples(
   sql: SqlExecutor,
   tuples: SqlValue[][],
   buildStatement: (valuesClause: string) => string,

@@ -1,4 +1,5 @@
 import { purgeRecord } from '@/db/deletion';
+import { deferIndexing } from '@/db/search';
 
 import { openApp, setAppStatus } from '../support/app';
 import { readDatabase } from '../support/device';
@@ -20,4 +21,17 @@ test.each([
   expect(
     await readDatabase(device, (sql) => sql.query('SELECT name FROM tables_to_rewrite')),
   ).toEqual(expectedTables);
+});
+
+test('a launch finishes the indexing of an interrupted import', async () => {
+  const device = await openApp({
+    async seed(transaction) {
+      await addEntry(transaction, { body: 'saffron' });
+      await deferIndexing(transaction);
+    },
+  });
+
+  const rows = await readDatabase(device, (sql) => sql.query('SELECT word FROM search_words'));
+
+  expect(rows).toEqual([{ word: 'saffron' }]);
 });

@@ -60,13 +60,9 @@ test('every field reaches a new journal through a database source', async () => 
 
   await source.read((sql) =>
     target.write(async (transaction) =>
-      mergeSource(
-        transaction,
-        await createDatabaseSource(sql, { writePhoto: jest.fn(), indexText: jest.fn() }),
-        {
-          conflictRule: 'newerWins',
-        },
-      ),
+      mergeSource(transaction, await createDatabaseSource(sql, jest.fn()), {
+        conflictRule: 'newerWins',
+      }),
     ),
   );
 

@@ -1,6 +1,7 @@
 import { preferencesSchema } from '@/domain/exportFormat';
 import type { Moment } from '@/domain/moment';
 import type { ProgressListener } from '@/lib/batches';
+import { splitProgress } from '@/lib/splitProgress';
 import type { BackupFiles } from '@/services/backupFiles';
 import type { SqlExecutor } from '@/services/databaseFile';
 
@@ -56,9 +57,7 @@ function withBackupSource(
 ): Promise<MergeSummary> {
   return withBackup(backupFiles, backup, async (sql) => {
     await sql.execute(`PRAGMA ${SMALL_PAGE_CACHE}`);
-    return task(
-      await createDatabaseSource(sql, { writePhoto: copyPhoto, indexText: copyBackupIndex }),
-    );
+    return task(await createDatabaseSource(sql, copyPhoto));
   });
 }
 
@@ -88,9 +87,12 @@ export async function mergeBackup(
     if (restoresPreferences) {
       await updateSettings(transaction, (await planBackupPreferences(transaction, backup)).changes);
     }
-    return withBackupSource(backupFiles, backup, (source) =>
-      mergeSource(transaction, source, { conflictRule, addsDifferingVersions }, onProgress),
+    const [reportMerging, reportIndexing] = splitProgress(onProgress, 0.6);
+    const summary = await withBackupSource(backupFiles, backup, (source) =>
+      mergeSource(transaction, source, { conflictRule, addsDifferingVersions }, reportMerging),
     );
+    await copyBackupIndex(transaction, reportIndexing);
+    return summary;
   }
 
   // For `copyPhoto` and `copyBackupIndex`. DETACH does not work inside a transaction.

@@ -100,18 +100,13 @@ export function planSourceMerge(
   return runMerge({ ...sql, ...options, createId: () => 'unwritten' }, source, null, onProgress);
 }
 
-export async function mergeSource(
+export function mergeSource(
   transaction: Transaction,
   source: MergeSource,
   options: MergeOptions,
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
-  const summary = await runMerge({ ...transaction, ...options }, source, transaction, (fraction) =>
-    onProgress?.(fraction / 2),
-  );
-  // Indexing takes about as long as the merge.
-  await source.indexText(transaction, (fraction) => onProgress?.((1 + fraction) / 2));
-  return summary;
+  return runMerge({ ...transaction, ...options }, source, transaction, onProgress);
 }
 
 export async function planMerge(

@@ -1,5 +1,4 @@
 import type { ExportedGratitudeNote, ExportedTag } from '@/domain/exportFormat';
-import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { createPhotoWriter, type PhotoReader, type PhotoWriter } from './mergePhotos';
@@ -11,7 +10,6 @@ import {
 } from './versions';
 import { GRATITUDE_NOTE_TABLE } from '../gratitude';
 import { listPhotoIds } from '../photos';
-import { updateSearchIndex } from '../search';
 import { selectRows } from '../table';
 import { TAG_TABLE } from '../tags';
 
@@ -32,8 +30,6 @@ export interface MergeSource {
   /** The number of distinct photo ids in the entries. */
   photoCount: number;
   writePhoto: PhotoWriter;
-  /** Indexes the merged text for search. `commitWrite` indexes whatever it leaves. */
-  indexText: (sql: SqlExecutor, onProgress: ProgressListener) => Promise<void>;
 }
 
 function listPages<Item>(
@@ -70,14 +66,13 @@ export function createMemorySource(
     gratitudePages: splitIntoPages(gratitudeNotes, SHORT_RECORD_PAGE_SIZE),
     photoCount: new Set(entryVersions.flatMap(listVersionPhotoIds)).size,
     writePhoto: createPhotoWriter(readPhoto),
-    indexText: updateSearchIndex,
   };
 }
 
 /** Reads another journal of the current schema through `sql`, which must stay open for the merge. */
 export async function createDatabaseSource(
   sql: SqlExecutor,
-  writers: Pick<MergeSource, 'writePhoto' | 'indexText'>,
+  writePhoto: PhotoWriter,
 ): Promise<MergeSource> {
   async function listTablePages<Item>(
     tableName: string,
@@ -108,6 +103,6 @@ export async function createDatabaseSource(
       (_, condition, bounds) => selectRows(sql, GRATITUDE_NOTE_TABLE, condition, bounds),
     ),
     photoCount: (await listPhotoIds(sql)).length,
-    ...writers,
+    writePhoto,
   };
 }

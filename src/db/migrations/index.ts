@@ -2,6 +2,7 @@ import { createSchema } from './001-createSchema';
 import { addFavoritesFeelingsAndPhotos } from './002-addFavoritesFeelingsAndPhotos';
 import { createWordIndex } from './003-createWordIndex';
 import { trackErasedText } from './004-trackErasedText';
+import { createSearchBacklog } from './005-createSearchBacklog';
 import type { Migration } from './runMigrations';
 
 /**
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly Migration[] = [
   addFavoritesFeelingsAndPhotos,
   createWordIndex,
   trackErasedText,
+  createSearchBacklog,
 ];

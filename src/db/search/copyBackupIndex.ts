@@ -36,7 +36,7 @@ const FINISH_COPY = `
   WHERE (record_type, record_number) IN (SELECT record_type, record_number FROM copied_records);
   DROP TABLE copied_records`;
 
-/** Lists the queued records of `type` that have no indexed text, and the text of their backup. */
+/** Lists the newly queued records of `type` whose exact text is in the backup's index. */
 function listCopiedRecords(sql: SqlExecutor, type: RecordType) {
   const { table, numberExpression, textExpression } = SEARCH_SOURCES[type];
   const selectTexts = (schema: string) =>
@@ -45,7 +45,9 @@ function listCopiedRecords(sql: SqlExecutor, type: RecordType) {
     INSERT INTO copied_records SELECT '${type}', source.number, target.number
     FROM (${selectTexts('main')}) AS target CROSS JOIN (${selectTexts('backup')}) AS source USING (id, text)
     WHERE target.number IN (
-      SELECT record_number FROM main.search_changes WHERE record_type = '${type}' AND indexed_text IS NULL)`);
+      SELECT record_number FROM main.search_changes WHERE record_type = '${type}' AND indexed_text IS NULL)
+      AND source.number NOT IN (
+      SELECT record_number FROM backup.search_backlog WHERE record_type = '${type}')`);
 }
 
 async function countRows(sql: SqlExecutor, table: string): Promise<number> {

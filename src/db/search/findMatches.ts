@@ -11,6 +11,7 @@ import { createPhraseTest } from '@/domain/searchMatches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { selectRecordTexts, visitTextPages } from './recordTexts';
+import { indexNextBlock } from './searchBacklog';
 import {
   buildNumberCondition,
   FIELD_SEPARATOR,
@@ -118,11 +119,17 @@ async function keepRecordsWithPhrase(
   return records;
 }
 
-/** Searches the whole journal. Resolves to null when `query` has no words. */
+/**
+ * Searches the whole journal. Resolves to null when `query` has no words. It first commits any
+ * backlog to the index, so `sql` must not be in a transaction.
+ */
 export async function findMatches(sql: SqlExecutor, query: string): Promise<SearchMatches | null> {
+  const phrases = parseSearchQuery(query);
+  if (phrases.length > 0) while (await indexNextBlock(sql));
+
   const terms: SearchTerms = [];
   let candidates: NumbersByType | null = null;
-  for (const parsedPhrase of parseSearchQuery(query)) {
+  for (const parsedPhrase of phrases) {
     const phrase: SearchPhrase = [];
     terms.push(phrase);
     for (const parsedTerm of parsedPhrase) {

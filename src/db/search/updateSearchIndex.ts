@@ -4,9 +4,7 @@ import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { selectRecordTexts, visitTextPages, type RecordText } from './recordTexts';
-
-/** A row of `search_words` covers this many record numbers, which bounds what one save rewrites. */
-const BLOCK_SIZE = 2_048;
+import { BLOCK_SIZE, buildAppendStatement } from './searchWordsTable';
 
 /** The changed records of one type and block. */
 interface ChangedBlock {
@@ -16,10 +14,7 @@ interface ChangedBlock {
 }
 
 // Rows are inserted faster in the order of the table.
-const ADD_NUMBERS = `
-  INSERT INTO search_words (word, record_type, block, record_numbers)
-  SELECT key, ?, ?, value FROM json_each(?) ORDER BY key
-  ON CONFLICT DO UPDATE SET record_numbers = record_numbers || ',' || excluded.record_numbers`;
+const ADD_NUMBERS = buildAppendStatement('SELECT key, ?, ?, value FROM json_each(?) ORDER BY key');
 
 const IS_AFFECTED_ROW = 'record_type = ? AND block = ? AND word IN (SELECT key FROM json_each(?))';
 

@@ -5,6 +5,7 @@ import {
   type MergeSummary,
   type PreferencePlan,
 } from '@/db/merge';
+import { deferIndexing } from '@/db/search';
 import { updateSettings } from '@/db/settings';
 import type { Transaction } from '@/db/write';
 import type { DayRange } from '@/domain/day';
@@ -84,6 +85,7 @@ export async function previewImport(
   };
 }
 
+/** Leaves the added text to `indexBacklog`, or to the next search. */
 export async function importContent(
   transaction: Transaction,
   content: ImportContent,
@@ -101,5 +103,7 @@ export async function importContent(
   const records = applyMoodScores(content, scoresByLabel);
   const { source, readPhoto } = content;
   const options = { conflictRule: source.conflictRule, addsDifferingVersions, readPhoto };
-  return mergeRecords(transaction, records, options, onProgress);
+  const summary = await mergeRecords(transaction, records, options, onProgress);
+  await deferIndexing(transaction);
+  return summary;
 }

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { showSaveErrorToast } from '@/components/overlays/toast';
 import type { MergeSummary } from '@/db/merge';
+import { indexBacklog } from '@/db/search';
 import { useJournal } from '@/hooks/JournalContext';
 import { useBackups } from '@/hooks/useBackups';
 import { useWrite } from '@/hooks/useDatabaseMutation';
@@ -159,6 +160,7 @@ export function useImportFlow() {
       }
       return setState(previewState);
     }
+    void indexBacklog(database, reportError);
     // A new phone has not asked yet, and would drop the restored reminder.
     if (restoredPreferences.reminderTime) await reminders.requestPermission();
     await backups.recordImport();

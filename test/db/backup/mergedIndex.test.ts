@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { DEFAULT_MERGE_CHOICES, mergeBackup } from '@/db/backup';
 import { saveEntry } from '@/db/entries';
 import { mergeRecords } from '@/db/merge';
+import { deferIndexing } from '@/db/search';
 
 import { createBackupFile, openJournal } from './openJournal';
 import { searchJournal } from '../../../bench/search';
@@ -76,4 +77,32 @@ test('an entry that a merge replaces is found by its new words only', async () =
     [entry.id],
     [],
   ]);
+});
+
+describe('a backup that was made before an import was indexed', () => {
+  async function openUnindexedJournal() {
+    const journal = await openJournal();
+    const entry = await journal.write(async (transaction) => {
+      const addedEntry = await addEntry(transaction, { body: 'saffron' });
+      await deferIndexing(transaction);
+      return addedEntry;
+    });
+    return { journal, entry };
+  }
+
+  test('is searched whole after a merge', async () => {
+    const [{ journal, entry }, target] = [await openUnindexedJournal(), await openJournal()];
+
+    await mergeJournal(journal, target);
+
+    expect(await searchJournal(target, 'saffron')).toEqual([entry.id]);
+  });
+
+  test('is searched whole after a restore to a new phone', async () => {
+    const [{ journal, entry }, target] = [await openUnindexedJournal(), await openJournal()];
+
+    await target.restore(await createBackupFile(journal));
+
+    expect(await searchJournal(target, 'saffron')).toEqual([entry.id]);
+  });
 });

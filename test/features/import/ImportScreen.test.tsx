@@ -67,6 +67,17 @@ describe('after an import', () => {
     expect(screen.getByText(/سهرة في بيت الجدّة/)).toBeOnTheScreen();
   });
 
+  test('the text is indexed without a search', async () => {
+    const device = await previewFile(exportText);
+
+    await press('Import');
+
+    const rows = await readDatabase(device, (sql) =>
+      sql.query("SELECT 1 FROM search_words WHERE word = 'سهرة'"),
+    );
+    expect(rows).toHaveLength(1);
+  });
+
   test('search finds an imported entry', async () => {
     await previewFile(exportText);
 
