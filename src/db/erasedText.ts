@@ -1,5 +1,5 @@
-import type { ReportError } from '@/services/errorLog';
 import type { SqlExecutor } from '@/services/databaseFile';
+import type { ReportError } from '@/services/errorLog';
 
 import { quoteName, runTableCopy } from './bulkWrite';
 import type { Database } from './database';

@@ -5,7 +5,6 @@ import { NewerDatabaseError, openDatabase, type Database, type OpenOptions } fro
 import { createDraftStore, type DraftStore } from '@/db/drafts';
 import { findSettings, saveSettings } from '@/db/settings';
 import { createTag, type TagContent } from '@/db/tags';
-import { truncateWal } from '@/db/wal';
 import { commitWrite } from '@/db/write';
 import { EMPTY_BACKUP_RECORD, type DirectoryReference } from '@/domain/backupRecord';
 import { NO_FAILED_ATTEMPTS } from '@/domain/lockout';
@@ -108,7 +107,6 @@ async function writeInitialContent(services: Services, database: Database, setup
       directory,
     });
     await copyBackup(database, services.backupFiles, backup, settings);
-    await truncateWal(database, services.reportError);
     return;
   }
   // A failed restore, or a reset whose cleanup failed, leaves the record of another journal.

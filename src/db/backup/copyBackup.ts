@@ -56,7 +56,8 @@ export function copyBackup(
     } finally {
       // After damage the connection is a new one, which has nothing to detach.
       await Promise.allSettled([sql.execute('DETACH backup')]);
-      await sql.execute('PRAGMA journal_mode = WAL');
+      // The read opens the WAL. A checkpoint that has to open it can fail with SQLITE_LOCKED.
+      await sql.execute('PRAGMA journal_mode = WAL; PRAGMA user_version');
     }
   });
 }

@@ -1,5 +1,5 @@
-import type { ReportError } from '@/services/errorLog';
 import type { SqlExecutor } from '@/services/databaseFile';
+import type { ReportError } from '@/services/errorLog';
 
 import { BLOCK_SIZE } from './searchWordsTable';
 import { updateSearchIndex } from './updateSearchIndex';
