@@ -1,9 +1,12 @@
+import { memoize } from '@/lib/memoize';
+
 import { matchesTerm, type SearchPhrase, type SearchTerm, type SearchTerms } from './search';
 import { getInvariantPart } from './searchAffixes';
 import {
   APOSTROPHES,
   buildSpellingPattern,
-  foldTokens,
+  foldCharacters,
+  isPlainWord,
   parseFoldedText,
   splitTokens,
   SYMBOL,
@@ -35,6 +38,10 @@ const DISPLAY_TOKEN = new RegExp(
   'gsu',
 );
 
+function foldToken(token: string): string {
+  return isPlainWord(token) ? token : foldCharacters(token);
+}
+
 /** Most tokens fail this cheap test, and are then not analysed. */
 function buildCandidatePattern(terms: SearchTerms): RegExp {
   const firstTerms = terms.flatMap((phrase) => phrase.slice(0, 1));
@@ -45,18 +52,14 @@ function buildCandidatePattern(terms: SearchTerms): RegExp {
 /** Returns a function that yields each occurrence of a phrase of `terms` in a list of tokens. */
 function createRangeFinder(terms: SearchTerms): (tokens: string[]) => Generator<TokenRange, void> {
   const candidatePattern = buildCandidatePattern(terms);
-  const matchedTermsByToken = new Map<string, SearchTerm[][]>();
 
-  /** Lists, for each word of `foldedToken`, the terms that it matches. */
-  function listMatchedTerms(foldedToken: string): SearchTerm[][] {
-    const matchedTerms =
-      matchedTermsByToken.get(foldedToken) ??
-      parseFoldedText(foldedToken).map((word) =>
-        terms.flat().filter((term) => word.some((spelling) => matchesTerm(spelling, term))),
-      );
-    matchedTermsByToken.set(foldedToken, matchedTerms);
-    return matchedTerms;
-  }
+  // Each distinct token is folded once. This lists, for each of its words, the terms that it matches.
+  const listMatchedTerms = memoize((token) =>
+    parseFoldedText(foldToken(token)).map((word) =>
+      terms.flat().filter((term) => word.some((spelling) => matchesTerm(spelling, term))),
+    ),
+  );
+  const isCandidate = memoize((token) => candidatePattern.test(foldToken(token)));
 
   /** Follows `phrase` from one word of the token at `firstIndex` through the next words. */
   function matchPhrase(
@@ -79,12 +82,11 @@ function createRangeFinder(terms: SearchTerms): (tokens: string[]) => Generator<
   }
 
   return function* findRanges(tokens) {
-    const foldedTokens = foldTokens(tokens);
-    for (let index = 0; index < foldedTokens.length; index += 1) {
-      const token = foldedTokens[index] ?? '';
-      if (!candidatePattern.test(token)) continue;
+    for (let index = 0; index < tokens.length; index += 1) {
+      const token = tokens[index] ?? '';
+      if (!isCandidate(token)) continue;
       for (const wordIndex of listMatchedTerms(token).keys()) {
-        yield* terms.flatMap((phrase) => matchPhrase(phrase, foldedTokens, index, wordIndex) ?? []);
+        yield* terms.flatMap((phrase) => matchPhrase(phrase, tokens, index, wordIndex) ?? []);
       }
     }
   };
