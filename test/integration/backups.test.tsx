@@ -122,6 +122,7 @@ test('closing the print dialog is not an error', async () => {
   await showNewKey();
 
   await press('Print');
+  if (Platform.OS === 'android') await press('Continue');
 
   expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('Recovery key') });
   expect(screen.queryByText(/didn’t print/)).toBeNull();
