@@ -1,6 +1,6 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-/** Imports the whole app, and runs for both platforms. */
+/** Loads the modules that every rendered test uses, and runs for both platforms. */
 const CACHE_WARMING_TEST = 'check-01-onboarding';
 
 function getRank({ path, context }) {
