@@ -1,3 +1,4 @@
+import { openDemoMoodLog } from '../demoRecords';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -61,7 +62,7 @@ export const scenes: Scene[] = [
     options: { journal: 'demo' },
     async run({ page, t, pressControl, fill, unlock }, capture) {
       await unlock();
-      await pressControl(t('onboarding.starterTags.work'), 'checkbox');
+      await openDemoMoodLog(page);
       await capture('1-mood-log');
       await pressControl(t('tags.newTag'));
       await fill(t('mood.note'), `${t('onboarding.tagline')} `.repeat(20));

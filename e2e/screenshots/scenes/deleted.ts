@@ -1,3 +1,4 @@
+import { openDemoMoodLog } from '../demoRecords';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -12,7 +13,7 @@ export const scenes: Scene[] = [
       await pressControl(t('editor.deleteEntry'));
       await pressControl(t('common.delete'));
       await page.getByText(t('deleted.toast.entry')).waitFor();
-      await pressControl(t('onboarding.starterTags.work'), 'checkbox');
+      await openDemoMoodLog(page);
       await pressControl(t('common.delete'));
       await page.getByText(t('deleted.toast.moodLog')).waitFor({ state: 'visible' });
       await page.getByText(t('deleted.toast.moodLog')).waitFor({ state: 'hidden' });

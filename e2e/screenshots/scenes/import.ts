@@ -197,6 +197,15 @@ export const scenes: Scene[] = [
       await capture('2-cut-row');
       await page.getByText(t('importing.notices.daylioCsvOmissions')).scrollIntoViewIfNeeded();
       await capture('3-notes');
+
+      await page.evaluate(() => {
+        window.services.importFiles.pickFile = (onCopyStart?: () => void) => {
+          onCopyStart?.();
+          return new Promise(() => undefined);
+        };
+      });
+      await pressControl(t('importing.chooseAnother'));
+      await capture('4-copying');
     },
   },
 ];

@@ -50,6 +50,8 @@ export const scenes: Scene[] = [
       await capture('1-preset');
       await phone.pressControl(phone.t('common.range.custom'), 'radio');
       await capture('2-custom');
+      await phone.pressControl(`${phone.t('common.range.firstDay')} `);
+      await capture('3-first-day');
     },
   },
 ];
