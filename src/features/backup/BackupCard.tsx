@@ -34,7 +34,7 @@ function SetupOffer({ hasRecoveryKey }: { hasRecoveryKey: boolean }) {
           className="grow"
           onPress={() => navigate('Backup')}
         />
-        <Button label={t('backup.later')} variant="plain" size="small" onPress={dismissOffer} />
+        <Button label={t('backup.notNow')} variant="plain" size="small" onPress={dismissOffer} />
       </View>
     </Card>
   );

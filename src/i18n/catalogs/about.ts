@@ -14,7 +14,7 @@ export const about = {
       encrypted: {
         title: 'مقفلة ومشفّرة',
         description:
-          'التدوينات والمزاج والصور والمسودات كلها مشفّرة، ولا يُفتح التطبيق إلا برمزك أو ببصمتك.',
+          'التدوينات والتسجيلات والصور والمسودات كلها مشفّرة، ولا يُفتح التطبيق إلا برمزك أو ببصمتك.',
       },
       noTracking: {
         title: 'لا إعلانات ولا تتبّع',
@@ -54,7 +54,7 @@ export const about = {
       encrypted: {
         title: 'Locked and encrypted',
         description:
-          'Entries, moods, photos and drafts are encrypted. Only your passcode, face or fingerprint opens the app.',
+          'Entries, mood logs, photos and drafts are encrypted. Only your passcode, face or fingerprint opens the app.',
       },
       noTracking: {
         title: 'No ads, no tracking',

@@ -4,7 +4,7 @@ export const backup = {
   ar: {
     title: 'النسخ الاحتياطي',
     setUp: 'إعداد النسخ الاحتياطي',
-    later: 'لاحقًا',
+    notNow: 'ليس الآن',
     backUpNow: 'نسخ الآن',
     chooseDirectory: 'اختيار مكان الحفظ',
     pickError: 'تعذّر استخدام هذا المجلد. يُرجى اختيار مجلد آخر.',
@@ -161,7 +161,7 @@ export const backup = {
   en: {
     title: 'Backup',
     setUp: 'Set up backups',
-    later: 'Later',
+    notNow: 'Not now',
     backUpNow: 'Back up now',
     chooseDirectory: 'Choose a folder',
     pickError: 'That folder can’t be used. Please choose another.',
@@ -245,8 +245,8 @@ export const backup = {
       none: 'It holds your tags and preferences',
       entryCount_one: '{{count}} entry',
       entryCount_other: '{{count}} entries',
-      moodLogCount_one: '{{count}} mood',
-      moodLogCount_other: '{{count}} moods',
+      moodLogCount_one: '{{count}} mood log',
+      moodLogCount_other: '{{count}} mood logs',
       gratitudeNoteCount_one: '{{count}} gratitude note',
       gratitudeNoteCount_other: '{{count}} gratitude notes',
       photoCount_one: '{{count}} photo',

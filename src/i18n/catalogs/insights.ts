@@ -133,7 +133,7 @@ export const insights = {
     unlock: 'Unlock with Premium',
     emptyTitle: 'Log a few moods to see trends',
     pastEmptyTitle: 'Too few logs in this period',
-    emptyMessage: 'Charts appear once a period has {{minimum}} moods.',
+    emptyMessage: 'Charts appear once a period has {{minimum}} logs.',
     logMood: 'Log a mood',
     showRecords: 'Show in Journal',
     noPattern: 'No clear pattern yet',
@@ -169,7 +169,7 @@ export const insights = {
     frequency: {
       title: 'Most frequent',
       kinds: { activity: 'Activities', feeling: 'Feelings' },
-      empty: 'Add activities and feelings to your moods to see them here.',
+      empty: 'Add activities and feelings to your mood logs to see them here.',
     },
     impact: {
       title: 'What affects your mood',
@@ -193,13 +193,13 @@ export const insights = {
       showMore: 'Show more',
       emptyTitle: 'Nothing to compare yet',
       emptyMessage:
-        'A tag appears here once it’s on {{minimum}} moods in this period, but not on all of them.',
+        'A tag appears here once it’s on {{minimum}} logs in this period, but not on all of them.',
     },
     tag: {
       with: 'With this tag',
       without: 'Without it',
       companions: 'Often comes with',
-      emptyMessage: 'Charts appear once this tag is on {{minimum}} moods. Try a longer period.',
+      emptyMessage: 'Charts appear once this tag is on {{minimum}} logs. Try a longer period.',
     },
     rhythm: {
       title: 'Your week’s rhythm',

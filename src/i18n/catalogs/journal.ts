@@ -65,7 +65,7 @@ export const journal = {
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
     emptyTitle: 'Your journal starts here',
-    emptyMessage: 'Entries, moods and gratitude stay on your phone and appear here day by day.',
+    emptyMessage: 'Entries, mood logs and gratitude stay on your phone and appear here day by day.',
     writeFirstEntry: 'Write your first entry',
     noMatchTitle: 'No results',
     noMatchMessage: 'Try another word or fewer filters.',

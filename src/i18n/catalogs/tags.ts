@@ -70,7 +70,7 @@ export const tags = {
     archivedToast: '“{{name}}” archived',
     restoredToast: '“{{name}}” restored',
     archiveExplanation:
-      'An archived tag is no longer offered, but stays on the entries and moods that have it.',
+      'An archived tag is no longer offered, but stays on the entries and mood logs that have it.',
     emptyTitle: 'No tags in use',
     emptyMessage: 'Add a tag to see which activities and people go with your moods.',
     kinds: { activity: 'Activities', feeling: 'Feelings' },

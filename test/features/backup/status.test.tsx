@@ -127,7 +127,7 @@ test('a copy that is ready while the app is locked is shared after the unlock', 
 test('the offer appears after seven active days, and a month after it is dismissed', async () => {
   const device = await openApp({ seed: seedWeek });
 
-  await press('Later');
+  await press('Not now');
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();
 
   await returnAfterDays(device, 30);
