@@ -31,4 +31,5 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.65,
   sentence: 1.75,
+  recoveryKey: 1.5,
 };

@@ -5,10 +5,12 @@ import { listMonthWeeks } from '@/domain/calendar';
 import { DAYS_PER_WEEK, type DayKey, type DayRange } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
-import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { MonthOccasions } from './MonthOccasions';
 import { AppText } from '../text/AppText';
+
+/** The largest scale at which «خميس» fits a column of 44 points. */
+const WEEKDAY_FONT_SCALE = 1.15;
 
 /** Hidden from screen readers, because the label of each cell names its weekday. */
 function WeekdayNames({ firstWeekdayIndex }: { firstWeekdayIndex: number }) {
@@ -23,7 +25,7 @@ function WeekdayNames({ firstWeekdayIndex }: { firstWeekdayIndex: number }) {
           align="center"
           className="flex-1"
           numberOfLines={1}
-          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+          maxFontSizeMultiplier={WEEKDAY_FONT_SCALE}
         >
           {formatWeekday((firstWeekdayIndex + columnIndex) % DAYS_PER_WEEK, 'short')}
         </AppText>

@@ -10,6 +10,7 @@ import { usePickerYear, type PickerYear } from './usePickerYear';
 import { Button } from '../controls/Button';
 import { SheetBody } from '../overlays/Sheet';
 import { AppText } from '../text/AppText';
+import { FixedControlFontScale } from '../text/FontScaleLimit';
 
 export interface MonthPickerProps {
   selectedMonth: DayRange;
@@ -53,17 +54,19 @@ export function MonthPickerBody(props: MonthPickerBodyProps) {
         </AppText>
       </PeriodStepper>
       <View className="flex-row flex-wrap gap-2">
-        {year.months.map((month, monthIndex) => (
-          <Button
-            key={month.firstDay}
-            label={formatDateParts(month.firstDay, primaryCalendar).month}
-            variant={month.firstDay === selectedMonth.firstDay ? 'primary' : 'secondary'}
-            size="small"
-            className="grow basis-2/5"
-            disabled={!enabledMonths[monthIndex] || month.firstDay < MIN_DAY}
-            onPress={() => onSelect(month)}
-          />
-        ))}
+        <FixedControlFontScale>
+          {year.months.map((month, monthIndex) => (
+            <Button
+              key={month.firstDay}
+              label={formatDateParts(month.firstDay, primaryCalendar).month}
+              variant={month.firstDay === selectedMonth.firstDay ? 'primary' : 'secondary'}
+              size="small"
+              className="grow basis-2/5"
+              disabled={!enabledMonths[monthIndex] || month.firstDay < MIN_DAY}
+              onPress={() => onSelect(month)}
+            />
+          ))}
+        </FixedControlFontScale>
       </View>
     </SheetBody>
   );

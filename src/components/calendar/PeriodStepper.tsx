@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
+import { FixedControlFontScale } from '../text/FontScaleLimit';
 
 interface PeriodStepperProps {
   period: 'month' | 'year' | 'range';
@@ -29,7 +30,9 @@ export function PeriodStepper({
         disabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <View className="flex-1 items-center">{children}</View>
+      <View className="flex-1 items-center">
+        <FixedControlFontScale>{children}</FixedControlFontScale>
+      </View>
       <IconButton
         icon="chevron-forward"
         label={t(`journal.next.${period}`)}

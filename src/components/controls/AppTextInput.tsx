@@ -4,7 +4,9 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { detectTextDirection } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
-import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/theme/typography';
+import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
+
+import { useMaxFontScale } from '../text/FontScaleLimit';
 
 const SELECTION_ALPHA_HEX = '40';
 
@@ -20,6 +22,7 @@ export interface AppTextInputProps extends TextInputProps {
 export function AppTextInput({ label, variant = 'body', style, ...inputProps }: AppTextInputProps) {
   const { colors, colorScheme } = useTheme();
   const locale = useLocale();
+  const maxFontScale = useMaxFontScale(variant);
   const direction = detectTextDirection(inputProps.value) ?? locale.direction;
   const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
   const isIos = Platform.OS === 'ios';
@@ -28,7 +31,7 @@ export function AppTextInput({ label, variant = 'body', style, ...inputProps }: 
       aria-label={label}
       autoComplete="off"
       importantForAutofill="no"
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textSubtle}
       // iOS learns from every input that it corrects, so only running text is corrected.

@@ -1,3 +1,5 @@
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 import { Touchable } from './Touchable';
 import { Icon, type IconName } from '../artwork/Icon';
 import { AppText } from '../text/AppText';
@@ -21,6 +23,7 @@ export function Chip({
   isSelected = false,
   role = 'button',
 }: ChipProps) {
+  const lineCount = useHasLargeText() ? 2 : 1;
   const color = isSelected ? 'primary' : 'text';
   return (
     <Touchable
@@ -34,7 +37,7 @@ export function Chip({
     >
       {emoji ? <AppText variant="label">{emoji}</AppText> : null}
       {icon && <Icon name={icon} size={17} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} className="shrink">
+      <AppText variant="label" color={color} numberOfLines={lineCount} className="shrink">
         {label}
       </AppText>
       {endIcon && <Icon name={endIcon} size={15} color={color} />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MIN_DAY, type DayKey } from '@/domain/day';
 import { type Moment, type TimeOfDay } from '@/domain/moment';
 import { useToday } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { getCurrentMoment, resolveLocalTime } from '@/services/clock';
@@ -30,6 +31,7 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
   const { formatDate, formatDatePair, formatList, formatTime } = useLocale();
   const { clock } = useServices();
   const today = useToday();
+  const isStacked = useHasLargeText();
   const dayPrompt = useOverlayState();
   const timePrompt = useOverlayState();
 
@@ -58,7 +60,9 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
   }
 
   return (
-    <View className="max-w-full flex-row items-center self-start rounded-[22px] border border-border bg-surface">
+    <View
+      className={`max-w-full self-start rounded-[22px] border border-border bg-surface ${isStacked ? '' : 'flex-row items-center'}`}
+    >
       <Touchable
         aria-label={t('dates.changeDate', { date: formatList(formatDatePair(day)) })}
         onPress={dayPrompt.open}
@@ -67,12 +71,13 @@ export function MomentField({ day, time, futureMessage, onChange }: MomentFieldP
         <Icon name="calendar-outline" size={16} />
         <DatePair day={day} />
       </Touchable>
-      <InlineDivider />
+      {!isStacked && <InlineDivider />}
       <Touchable
         aria-label={t('dates.changeTime', { time: formatTime(time) })}
         onPress={timePrompt.open}
-        className="min-h-11 min-w-11 justify-center pe-3 ps-2"
+        className={`min-h-11 min-w-11 flex-row items-center gap-2 pe-3 ${isStacked ? 'ps-3' : 'ps-2'}`}
       >
+        {isStacked && <Icon name="time-outline" size={16} />}
         <AppText variant="caption" font="sansMedium">
           {formatTime(time)}
         </AppText>

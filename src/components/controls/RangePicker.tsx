@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getMonthRange } from '@/domain/calendar';
 import type { DayKey, DayRange } from '@/domain/day';
 import { useToday } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -25,17 +26,22 @@ function DayField({ label, day, onChange }: DayFieldProps) {
   const { formatDatePair, formatList } = useLocale();
   const [primaryDate, secondaryDate] = formatDatePair(day);
   const prompt = useOverlayState();
+  const isStacked = useHasLargeText();
+  const labelText = (
+    <AppText variant="label" color="textMuted" className="min-w-9">
+      {label}
+    </AppText>
+  );
   return (
     <>
       <Touchable
         aria-label={`${label} ${formatList([primaryDate, secondaryDate])}`}
         onPress={prompt.open}
-        className="min-h-12 flex-row items-center gap-3 rounded-field border border-border px-3 py-1.5"
+        className="min-h-12 flex-row items-center gap-3 rounded-field border border-border bg-surface px-3 py-1.5"
       >
-        <AppText variant="label" color="textMuted" className="min-w-9">
-          {label}
-        </AppText>
+        {!isStacked && labelText}
         <View className="flex-1">
+          {isStacked && labelText}
           <AppText variant="label" color="primary">
             {primaryDate}
           </AppText>
@@ -61,7 +67,7 @@ const CUSTOM_INDEX = -1;
 
 interface RangePickerProps<Range> {
   /** The choices before the custom one. An undefined range stands for the whole journal. */
-  presets: { label: string; range: Range }[];
+  presets: { label: string; accessibilityLabel?: string; range: Range }[];
   range: Range;
   onChange: (range: Range | DayRange) => void;
 }
@@ -75,6 +81,7 @@ export function RangePicker<Range extends DayRange | undefined>({
   const { t } = useTranslation();
   const { primaryCalendar, adjustments } = useLocale();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   // A custom range starts as the preset that was selected, so `range` alone cannot tell them apart.
   const [isCustom, setIsCustom] = useState(false);
   const monthToDate = { ...getMonthRange(today, primaryCalendar, adjustments), lastDay: today };
@@ -95,12 +102,17 @@ export function RangePicker<Range extends DayRange | undefined>({
     <View className="gap-2">
       <SegmentedControl
         segments={[
-          ...presets.map(({ label }, index) => ({ value: index, label })),
+          ...presets.map(({ label, accessibilityLabel }, index) => ({
+            value: index,
+            label,
+            accessibilityLabel,
+          })),
           {
             value: CUSTOM_INDEX,
             label: t('common.range.custom'),
-            // Beside several presets, a small phone has no room for the label.
-            ...(presets.length > 1 && { icon: 'calendar-outline' as const, isIconOnly: true }),
+            // Beside several presets, a small phone has no room for the label, unless the row wraps.
+            ...(presets.length > 1 &&
+              !hasLargeText && { icon: 'calendar-outline' as const, isIconOnly: true }),
           },
         ]}
         value={selectedIndex}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
@@ -30,6 +31,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const { colors, colorScheme } = useTheme();
   const { haptics } = useServices();
+  const hasLargeText = useHasLargeText();
 
   // A shadow is invisible on a dark track, so an outline marks the selection there.
   const selectedClasses =
@@ -41,7 +43,10 @@ export function SegmentedControl<Value extends string | number>({
   }
 
   return (
-    <View role="radiogroup" className="flex-row rounded-field bg-surfaceMuted p-0.5">
+    <View
+      role="radiogroup"
+      className={`flex-row rounded-field bg-surfaceMuted p-0.5 ${hasLargeText ? 'flex-wrap' : ''}`}
+    >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         const color = isSelected ? 'primary' : 'textSubtle';

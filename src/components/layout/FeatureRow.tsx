@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 import type { IconName } from '../artwork/Icon';
 import { IconBadge, type Tone } from '../artwork/IconBadge';
 import { AppText } from '../text/AppText';
@@ -13,10 +15,11 @@ interface FeatureRowProps {
 
 /** An icon badge beside a title and one explanatory line. */
 export function FeatureRow({ icon, tone, title, description }: FeatureRowProps) {
+  const isStacked = useHasLargeText();
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={isStacked ? 'gap-1' : 'flex-row items-center gap-3'}>
       <IconBadge icon={icon} tone={tone} size={44} />
-      <View className="flex-1">
+      <View className={isStacked ? '' : 'flex-1'}>
         <AppText variant="headline">{title}</AppText>
         <AppText variant="caption" color="textSubtle">
           {description}

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 import { Card } from './Card';
 import { Icon, type IconName } from '../artwork/Icon';
 import { IconBadge, type Tone } from '../artwork/IconBadge';
@@ -18,17 +20,27 @@ interface LinkCardProps {
 
 /** A one-line summary that opens another screen. */
 export function LinkCard({ icon, tone, title, description, detail, onPress }: LinkCardProps) {
+  const isStacked = useHasLargeText();
+  const detailText = detail ? (
+    <AppText variant="caption" color="textSubtle">
+      {detail}
+    </AppText>
+  ) : null;
   return (
     <Card className="flex-row items-center gap-3 px-4 py-3" onPress={onPress}>
       <IconBadge icon={icon} tone={tone} />
       <View className="flex-1">
         <AppText variant="headline">{title}</AppText>
-        <UserText variant="caption" color="textSubtle" numberOfLines={1} text={description} />
+        <UserText
+          variant="caption"
+          color="textSubtle"
+          numberOfLines={isStacked ? 3 : 1}
+          text={description}
+        />
+        {isStacked && detailText}
       </View>
-      {detail ? (
-        <AppText variant="caption" color="textSubtle">
-          {detail}
-        </AppText>
+      {detailText && !isStacked ? (
+        detailText
       ) : (
         <Icon name="chevron-forward" size={18} color="textSubtle" />
       )}

@@ -4,10 +4,12 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation } from '@/hooks/navigation';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../text/AppText';
+import { FixedControlFontScale } from '../text/FontScaleLimit';
 
 interface ScreenLayoutProps {
   title: string;
@@ -27,11 +29,13 @@ export function TabScreen({ title, action, children }: ScreenLayoutProps) {
           variant="display"
           numberOfLines={1}
           adjustsFontSizeToFit
+          // It is already twice the size of body text, and shares its line with `action`.
+          maxFontSizeMultiplier={1}
           className="flex-1"
         >
           {title}
         </AppText>
-        {action}
+        <FixedControlFontScale>{action}</FixedControlFontScale>
       </View>
       {children}
     </View>
@@ -53,6 +57,7 @@ export function StackScreen(props: StackScreenProps) {
 export function TitledScreen(props: StackScreenProps & { onBack: () => void }) {
   const { title, action, isEditor = false, onBack, children } = props;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -71,12 +76,17 @@ export function TitledScreen(props: StackScreenProps & { onBack: () => void }) {
           role="heading"
           variant="headline"
           align="center"
-          className="max-w-[56%]"
+          className="max-w-[56%] shrink"
           maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
         >
           {title}
         </AppText>
-        <View className="grow basis-0 flex-row items-center justify-end">{action}</View>
+        {/* With large text, the title leaves the centre to make room for `action`. */}
+        <View
+          className={`min-w-11 grow flex-row items-center justify-end ${hasLargeText && action ? 'basis-auto' : 'basis-0'}`}
+        >
+          <FixedControlFontScale>{action}</FixedControlFontScale>
+        </View>
       </View>
       {children}
     </View>

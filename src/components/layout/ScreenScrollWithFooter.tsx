@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenScroll } from './Screen';
 import { useToastClearance } from '../overlays/toastPosition';
+import { FooterFontScale } from '../text/FontScaleLimit';
 
 interface ScreenScrollWithFooterProps {
   /** Stays in reach while `children` scroll. */
@@ -17,7 +18,7 @@ export function ScreenScrollWithFooter({ footer, children }: ScreenScrollWithFoo
     <>
       <ScreenScroll>{children}</ScreenScroll>
       <View className="gap-2 px-5 pb-3 pt-2" onLayout={handleFooterLayout}>
-        {footer}
+        <FooterFontScale>{footer}</FooterFontScale>
       </View>
     </>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/services/ServicesContext';
-import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { Card } from './Card';
 import { DividedList } from './DividedList';
@@ -20,12 +20,19 @@ interface RowProps {
   description?: string;
 }
 
-function RowLabel({ icon, label, description }: RowProps) {
+function RowLabel({ icon, label, description, value }: RowProps & { value?: string }) {
+  // Large text needs the badge's width to keep its words whole.
+  const hasBadge = !useHasLargeText();
   return (
     <>
-      <IconBadge icon={icon} size={32} />
+      {hasBadge && <IconBadge icon={icon} size={32} />}
       <View className="flex-1">
         <AppText>{label}</AppText>
+        {value ? (
+          <AppText variant="label" font="sans" color="textSubtle">
+            {value}
+          </AppText>
+        ) : null}
         {description ? (
           <AppText variant="caption" color="textSubtle">
             {description}
@@ -41,18 +48,12 @@ export function SettingsRow({
   onPress,
   ...rowProps
 }: RowProps & { value?: string; onPress: () => void }) {
+  const isStacked = useHasLargeText();
   return (
     <Touchable onPress={onPress} className={ROW_CLASS_NAME}>
-      <RowLabel {...rowProps} />
-      {value ? (
-        <AppText
-          variant="label"
-          font="sans"
-          color="textSubtle"
-          align="end"
-          className="max-w-[40%]"
-          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-        >
+      <RowLabel {...rowProps} value={isStacked ? value : undefined} />
+      {value && !isStacked ? (
+        <AppText variant="label" font="sans" color="textSubtle" align="end" className="max-w-[40%]">
           {value}
         </AppText>
       ) : null}

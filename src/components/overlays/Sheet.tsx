@@ -9,6 +9,7 @@ import { Overlay, type OverlayProps } from './Overlay';
 import { useToastClearance } from './toastPosition';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../text/AppText';
+import { FooterFontScale } from '../text/FontScaleLimit';
 
 const DISMISS_DISTANCE = 80;
 
@@ -91,7 +92,7 @@ export function SheetBody({ title, footer, children }: SheetBodyProps) {
       </ScrollView>
       {footer ? (
         <View className="gap-3 px-5 pt-2" onLayout={handleFooterLayout}>
-          {footer}
+          <FooterFontScale>{footer}</FooterFontScale>
         </View>
       ) : null}
     </>

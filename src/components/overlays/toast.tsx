@@ -10,6 +10,7 @@ import { avoidLastTap, useToastOffset } from './toastPosition';
 import { IconBadge } from '../artwork/IconBadge';
 import { Button } from '../controls/Button';
 import { AppText } from '../text/AppText';
+import { FooterFontScale } from '../text/FontScaleLimit';
 
 const TOAST_DURATION_MILLISECONDS = 5_000;
 
@@ -41,12 +42,14 @@ function Toast({ message, isError = false, action }: ToastOptions) {
         tone={isError ? 'danger' : 'primary'}
         size={32}
       />
-      <AppText variant="label" className="flex-1">
-        {message}
-      </AppText>
-      {action && (
-        <Button label={action.label} variant="secondary" size="small" onPress={runAction} />
-      )}
+      <FooterFontScale>
+        <AppText variant="label" className="flex-1">
+          {message}
+        </AppText>
+        {action && (
+          <Button label={action.label} variant="secondary" size="small" onPress={runAction} />
+        )}
+      </FooterFontScale>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { getTimeOfDay, type Moment } from '@/domain/moment';
 import type { GratitudeNote, MoodLog } from '@/domain/records';
 import type { SearchTerms } from '@/domain/search';
 import { isBlank } from '@/domain/text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 import { TagPills } from './TagPills';
@@ -51,11 +52,12 @@ function Time({ moment }: { moment: Moment }) {
   );
 }
 
-/** The first line of a row, level with the badge, with the time at its end. */
+/** The first line of a row, level with the badge, with the time at its end or above it. */
 function Headline({ moment, children }: { moment?: Moment; children: ReactNode }) {
+  const isStacked = useHasLargeText();
   return (
-    <View className="flex-row items-start gap-2">
-      <View className="min-h-9 flex-1 justify-center">{children}</View>
+    <View className={isStacked ? 'flex-col-reverse' : 'flex-row items-start gap-2'}>
+      <View className={`min-h-9 justify-center ${isStacked ? '' : 'flex-1'}`}>{children}</View>
       {moment && <Time moment={moment} />}
     </View>
   );

@@ -4,7 +4,9 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import type { ColorName } from '@/theme/colors';
 import type { FontName } from '@/theme/fonts';
 import { useTheme } from '@/theme/ThemeProvider';
-import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/theme/typography';
+import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
+
+import { useMaxFontScale } from './FontScaleLimit';
 
 // On Text, React Native swaps left and right in a right-to-left layout.
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
@@ -28,10 +30,11 @@ export function AppText({
 }: AppTextProps) {
   const { colors } = useTheme();
   const { direction } = useLocale();
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <Text
       className={`${ALIGNMENT_CLASSES[align]} ${className}`}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TEXT_STYLES[variant],
         { fontFamily: font, color: colors[color], writingDirection: direction },

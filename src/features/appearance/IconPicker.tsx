@@ -10,6 +10,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/text/AppText';
 import { DEFAULT_SETTINGS, ICON_IDS, type IconId } from '@/domain/settings';
 import { useIsPremium, useOpenPremiumSheet } from '@/features/premium';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSettings } from '@/hooks/useSettings';
 import { useServices } from '@/services/ServicesContext';
@@ -51,19 +52,20 @@ function DisguiseSwitch({ activeIconId, onSelect }: IconControlProps) {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
   const isOn = activeIconId === 'disguise';
+  const isStacked = useHasLargeText();
   return (
     <Card className="pe-4 ps-3">
       <Touchable
         role="switch"
         aria-checked={isOn}
         onPress={() => onSelect(isOn ? DEFAULT_SETTINGS.iconId : 'disguise')}
-        className="flex-row items-center gap-2 py-3"
+        className={`gap-2 py-3 ${isStacked ? 'items-start' : 'flex-row items-center'}`}
       >
         <View className="w-[72px] p-[5px]">
           <AppIconImage iconId="disguise" />
           {!isPremium && <LockBadge />}
         </View>
-        <View className="flex-1">
+        <View className={isStacked ? 'w-full' : 'flex-1'}>
           <AppText variant="headline">{t('appearance.icons.disguise')}</AppText>
           <AppText variant="caption" color="textSubtle">
             {t('appearance.disguiseDescription')}

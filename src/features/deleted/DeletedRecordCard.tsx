@@ -10,6 +10,7 @@ import { AppText } from '@/components/text/AppText';
 import type { DeletedRecord } from '@/db/deletion';
 import { countRetentionDaysLeft } from '@/domain/retention';
 import { useClockValue } from '@/hooks/useClock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 /** The days left are shown in the danger color from this count down. */
 const WARNING_DAY_COUNT = 3;
@@ -22,16 +23,17 @@ interface DeletedRecordCardProps {
 
 export function DeletedRecordCard({ record, onRestore, onPurge }: DeletedRecordCardProps) {
   const { t } = useTranslation();
+  const isStacked = useHasLargeText();
   const daysLeft = useClockValue((now) => countRetentionDaysLeft(record.deletedAt, now.timestamp));
   return (
     <Card className="px-4 pb-2.5">
       <DayHeading day={record.moment.day} hasYear />
       <RecordRow record={record} />
-      <View className="flex-row items-center gap-2 border-t border-border pt-2.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-2 border-t border-border pt-2.5">
         <AppText
           variant="label"
           color={daysLeft <= WARNING_DAY_COUNT ? 'danger' : 'textSubtle'}
-          className="flex-1"
+          className={isStacked ? 'w-full' : 'flex-1'}
         >
           {t('deleted.daysLeft', { count: daysLeft })}
         </AppText>

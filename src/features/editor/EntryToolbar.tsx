@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Chip } from '@/components/controls/Chip';
 import { useToastClearance } from '@/components/overlays/toastPosition';
 import { DraftIndicator } from '@/components/status/DraftIndicator';
+import { FooterFontScale } from '@/components/text/FontScaleLimit';
 import type { Entry } from '@/domain/records';
 import { MoodSelector } from '@/features/mood';
 import { TagSheet } from '@/features/tags';
@@ -41,36 +42,40 @@ export function EntryToolbar({ store, savedEntry, autosave, picker }: EntryToolb
       style={{ paddingBottom: insets.bottom + 8 }}
       onLayout={keepToastsAbove}
     >
-      <View className="px-4">
-        <PickFailureText picker={picker} />
-        <SaveHint store={store} savedEntry={savedEntry} />
-        <BodyCounter store={store} />
-        <View className="flex-row items-center justify-between gap-1">
-          <MoodSelector
-            score={moodScore}
-            onSelect={(score) => store.setState({ moodScore: score === moodScore ? null : score })}
-          />
-          <DraftIndicator autosave={autosave} />
+      <FooterFontScale>
+        <View className="px-4">
+          <PickFailureText picker={picker} />
+          <SaveHint store={store} savedEntry={savedEntry} />
+          <BodyCounter store={store} />
+          <View className="flex-row items-center justify-between gap-1">
+            <MoodSelector
+              score={moodScore}
+              onSelect={(score) =>
+                store.setState({ moodScore: score === moodScore ? null : score })
+              }
+            />
+            <DraftIndicator autosave={autosave} />
+          </View>
         </View>
-      </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-2 px-5"
-      >
-        <PhotosChip store={store} picker={picker} />
-        <Chip label={t('tags.title')} icon="pricetag-outline" onPress={tagSheet.open} />
-        {tags.map((tag) => (
-          <Chip
-            key={tag.id}
-            isSelected
-            label={tag.name}
-            emoji={tag.emoji}
-            onPress={tagSheet.open}
-          />
-        ))}
-      </ScrollView>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow gap-2 px-5"
+        >
+          <PhotosChip store={store} picker={picker} />
+          <Chip label={t('tags.title')} icon="pricetag-outline" onPress={tagSheet.open} />
+          {tags.map((tag) => (
+            <Chip
+              key={tag.id}
+              isSelected
+              label={tag.name}
+              emoji={tag.emoji}
+              onPress={tagSheet.open}
+            />
+          ))}
+        </ScrollView>
+      </FooterFontScale>
       <TagSheet
         sheet={tagSheet}
         score={moodScore}

@@ -5,6 +5,7 @@ import { Sky } from '@/components/artwork/Sky';
 import { AppText } from '@/components/text/AppText';
 import { countRecords } from '@/db/exportRecords';
 import { useScreenQuery } from '@/hooks/useDatabaseQuery';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
@@ -13,6 +14,7 @@ import { RECORD_COUNT_NAMES } from './recordCountNames';
 /** What the journal holds. A dash stands in for a count that is unread, or zero and so a mere dot. */
 export function JournalSummary() {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatNumber } = useLocale();
   const { data: counts } = useScreenQuery(['exportCounts'], countRecords);
 
@@ -23,9 +25,13 @@ export function JournalSummary() {
         <AppText role="heading" variant="title" color="onSky" align="center">
           {t('exporting.heading')}
         </AppText>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {RECORD_COUNT_NAMES.map((name) => (
-            <View key={name} accessible className="flex-1 rounded-field bg-skyShade px-1 py-2">
+            <View
+              key={name}
+              accessible
+              className={`rounded-field bg-skyShade px-1 py-2 ${hasLargeText ? 'grow basis-2/5' : 'flex-1'}`}
+            >
               <AppText
                 variant="headline"
                 color="moon"

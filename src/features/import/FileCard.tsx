@@ -6,6 +6,7 @@ import { FeatureRow } from '@/components/layout/FeatureRow';
 import { AppText } from '@/components/text/AppText';
 import { DatePair } from '@/components/text/DatePair';
 import type { DayRange } from '@/domain/day';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { ImportSource } from './sources/importSource';
 
@@ -17,6 +18,7 @@ interface FileCardProps {
 
 export function FileCard({ source, fileName, dayRange }: FileCardProps) {
   const { t } = useTranslation();
+  const isStacked = useHasLargeText();
   return (
     <Card className="gap-3 p-4">
       <FeatureRow
@@ -27,9 +29,9 @@ export function FileCard({ source, fileName, dayRange }: FileCardProps) {
       {dayRange && (
         <View className="gap-1 border-t border-border pt-3">
           {(['firstDay', 'lastDay'] as const).map((bound) => (
-            <View key={bound} className="flex-row gap-3">
+            <View key={bound} className={isStacked ? '' : 'flex-row gap-3'}>
               <AppText variant="caption" color="textSubtle" className="min-w-9">
-                {t(`importing.${bound}`)}
+                {t(`common.range.${bound}`)}
               </AppText>
               <DatePair day={dayRange[bound]} />
             </View>

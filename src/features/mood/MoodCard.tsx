@@ -18,6 +18,7 @@ import type { DayKey } from '@/domain/day';
 import { MOOD_SCORES, type MoodLog, type MoodScore } from '@/domain/records';
 import { END_OF_DAY } from '@/domain/yesterday';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { resolveLocalTime } from '@/services/clock';
@@ -74,6 +75,7 @@ interface MoodCardProps {
 /** The five faces. The tap itself commits the log; the sheet that follows is optional. */
 export function MoodCard({ question, day, action, onLogged }: MoodCardProps) {
   const { clock, haptics } = useServices();
+  const isStacked = useHasLargeText();
   const sheet = useOverlayState<MoodLog>();
   const logMutation = useDatabaseMutation((transaction, score: MoodScore) =>
     logMood(transaction, score, day ? resolveLocalTime(clock, day, END_OF_DAY) : transaction.now),
@@ -88,12 +90,12 @@ export function MoodCard({ question, day, action, onLogged }: MoodCardProps) {
 
   return (
     <Card className="gap-3 px-3 py-3.5">
-      <View className="min-h-7 flex-row items-center gap-1 ps-1.5">
-        <AppText role="heading" variant="headline" className="flex-1">
+      <View className={`min-h-7 gap-1 ps-1.5 ${isStacked ? '' : 'flex-row items-center'}`}>
+        <AppText role="heading" variant="headline" className={isStacked ? '' : 'flex-1'}>
           {question}
         </AppText>
         {/* The negative margin keeps the faces in position when the action appears. */}
-        {action ? <View className="-my-2 max-w-[55%]">{action}</View> : null}
+        {action ? <View className={isStacked ? '' : '-my-2 max-w-[55%]'}>{action}</View> : null}
       </View>
       <View className="flex-row">
         {MOOD_SCORES.map((score) => (

@@ -27,7 +27,7 @@ export function YesterdayToggle({ isOn, onChange }: YesterdayToggleProps) {
       aria-label={t('mood.aboutYesterday')}
       aria-checked={isOn}
       onPress={toggleYesterday}
-      className="min-h-11 justify-center self-start"
+      className="min-h-11 max-w-full justify-center self-start"
     >
       <View
         className={`min-h-8 flex-row items-center gap-1 rounded-field px-2.5 ${isOn ? 'bg-primary' : 'bg-surfaceMuted'}`}

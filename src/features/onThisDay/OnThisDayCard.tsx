@@ -15,6 +15,7 @@ import { getRecordDay, type DayRecord } from '@/domain/dayRecords';
 import type { MoodScore } from '@/domain/records';
 import { createSingleLineExcerpt } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Formatter } from '@/i18n/formatter';
 import { useLocale } from '@/i18n/LocaleProvider';
 
@@ -66,6 +67,7 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { primaryCalendar, adjustments, formatList } = useLocale();
+  const isStacked = useHasLargeText();
   const otherCalendar = getOtherCalendar(primaryCalendar);
   const { data: primaryRecord } = useFeaturedRecord(today, primaryCalendar);
   const { data: otherRecord } = useFeaturedRecord(today, otherCalendar);
@@ -84,10 +86,10 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
   const photoId = record.type === 'entry' ? record.photoIds[0] : undefined;
   return (
     <Card
-      className="flex-row overflow-hidden"
+      className={`overflow-hidden ${isStacked ? 'flex-col-reverse' : 'flex-row'}`}
       onPress={() => navigation.navigate('OnThisDay', { calendar })}
     >
-      <View className="flex-1 gap-0.5 px-4 py-3.5">
+      <View className={`gap-0.5 px-4 py-3.5 ${isStacked ? '' : 'flex-1'}`}>
         <View className="flex-row items-center gap-1.5">
           <Icon name="time" size={16} color="primary" />
           <AppText variant="caption" color="textSubtle" className="shrink">
@@ -96,9 +98,11 @@ export function OnThisDayCard({ today }: { today: DayKey }) {
         </View>
         <MemoryText {...memory} />
       </View>
-      {photoId !== undefined && <PhotoImage photoId={photoId} className="min-h-24 w-[30%]" />}
+      {photoId !== undefined && (
+        <PhotoImage photoId={photoId} className={isStacked ? 'h-32 w-full' : 'min-h-24 w-[30%]'} />
+      )}
       {photoId === undefined && memory.moodScore !== null && (
-        <View className="justify-center pe-4">
+        <View className={isStacked ? 'px-4 pt-3.5' : 'justify-center pe-4'}>
           <MoodFace score={memory.moodScore} size={44} />
         </View>
       )}

@@ -10,6 +10,7 @@ import { Sky } from '@/components/artwork/Sky';
 import { IconButton } from '@/components/controls/IconButton';
 import { AlertText } from '@/components/text/AlertText';
 import { AppText } from '@/components/text/AppText';
+import { FooterFontScale } from '@/components/text/FontScaleLimit';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 export interface StepProgress {
@@ -101,17 +102,24 @@ export function StepLayout(props: StepLayoutProps) {
         <View className={`px-6 ${isCompact ? 'gap-3 py-3' : 'min-h-52 gap-4 py-6'}`}>
           {children}
         </View>
+        {onBack && (
+          <View className="absolute start-2" style={{ top: insets.top + 8 }}>
+            <IconButton
+              icon="chevron-back"
+              label={t('common.back')}
+              color="onSky"
+              onPress={onBack}
+            />
+          </View>
+        )}
       </ScrollView>
       <View className="gap-3 px-6 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
-        {errorMessage ? <AlertText align="center">{errorMessage}</AlertText> : null}
-        {actions}
+        <FooterFontScale>
+          {errorMessage ? <AlertText align="center">{errorMessage}</AlertText> : null}
+          {actions}
+        </FooterFontScale>
         <StepIndicator {...progress} />
       </View>
-      {onBack && (
-        <View className="absolute start-2" style={{ top: insets.top + 8 }}>
-          <IconButton icon="chevron-back" label={t('common.back')} color="onSky" onPress={onBack} />
-        </View>
-      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { AppIconImage } from '@/components/artwork/AppIconImage';
 import { Sky } from '@/components/artwork/Sky';
 import { AppText } from '@/components/text/AppText';
 import { DEFAULT_SETTINGS, ICON_IDS, THEME_IDS } from '@/domain/settings';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { INSIGHT_BENEFITS, InsightSketch, type InsightBenefit } from './InsightSketch';
@@ -39,8 +40,9 @@ function IconStrip() {
 
 function Benefit(props: { name: InsightBenefit | 'themes' | 'icons'; children: ReactNode }) {
   const { t } = useTranslation();
+  const isStacked = useHasLargeText();
   return (
-    <View accessible className="grow basis-[40%]">
+    <View accessible className={isStacked ? 'w-full' : 'grow basis-[40%]'}>
       <View className="mb-1 h-[68px] overflow-hidden rounded-field">{props.children}</View>
       <AppText variant="label" font="sansSemibold">
         {t(`premium.benefits.${props.name}.title`)}
@@ -52,7 +54,7 @@ function Benefit(props: { name: InsightBenefit | 'themes' | 'icons'; children: R
   );
 }
 
-/** Each benefit under a picture of it, two to a row. */
+/** Each benefit under a picture of it, two to a row unless the text is large. */
 export function BenefitGrid() {
   return (
     <View className="flex-row flex-wrap gap-3">

@@ -25,7 +25,8 @@ export function ReportOptionsView({ options, onChange }: ReportOptionsViewProps)
     <View className="gap-2">
       <RangePicker
         presets={PRESET_WEEK_COUNTS.map((count) => ({
-          label: t('report.weekCount', { count }),
+          label: t('report.shortWeekCount', { count }),
+          accessibilityLabel: t('report.weekCount', { count }),
           range: getWeeksEndingOn(today, count),
         }))}
         range={range}

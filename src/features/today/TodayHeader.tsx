@@ -3,8 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { Moon } from '@/components/artwork/Moon';
 import { Sky } from '@/components/artwork/Sky';
 import { AppText } from '@/components/text/AppText';
+import { FixedControlFontScale } from '@/components/text/FontScaleLimit';
 import type { DayKey } from '@/domain/day';
 import { LockNowButton } from '@/features/lock';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { TEXT_STYLES } from '@/theme/typography';
 
@@ -24,10 +26,11 @@ export function TodayHeader({ today }: { today: DayKey }) {
   const { width } = useWindowDimensions();
   const [primaryDate, secondaryDate] = formatDatePair(today, { hasWeekday: true });
 
-  // A long month name shrinks to stay on one line beside the moon.
+  // A long month name shrinks to stay on one line beside the moon. Large text takes the moon's space.
+  const hasMoon = !useHasLargeText();
   const moonSize = width < 360 ? 64 : 92;
-  const fittingFontSize =
-    (width - moonSize - HORIZONTAL_SPACING) / (primaryDate.length * GLYPH_WIDTH_RATIO[language]);
+  const textWidth = width - HORIZONTAL_SPACING - (hasMoon ? moonSize : 0);
+  const fittingFontSize = textWidth / (primaryDate.length * GLYPH_WIDTH_RATIO[language]);
   const fontSize = Math.min(TEXT_STYLES.display.fontSize, Math.floor(fittingFontSize));
 
   return (
@@ -36,16 +39,24 @@ export function TodayHeader({ today }: { today: DayKey }) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Greeting today={today} />
-          <AppText role="heading" variant="display" color="onSky" style={{ fontSize }}>
+          <AppText
+            role="heading"
+            variant="display"
+            color="onSky"
+            maxFontSizeMultiplier={1}
+            style={{ fontSize }}
+          >
             {primaryDate}
           </AppText>
           <AppText color="onSkyMuted">{secondaryDate}</AppText>
         </View>
-        <Moon hijriDayOfMonth={getHijriDate(today).day} size={moonSize} />
+        {hasMoon && <Moon hijriDayOfMonth={getHijriDate(today).day} size={moonSize} />}
       </View>
       <View className="-me-1 flex-row items-center justify-between gap-2">
         <View className="shrink">
-          <StreakPill today={today} />
+          <FixedControlFontScale>
+            <StreakPill today={today} />
+          </FixedControlFontScale>
         </View>
         <LockNowButton />
       </View>

@@ -8,6 +8,12 @@ export const report = {
     weekCount_few: '{{count}} أسابيع',
     weekCount_many: '{{count}} أسبوعًا',
     weekCount_other: '{{count}} أسبوع',
+    shortWeekCount_zero: 'أقل من أسبوع',
+    shortWeekCount_one: 'أسبوع',
+    shortWeekCount_two: 'أسبوعان',
+    shortWeekCount_few: '{{count}} أسابيع',
+    shortWeekCount_many: '{{count}} أسبوعًا',
+    shortWeekCount_other: '{{count}} أسبوع',
     options: {
       language: 'لغة التقرير',
       tags: 'الأنشطة والمشاعر',
@@ -75,6 +81,8 @@ export const report = {
     title: 'Mood report',
     weekCount_one: '{{count}} week',
     weekCount_other: '{{count}} weeks',
+    shortWeekCount_one: '{{count}}w',
+    shortWeekCount_other: '{{count}}w',
     options: {
       language: 'Report language',
       tags: 'Activities and feelings',

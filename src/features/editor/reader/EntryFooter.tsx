@@ -8,12 +8,14 @@ import { Button } from '@/components/controls/Button';
 import { Touchable } from '@/components/controls/Touchable';
 import { useToastClearance } from '@/components/overlays/toastPosition';
 import { AppText } from '@/components/text/AppText';
+import { FixedControlFontScale } from '@/components/text/FontScaleLimit';
 import { findAdjacentEntries, type AdjacentEntry } from '@/db/journalList';
 import { countYearsBetween } from '@/domain/calendar';
 import type { DayKey } from '@/domain/day';
 import type { JournalFilter } from '@/domain/journalFilter';
 import type { Entry } from '@/domain/records';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
 
@@ -69,6 +71,7 @@ export function EntryFooter({ entry, filter = {}, onOpen, onEdit }: EntryFooterP
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keepToastsAbove = useToastClearance();
+  const hasLargeText = useHasLargeText();
   const { id, moment } = entry;
   const { data: adjacentEntries } = useDatabaseQuery(
     ['adjacentEntries', filter, id, moment],
@@ -83,13 +86,15 @@ export function EntryFooter({ entry, filter = {}, onOpen, onEdit }: EntryFooterP
       onLayout={keepToastsAbove}
     >
       <AdjacentEntryButton side="older" target={adjacentEntries?.older} {...buttonProps} />
-      <Button
-        label={t('editor.edit')}
-        icon="create-outline"
-        variant="secondary"
-        size="small"
-        onPress={onEdit}
-      />
+      <FixedControlFontScale>
+        <Button
+          label={t('editor.edit')}
+          icon={hasLargeText ? undefined : 'create-outline'}
+          variant="secondary"
+          size="small"
+          onPress={onEdit}
+        />
+      </FixedControlFontScale>
       <AdjacentEntryButton side="newer" target={adjacentEntries?.newer} {...buttonProps} />
     </View>
   );

@@ -15,6 +15,7 @@ import {
   type RhythmPattern,
 } from '@/domain/insights';
 import { roundMoodScore } from '@/domain/records';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useServices } from '@/services/ServicesContext';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
@@ -76,6 +77,7 @@ interface DayPartRowProps {
 function DayPartRow({ dayPart, weekdayIndexes, cells }: DayPartRowProps) {
   const { t } = useTranslation();
   const { formatList, formatWeekday } = useLocale();
+  const isStacked = useHasLargeText();
   const name = t(`insights.rhythm.dayParts.${dayPart}`);
   const rowCells = weekdayIndexes.map((weekdayIndex) =>
     cells.find((cell) => cell.weekdayIndex === weekdayIndex && cell.dayPart === dayPart),
@@ -88,18 +90,22 @@ function DayPartRow({ dayPart, weekdayIndexes, cells }: DayPartRowProps) {
   const spokenRow = formatList(spokenCells) || t('insights.logCount', { count: 0 });
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${name}: ${spokenRow}`}
-      className="flex-row items-center"
-    >
-      <View className="w-[19%]">
-        <GridLabel text={name} align="start" />
+    <View accessible role="img" aria-label={`${name}: ${spokenRow}`}>
+      {isStacked && (
+        <AppText variant="caption" color="textSubtle">
+          {name}
+        </AppText>
+      )}
+      <View className="flex-row items-center">
+        {!isStacked && (
+          <View className="w-[19%]">
+            <GridLabel text={name} align="start" />
+          </View>
+        )}
+        {rowCells.map((cell, columnIndex) => (
+          <CellFace key={columnIndex} cell={cell} />
+        ))}
       </View>
-      {rowCells.map((cell, columnIndex) => (
-        <CellFace key={columnIndex} cell={cell} />
-      ))}
     </View>
   );
 }
@@ -107,6 +113,7 @@ function DayPartRow({ dayPart, weekdayIndexes, cells }: DayPartRowProps) {
 export function RhythmCard({ rhythm }: { rhythm: Rhythm }) {
   const { t } = useTranslation();
   const { formatWeekday } = useLocale();
+  const isStacked = useHasLargeText();
   const firstWeekdayIndex = useServices().deviceLocale.getFirstWeekdayIndex();
   const weekdayIndexes = Array.from(
     { length: DAYS_PER_WEEK },
@@ -132,7 +139,7 @@ export function RhythmCard({ rhythm }: { rhythm: Rhythm }) {
         {secondSentence && <AppText color="textMuted">{secondSentence}</AppText>}
       </View>
       <View aria-hidden className="flex-row pt-1">
-        <View className="w-[19%]" />
+        {!isStacked && <View className="w-[19%]" />}
         {weekdayIndexes.map((weekdayIndex) => (
           <View key={weekdayIndex} className="flex-1">
             <GridLabel text={formatWeekday(weekdayIndex, 'short')} align="center" />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/artwork/Icon';
 import { MoodFace } from '@/components/artwork/MoodFace';
@@ -7,6 +7,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { AppText } from '@/components/text/AppText';
 import type { TagImpact } from '@/domain/insights';
 import { roundMoodScore } from '@/domain/records';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FIXED_CONTROL_FONT_SCALE } from '@/theme/typography';
@@ -56,7 +57,7 @@ export function TagImpactRow(props: { tagImpact: TagImpact; onPress: () => void 
   const { t } = useTranslation();
   const { formatList, formatNumber } = useLocale();
   // Large text needs the whole width for the name.
-  const isStacked = useWindowDimensions().fontScale > FIXED_CONTROL_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const sign = classifyImpact(impact);
   const value = formatNumber(Math.abs(impact), 1);
   const counts = t('insights.impact.counts', {

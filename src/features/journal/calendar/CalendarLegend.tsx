@@ -14,7 +14,7 @@ export function CalendarLegend() {
       aria-hidden
       className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-1 px-2"
     >
-      <View className="flex-row items-center gap-1">
+      <View className="max-w-full flex-row flex-wrap items-center justify-center gap-1">
         {MOOD_SCORES.map((score) => (
           <MoodFace key={score} score={score} size={18} />
         ))}

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { FixedControlFontScale } from '@/components/text/FontScaleLimit';
 import type { JournalFilter } from '@/domain/journalFilter';
 
 import { FavoriteFilter } from './FavoriteFilter';
@@ -29,17 +30,22 @@ export function FilterBar({ filter, isBusy, onChange }: FilterBarProps) {
   );
   return (
     <View className="gap-2.5 px-5 pt-2">
-      <View className="flex-row items-center gap-2">
-        <SearchField query={text} isBusy={isBusy} onSearch={changeText} />
-        {isNarrow && favoriteFilter}
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <TypeFilter types={types} onChange={(value) => onChange({ types: value })} />
-        <MoodFilter moodScores={moodScores} onChange={(value) => onChange({ moodScores: value })} />
-        <TagFilter tagIds={tagIds} onChange={(value) => onChange({ tagIds: value })} />
-        {!isNarrow && favoriteFilter}
-        {range && <RangeFilter range={range} onRemove={() => onChange({ range: undefined })} />}
-      </View>
+      <FixedControlFontScale>
+        <View className="flex-row items-center gap-2">
+          <SearchField query={text} isBusy={isBusy} onSearch={changeText} />
+          {isNarrow && favoriteFilter}
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <TypeFilter types={types} onChange={(value) => onChange({ types: value })} />
+          <MoodFilter
+            moodScores={moodScores}
+            onChange={(value) => onChange({ moodScores: value })}
+          />
+          <TagFilter tagIds={tagIds} onChange={(value) => onChange({ tagIds: value })} />
+          {!isNarrow && favoriteFilter}
+          {range && <RangeFilter range={range} onRemove={() => onChange({ range: undefined })} />}
+        </View>
+      </FixedControlFontScale>
     </View>
   );
 }
