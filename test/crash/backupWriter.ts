@@ -11,8 +11,8 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { createBackupManager } from '@/session/backups/backupManager';
 import { getLatestBackup } from '@/session/backups/backupState';
 
-import { reduceKdfIterations } from './reduceKdfIterations';
 import { createBackupServices, TEST_DIRECTORY, TEST_RECOVERY_KEY } from '../support/backupServices';
+import { setIterationCount } from '../support/keyDerivation';
 import { addEntry } from '../support/records';
 import { TEST_KEY_HEX } from '../support/testDatabase';
 
@@ -56,7 +56,8 @@ function slowDown(directories: BackupDirectories, directoryPath: string): Backup
 }
 
 async function backUpForever(rootDirectory: string): Promise<void> {
-  await reduceKdfIterations();
+  // Derivation writes nothing, so a kill during it would test nothing.
+  setIterationCount(1);
   const services = await createBackupServices(rootDirectory, createFileStorage(rootDirectory));
   const directoryPath = path.join(rootDirectory, TEST_DIRECTORY.token);
   const backupDirectories = slowDown(services.backupDirectories, directoryPath);

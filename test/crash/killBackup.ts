@@ -10,8 +10,8 @@ import path from 'node:path';
 import { countRecords } from '@/db/exportRecords';
 import { backupRecordSchema, RETAINED_BACKUP_COUNT } from '@/domain/backupRecord';
 
-import { reduceKdfIterations } from './reduceKdfIterations';
 import { listBackupPaths, openBackupJournal } from '../support/backups';
+import { setIterationCount } from '../support/keyDerivation';
 
 const KILL_COUNT = 100;
 /** Exceeds the delays that the writer adds to one backup. */
@@ -59,7 +59,8 @@ async function verifyDirectory(rootDirectory: string, acknowledgedCount: number)
 }
 
 async function runCrashTest(): Promise<void> {
-  await reduceKdfIterations();
+  // The same as the writer's.
+  setIterationCount(1);
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'maknun-crash-'));
   const journal = await openBackupJournal(rootDirectory);
   const startTime = performance.now();

@@ -3,8 +3,8 @@ import { Database } from '@signalapp/sqlcipher';
 const DEFAULT_ITERATION_COUNT = 256_000;
 const REDUCED_ITERATION_COUNT = 100;
 
-/** The pragma applies to the whole process, which goes on to run other test files. */
-function setIterationCount(iterationCount: number): void {
+/** Sets the PBKDF2 iteration count of every key that this process derives afterwards. */
+export function setIterationCount(iterationCount: number): void {
   const database = new Database(':memory:');
   database.exec(`PRAGMA cipher_default_kdf_iter = ${iterationCount}`);
   database.close();
