@@ -28,6 +28,10 @@ performance.now = Date.now;
 
 jest.useFakeTimers();
 
+// The preset's font scale is 2, at which screens use their layout for large text.
+const dimensions = { ...reactNative.Dimensions.get('window'), fontScale: 1 };
+reactNative.Dimensions.set({ window: dimensions, screen: dimensions });
+
 // React captures a stack for every element, only to print it with a warning. All share one here.
 const elementStack = new Error('react-stack-top-frame');
 globalThis.Error = new Proxy(Error, {
