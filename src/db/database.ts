@@ -13,6 +13,7 @@ import { runTransaction } from './transaction';
  * `close`: it would wait for itself.
  */
 export interface Database {
+  /** Opens no transaction. Maintenance and a restore, which need their own, use it too. */
   read<Result>(task: (sql: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** Commits when `task` resolves and rolls back when it rejects. After damage, `task` runs once more. */
   transact<Result>(task: (sql: SqlExecutor) => Promise<Result>): Promise<Result>;

@@ -25,13 +25,15 @@ function rewriteTable(sql: SqlExecutor, name: string): Promise<void> {
  * table that has lost text. VACUUM would also copy every photo.
  */
 export function overwriteErasedText(database: Database, reportError: ReportError): Promise<void> {
-  return runMaintenance('overwriteErasedText', reportError, async () => {
+  const runStep = (task: () => Promise<void>) =>
+    runMaintenance('overwriteErasedText', reportError, task);
+  return runStep(async () => {
     const tables = await database.read((sql) =>
       sql.query<{ name: string }>('SELECT name FROM tables_to_rewrite'),
     );
+    // A save that leaving the app causes runs before these tasks. A failure stops only its table.
     for (const { name } of tables) {
-      // Each table is a task of its own, so a save that leaving the app causes runs before it.
-      await database.read((sql) => rewriteTable(sql, name));
+      await runStep(() => database.read((sql) => rewriteTable(sql, name)));
       await truncateWal(database, reportError);
     }
   });

@@ -28,6 +28,7 @@ export async function replaceTagLinks(
   await sql.query(`DELETE FROM ${linkTable} WHERE ${ownerColumn} IN (${buildRowIdSelect(table)})`, [
     JSON.stringify(records.map((record) => record.id)),
   ]);
+  // Building an object with a key for each id would take longer than the statement.
   const members = records
     .filter(({ tagIds }) => tagIds.length > 0)
     .map(({ id, tagIds }) => `${JSON.stringify(id)}:${JSON.stringify(tagIds)}`);

@@ -53,7 +53,7 @@ function buildCandidatePattern(terms: SearchTerms): RegExp {
 function createRangeFinder(terms: SearchTerms): (tokens: string[]) => Generator<TokenRange, void> {
   const candidatePattern = buildCandidatePattern(terms);
 
-  // Each distinct token is folded once. This lists, for each of its words, the terms that it matches.
+  // For each word of a token, the terms that it matches.
   const listMatchedTerms = memoize((token) =>
     parseFoldedText(foldToken(token)).map((word) =>
       terms.flat().filter((term) => word.some((spelling) => matchesTerm(spelling, term))),

@@ -10,12 +10,14 @@ export interface SqlCipherHost {
 
 // A working file is discarded after any failure, so it needs no rollback journal and no fsync, behind
 // which the fsync of a save would wait. The transaction is deferred: it holds one snapshot of the
-// journal, and locks only the new file.
+// journal, and locks only the new file. Its first read loads the schema of that snapshot, because
+// `sqlcipher_export` fails when another connection has changed it.
 const EXPORT_SNAPSHOT = `
   PRAGMA backup.auto_vacuum = FULL;
   PRAGMA backup.journal_mode = OFF;
   PRAGMA backup.synchronous = OFF;
   BEGIN;
+  SELECT count(*) FROM main.sqlite_schema;
   SELECT sqlcipher_export('backup');
   COMMIT;
   DETACH backup;

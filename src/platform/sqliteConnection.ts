@@ -16,6 +16,16 @@ export interface NativeDatabase {
 /** Covers a write and every query that it invalidates. */
 export const MAX_IDLE_STATEMENT_COUNT = 48;
 
+/** An idle statement holds a native copy of its parameters until it runs again. */
+export const MAX_IDLE_PARAMETER_LENGTH = 1_000_000;
+
+function sumLengths(parameters: SqlValue[]): number {
+  return parameters.reduce<number>(
+    (length, value) => length + (typeof value === 'number' ? 0 : (value?.length ?? 0)),
+    0,
+  );
+}
+
 /** Keeps the latest statements prepared, which saves compiling them and two native calls a query. */
 export function createSqliteConnection(database: NativeDatabase): SqlConnection {
   /** Least recently used first. A running statement is not in it, because it has only one cursor. */
@@ -30,9 +40,9 @@ export function createSqliteConnection(database: NativeDatabase): SqlConnection 
   async function keepStatement(source: string, statement: NativeStatement): Promise<void> {
     if (idleStatements.has(source)) return statement.finalizeAsync();
     idleStatements.set(source, statement);
-    if (idleStatements.size <= MAX_IDLE_STATEMENT_COUNT) return;
-    const [oldestSource = source] = idleStatements.keys();
-    await takeStatement(oldestSource)?.finalizeAsync();
+    for (const oldSource of [...idleStatements.keys()].slice(0, -MAX_IDLE_STATEMENT_COUNT)) {
+      await takeStatement(oldSource)?.finalizeAsync();
+    }
   }
 
   return {
@@ -48,7 +58,8 @@ export function createSqliteConnection(database: NativeDatabase): SqlConnection 
         await Promise.allSettled([statement.finalizeAsync()]);
         throw error;
       }
-      await keepStatement(source, statement);
+      if (sumLengths(parameters) > MAX_IDLE_PARAMETER_LENGTH) await statement.finalizeAsync();
+      else await keepStatement(source, statement);
       return rows as Row[];
     },
 

@@ -184,16 +184,18 @@ describe('with every table listed', () => {
     expect(await read((sql) => sql.query('PRAGMA foreign_keys'))).toEqual([{ foreign_keys: 1 }]);
   });
 
-  test('a full disk is reported, and changes nothing', async () => {
-    const { database, read, write } = await openListedJournal();
+  test('a full disk is reported, and keeps only the table that does not fit listed', async () => {
+    const { database, read, write, listTables } = await openListedJournal();
     await write((transaction) => addEntry(transaction, { body: 'long '.repeat(10_000) }));
-    const listedDump = await read(dumpDatabase);
-    await read((sql) => sql.execute('PRAGMA max_page_count = 1'));
+    const { entries } = (await read(dumpDatabase)).rowsByTable;
+    const [{ page_count: pageCount }] = await read((sql) => sql.query('PRAGMA page_count'));
+    await read((sql) => sql.execute(`PRAGMA max_page_count = ${pageCount + 3}`));
     const reportError = jest.fn();
 
     await overwriteErasedText(database, reportError);
 
     expect(reportError.mock.calls).toEqual([[expect.anything(), 'overwriteErasedText']]);
-    expect(await read(dumpDatabase)).toEqual(listedDump);
+    expect(await listTables()).toEqual(['entries']);
+    expect((await read(dumpDatabase)).rowsByTable.entries).toEqual(entries);
   });
 });

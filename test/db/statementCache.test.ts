@@ -1,4 +1,8 @@
-import { createSqliteConnection, MAX_IDLE_STATEMENT_COUNT } from '@/platform/sqliteConnection';
+import {
+  createSqliteConnection,
+  MAX_IDLE_PARAMETER_LENGTH,
+  MAX_IDLE_STATEMENT_COUNT,
+} from '@/platform/sqliteConnection';
 
 import { openSqlCipherConnection } from '../support/sqlCipherFile';
 
@@ -49,6 +53,14 @@ test('the least recently used statement is finalized beyond the limit', async ()
   for (const source of [...sources, 'SELECT 0', 'SELECT -1']) await connection.query(source);
 
   expect(listOpenSources()).toEqual(['SELECT 0', ...sources.slice(2), 'SELECT -1']);
+});
+
+test('a statement with long parameters is finalized', async () => {
+  const { connection, listOpenSources } = openConnection();
+
+  await connection.query('SELECT ?, ?', ['text', new Uint8Array(MAX_IDLE_PARAMETER_LENGTH)]);
+
+  expect(listOpenSources()).toEqual([]);
 });
 
 test('a failed statement is finalized', async () => {

@@ -6,7 +6,7 @@ import type { BackupFiles } from '@/services/backupFiles';
 import type { SqlConnection, SqlExecutor } from '@/services/databaseFile';
 
 import { countBackupRecords, finishBackup, verifyManifest, type Manifest } from './manifest';
-import { verifyPages } from './verifyPages';
+import { hasValidStructure, verifyPages } from './verifyPages';
 import { verifyEarlierReads } from '../damage';
 import { MIGRATIONS } from '../migrations';
 import { runMigrations } from '../migrations/runMigrations';
@@ -55,7 +55,11 @@ export async function writeBackup(
 ): Promise<void> {
   await backupFiles.exportDatabase(journalSql, file.uri, file.recoveryKey);
   await verifyEarlierReads(journalSql);
-  await withBackup(backupFiles, file, (sql) => finishBackup(sql, fileName, timestamp));
+  await withBackup(backupFiles, file, async (sql) => {
+    // The export copies an inconsistent journal as it is, with valid HMACs.
+    if (!(await hasValidStructure(sql))) throw new DamagedDatabaseError('quick_check failed');
+    await finishBackup(sql, fileName, timestamp);
+  });
 }
 
 /** The key is checked on the first page, so damage to that page cannot be told from a wrong key. */

@@ -42,7 +42,7 @@ export function copyBackup(
   backup: PreparedBackup,
   settings: Settings,
 ): Promise<void> {
-  // Not `transact`: neither ATTACH nor the foreign key pragma works inside a transaction.
+  // Not `transact`: the journal mode and foreign keys cannot change inside a transaction.
   return database.read(async (sql) => {
     if (!(await isJournalEmpty(sql))) throw new Error('The journal has records; expected none.');
     await backupFiles.attach(sql, backup.uri, backup.recoveryKey);
@@ -56,8 +56,8 @@ export function copyBackup(
     } finally {
       // After damage the connection is a new one, which has nothing to detach.
       await Promise.allSettled([sql.execute('DETACH backup')]);
-      // The read opens the WAL. A checkpoint that has to open it can fail with SQLITE_LOCKED.
-      await sql.execute('PRAGMA journal_mode = WAL; PRAGMA user_version');
     }
+    // The read opens the WAL. A checkpoint that has to open it can fail with SQLITE_LOCKED.
+    await sql.execute('PRAGMA main.journal_mode = WAL; PRAGMA user_version');
   });
 }

@@ -83,6 +83,8 @@ export async function mergeBackup(
   onProgress?: ProgressListener,
 ): Promise<MergeSummary> {
   async function writeChanges(transaction: Transaction): Promise<MergeSummary> {
+    // For `copyPhoto` and `copyBackupIndex`. A retry after damage has a new connection.
+    await backupFiles.attach(transaction, backup.uri, backup.recoveryKey);
     await transaction.execute(`PRAGMA backup.${SMALL_PAGE_CACHE}`);
     if (restoresPreferences) {
       await updateSettings(transaction, (await planBackupPreferences(transaction, backup)).changes);
@@ -95,12 +97,10 @@ export async function mergeBackup(
     return summary;
   }
 
-  // For `copyPhoto` and `copyBackupIndex`. DETACH does not work inside a transaction.
-  await database.read((sql) => backupFiles.attach(sql, backup.uri, backup.recoveryKey));
   try {
     return await write(writeChanges);
   } finally {
-    // After damage the connection is a new one, which has nothing to detach.
+    // DETACH does not work inside a transaction, and fails when damage has closed the connection.
     await Promise.allSettled([database.read((sql) => sql.execute('DETACH backup'))]);
   }
 }

@@ -6,14 +6,17 @@ import { verifyEarlierReads } from '../damage';
 /** SQLCipher 4.7 calculates the offsets of `cipher_integrity_check` in 32 bits. */
 const MAX_CIPHER_CHECK_BYTE_COUNT = 2 ** 32;
 
-/** Checks the HMAC of every page. `quick_check` also decrypts them, and takes twice as long. */
-export async function arePagesAuthentic(sql: SqlExecutor, byteCount: number): Promise<boolean> {
-  if (byteCount <= MAX_CIPHER_CHECK_BYTE_COUNT) {
-    return (await sql.query('PRAGMA cipher_integrity_check')).length === 0;
-  }
+/** Decrypts every page, and checks that the tables and their indexes fit together. */
+export async function hasValidStructure(sql: SqlExecutor): Promise<boolean> {
   const [result] = await sql.query<{ quick_check: string }>('PRAGMA quick_check(1)');
   await verifyEarlierReads(sql);
   return result?.quick_check === 'ok';
+}
+
+/** The structure was checked when the file was written, so its HMACs suffice, in half the time. */
+async function arePagesAuthentic(sql: SqlExecutor, byteCount: number): Promise<boolean> {
+  if (byteCount > MAX_CIPHER_CHECK_BYTE_COUNT) return hasValidStructure(sql);
+  return (await sql.query('PRAGMA cipher_integrity_check')).length === 0;
 }
 
 /** Rejects when a page of the file of `byteCount` bytes is missing, extra or altered. */

@@ -11,7 +11,7 @@ import { createPhraseTest } from '@/domain/searchMatches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { selectRecordTexts, visitTextPages } from './recordTexts';
-import { indexNextBlock } from './searchBacklog';
+import { finishBacklog } from './searchBacklog';
 import {
   buildNumberCondition,
   FIELD_SEPARATOR,
@@ -120,12 +120,12 @@ async function keepRecordsWithPhrase(
 }
 
 /**
- * Searches the whole journal. Resolves to null when `query` has no words. It first commits any
- * backlog to the index, so `sql` must not be in a transaction.
+ * Searches the whole journal. Resolves to null when `query` has no words. It first calls
+ * `finishBacklog`, and rejects as that does rather than leave out a record.
  */
 export async function findMatches(sql: SqlExecutor, query: string): Promise<SearchMatches | null> {
   const phrases = parseSearchQuery(query);
-  if (phrases.length > 0) while (await indexNextBlock(sql));
+  if (phrases.length > 0) await finishBacklog(sql);
 
   const terms: SearchTerms = [];
   let candidates: NumbersByType | null = null;

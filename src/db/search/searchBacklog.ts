@@ -32,20 +32,26 @@ export function deferIndexing(sql: SqlExecutor): Promise<void> {
   return sql.execute(DEFER_NEW_TEXT);
 }
 
-/** Commits one block of the backlog to the index. Resolves to false when the backlog was empty. */
-export async function indexNextBlock(sql: SqlExecutor): Promise<boolean> {
-  if ((await sql.query('SELECT 1 FROM search_backlog LIMIT 1')).length === 0) return false;
-  await runTransaction(sql, async () => {
+async function hasBacklog(sql: SqlExecutor): Promise<boolean> {
+  return (await sql.query('SELECT 1 FROM search_backlog LIMIT 1')).length > 0;
+}
+
+function indexNextBlock(sql: SqlExecutor): Promise<void> {
+  return runTransaction(sql, async () => {
     await sql.execute(QUEUE_NEXT_BLOCK);
     await updateSearchIndex(sql);
   });
-  return true;
+}
+
+/** Indexes the whole backlog within one database task. `sql` must not be in a transaction. */
+export async function finishBacklog(sql: SqlExecutor): Promise<void> {
+  while (await hasBacklog(sql)) await indexNextBlock(sql);
 }
 
 /** Indexes the backlog, with other tasks running between its blocks, and then truncates the WAL. */
 export async function indexBacklog(database: Database, reportError: ReportError): Promise<void> {
   await runMaintenance('indexBacklog', reportError, async () => {
-    while (await database.read(indexNextBlock));
+    while (await database.read(hasBacklog)) await database.read(indexNextBlock);
   });
   await truncateWal(database, reportError);
 }

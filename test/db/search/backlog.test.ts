@@ -71,6 +71,8 @@ test('a save indexes its own text and leaves the backlog', async () => {
 test('a save runs between the blocks of the backlog', async () => {
   await importRecords({ entries: buildManyEntries(2_100) });
   const indexing = indexBacklog(journal.database, console.error);
+  // The first block is queued by the time that this task has run.
+  await journal.read((sql) => sql.query('SELECT 1'));
 
   const [{ recordCount }] = await journal.write(async (transaction) => {
     await addMoodLog(transaction);

@@ -18,7 +18,8 @@ function createUniquenessTest() {
 
 function isLocalDay(day: DayKey, instant: string, utcOffsetMinutes: number): boolean {
   // Formatting the instant as a day takes several times as long.
-  const timeOfDay = Date.parse(instant) + utcOffsetMinutes * millisecondsInMinute - getUtcMidnight(day);
+  const timeOfDay =
+    Date.parse(instant) + utcOffsetMinutes * millisecondsInMinute - getUtcMidnight(day);
   return timeOfDay >= 0 && timeOfDay < millisecondsInDay;
 }
 
