@@ -26,13 +26,15 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+export const PAGE_CACHE_KIBIBYTES = 16_384;
+
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16384;
+  PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES};
 `;
 
 export interface OpenOptions {

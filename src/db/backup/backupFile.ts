@@ -13,6 +13,9 @@ import { runMigrations } from '../migrations/runMigrations';
 import { createReopeningConnection } from '../reopeningConnection';
 import { getSettings } from '../settings';
 
+/** A backup is read from start to end, so a larger page cache would only add to the memory. */
+export const BACKUP_CACHE_KIBIBYTES = 1_024;
+
 /** A working file and the key that opens it. */
 export interface BackupFile {
   uri: string;
@@ -38,12 +41,29 @@ export async function withConnection<Result>(
   }
 }
 
+/** The key is checked on the first page, so damage to that page cannot be told from a wrong key. */
+async function verifyKey(sql: SqlExecutor): Promise<void> {
+  try {
+    await sql.query('PRAGMA user_version');
+  } catch (error) {
+    if (!/not a database/.test(String(error))) throw error;
+    throw new BackupFileError('wrongKey', error);
+  }
+}
+
 export function withBackup<Result>(
   backupFiles: BackupFiles,
   { uri, recoveryKey }: BackupFile,
   task: (sql: SqlExecutor) => Promise<Result>,
 ): Promise<Result> {
-  return withConnection(() => backupFiles.open(uri, recoveryKey), task);
+  return withConnection(
+    () => backupFiles.open(uri, recoveryKey),
+    async (sql) => {
+      await verifyKey(sql);
+      await sql.execute(`PRAGMA cache_size = -${BACKUP_CACHE_KIBIBYTES}`);
+      return task(sql);
+    },
+  );
 }
 
 /** `journalSql` must be a connection of its own: the export holds it for the whole copy. */
@@ -62,16 +82,6 @@ export async function writeBackup(
   });
 }
 
-/** The key is checked on the first page, so damage to that page cannot be told from a wrong key. */
-async function verifyKey(sql: SqlExecutor): Promise<void> {
-  try {
-    await sql.query('PRAGMA user_version');
-  } catch (error) {
-    if (!/not a database/.test(String(error))) throw error;
-    throw new BackupFileError('wrongKey', error);
-  }
-}
-
 /**
  * Verifies the whole working file and migrates it. Rejects with a `BackupFileError` for a file or
  * a key that cannot be used.
@@ -84,7 +94,6 @@ export async function prepareBackup(
   checkBackupHead(head);
   try {
     return await withBackup(backupFiles, file, async (sql) => {
-      await verifyKey(sql);
       const manifest = await verifyManifest(sql);
       await verifyPages(sql, head.byteCount);
       await runMigrations(sql, MIGRATIONS);

@@ -5,9 +5,9 @@ import { splitProgress } from '@/lib/splitProgress';
 import type { BackupFiles } from '@/services/backupFiles';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { withBackup, type PreparedBackup } from './backupFile';
+import { BACKUP_CACHE_KIBIBYTES, withBackup, type PreparedBackup } from './backupFile';
 import { copyPhoto } from './copyPhoto';
-import type { Database } from '../database';
+import { PAGE_CACHE_KIBIBYTES, type Database } from '../database';
 import {
   createDatabaseSource,
   mergeSource,
@@ -43,8 +43,8 @@ export const DEFAULT_MERGE_CHOICES: BackupMergeChoices = {
 
 const conflictRule = 'newerWins';
 
-/** 1 MiB, because a merge reads the backup from start to end. */
-const SMALL_PAGE_CACHE = 'cache_size = -1024';
+/** The journal's page cache during a merge, which writes most pages only once. */
+const MERGE_CACHE_KIBIBYTES = 6_144;
 
 function planBackupPreferences(sql: SqlExecutor, { settings }: PreparedBackup) {
   return planPreferences(sql, preferencesSchema.parse(settings));
@@ -55,10 +55,9 @@ function withBackupSource(
   backup: PreparedBackup,
   task: (source: MergeSource) => Promise<MergeSummary>,
 ): Promise<MergeSummary> {
-  return withBackup(backupFiles, backup, async (sql) => {
-    await sql.execute(`PRAGMA ${SMALL_PAGE_CACHE}`);
-    return task(await createDatabaseSource(sql, copyPhoto));
-  });
+  return withBackup(backupFiles, backup, async (sql) =>
+    task(await createDatabaseSource(sql, copyPhoto)),
+  );
 }
 
 export async function planBackupMerge(
@@ -85,7 +84,10 @@ export async function mergeBackup(
   async function writeChanges(transaction: Transaction): Promise<MergeSummary> {
     // For `copyPhoto` and `copyBackupIndex`. A retry after damage has a new connection.
     await backupFiles.attach(transaction, backup.uri, backup.recoveryKey);
-    await transaction.execute(`PRAGMA backup.${SMALL_PAGE_CACHE}`);
+    await transaction.execute(`
+      PRAGMA backup.cache_size = -${BACKUP_CACHE_KIBIBYTES};
+      PRAGMA main.cache_size = -${MERGE_CACHE_KIBIBYTES};
+    `);
     if (restoresPreferences) {
       await updateSettings(transaction, (await planBackupPreferences(transaction, backup)).changes);
     }
@@ -101,6 +103,7 @@ export async function mergeBackup(
     return await write(writeChanges);
   } finally {
     // DETACH does not work inside a transaction, and fails when damage has closed the connection.
-    await Promise.allSettled([database.read((sql) => sql.execute('DETACH backup'))]);
+    const cleanUp = `PRAGMA main.cache_size = -${PAGE_CACHE_KIBIBYTES}; DETACH backup`;
+    await Promise.allSettled([database.read((sql) => sql.execute(cleanUp))]);
   }
 }
