@@ -1,6 +1,6 @@
 import { memoize } from '@/lib/memoize';
 
-import { matchesTerm, type SearchPhrase, type SearchTerm, type SearchTerms } from './search';
+import { matchesTerm, type SearchPhrase, type SearchTerms } from './search';
 import { getInvariantPart } from './searchAffixes';
 import {
   APOSTROPHES,
