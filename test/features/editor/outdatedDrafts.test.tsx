@@ -23,6 +23,9 @@ const FIRST_FIELD = 'First good thing';
 const ENTRY = buildEntry({ body: 'Original', writtenAt: MORNING, entryDate: TODAY });
 const IMPORTED_ENTRY = { ...ENTRY, body: 'Original, and imported', updatedAt: NOON };
 
+// The decrypted drafts of version 1.1.1, by key. They are never regenerated.
+const RELEASED_DRAFTS = JSON.parse(readFixture('drafts-v1.1.1.json'));
+
 function openAppWith(records) {
   return openApp({
     seed: (transaction) =>
@@ -113,6 +116,16 @@ describe('the draft of a saved entry', () => {
     expect((await listDeletedBodies(device)).sort()).toEqual([IMPORTED_ENTRY.body, 'Rewritten']);
   });
 
+  test('from version 1.1.1, replaces the text that it started from without a copy', async () => {
+    const key = `entry:${ENTRY.id}`;
+    await storeRawDraft(device, key, JSON.stringify(RELEASED_DRAFTS[key]));
+
+    await saveDraft();
+
+    const { entries } = await readDatabase(device, readExportedRecords);
+    expect(entries).toMatchObject([{ body: 'Rewritten' }]);
+  });
+
   test('without baseChecksum, keeps whatever text it replaces', async () => {
     const moment = { timestamp: Date.parse(MORNING), utcOffsetMinutes: 180, day: TODAY };
     const draft = { id: ENTRY.id, moment, title: '', body: 'Rewritten', moodScore: null };
@@ -163,6 +176,17 @@ describe('a gratitude draft', () => {
     await saveDraft();
 
     expect(await listDeletedBodies(device)).toEqual(['Rain']);
+  });
+
+  test('from version 1.1.1, replaces the items that it started from without a copy', async () => {
+    await storeRawDraft(device, 'gratitude', JSON.stringify(RELEASED_DRAFTS.gratitude));
+
+    await saveDraft();
+
+    expect(await readDatabase(device, readExportedRecords)).toMatchObject({
+      entries: [],
+      gratitudeNotes: [{ items: ['Coffee', '', ''] }],
+    });
   });
 
   test('without baseChecksums, keeps whatever items it replaces', async () => {
