@@ -42,7 +42,7 @@ async function resolveFilter(sql: SqlExecutor, filter: JournalFilter): Promise<R
     days: omitIfEmpty(filter.days),
     isFavorite: filter.isFavorite || undefined,
     range: filter.range,
-    matches: (await findMatches(sql, filter.text ?? '')) ?? undefined,
+    matches: (filter.text && (await findMatches(sql, filter.text))) || undefined,
   };
 }
 

@@ -3,6 +3,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 import { buildFilterConditions, type Condition, type RecordFilter } from './recordFilter';
 import { getDayEndKey, getDayStartKey, type RecordKey } from './recordKeys';
+import { parseRecordTuple, RECORD_TUPLE_JSON, type RecordTuple } from './recordTuple';
 import { RECORD_SOURCES, type RecordRow, type RecordSource } from './recordSources';
 import { selectJsonRows } from '../table';
 
@@ -14,12 +15,6 @@ const BLANK_CHARACTERS = 'char(9, 10, 11, 12, 13, 32, 160, 8203, 8206, 8207, 823
 const ENTRY_PREVIEW = `substr(ltrim(body, ${BLANK_CHARACTERS}), 1, ${PREVIEW_LENGTH})`;
 
 const RECORD_TYPES = Object.keys(RECORD_SOURCES) as RecordType[];
-
-// Concatenation keeps `text` a string where a JSON function produced it.
-const ROW_JSON = `json_object('type', type, 'id', id, 'deletedAt', deletedAt, 'day', day,
-  'timestamp', timestamp, 'utcOffsetMinutes', utcOffsetMinutes, 'moodScore', moodScore,
-  'isFavorite', isFavorite, 'tagIds', json(tagIds), 'photoIds', json(photoIds), 'title', title,
-  'text', text || '')`;
 
 export interface RecordQuery extends RecordFilter {
   /** Defaults to `newestFirst`. */
@@ -113,11 +108,12 @@ export async function selectRecordRows(sql: SqlExecutor, query: RecordQuery): Pr
   const direction = query.order === 'oldestFirst' ? 'ASC' : 'DESC';
   const sortTerms = listKeyFields(query).map((field) => `${field} ${direction}`);
   // SQLite would compile the statement again for each binding of a LIMIT parameter.
-  return selectJsonRows<RecordRow>(
+  const tuples = await selectJsonRows<RecordTuple>(
     sql,
-    `SELECT ${ROW_JSON} AS row_json FROM (
+    `SELECT ${RECORD_TUPLE_JSON} AS row_json FROM (
        ${selects.map(({ expression }) => expression).join(' UNION ALL ')}
        ORDER BY ${sortTerms.join(', ')} LIMIT ${query.limit})`,
     selects.flatMap(({ parameters }) => parameters),
   );
+  return tuples.map(parseRecordTuple);
 }

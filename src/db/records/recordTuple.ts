@@ -1,0 +1,57 @@
+import type { DayKey } from '@/domain/day';
+import type { RecordType } from '@/domain/dayRecords';
+import type { MoodScore } from '@/domain/records';
+
+import type { RecordRow } from './recordSources';
+
+/** A `RecordRow` as SQLite serializes it. Field names would be a third of a page's JSON. */
+export type RecordTuple = [
+  scalars: [
+    type: RecordType,
+    id: string,
+    deletedAt: number | null,
+    day: DayKey,
+    timestamp: number,
+    utcOffsetMinutes: number,
+    moodScore: MoodScore | null,
+    isFavorite: 0 | 1,
+    title: string,
+    text: string,
+  ],
+  tagIds: string[],
+  photoIds: string[],
+];
+
+// `tagIds` and `photoIds` are JSON already. `text || ''` stays a string where a JSON function made it.
+export const RECORD_TUPLE_JSON = `format('[%s,%s,%s]',
+  json_array(type, id, deletedAt, day, timestamp, utcOffsetMinutes, moodScore, isFavorite, title, text || ''),
+  tagIds, photoIds)`;
+
+export function parseRecordTuple([scalars, tagIds, photoIds]: RecordTuple): RecordRow {
+  const [
+    type,
+    id,
+    deletedAt,
+    day,
+    timestamp,
+    utcOffsetMinutes,
+    moodScore,
+    isFavorite,
+    title,
+    text,
+  ] = scalars;
+  return {
+    type,
+    id,
+    deletedAt,
+    day,
+    timestamp,
+    utcOffsetMinutes,
+    moodScore,
+    isFavorite,
+    title,
+    text,
+    tagIds,
+    photoIds,
+  };
+}
