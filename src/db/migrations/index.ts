@@ -3,6 +3,7 @@ import { addFavoritesFeelingsAndPhotos } from './002-addFavoritesFeelingsAndPhot
 import { createWordIndex } from './003-createWordIndex';
 import { trackErasedText } from './004-trackErasedText';
 import { createSearchBacklog } from './005-createSearchBacklog';
+import { simplifyInsertTriggers } from './006-simplifyInsertTriggers';
 import type { Migration } from './runMigrations';
 
 /**
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createWordIndex,
   trackErasedText,
   createSearchBacklog,
+  simplifyInsertTriggers,
 ];
