@@ -7,11 +7,11 @@ import { mapBoolean, mapInstant, mapJson, mapReference, mapValue } from './colum
 import { softDeleteRecord } from './deletion';
 import { MOOD_LOG_TABLE, saveMoodLog } from './moodLogs';
 import { commitDraftPhotos, deleteUnusedPhotos, filterStoredPhotoIds } from './photos';
-import { findRow, upsertRows, type Table } from './table';
-import { buildTagIdsExpression, replaceTagLinks } from './tagLinks';
+import { findRow, type Table } from './table';
+import { buildTagIdsExpression, upsertTaggedRows } from './tagLinks';
 import { getNextEditTime, type Transaction } from './write';
 
-export const ENTRY_TABLE: Table<ExportedEntry> = {
+export const ENTRY_TABLE: Table<ExportedEntry, 'entries'> = {
   name: 'entries',
   keyColumn: 'id',
   fields: {
@@ -32,9 +32,8 @@ export const ENTRY_TABLE: Table<ExportedEntry> = {
 };
 
 /** The tags, photos and mood logs of `rows` must be stored. */
-export async function upsertEntries(sql: SqlExecutor, rows: ExportedEntry[]): Promise<void> {
-  await upsertRows(sql, ENTRY_TABLE, rows);
-  await replaceTagLinks(sql, 'entries', rows);
+export function upsertEntries(sql: SqlExecutor, rows: ExportedEntry[]): Promise<void> {
+  return upsertTaggedRows(sql, ENTRY_TABLE, rows);
 }
 
 async function readEntry(sql: SqlExecutor, row: ExportedEntry): Promise<StoredEntry> {

@@ -4,11 +4,11 @@ import { isBlank, sanitizeText } from '@/domain/text';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { mapInstant, mapValue } from './columns';
-import { findRow, upsertRows, type Table } from './table';
-import { buildTagIdsExpression, replaceTagLinks } from './tagLinks';
+import { findRow, type Table } from './table';
+import { buildTagIdsExpression, upsertTaggedRows } from './tagLinks';
 import { getNextEditTime, type Transaction } from './write';
 
-export const MOOD_LOG_TABLE: Table<ExportedMoodLog> = {
+export const MOOD_LOG_TABLE: Table<ExportedMoodLog, 'mood_logs'> = {
   name: 'mood_logs',
   keyColumn: 'id',
   fields: {
@@ -25,9 +25,8 @@ export const MOOD_LOG_TABLE: Table<ExportedMoodLog> = {
 };
 
 /** The tags of `rows` must be stored. */
-export async function upsertMoodLogs(sql: SqlExecutor, rows: ExportedMoodLog[]): Promise<void> {
-  await upsertRows(sql, MOOD_LOG_TABLE, rows);
-  await replaceTagLinks(sql, 'mood_logs', rows);
+export function upsertMoodLogs(sql: SqlExecutor, rows: ExportedMoodLog[]): Promise<void> {
+  return upsertTaggedRows(sql, MOOD_LOG_TABLE, rows);
 }
 
 /** Inserts `moodLog`, or replaces and restores the log with its id. */

@@ -8,16 +8,16 @@ interface ComputedField {
 }
 
 /** The one mapping between `Row` and its table. Saving, importing and exporting all use it. */
-export interface Table<Row> {
-  name: string;
+export interface Table<Row, Name extends string = string> {
+  name: Name;
   /** The unique column on which an upsert replaces a stored row. */
   keyColumn: string;
   fields: { [Field in keyof Row]-?: Column<Row[Field]> | ComputedField };
   derivedColumns?: Record<string, (row: Row) => SqlValue>;
 }
 
-/** SQLITE_MAX_VARIABLE_NUMBER is 32,766. A shorter statement compiles faster per row. */
-const MAX_PARAMETER_COUNT = 8_000;
+/** A statement is an asynchronous native call on a phone, and a longer one takes longer to compile. */
+const UPSERT_ROW_COUNT = 500;
 
 /** Returns a SQL expression for the current row of `table` as a JSON object. */
 export function buildRowExpression<Row>(table: Table<Row>): string {
@@ -101,46 +101,41 @@ export function listColumns<Row>(table: Table<Row>): Omit<Column<Row>, 'selectEx
   return [...fieldColumns, ...derivedColumns];
 }
 
-/**
- * Runs the statement that `buildStatement` makes around a VALUES clause of `tuples`, whose columns
- * SQLite names `column1`, `column2` and so on. A statement is an asynchronous native call on a
- * phone, so each takes many tuples.
- */
-async function queryWithTuples(
-  sql: SqlExecutor,
-  tuples: SqlValue[][],
-  buildStatement: (valuesClause: string) => string,
-): Promise<void> {
-  const [firstTuple] = tuples;
-  if (!firstTuple) return;
-  const placeholders = `(${firstTuple.map(() => '?').join()})`;
-  const batchSize = Math.floor(MAX_PARAMETER_COUNT / firstTuple.length);
-  for (let startIndex = 0; startIndex < tuples.length; startIndex += batchSize) {
-    const batch = tuples.slice(startIndex, startIndex + batchSize);
-    // `flat` takes several times as long.
-    await sql.query(
-      buildStatement(`(VALUES ${batch.map(() => placeholders).join()})`),
-      ([] as SqlValue[]).concat(...batch),
-    );
+function encodeRows<Row>(table: Table<Row>, rows: Row[]): SqlValue[] {
+  const columns = listColumns(table);
+  const values: SqlValue[] = [];
+  for (const row of rows) {
+    for (const column of columns) values.push(column.encodeValue(row));
   }
+  return values;
 }
 
-/** Inserts `rows`, or replaces the stored rows that have their keys. */
-export function upsertRows<Row>(sql: SqlExecutor, table: Table<Row>, rows: Row[]): Promise<void> {
+/** Returns the upsert of `rowCount` rows. Its parameters are the result of `encodeRows`. */
+function buildUpsertStatement<Row>(table: Table<Row>, rowCount: number): string {
   const columns = listColumns(table);
   const names = columns.map(({ name }) => name);
+  // SQLite names the columns of a VALUES clause `column1`, `column2` and so on.
   const expressions = columns.map(
     (column, index) => column.buildInsertExpression?.(`column${index + 1}`) ?? `column${index + 1}`,
   );
   const assignments = names
     .filter((name) => name !== table.keyColumn)
     .map((name) => `${name} = excluded.${name}`);
-  return queryWithTuples(
-    sql,
-    rows.map((row) => columns.map((column) => column.encodeValue(row))),
-    // `WHERE true` stops SQLite from parsing the ON of the upsert as part of a join.
-    (valuesClause) => `INSERT INTO ${table.name} (${names.join()})
-      SELECT ${expressions.join()} FROM ${valuesClause} WHERE true
-      ON CONFLICT (${table.keyColumn}) DO UPDATE SET ${assignments.join()}`,
-  );
+  const tuples = Array<string>(rowCount).fill(`(${columns.map(() => '?').join()})`);
+  // `WHERE true` stops SQLite from parsing the ON of the upsert as part of a join.
+  return `INSERT INTO ${table.name} (${names.join()})
+    SELECT ${expressions.join()} FROM (VALUES ${tuples.join()}) WHERE true
+    ON CONFLICT (${table.keyColumn}) DO UPDATE SET ${assignments.join()}`;
+}
+
+/** Inserts `rows`, or replaces the stored rows that have their keys. */
+export async function upsertRows<Row>(
+  sql: SqlExecutor,
+  table: Table<Row>,
+  rows: Row[],
+): Promise<void> {
+  for (let startIndex = 0; startIndex < rows.length; startIndex += UPSERT_ROW_COUNT) {
+    const batch = rows.slice(startIndex, startIndex + UPSERT_ROW_COUNT);
+    await sql.query(buildUpsertStatement(table, batch.length), encodeRows(table, batch));
+  }
 }

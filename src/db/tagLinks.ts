@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { buildRowIdSelect } from './table';
+import { buildRowIdSelect, upsertRows, type Table } from './table';
 
 export const LINK_TABLES = {
   entries: { linkTable: 'entry_tags', ownerColumn: 'entry_row_id' },
@@ -17,26 +17,44 @@ export function buildTagIdsExpression(table: TaggedTable): string {
            WHERE ${ownerColumn} = ${table}.row_id)`;
 }
 
-/** Ignores an id that names no stored tag. */
-export async function replaceTagLinks(
+interface TaggedRow {
+  id: string;
+  tagIds: string[];
+}
+
+/** Returns a JSON object of each tag id in `rows` and the ids of the rows that have it. */
+function serializeOwnerIds(rows: TaggedRow[]): string {
+  const ownerIdsByTagId = new Map<string, string[]>();
+  for (const { id, tagIds } of rows) {
+    for (const tagId of tagIds) {
+      const ownerIds = ownerIdsByTagId.get(tagId);
+      if (ownerIds) ownerIds.push(id);
+      else ownerIdsByTagId.set(tagId, [id]);
+    }
+  }
+  return JSON.stringify(Object.fromEntries(ownerIdsByTagId));
+}
+
+/** Upserts `rows` and replaces their tag links. Ignores a tag id that names no stored tag. */
+export async function upsertTaggedRows<Row extends TaggedRow>(
   sql: SqlExecutor,
-  table: TaggedTable,
-  records: { id: string; tagIds: string[] }[],
+  table: Table<Row, TaggedTable>,
+  rows: Row[],
 ): Promise<void> {
-  if (records.length === 0) return;
-  const { linkTable, ownerColumn } = LINK_TABLES[table];
-  await sql.query(`DELETE FROM ${linkTable} WHERE ${ownerColumn} IN (${buildRowIdSelect(table)})`, [
-    JSON.stringify(records.map((record) => record.id)),
+  if (rows.length === 0) return;
+  const { name } = table;
+  const { linkTable, ownerColumn } = LINK_TABLES[name];
+  // Before the upsert, a new row costs this statement only one lookup.
+  await sql.query(`DELETE FROM ${linkTable} WHERE ${ownerColumn} IN (${buildRowIdSelect(name)})`, [
+    JSON.stringify(rows.map((row) => row.id)),
   ]);
-  // Building an object with a key for each id would take longer than the statement.
-  const members = records
-    .filter(({ tagIds }) => tagIds.length > 0)
-    .map(({ id, tagIds }) => `${JSON.stringify(id)}:${JSON.stringify(tagIds)}`);
+  await upsertRows(sql, table, rows);
+  if (rows.every(({ tagIds }) => tagIds.length === 0)) return;
   await sql.query(
     `INSERT OR IGNORE INTO ${linkTable} (${ownerColumn}, tag_row_id)
-     SELECT ${table}.row_id, tags.row_id FROM json_each(?) AS owners
-     CROSS JOIN ${table} ON ${table}.id = owners.key
-     CROSS JOIN json_each(owners.value) AS tag_ids CROSS JOIN tags ON tags.id = tag_ids.value`,
-    [`{${members.join()}}`],
+     SELECT ${name}.row_id, tags.row_id
+     FROM json_each(?) AS tag_groups CROSS JOIN tags ON tags.id = tag_groups.key
+     CROSS JOIN json_each(tag_groups.value) AS owners CROSS JOIN ${name} ON ${name}.id = owners.value`,
+    [serializeOwnerIds(rows)],
   );
 }

@@ -2,7 +2,7 @@ import { ENTRY_TABLE, findEntry, saveEntry, setEntryFavorite } from '@/db/entrie
 import { GRATITUDE_NOTE_TABLE } from '@/db/gratitude';
 import { createDatabaseSource, mergeSource } from '@/db/merge';
 import { MOOD_LOG_TABLE } from '@/db/moodLogs';
-import { listColumns, type Table } from '@/db/table';
+import { listColumns, selectRows, type Table } from '@/db/table';
 import { TAG_TABLE } from '@/db/tags';
 
 import { openMergeDatabase } from './merge/openMergeDatabase';
@@ -80,4 +80,12 @@ test('saving the content of a favorite entry keeps it a favorite', async () => {
     body: 'Edited',
     isFavorite: true,
   });
+});
+
+test.each(['__proto__', 'constructor', '7'])('a tag with the id %s keeps its links', async (id) => {
+  const { read } = await openMergeDatabase(
+    buildRecords({ tags: [buildTag({ id })], moodLogs: [buildMoodLog({ tagIds: [id] })] }),
+  );
+
+  expect(await read((sql) => selectRows(sql, MOOD_LOG_TABLE))).toMatchObject([{ tagIds: [id] }]);
 });

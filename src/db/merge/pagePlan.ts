@@ -2,7 +2,7 @@ import type { ExportedGratitudeNote } from '@/domain/exportFormat';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import type { MergeOutcome } from './mergeSummary';
-import type { Version } from './versions';
+import { listEntries, listMoodLogs, type Version } from './versions';
 import { upsertEntries } from '../entries';
 import { GRATITUDE_NOTE_TABLE } from '../gratitude';
 import { upsertMoodLogs } from '../moodLogs';
@@ -32,13 +32,7 @@ export async function writePagePlan(sql: SqlExecutor, plan: PagePlan): Promise<v
       JSON.stringify(plan.orphanedMoodLogIds),
     ]);
   }
-  await upsertMoodLogs(
-    sql,
-    plan.versions.flatMap(({ moodLog }) => moodLog ?? []),
-  );
-  await upsertEntries(
-    sql,
-    plan.versions.flatMap(({ entry }) => entry ?? []),
-  );
+  await upsertMoodLogs(sql, listMoodLogs(plan.versions));
+  await upsertEntries(sql, listEntries(plan.versions));
   await upsertRows(sql, GRATITUDE_NOTE_TABLE, plan.gratitudeNotes);
 }

@@ -2,12 +2,12 @@ import { formatInstant } from '@/domain/exportFormat';
 import { MAX_ENTRY_PHOTO_COUNT } from '@/domain/photos';
 import { getRetentionCutoff } from '@/domain/retention';
 import { groupItems } from '@/lib/groupItems';
-import type { SqlExecutor } from '@/services/databaseFile';
 
 import { isLaterVersion } from './compareVersions';
 import type { MergeContext } from './mergeContext';
 import { createEmptyPlan, planAddition, type PagePlan } from './pagePlan';
 import { isUneditedImport } from './pairImportedVersions';
+import { readStoredVersions } from './readStoredVersions';
 import {
   containsContent,
   copyVersion,
@@ -18,32 +18,10 @@ import {
   IS_LISTED,
   isLive,
   replaceMoodLogId,
-  selectEntryVersions,
-  selectStandaloneLogVersions,
   selectVersions,
   updateVersion,
   type Version,
 } from './versions';
-import { buildRowIdSelect } from '../table';
-
-/** Reads the stored records that have an entry id or a mood log id of `versions`. */
-async function readStoredVersions(sql: SqlExecutor, versions: Version[]) {
-  const entryIds = JSON.stringify(versions.flatMap(({ entry }) => entry?.id ?? []));
-  const logIds = JSON.stringify(versions.flatMap(({ moodLog }) => moodLog?.id ?? []));
-  const logRowIds = buildRowIdSelect('mood_logs');
-  const entryCondition = `row_id IN (${buildRowIdSelect('entries')}) OR mood_log_row_id IN (${logRowIds})`;
-  const storedVersions = [
-    ...(await selectEntryVersions(sql, entryCondition, [entryIds, logIds])),
-    ...(await selectStandaloneLogVersions(sql, `row_id IN (${logRowIds})`, [logIds])),
-  ];
-  const byEntryId = new Map(storedVersions.map((version) => [version.entry?.id, version]));
-  const byLogId = new Map(storedVersions.map((version) => [version.moodLog?.id, version]));
-  return {
-    findSameRecord: ({ entry, moodLog }: Version) =>
-      entry ? byEntryId.get(entry.id) : byLogId.get(moodLog.id),
-    findLogOwner: ({ moodLog }: Version) => (moodLog ? byLogId.get(moodLog.id) : undefined),
-  };
-}
 
 /** An entry takes over a standalone log whose note it holds, and no log of any other record. */
 function resolveMoodLogId(context: MergeContext, version: Version, logOwner?: Version): Version {

@@ -37,6 +37,15 @@ export function isLive(version: Version): boolean {
   return getMainRow(version).deletedAt === null;
 }
 
+// `flatMap` takes several times as long as `map` and `filter`.
+export function listEntries(versions: Version[]): ExportedEntry[] {
+  return versions.map(({ entry }) => entry).filter((entry) => entry !== null);
+}
+
+export function listMoodLogs(versions: Version[]): ExportedMoodLog[] {
+  return versions.map(({ moodLog }) => moodLog).filter((moodLog) => moodLog !== null);
+}
+
 export function listTexts({ entry, moodLog }: Version): string[] {
   return [entry?.title ?? '', entry?.body ?? '', moodLog?.note ?? ''];
 }

@@ -5,17 +5,6 @@ import type { ExportedRecords } from '@/domain/exportFormat';
 
 import { ImportFileError, type RecordCause } from '../../importFileError';
 
-/** Returns a test that passes for null, and for every other value only the first time. */
-function createUniquenessTest() {
-  const seenValues = new Set<string>();
-  return (value: string | null) => {
-    if (value === null) return true;
-    const isFirst = !seenValues.has(value);
-    seenValues.add(value);
-    return isFirst;
-  };
-}
-
 function isLocalDay(day: DayKey, instant: string, utcOffsetMinutes: number): boolean {
   // Formatting the instant as a day takes several times as long.
   const timeOfDay =
@@ -36,22 +25,33 @@ export function checkRecordIntegrity(records: ExportedRecords): void {
       throw new ImportFileError({ cause, collection, recordNumber: index + 1, field });
   }
 
-  for (const collection of ['tags', 'moodLogs', 'entries', 'gratitudeNotes'] as const) {
-    const isUniqueId = createUniquenessTest();
-    checkEach(collection, 'id', 'duplicateValue', ({ id }) => isUniqueId(id));
+  /** Returns the distinct values. Only null may repeat. */
+  function checkUnique<Collection extends keyof ExportedRecords>(
+    collection: Collection,
+    field: string,
+    getValue: (record: ExportedRecords[Collection][number]) => string | null,
+  ): Set<string> {
+    const values = new Set<string>();
+    checkEach(collection, field, 'duplicateValue', (record) => {
+      const value = getValue(record);
+      const previousCount = values.size;
+      return value === null || values.add(value).size > previousCount;
+    });
+    return values;
   }
-  const isUniqueDay = createUniquenessTest();
-  checkEach('gratitudeNotes', 'day', 'duplicateValue', ({ day }) => isUniqueDay(day));
-  const isOwnedOnce = createUniquenessTest();
-  checkEach('entries', 'moodLogId', 'duplicateValue', ({ moodLogId }) => isOwnedOnce(moodLogId));
 
-  const tagIds = new Set(records.tags.map((tag) => tag.id));
+  const tagIds = checkUnique('tags', 'id', ({ id }) => id);
+  const moodLogIds = checkUnique('moodLogs', 'id', ({ id }) => id);
+  checkUnique('entries', 'id', ({ id }) => id);
+  checkUnique('gratitudeNotes', 'id', ({ id }) => id);
+  checkUnique('gratitudeNotes', 'day', ({ day }) => day);
+  checkUnique('entries', 'moodLogId', ({ moodLogId }) => moodLogId);
+
   for (const collection of ['moodLogs', 'entries'] as const) {
     checkEach(collection, 'tagIds', 'missingRecord', (record) =>
       record.tagIds.every((id) => tagIds.has(id)),
     );
   }
-  const moodLogIds = new Set(records.moodLogs.map((moodLog) => moodLog.id));
   checkEach(
     'entries',
     'moodLogId',
