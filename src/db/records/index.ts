@@ -15,5 +15,6 @@ export {
   readRecordPage,
   type Page,
 } from './recordPages';
+export type { RecordQuery } from './recordQuery';
 export { IS_STANDALONE_MOOD_LOG, type RecordRow } from './recordSources';
-export { countRecords, type RecordQuery } from './selectRecordRows';
+export { countRecords } from './selectRecordRows';

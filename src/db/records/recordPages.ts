@@ -5,8 +5,9 @@ import { createExcerptBuilder } from '@/domain/searchMatches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import type { RecordKey } from './recordKeys';
+import type { RecordQuery } from './recordQuery';
 import type { RecordRow } from './recordSources';
-import { selectRecordRows, type RecordQuery } from './selectRecordRows';
+import { selectRecordRows } from './selectRecordRows';
 
 /** The rows of one day are in a scroll view, which renders all of its content. */
 const DAY_PAGE_SIZE = 20;

@@ -7,17 +7,10 @@ import {
   type SearchTerms,
 } from '@/domain/search';
 import { getInvariantPart, listBases, PREFIXES } from '@/domain/searchAffixes';
-import { createPhraseTest } from '@/domain/searchMatches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
-import { selectRecordTexts, visitTextPages } from './recordTexts';
 import { finishBacklog } from './searchBacklog';
-import {
-  buildNumberCondition,
-  FIELD_SEPARATOR,
-  SEARCH_SOURCES,
-  SEARCHED_TYPES,
-} from './searchSources';
+import { buildNumberCondition, SEARCH_SOURCES, SEARCHED_TYPES } from './searchSources';
 
 type NumbersByType = Record<RecordType, number[]>;
 
@@ -25,22 +18,30 @@ type NumbersByType = Record<RecordType, number[]>;
 export interface SearchMatches {
   /** What to highlight. */
   terms: SearchTerms;
-  /** Includes deleted records, which a `RecordFilter` leaves out. */
+  /** The records that have every word. The record query checks phrases and leaves out deleted ones. */
   numbersByType: NumbersByType;
 }
 
 /** Few words start like a longer stem, so one range of the index finds all of its bases. */
 const MAX_ENUMERATED_STEM_LENGTH = 4;
 
-const SELECT_CANDIDATES = `
+// One value crosses the native boundary much faster than the thousands of rows of a short query.
+const SELECT_CANDIDATE_WORDS = `
   WITH prefixes (prefix) AS (VALUES ${PREFIXES.map((prefix) => `('${prefix}')`).join()})
-  SELECT word, record_type AS type, group_concat(record_numbers) AS joinedNumbers FROM (
-    SELECT search_words.* FROM json_each(?) CROSS JOIN prefixes CROSS JOIN search_words
+  SELECT json_group_array(word) AS wordsJson FROM (
+    SELECT word FROM json_each(?) CROSS JOIN prefixes CROSS JOIN search_words
       ON word = prefix || value
     UNION ALL
-    SELECT search_words.* FROM json_each(?) CROSS JOIN prefixes CROSS JOIN search_words
+    SELECT word FROM json_each(?) CROSS JOIN prefixes CROSS JOIN search_words
       ON word BETWEEN prefix || value AND prefix || value || char(0x10ffff)
-  ) GROUP BY word, type`;
+  )`;
+
+const NUMBER_COLUMNS = SEARCHED_TYPES.map(
+  (type) => `group_concat(record_numbers) FILTER (WHERE record_type = '${type}') AS ${type}`,
+);
+
+const SELECT_JOINED_NUMBERS = `
+  SELECT ${NUMBER_COLUMNS.join()} FROM json_each(?) CROSS JOIN search_words ON word = value`;
 
 function mapTypes(getNumbers: (type: RecordType) => number[]): NumbersByType {
   return {
@@ -50,8 +51,8 @@ function mapTypes(getNumbers: (type: RecordType) => number[]): NumbersByType {
   };
 }
 
-/** Reads the words that can match `term` behind each prefix, and keeps the records of those that do. */
-async function findTermRecords(sql: SqlExecutor, term: SearchTerm): Promise<NumbersByType> {
+/** Reads the indexed words that can match `term` behind each prefix, and keeps those that do. */
+async function findTermWords(sql: SqlExecutor, term: SearchTerm): Promise<string[]> {
   const isEnumerated = (stem: string) => stem.length <= MAX_ENUMERATED_STEM_LENGTH;
   const bases = term.stems.filter(isEnumerated).flatMap(listBases);
   const stemStarts = term.stems.filter((stem) => !isEnumerated(stem)).map(getInvariantPart);
@@ -59,15 +60,19 @@ async function findTermRecords(sql: SqlExecutor, term: SearchTerm): Promise<Numb
     ...stemStarts,
     ...term.starts.filter((start) => !stemStarts.some((stemStart) => start.startsWith(stemStart))),
   ];
-  const candidates = await sql.query<{ word: string; type: RecordType; joinedNumbers: string }>(
-    SELECT_CANDIDATES,
-    [JSON.stringify(bases), JSON.stringify(starts)],
-  );
-  const rows = candidates.filter(({ word }) => matchesTerm(word, term));
-  return mapTypes((type) => {
-    const lists = rows.filter((row) => row.type === type).map((row) => row.joinedNumbers);
-    return [...new Set(JSON.parse(`[${lists.join()}]`) as number[])];
-  });
+  const [row] = await sql.query<{ wordsJson: string }>(SELECT_CANDIDATE_WORDS, [
+    JSON.stringify(bases),
+    JSON.stringify(starts),
+  ]);
+  const candidates = new Set(JSON.parse(row?.wordsJson ?? '[]') as string[]);
+  return [...candidates].filter((word) => matchesTerm(word, term));
+}
+
+async function findTermRecords(sql: SqlExecutor, term: SearchTerm): Promise<NumbersByType> {
+  const [row] = await sql.query<Record<RecordType, string | null>>(SELECT_JOINED_NUMBERS, [
+    JSON.stringify(await findTermWords(sql, term)),
+  ]);
+  return mapTypes((type) => [...new Set(JSON.parse(`[${row?.[type] ?? ''}]`) as number[])]);
 }
 
 async function hasLiveRecord(sql: SqlExecutor, numbersByType: NumbersByType): Promise<boolean> {
@@ -99,26 +104,6 @@ function intersect(first: NumbersByType, second: NumbersByType): NumbersByType {
   });
 }
 
-/** The index has no word positions, so the text of each candidate is read. */
-async function keepRecordsWithPhrase(
-  sql: SqlExecutor,
-  candidates: NumbersByType,
-  phrase: SearchPhrase,
-): Promise<NumbersByType> {
-  const hasPhrase = createPhraseTest(phrase);
-  const records = mapTypes(() => []);
-  for (const type of SEARCHED_TYPES) {
-    await visitTextPages(
-      candidates[type],
-      (numbersJson) => selectRecordTexts(sql, type, numbersJson),
-      (text, number) => {
-        if (text.split(FIELD_SEPARATOR).some(hasPhrase)) records[type].push(number);
-      },
-    );
-  }
-  return records;
-}
-
 /**
  * Searches the whole journal. Resolves to null when `query` has no words. It first calls
  * `finishBacklog`, and rejects as that does rather than leave out a record.
@@ -140,10 +125,5 @@ export async function findMatches(sql: SqlExecutor, query: string): Promise<Sear
       if (isEmpty) return { terms, numbersByType: candidates };
     }
   }
-  if (!candidates) return null;
-
-  for (const phrase of terms) {
-    if (phrase.length > 1) candidates = await keepRecordsWithPhrase(sql, candidates, phrase);
-  }
-  return { terms, numbersByType: candidates };
+  return candidates && { terms, numbersByType: candidates };
 }

@@ -11,13 +11,17 @@ export interface RecordText {
   text: string | null;
 }
 
-/** Calls `readPage` with one JSON array of `numbers` after another, and `visit` with each text. */
+/**
+ * Calls `readPage` with one JSON array of `numbers` after another, and `visit` with each text.
+ * It stops between two pages once `isFinished` returns true.
+ */
 export async function visitTextPages(
   numbers: number[],
   readPage: (numbersJson: string) => Promise<RecordText[]>,
   visit: (text: string, number: number) => void,
+  isFinished = () => false,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < numbers.length; startIndex += PAGE_SIZE) {
+  for (let startIndex = 0; startIndex < numbers.length && !isFinished(); startIndex += PAGE_SIZE) {
     const rows = await readPage(JSON.stringify(numbers.slice(startIndex, startIndex + PAGE_SIZE)));
     for (const { text, number } of rows) if (text !== null) visit(text, number);
   }
