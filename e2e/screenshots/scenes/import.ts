@@ -6,7 +6,7 @@ import {
   buildDayOneJson,
   buildDayOnePhotoFields,
 } from '../../../test/support/foreignFiles';
-import { buildZip, setMemberField } from '../../../test/support/zipFiles';
+import { buildZip, corruptContent, setMemberField } from '../../../test/support/zipFiles';
 import type { Phone } from '../../support/phone';
 import type { Scene } from '../scene';
 
@@ -101,6 +101,31 @@ export const scenes: Scene[] = [
       await pressControl(t('importing.confirm'));
       await findText(t('importing.omissions.doneTitle')).scrollIntoViewIfNeeded();
       await capture('5-done');
+    },
+  },
+  {
+    name: 'import-corrupt-photo',
+    options: { journal: 'empty' },
+    async run(phone, capture) {
+      const { page, t, pressControl, unlock, openTab } = phone;
+      const json = buildDayOneJson({ text: 'First day' }, buildDayOnePhotoFields(['a']));
+      const archive = buildZip({ 'Journal.json': json, 'photos/a.jpeg': 'pixels' }, 0);
+      await unlock();
+      await openTab('Settings');
+      await pressControl(t('importing.title'));
+      await chooseFile(
+        phone,
+        t('importing.chooseFile'),
+        'a.zip',
+        corruptContent(archive, 'pixels'),
+      );
+      await page.getByText(t('importing.notices.dayOneOmissions')).waitFor();
+      await pressControl(t('importing.confirm'));
+      await page.getByText(t('importing.errors.corruptPhoto.title')).waitFor();
+      await capture('1-error');
+      await pressControl(t('importing.importRest'));
+      await page.getByText(t('importing.omissions.doneTitle')).waitFor();
+      await capture('2-done');
     },
   },
   {

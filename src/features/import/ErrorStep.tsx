@@ -29,9 +29,11 @@ function describeError(details: ImportErrorDetails, t: TFunction) {
 interface ErrorStepProps {
   details: ImportErrorDetails;
   onChooseFile: () => void;
+  /** Given when the file can be imported without its corrupt photos. */
+  onImportRest?: () => void;
 }
 
-export function ErrorStep({ details, onChooseFile }: ErrorStepProps) {
+export function ErrorStep({ details, onChooseFile, onImportRest }: ErrorStepProps) {
   const { t } = useTranslation();
   const description = describeError(details, t);
   useAnnouncement(description.message);
@@ -42,7 +44,13 @@ export function ErrorStep({ details, onChooseFile }: ErrorStepProps) {
           <AppText variant="caption" color="textSubtle" align="center">
             {t('common.loadErrorMessage')}
           </AppText>
-          <Button label={t('importing.chooseAnother')} icon="folder-open" onPress={onChooseFile} />
+          {onImportRest && <Button label={t('importing.importRest')} onPress={onImportRest} />}
+          <Button
+            label={t('importing.chooseAnother')}
+            variant={onImportRest ? 'secondary' : 'primary'}
+            icon="folder-open"
+            onPress={onChooseFile}
+          />
         </>
       }
     >

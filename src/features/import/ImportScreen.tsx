@@ -34,8 +34,16 @@ function CurrentStep() {
           onCancel={cancelImport}
         />
       );
-    case 'error':
-      return <ErrorStep details={state.details} onChooseFile={chooseFile} />;
+    case 'error': {
+      const { details, partialImport } = state;
+      return (
+        <ErrorStep
+          details={details}
+          onChooseFile={chooseFile}
+          onImportRest={partialImport && (() => confirmImport(partialImport))}
+        />
+      );
+    }
     case 'preview':
       return (
         <PreviewStep

@@ -12,6 +12,7 @@ type FileCause =
   | 'imageFile'
   | 'zipFile'
   | 'corruptArchive'
+  | 'corruptPhoto'
   | 'encryptedArchive'
   | 'unsupportedArchive'
   | 'truncated'
@@ -47,4 +48,8 @@ export class ImportFileError extends Error {
   constructor(readonly details: ImportErrorDetails) {
     super(`The file cannot be imported: ${JSON.stringify(details)}.`);
   }
+}
+
+export function hasErrorCause(error: unknown, cause: FileCause): boolean {
+  return error instanceof ImportFileError && error.details.cause === cause;
 }

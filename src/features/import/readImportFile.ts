@@ -5,14 +5,15 @@ import type { ProgressListener } from '@/lib/batches';
 import { createPhoto, type Images } from '@/services/images';
 import type { PickedFile } from '@/services/importFiles';
 
-import { ImportFileError } from './importFileError';
+import { hasErrorCause, ImportFileError } from './importFileError';
 import { IMPORT_SOURCES } from './sources';
+import type { ArchiveMember } from './sources/archive';
 import type { ImportSource, SourceContent, SourceServices } from './sources/importSource';
 import { inspectFile, type InspectedFile } from './sources/inspectFile';
 
 export interface ImportContent extends SourceContent {
   source: ImportSource;
-  /** Rejects with an `ImportFileError` when the archive is corrupt at that photo. */
+  /** Rejects with the cause `corruptPhoto` when the archive is corrupt at that photo. */
   readPhoto: PhotoReader;
 }
 
@@ -34,6 +35,15 @@ function findSource(file: InspectedFile): ImportSource {
   throw new ImportFileError({ cause: isEmpty ? 'empty' : UNSUPPORTED_FILE_CAUSES[file.type] });
 }
 
+async function readPhotoMember(member: ArchiveMember): Promise<Uint8Array> {
+  try {
+    return await member.readContent();
+  } catch (error) {
+    if (!hasErrorCause(error, 'corruptArchive')) throw error;
+    throw new ImportFileError({ cause: 'corruptPhoto' });
+  }
+}
+
 /**
  * Recognizes the format by content, because providers rename files. Rejects with an
  * `ImportFileError` for a file that cannot be imported.
@@ -53,7 +63,20 @@ export async function readImportFile(
 
   async function readPhoto(id: string) {
     const member = content.photoMembersById.get(id);
-    return member ? createPhoto(services.images, await member.readContent()) : null;
+    return member ? createPhoto(services.images, await readPhotoMember(member)) : null;
   }
   return { ...content, source, readPhoto };
+}
+
+/** Returns `content` with a reader that lets the merge count a corrupt photo as unreadable. */
+export function skipCorruptPhotos(content: ImportContent): ImportContent {
+  async function readPhoto(id: string) {
+    try {
+      return await content.readPhoto(id);
+    } catch (error) {
+      if (hasErrorCause(error, 'corruptPhoto')) return null;
+      throw error;
+    }
+  }
+  return { ...content, readPhoto };
 }

@@ -22,8 +22,8 @@ import {
   type ImportChoices,
   type ImportPreview,
 } from './importContent';
-import { ImportFileError, type ImportErrorDetails } from './importFileError';
-import { readImportFile, type ImportContent } from './readImportFile';
+import { hasErrorCause, ImportFileError, type ImportErrorDetails } from './importFileError';
+import { readImportFile, skipCorruptPhotos, type ImportContent } from './readImportFile';
 import type { OmissionCounts } from './sources/importSource';
 
 export interface PreviewState {
@@ -38,7 +38,12 @@ export interface PreviewState {
 export type ImportState =
   | { step: 'start' }
   | { step: 'copying' | 'reading' | 'merging' }
-  | { step: 'error'; details: ImportErrorDetails }
+  | {
+      step: 'error';
+      details: ImportErrorDetails;
+      /** The same import without its corrupt photos, which the user can confirm instead. */
+      partialImport?: PreviewState;
+    }
   | PreviewState
   | {
       step: 'done';
@@ -50,6 +55,7 @@ export type ImportState =
 
 /** The merge reads photos from the picked file. Everything else is in memory. */
 function needsPickedFile(state: ImportState): boolean {
+  if (state.step === 'error') return state.partialImport !== undefined;
   return state.step === 'preview' && state.content.photoMembersById.size > 0;
 }
 
@@ -87,9 +93,9 @@ export function useImportFlow() {
     if (!needsPickedFile(nextState)) await deletePickedFile();
   }
 
-  function showError(details: ImportErrorDetails): Promise<void> {
+  function showError(details: ImportErrorDetails, partialImport?: PreviewState): Promise<void> {
     haptics.play('warning');
-    return showResult({ step: 'error', details });
+    return showResult({ step: 'error', details, partialImport });
   }
 
   async function readPreview(content: ImportContent, onProgress: ProgressListener) {
@@ -153,6 +159,10 @@ export function useImportFlow() {
         omissionCounts,
       });
     } catch (error) {
+      if (hasErrorCause(error, 'corruptPhoto')) {
+        const partialImport = { ...previewState, content: skipCorruptPhotos(content) };
+        return showError({ cause: 'corruptPhoto' }, partialImport);
+      }
       if (error instanceof ImportFileError) return showError(error.details);
       if (!(error instanceof CancelledError)) {
         reportError(error, 'importContent');

@@ -50,6 +50,10 @@ export const importErrors = {
         title: 'الملف المضغوط ناقص أو تالف',
         message: 'ربما انقطع نقله، أو تغيّر جزء منه. يُرجى نسخه أو تصديره من جديد.',
       },
+      corruptPhoto: {
+        title: 'في الملف صورة تالفة',
+        message: 'يمكن نسخه أو تصديره من جديد، أو استيراد كل ما فيه عدا الصور التالفة.',
+      },
       encryptedArchive: {
         title: 'الملف المضغوط محمي بكلمة مرور',
         message: 'يُرجى تصديره من جديد، أو فكّه ثم ضغطه دون كلمة مرور.',
@@ -223,6 +227,10 @@ export const importErrors = {
         title: 'This zip is cut off or damaged',
         message:
           'Its transfer may have stopped early, or part of it has changed. Copy or export it again.',
+      },
+      corruptPhoto: {
+        title: 'This file has a damaged photo',
+        message: 'Copy or export it again, or import everything except its damaged photos.',
       },
       encryptedArchive: {
         title: 'This zip has a password',

@@ -6,6 +6,7 @@ export const importing = {
     chooseFile: 'اختيار ملف',
     chooseAnother: 'اختيار ملف آخر',
     confirm: 'استيراد',
+    importRest: 'استيراد الباقي',
     sources: {
       maknunExport: {
         name: 'تصدير من مكنون',
@@ -128,6 +129,7 @@ export const importing = {
     chooseFile: 'Choose a file',
     chooseAnother: 'Choose another file',
     confirm: 'Import',
+    importRest: 'Import the rest',
     sources: {
       maknunExport: {
         name: 'Maknun export',

@@ -77,7 +77,7 @@ test.each([
 test('a corrupt photo rolls the merge back', async () => {
   const result = importText(journal, corruptContent(zip, lastJpeg));
 
-  await expect(result).rejects.toMatchObject({ details: { cause: 'corruptArchive' } });
+  await expect(result).rejects.toMatchObject({ details: { cause: 'corruptPhoto' } });
   await expectEmptyJournal();
 });
 
