@@ -13,12 +13,21 @@ import { UserText } from '@/components/text/UserText';
 import packageNotices from './packageNotices.json';
 
 interface PackageNoticeProps {
-  packageNames: string[];
+  packageName: string;
   licenseId: string;
   paragraphs: string[];
 }
 
-function PackageNotice({ packageNames, licenseId, paragraphs }: PackageNoticeProps) {
+/** The generated list stores one notice for all the packages that share its text. */
+function listPackageNotices(): PackageNoticeProps[] {
+  return packageNotices
+    .flatMap(({ packageNames, ...notice }) =>
+      packageNames.map((packageName) => ({ packageName, ...notice })),
+    )
+    .sort((first, second) => (first.packageName < second.packageName ? -1 : 1));
+}
+
+function PackageNotice({ packageName, licenseId, paragraphs }: PackageNoticeProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
@@ -28,11 +37,7 @@ function PackageNotice({ packageNames, licenseId, paragraphs }: PackageNoticePro
         className="min-h-14 flex-row items-center gap-3 py-2.5"
       >
         <View className="flex-1">
-          <UserText
-            variant="label"
-            numberOfLines={isExpanded ? undefined : 1}
-            text={packageNames.join(', ')}
-          />
+          <UserText variant="label" text={packageName} />
           <UserText variant="caption" color="textSubtle" text={licenseId} />
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSubtle" />
@@ -59,7 +64,7 @@ export function PackageNotices() {
       <AppText color="textSubtle">{t('about.licenseIntroduction')}</AppText>
       <Card className="px-4">
         <DividedList>
-          {packageNotices.map((notice, index) => (
+          {listPackageNotices().map((notice, index) => (
             <PackageNotice key={index} {...notice} />
           ))}
         </DividedList>

@@ -68,6 +68,14 @@ test('a software library expands to its license text', async () => {
   expect(screen.getByText(/Colin McDonnell/)).toBeOnTheScreen();
 });
 
+test('each software library has its own row with its whole name', async () => {
+  await openAbout();
+
+  await press('Software libraries');
+
+  expect(screen.getByText('@react-navigation/native-stack').props.numberOfLines).toBeUndefined();
+});
+
 test.each([
   ['Fonts', /IBM Corp\. with Reserved Font Name/, /^This license becomes null and void/],
   ['Icons', 'Ionicons', /^Permission is hereby granted/],
