@@ -6,6 +6,8 @@ import { Button } from '@/components/controls/Button';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { useAppStatus } from '@/hooks/useAppStatus';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useOverlayState } from '@/hooks/useOverlayState';
 import { useSettings } from '@/hooks/useSettings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -49,6 +51,9 @@ export function LockScreen() {
   const forgotPasscodeSheet = useOverlayState();
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
   const isKeypadVisible = isKeypadRequested || !biometricsOn || hasEnrollmentChanged || isDisguised;
+  const isCompact = useIsCompactHeight();
+  const hasLargeText = useHasLargeText();
+  const hasRoomForHeading = !(isKeypadVisible && isCompact && hasLargeText);
 
   // The hidden navigator must not receive the back button.
   useBackButton(() => BackHandler.exitApp());
@@ -69,22 +74,25 @@ export function LockScreen() {
 
   return (
     <OverlayHost>
-      <KeypadScreen>
-        {!isDisguised && <PasscodeHeading title={t('common.appName')} />}
-        {isKeypadVisible ? (
-          <>
-            <PasscodeCheck
-              prompt={t(hasEnrollmentChanged ? 'lock.passcodeRequired' : 'lock.enterPasscode')}
-              extraKey={method ? { ...method, onPress: unlockWithBiometrics } : undefined}
-              verifyPasscode={session.unlockWithPasscode}
-            />
+      <KeypadScreen
+        footer={
+          isKeypadVisible && (
             <Button
               label={t('lock.forgotPasscode')}
               variant="plainOnSky"
               size="small"
               onPress={forgotPasscodeSheet.open}
             />
-          </>
+          )
+        }
+      >
+        {!isDisguised && hasRoomForHeading && <PasscodeHeading title={t('common.appName')} />}
+        {isKeypadVisible ? (
+          <PasscodeCheck
+            prompt={t(hasEnrollmentChanged ? 'lock.passcodeRequired' : 'lock.enterPasscode')}
+            extraKey={method ? { ...method, onPress: unlockWithBiometrics } : undefined}
+            verifyPasscode={session.unlockWithPasscode}
+          />
         ) : (
           <View className="w-64 gap-2 pt-8">
             <Button
