@@ -1,6 +1,7 @@
 import { ZodError } from 'zod';
 
 import { copyBackup, type PreparedBackup } from '@/db/backup';
+import { fallBackOnDamage } from '@/db/damage';
 import { NewerDatabaseError, openDatabase, type Database, type OpenOptions } from '@/db/database';
 import { createDraftStore, type DraftStore } from '@/db/drafts';
 import { findSettings, saveSettings } from '@/db/settings';
@@ -18,7 +19,8 @@ import { createTemporaryFiles, type TemporaryFiles } from './temporaryFiles';
 
 const KEY_BYTE_COUNT = 32;
 
-export type StartupFailure = StorageFailure | 'secureStorage' | 'missingKey' | 'newerVersion';
+export type StartupFailure =
+  StorageFailure | 'secureStorage' | 'missingKey' | 'newerVersion' | 'damagedSettings';
 
 /** The opened storage. It stays open while the app is locked. */
 export interface JournalStorage {
@@ -46,10 +48,17 @@ class SecureStorageError extends Error {
   }
 }
 
+class DamagedSettingsError extends Error {
+  constructor() {
+    super('The database opened, but the page of its settings row is damaged.');
+  }
+}
+
 export function classifyStartupError(error: unknown): StartupFailure {
   if (error instanceof SecureStorageError) return 'secureStorage';
   if (error instanceof MissingKeyError) return 'missingKey';
   if (error instanceof NewerDatabaseError) return 'newerVersion';
+  if (error instanceof DamagedSettingsError) return 'damagedSettings';
   return classifyStorageError(error);
 }
 
@@ -75,16 +84,31 @@ async function readEncryptionKeys({ secureStorage }: Services) {
   return keys;
 }
 
+interface OpenJournalOptions extends OpenOptions {
+  /** Used in memory when the settings row is damaged. Without it, that damage rejects. */
+  fallbackSettings?: Settings;
+}
+
+function readInitialSettings(database: Database, fallbackSettings?: Settings) {
+  return fallBackOnDamage(
+    () => database.read(findSettings),
+    () => fallbackSettings ?? Promise.reject(new DamagedSettingsError()),
+  );
+}
+
 /** Resolves to null when no journal exists: a new install, a reset or an interrupted onboarding. */
 export async function openJournal(
   services: Services,
-  options: OpenOptions = {},
+  { fallbackSettings, ...options }: OpenJournalOptions = {},
 ): Promise<JournalStorage | null> {
   if (!(await services.databaseFile.exists())) return null;
 
   const keys = await readEncryptionKeys(services);
   const database = await openDatabase(services.databaseFile, keys.databaseKeyHex, options);
-  const initialSettings = await closeOnError(database, database.read(findSettings));
+  const initialSettings = await closeOnError(
+    database,
+    readInitialSettings(database, fallbackSettings),
+  );
   if (!initialSettings) {
     await database.close();
     return null;

@@ -34,7 +34,7 @@ export type Session = ReturnType<typeof createSession>;
 
 /** The state machine from launch to an unlocked journal. */
 export function createSession(services: Services) {
-  const { appState, backupFiles, clock, databaseFile, reportError } = services;
+  const { appIcons, appState, backupFiles, clock, databaseFile, reportError } = services;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   const passcodeGuard = createPasscodeGuard(services);
   const biometricGuard = createBiometricGuard(services, passcodeGuard);
@@ -59,7 +59,7 @@ export function createSession(services: Services) {
     setState({ status: 'locked', journal: state.journal, isLockedByUser });
   }
 
-  async function startSession(): Promise<void> {
+  async function startSession(fallbackSettings?: Settings): Promise<void> {
     setState({ status: 'loading' });
     try {
       await deleteTemporaryFiles(services);
@@ -67,6 +67,7 @@ export function createSession(services: Services) {
         .deleteAll()
         .catch((error: unknown) => reportError(error, 'deleteBackupCopy'));
       const journal = await openJournal(services, {
+        fallbackSettings,
         onProgress: (migrationFraction) => setState({ status: 'loading', migrationFraction }),
       });
       if (!journal) await eraseRemainingData(services);
@@ -75,6 +76,12 @@ export function createSession(services: Services) {
       reportError(error, 'openJournal');
       setState({ status: 'storageError', failure: classifyStartupError(error) });
     }
+  }
+
+  /** The defaults are the strictest lock settings. The launcher's icon keeps a disguise. */
+  function startWithDefaultSettings(): Promise<void> {
+    const language = languageStore.getState();
+    return startSession({ ...DEFAULT_SETTINGS, language, iconId: appIcons.getActiveIconId() });
   }
 
   /** Leaving the app after `initialBackgroundCount` was read overrides a successful authentication. */
@@ -170,6 +177,7 @@ export function createSession(services: Services) {
     biometricGuard,
     notices,
     startSession,
+    startWithDefaultSettings,
     completeOnboarding,
     handleAppStatus,
     closeJournal,

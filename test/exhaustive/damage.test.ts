@@ -1,10 +1,12 @@
 import { copyFileSync } from 'node:fs';
 
+import { Database as PhoneSqlCipher } from 'sqlcipher-4.7';
+
 import { openDatabase } from '@/db/database';
 import { overwriteErasedText } from '@/db/erasedText';
 import { COLLECTION_NAMES } from '@/db/exportJson';
 import { saveGratitudeNote } from '@/db/gratitude';
-import { saveSettings } from '@/db/settings';
+import { findSettings, saveSettings } from '@/db/settings';
 import { createTag } from '@/db/tags';
 import { commitWrite } from '@/db/write';
 import { addDays } from '@/domain/day';
@@ -20,7 +22,7 @@ import { createMemoryFile } from '../../dev/fakes/importFiles';
 import { findPages, flipBits } from '../support/damagedFile';
 import { nodeCryptography } from '../support/nodeCryptography';
 import { addEntry, addMoodLog } from '../support/records';
-import { createSqlCipherFile } from '../support/sqlCipherFile';
+import { createSqlCipherFile, openSqlCipherConnection } from '../support/sqlCipherFile';
 import { createTemporaryPath } from '../support/temporaryFiles';
 import { TEST_KEY_HEX } from '../support/testDatabase';
 
@@ -107,6 +109,20 @@ test('with one flipped bit in any page but the schema, the export holds every re
   for (const index of testedPages) await withDamagedCopy([index], verifyExport);
 
   expect(testedPages.length).toBeGreaterThan(100);
+});
+
+// A result of null would start onboarding, which erases the journal.
+test("on the phones' SQLCipher, a damaged settings row is not read as an absent one", async () => {
+  flipBits(intactPath, findPagesWith(DEFAULT_SETTINGS.themeId));
+  async function open(keyHex) {
+    const connection = openSqlCipherConnection(intactPath, PhoneSqlCipher);
+    await connection.execute(`PRAGMA key = "x'${keyHex}'"`);
+    return connection;
+  }
+  const database = await openDatabase({ ...createSqlCipherFile(intactPath), open }, TEST_KEY_HEX);
+
+  await expect(database.read(findSettings)).rejects.toThrow(DamagedDatabaseError);
+  await database.close();
 });
 
 test('a damaged page of a long text costs only that entry', async () => {

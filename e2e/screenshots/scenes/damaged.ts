@@ -3,21 +3,24 @@ import type { Scene } from '../scene';
 
 const DAMAGE_MESSAGE = 'database disk image is malformed';
 
-/** Makes the gratitude notes unreadable to an export, on each connection that opens from now on. */
-function damageGratitudeNotes({ page }: Phone) {
-  return page.evaluate((message) => {
-    const { databaseFile } = window.services;
-    const { open } = databaseFile;
-    databaseFile.open = async (keyHex) => {
-      const connection = await open(keyHex);
-      const { query } = connection;
-      connection.query = (statement, parameters) =>
-        /record FROM gratitude_notes/.test(statement)
-          ? Promise.reject(new Error(message))
-          : query(statement, parameters);
-      return connection;
-    };
-  }, DAMAGE_MESSAGE);
+/** Fails each query that includes `sqlText`, on each connection that opens from now on. */
+function failQueriesWith({ page }: Phone, sqlText: string) {
+  return page.evaluate(
+    ({ message, text }) => {
+      const { databaseFile } = window.services;
+      const { open } = databaseFile;
+      databaseFile.open = async (keyHex) => {
+        const connection = await open(keyHex);
+        const { query } = connection;
+        connection.query = (statement, parameters) =>
+          statement.includes(text)
+            ? Promise.reject(new Error(message))
+            : query(statement, parameters);
+        return connection;
+      };
+    },
+    { message: DAMAGE_MESSAGE, text: sqlText },
+  );
 }
 
 export const scenes: Scene[] = [
@@ -27,7 +30,7 @@ export const scenes: Scene[] = [
     async run(phone, capture) {
       const { page, t, pressControl, unlock, openTab, enterPasscode } = phone;
       await unlock();
-      await damageGratitudeNotes(phone);
+      await failQueriesWith(phone, 'record FROM gratitude_notes');
       await page.evaluate(
         (message) => localStorage.setItem('queryErrorMessage', message),
         DAMAGE_MESSAGE,
@@ -43,6 +46,27 @@ export const scenes: Scene[] = [
       await enterPasscode('123456');
       await page.getByText(t('exporting.readyTitle')).waitFor({ timeout: 120_000 });
       await capture('2-export');
+    },
+  },
+  {
+    name: 'damaged-settings',
+    options: { journal: 'demo' },
+    async run(phone, capture) {
+      const { page, t, language, pressControl, unlock } = phone;
+      await unlock();
+      // A failed launch leaves time to wrap the next connection.
+      await page.evaluate(() => localStorage.setItem('queryErrorMessage', 'disk I/O error'));
+      await page.reload();
+      await pressControl(t(`common.languages.${language}`), 'radio');
+      await page.evaluate(() => localStorage.removeItem('queryErrorMessage'));
+      await failQueriesWith(phone, 'FROM settings');
+      await pressControl(t('common.retry'));
+      await page.getByText(t('storage.damagedSettings.title')).waitFor();
+      await capture('1-error');
+
+      await pressControl(t('storage.openWithDefaults'));
+      await unlock();
+      await capture('2-today');
     },
   },
 ];

@@ -23,7 +23,12 @@ import { ResetForm } from './ResetForm';
 type Failure = Extract<SessionState, { status: 'storageError' }>['failure'];
 
 /** Any other failure can pass with the journal intact, so it offers no reset. */
-const PERMANENT_FAILURES: Failure[] = ['missingKey', 'corrupt'];
+const PERMANENT_FAILURES: Failure[] = ['missingKey', 'corrupt', 'damagedSettings'];
+
+function getResetMessageKey(failure: Failure, isDisguised: boolean) {
+  if (failure === 'damagedSettings') return 'storage.damagedSettings.resetMessage';
+  return isDisguised ? 'storage.disguised.resetMessage' : 'storage.resetMessage';
+}
 
 function StorageError({ failure }: { failure: Failure }) {
   const { t } = useTranslation();
@@ -34,7 +39,14 @@ function StorageError({ failure }: { failure: Failure }) {
 
   const actions = (
     <>
-      <Button label={t('common.retry')} icon="refresh" onPress={() => void retry()} />
+      {failure === 'damagedSettings' ? (
+        <Button
+          label={t('storage.openWithDefaults')}
+          onPress={() => void session.startWithDefaultSettings()}
+        />
+      ) : (
+        <Button label={t('common.retry')} icon="refresh" onPress={() => void retry()} />
+      )}
       {PERMANENT_FAILURES.includes(failure) && (
         <Button label={t('lock.reset.title')} variant="plain" onPress={resetSheet.open} />
       )}
@@ -62,7 +74,7 @@ function StorageError({ failure }: { failure: Failure }) {
       </ScreenScroll>
       <Sheet isOpen={resetSheet.isOpen} onClose={resetSheet.close}>
         <ResetForm
-          message={t(isDisguised ? 'storage.disguised.resetMessage' : 'storage.resetMessage')}
+          message={t(getResetMessageKey(failure, isDisguised))}
           onCancel={resetSheet.close}
         />
       </Sheet>

@@ -21,6 +21,13 @@ export const storage = {
       message:
         'تعذّرت قراءة الملف، وتركناه كما هو. إن كانت لديك نسخة احتياطية أو ملف مصدَّر فيمكن استعادة يومياتك بعد البدء من جديد.',
     },
+    damagedSettings: {
+      title: 'الإعدادات تالفة',
+      message:
+        'يمكن فتح يومياتك برمز الدخول، بلا تذكير ولا نسخ احتياطي. ولإصلاحها يلزم تصديرها بصيغة JSON، ثم البدء من جديد واستيراد الملف.',
+      resetMessage: 'ما زال ممكنًا فتح البيانات وتصديرها قبل مسحها.',
+    },
+    openWithDefaults: 'فتح بالإعدادات الافتراضية',
     diskFull: {
       title: 'مساحة الجهاز ممتلئة',
       message: 'يومياتك سليمة، لكن فتحها يحتاج إلى إخلاء بعض المساحة.',
@@ -38,6 +45,7 @@ export const storage = {
       secureStorage: 'تعذّر الفتح. قد تفيد إعادة تشغيل الجهاز.',
       missingKey: 'تعذّرت قراءة البيانات لأن مفتاحها مفقود.',
       corrupt: 'تعذّرت قراءة البيانات لأن ملفها تالف.',
+      damagedSettings: 'الإعدادات تالفة. يمكن فتح البيانات وتصديرها، ثم البدء من جديد.',
       diskFull: 'مساحة الجهاز ممتلئة، ويلزم إخلاء بعضها.',
       newerVersion: 'يلزم تحديث التطبيق.',
       resetFailed: 'لم يكتمل المسح.',
@@ -72,6 +80,13 @@ export const storage = {
       message:
         'The file can’t be read and has been left as it is. If you have a backup or an export, you can restore it after starting over.',
     },
+    damagedSettings: {
+      title: 'Your settings are damaged',
+      message:
+        'Your passcode still opens your journal, without reminders or backups. To repair it, export it as JSON, start over and import that file.',
+      resetMessage: 'You can still open your data and export it before you erase it.',
+    },
+    openWithDefaults: 'Open with default settings',
     diskFull: {
       title: 'Your phone is full',
       message: 'Your journal is safe. Free some space to open it.',
@@ -90,6 +105,8 @@ export const storage = {
       secureStorage: 'The app didn’t open. If this happens again, restart your phone.',
       missingKey: 'The app’s data can’t be read because its key is missing.',
       corrupt: 'The app’s data can’t be read because its file is damaged.',
+      damagedSettings:
+        'The app’s settings are damaged. Open it, export your data, then start over.',
       diskFull: 'Your phone is full. Free some space.',
       newerVersion: 'The app needs an update.',
       resetFailed: 'Erasing didn’t finish.',
