@@ -83,20 +83,25 @@ test('an invalid optional field does not cost the entry', async () => {
   expect(await importEntries({ text: 'Kept', ...fields })).toMatchObject([{ body: 'Kept' }]);
 });
 
-test.each([
+describe.each([
   ['unreadableEntries', { text: 'Odd', creationDate: '2023-02-29T10:00:00Z' }],
   ['unreadableEntries', { text: 'Odd', creationDate: '1899-01-01T10:00:00Z' }],
   ['unreadableEntries', { text: 'Odd', creationDate: null }],
   ['unreadableEntries', { text: ['Odd'] }],
   ['futureEntries', { text: 'Odd', creationDate: '2031-01-01T10:00:00Z' }],
   ['emptyEntries', { text: ' \n' }],
-])('counts in %s the entry %j, and imports the rest', async (kind, entry) => {
+])('for %s, the entry %j', (kind, entry) => {
   const file = buildDayOneJson(entry, { text: 'Kept' });
 
-  await importText(journal, file);
+  test('is counted', async () => {
+    expect(await countOmissions(file)).toEqual({ [kind]: 1 });
+  });
 
-  expect(await countOmissions(file)).toEqual({ [kind]: 1 });
-  expect(await readEntries()).toMatchObject([{ body: 'Kept' }]);
+  test('does not stop the rest', async () => {
+    await importText(journal, file);
+
+    expect(await readEntries()).toMatchObject([{ body: 'Kept' }]);
+  });
 });
 
 test('counts video, audio and PDF, whether listed or only linked', async () => {
@@ -196,13 +201,20 @@ describe('a zip', () => {
     });
   });
 
-  test('an image that cannot be decoded is counted, and its entry keeps the text', async () => {
+  describe('with an image that cannot be decoded', () => {
     const file = buildArchive([{ text: 'Kept', photos: [{ md5: 'a' }] }], {
       'photos/a.jpeg': 'no',
     });
 
-    expect(await importText(journal, file)).toMatchObject({ unreadablePhotoCount: 1 });
-    expect(await readEntries()).toMatchObject([{ body: 'Kept', photoIds: [] }]);
+    test('counts it', async () => {
+      expect(await importText(journal, file)).toMatchObject({ unreadablePhotoCount: 1 });
+    });
+
+    test('keeps the text of its entry', async () => {
+      await importText(journal, file);
+
+      expect(await readEntries()).toMatchObject([{ body: 'Kept', photoIds: [] }]);
+    });
   });
 
   test('changes nothing the second time', async () => {

@@ -45,16 +45,21 @@ test('without the disguise, the lock screen has the name, the mark and the sky',
   expect(listRevealingElements()).toEqual(['Mark', 'Sky', 'Maknun']);
 });
 
+test.each(['en', 'ar'])('the lock screen reveals nothing in %s', async (language) => {
+  await launchApp(await createDisguisedDevice({ language }));
+
+  expect(listRevealingElements()).toEqual([]);
+});
+
 test.each([
   ['en', 'Forgot your passcode?'],
   ['ar', 'نسيت رمز الدخول؟'],
-])('the lock screen and its reset sheet reveal nothing in %s', async (language, forgotLabel) => {
+])('the reset sheet reveals nothing in %s', async (language, forgotLabel) => {
   await launchApp(await createDisguisedDevice({ language }));
-  const lockScreenElements = listRevealingElements();
 
   await press(forgotLabel);
 
-  expect([...lockScreenElements, ...listRevealingElements()]).toEqual([]);
+  expect(listRevealingElements()).toEqual([]);
 });
 
 test('the lock screen reveals nothing while the launcher keeps a refunded disguise', async () => {
@@ -81,14 +86,22 @@ test('the cover is an empty surface', async () => {
   expect(getCover()).toBeEmptyElement();
 });
 
-test('a storage error and its reset sheet reveal nothing', async () => {
-  const device = await createDisguisedDevice();
-  await device.secureStorage.removeItem('encryptionKeys');
-  await launchApp(device);
-  const errorScreenElements = listRevealingElements();
+describe('a storage error', () => {
+  beforeEach(async () => {
+    const device = await createDisguisedDevice();
+    await device.secureStorage.removeItem('encryptionKeys');
+    await launchApp(device);
+  });
 
-  await press('المسح والبدء من جديد');
+  afterEach(() => expect(takeReportedOperations()).toEqual(['openJournal']));
 
-  expect([...errorScreenElements, ...listRevealingElements()]).toEqual([]);
-  expect(takeReportedOperations()).toEqual(['openJournal']);
+  test('reveals nothing', () => {
+    expect(listRevealingElements()).toEqual([]);
+  });
+
+  test('reveals nothing in its reset sheet', async () => {
+    await press('المسح والبدء من جديد');
+
+    expect(listRevealingElements()).toEqual([]);
+  });
 });

@@ -14,10 +14,15 @@ import {
 import { createDeferred } from '../../support/deferred';
 import { takeReportedOperations } from '../../support/reportedErrors';
 
-test('a launch shows the keypad and no content', async () => {
+test('a launch shows the keypad', async () => {
   await launchApp(await createOnboardedDevice());
 
   expect(screen.getByText('Enter your passcode')).toBeVisible();
+});
+
+test('a launch shows no content', async () => {
+  await launchApp(await createOnboardedDevice());
+
   expect(queryToday()).toBeNull();
 });
 

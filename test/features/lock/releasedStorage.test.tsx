@@ -27,18 +27,18 @@ async function openReleasedStorage(fixtureName) {
 describe.each(['storage-v1', 'storage-v1.1'])('%s', (fixtureName) => {
   beforeEach(() => openReleasedStorage(fixtureName));
 
-  test('Today shows the stored records, settings and entry draft', () => {
-    for (const text of [
-      'Stored entry',
-      'Family',
-      'Stored note',
-      'Work',
-      '2-day streak',
-      '6 Ramadan 1448',
-      'Stored draft',
-    ]) {
+  test('Today shows the stored records', () => {
+    for (const text of ['Stored entry', 'Family', 'Stored note', 'Work', '2-day streak']) {
       expect(screen.getByText(text)).toBeVisible();
     }
+  });
+
+  test('the date follows the stored settings', () => {
+    expect(screen.getByText('6 Ramadan 1448')).toBeVisible();
+  });
+
+  test('Today offers the stored entry draft', () => {
+    expect(screen.getByText('Stored draft')).toBeVisible();
   });
 
   test('the gratitude editor shows the stored draft', async () => {

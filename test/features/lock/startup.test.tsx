@@ -27,7 +27,7 @@ function readStoredData(device) {
 describe('a journal that cannot be opened', () => {
   afterEach(() => expect(takeReportedOperations()).toEqual(['openJournal']));
 
-  test.each([
+  describe.each([
     [
       'unreadable secure storage',
       'Your journal didn’t open',
@@ -71,16 +71,29 @@ describe('a journal that cannot be opened', () => {
       'Maknun needs an update',
       (device) => readDatabase(device, (sql) => sql.execute('PRAGMA user_version = 999')),
     ],
-  ])('%s shows "%s" and changes no stored data', async (_, title, causeFailure) => {
-    const device = await createOnboardedDevice({ seed: addEntry });
-    await causeFailure(device);
-    const originalData = readStoredData(device);
+  ])('%s', (_, title, causeFailure) => {
+    let device;
 
-    await launchApp(device);
-    await press('English', 'radio');
+    beforeEach(async () => {
+      device = await createOnboardedDevice({ seed: addEntry });
+      await causeFailure(device);
+    });
 
-    expect(screen.getByText(title)).toBeVisible();
-    expect(readStoredData(device)).toEqual(originalData);
+    test(`shows "${title}"`, async () => {
+      await launchApp(device);
+      await press('English', 'radio');
+
+      expect(screen.getByText(title)).toBeVisible();
+    });
+
+    test('changes no stored data', async () => {
+      const originalData = readStoredData(device);
+
+      await launchApp(device);
+      await press('English', 'radio');
+
+      expect(readStoredData(device)).toEqual(originalData);
+    });
   });
 
   test('a retry opens it once secure storage answers', async () => {
@@ -151,8 +164,16 @@ describe('without a database', () => {
 
     await launchApp(device);
 
-    expect(screen.getByText('لنبدأ')).toBeVisible();
     expect(device.secureStorage.items.size).toBe(0);
+  });
+
+  test('secrets that outlived an uninstall do not block onboarding', async () => {
+    const device = await createOnboardedDevice();
+    await device.databaseFile.delete();
+
+    await launchApp(device);
+
+    expect(screen.getByText('لنبدأ')).toBeVisible();
   });
 
   test('unreadable secure storage does not block onboarding', async () => {
