@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
       await pressControl(t('about.title'));
       await pressControl(t('about.packages'));
       await capture('1-list');
-      await page.getByRole('button', { name: /^@gorhom/ }).click();
+      await page.getByRole('button', { name: /^@bacons/ }).click();
       await capture('2-expanded');
     },
   },

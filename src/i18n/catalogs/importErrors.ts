@@ -229,7 +229,7 @@ export const importErrors = {
           'Its transfer may have stopped early, or part of it has changed. Copy or export it again.',
       },
       corruptPhoto: {
-        title: 'This file has a damaged photo',
+        title: 'A photo is damaged',
         message: 'Copy or export it again, or import everything except its damaged photos.',
       },
       encryptedArchive: {

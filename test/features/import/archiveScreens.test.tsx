@@ -41,7 +41,7 @@ test('a corrupt photo gets a message', async () => {
 
   await press('Import');
 
-  expect(screen.getByText('This file has a damaged photo')).toBeOnTheScreen();
+  expect(screen.getByText('A photo is damaged')).toBeOnTheScreen();
 });
 
 describe("the picker's copy of an archive", () => {
