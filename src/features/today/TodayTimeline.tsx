@@ -18,7 +18,7 @@ export function TodayTimeline({ today }: { today: DayKey }) {
   const navigation = useAppNavigation();
   const { openRecord, moodLogSheet } = useRecordOpener();
   // The gratitude note has its own card.
-  const query = useDayRecords(today, TIMED_RECORD_TYPES);
+  const query = useDayRecords(today, { types: TIMED_RECORD_TYPES });
 
   return (
     <>

@@ -19,7 +19,8 @@ export function SelectedDay({ day, today }: { day: DayKey; today: DayKey }) {
   const { formatDatePair } = useLocale();
   const navigation = useAppNavigation();
   const { openRecord, moodLogSheet } = useRecordOpener();
-  const query = useDayRecords(day);
+  // Keeping the previous day's rows for a moment stops the scroll position from jumping.
+  const query = useDayRecords(day, { keepsPreviousData: true });
 
   const writeButton = day <= today && (
     <Button

@@ -8,12 +8,17 @@ import type { DayKey } from '@/domain/day';
 import type { DayRecord, RecordType } from '@/domain/dayRecords';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 
-export function useDayRecords(day: DayKey, types?: RecordType[]) {
+interface DayRecordsOptions {
+  types?: RecordType[];
+  /** Keeps the rows of the previous `day` until those of the new one have loaded. */
+  keepsPreviousData?: boolean;
+}
+
+export function useDayRecords(day: DayKey, { types, keepsPreviousData }: DayRecordsOptions) {
   return usePagedQuery(
     ['dayRecords', day, types],
     (sql, olderThan) => readDayPage(sql, day, { types, olderThan }),
-    // Keeping the previous day's rows for a moment stops the scroll position from jumping.
-    { keepsPreviousData: true },
+    { keepsPreviousData },
   );
 }
 
