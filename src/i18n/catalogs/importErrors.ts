@@ -230,7 +230,7 @@ export const importErrors = {
       },
       corruptPhoto: {
         title: 'A photo is damaged',
-        message: 'Copy or export it again, or import everything except its damaged photos.',
+        message: 'Copy or export the file again, or import everything except its damaged photos.',
       },
       encryptedArchive: {
         title: 'This zip has a password',
