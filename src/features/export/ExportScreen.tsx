@@ -5,6 +5,7 @@ import { StackScreen } from '@/components/layout/Screen';
 import type { DayRange } from '@/domain/day';
 import { useIdentityCheck } from '@/features/lock';
 import { useJournal } from '@/hooks/JournalContext';
+import { useSettings } from '@/hooks/useSettings';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useServices } from '@/services/ServicesContext';
 
@@ -20,6 +21,7 @@ function ExportContent() {
   const { t } = useTranslation();
   const services = useServices();
   const { database } = useJournal();
+  const settings = useSettings();
   const confirmIdentity = useIdentityCheck();
   const [request, setRequest] = useState<ExportRequest>({ format: 'json' });
   /** While a long PDF is exported part by part, its list of parts takes the place of the form. */
@@ -27,7 +29,12 @@ function ExportContent() {
   const [exportedRanges, setExportedRanges] = useState<DayRange[]>([]);
   const { state, fraction, startExport, resetExport } = useExportTask(
     (startedRequest: ExportRequest, onProgress) =>
-      createExportFile(services, database, startedRequest, onProgress),
+      createExportFile(
+        services,
+        database,
+        { ...startedRequest, fallbackSettings: settings },
+        onProgress,
+      ),
   );
 
   // A retry and the parts of a large PDF belong to the export that this check allowed.

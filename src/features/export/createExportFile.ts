@@ -5,6 +5,7 @@ import { listRecords } from '@/db/records';
 import type { DayKey, DayRange } from '@/domain/day';
 import { TIMED_RECORD_TYPES } from '@/domain/dayRecords';
 import { MAX_JSON_IMPORT_BYTE_COUNT } from '@/domain/importLimits';
+import type { Settings } from '@/domain/settings';
 import type { ProgressListener } from '@/lib/batches';
 import { getCurrentMoment } from '@/services/clock';
 import type { Services } from '@/services/services';
@@ -34,6 +35,8 @@ export interface ExportRequest {
   range?: DayRange;
   /** Applies to a PDF. */
   omitsPhotos?: boolean;
+  /** The settings in use, which a JSON export holds when the stored ones are damaged. */
+  fallbackSettings?: Settings;
 }
 
 /** The reasons why a JSON export cannot restore the whole journal. */
@@ -66,6 +69,7 @@ function buildFileName(extension: FileExtension, today: DayKey, range?: DayRange
 async function writeFullExport(
   { exportFiles, clock }: ExportServices,
   database: Database,
+  { fallbackSettings }: ExportRequest,
   onProgress: ProgressListener,
 ): Promise<ExportFile> {
   const { timestamp: exportedAt, day } = getCurrentMoment(clock);
@@ -76,6 +80,7 @@ async function writeFullExport(
   const writer = await exportFiles.createWriter(name);
   const { uri, byteCount, damage } = await writeExport(database, writer, {
     exportedAt,
+    fallbackSettings,
     onProgress,
   });
 
@@ -98,7 +103,10 @@ async function writeFile(
   const { exportFiles, clock, deviceLocale } = services;
   const { format, range } = request;
   if (format === 'json') {
-    return { status: 'ready', file: await writeFullExport(services, database, onProgress) };
+    return {
+      status: 'ready',
+      file: await writeFullExport(services, database, request, onProgress),
+    };
   }
 
   const name = buildFileName(format, getCurrentMoment(clock).day, range);

@@ -13,7 +13,7 @@ import {
 } from '@/domain/exportFormat';
 import { NO_PURCHASE } from '@/domain/purchase';
 import { getRetentionCutoff } from '@/domain/retention';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { createProgressCounter, type ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 import type { ExportFileWriter } from '@/services/exportFiles';
@@ -21,6 +21,8 @@ import type { ExportFileWriter } from '@/services/exportFiles';
 export interface JsonExportOptions {
   /** Milliseconds since the Unix epoch. */
   exportedAt: number;
+  /** Written when the settings row is damaged. */
+  fallbackSettings?: Settings;
   onProgress?: ProgressListener;
 }
 
@@ -30,11 +32,14 @@ export interface JsonExportResult {
   damage: ExportDamage;
 }
 
-async function readHeader(sql: SqlExecutor, exportedAt: number): Promise<ExportHeader> {
+async function readHeader(
+  sql: SqlExecutor,
+  { exportedAt, fallbackSettings = DEFAULT_SETTINGS }: JsonExportOptions,
+): Promise<ExportHeader> {
   // The records matter more than the header, so damage to it does not stop the export.
   const settings = await fallBackOnDamage(
     () => getSettings(sql),
-    () => DEFAULT_SETTINGS,
+    () => fallbackSettings,
   );
   const purchase = await fallBackOnDamage(
     () => getPremiumPurchase(sql),
@@ -56,8 +61,9 @@ async function readHeader(sql: SqlExecutor, exportedAt: number): Promise<ExportH
 export async function writeJsonDocument(
   sql: SqlExecutor,
   writer: Pick<ExportFileWriter, 'append'>,
-  { exportedAt, onProgress }: JsonExportOptions,
+  options: JsonExportOptions,
 ): Promise<Omit<JsonExportResult, 'uri'>> {
+  const { exportedAt, onProgress } = options;
   const reportPage = createProgressCounter(await countStoredRecords(sql), onProgress);
   const retentionCutoff = getRetentionCutoff(exportedAt);
   const damage = { unreadableCount: 0, incompleteCount: 0 };
@@ -69,7 +75,7 @@ export async function writeJsonDocument(
     return writer.append(content);
   }
 
-  const headerJson = JSON.stringify(await readHeader(sql, exportedAt));
+  const headerJson = JSON.stringify(await readHeader(sql, options));
   // Without its closing brace, so that the collections join the same object.
   await appendContent(headerJson.slice(0, -1));
 

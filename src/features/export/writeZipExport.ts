@@ -22,7 +22,7 @@ interface ZipExportResult extends JsonExportResult {
 async function writeArchive(
   sql: SqlExecutor,
   writer: ExportFileWriter,
-  { exportedAt, onProgress }: JsonExportOptions,
+  { exportedAt, fallbackSettings, onProgress }: JsonExportOptions,
 ): Promise<Omit<ZipExportResult, 'uri'>> {
   const [reportJson, reportPhotos] = splitProgress(onProgress, 0.1);
   const { addMember, finishArchive } = createZipWriter((bytes) => writer.append(bytes), exportedAt);
@@ -30,7 +30,11 @@ async function writeArchive(
   const { byteCount, damage } = await addMember(ARCHIVE_JSON_NAME, (appendBytes) => {
     const append = (content: string | Uint8Array) =>
       appendBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
-    return writeJsonDocument(sql, { append }, { exportedAt, onProgress: reportJson });
+    return writeJsonDocument(
+      sql,
+      { append },
+      { exportedAt, fallbackSettings, onProgress: reportJson },
+    );
   });
 
   const photoIds = await listExportedPhotoIds(sql, exportedAt);

@@ -106,16 +106,24 @@ describe('with a damaged settings row', () => {
     expect(readFileSync(device.databasePath).equals(originalBytes)).toBe(true);
   });
 
-  test('the JSON export holds the records', async () => {
-    const device = await unlockDamagedJournal();
-    await openTab('Settings');
-    await press('Export');
+  describe('the JSON export', () => {
+    async function exportDamagedJournal() {
+      const device = await unlockDamagedJournal();
+      await openTab('Settings');
+      await press('Export');
+      await press('Export JSON');
+      await enterPasscode();
+      const [chunks] = device.exportFiles.files.values();
+      return JSON.parse(chunks.join(''));
+    }
 
-    await press('Export JSON');
-    await enterPasscode();
+    test('holds the records', async () => {
+      expect((await exportDamagedJournal()).entries).toMatchObject([{ body: 'Entry body' }]);
+    });
 
-    const [chunks] = device.exportFiles.files.values();
-    expect(JSON.parse(chunks.join('')).entries).toMatchObject([{ body: 'Entry body' }]);
+    test('holds the language in use', async () => {
+      expect((await exportDamagedJournal()).settings.language).toBe('en');
+    });
   });
 
   test('a new entry is saved', async () => {
