@@ -8,10 +8,15 @@ async function openPicker(options) {
   await press(/Change date/);
 }
 
-test('opens on the current day, and offers no later one', async () => {
+test('opens on the current day', async () => {
   await openPicker();
 
   expect(screen.getByRole('radio', { name: /^Today, 5 Ramadan 1448/ })).toBeChecked();
+});
+
+test('offers no day after today', async () => {
+  await openPicker();
+
   expect(screen.getByRole('radio', { name: /^6 Ramadan/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
 });

@@ -184,18 +184,32 @@ describe('with every table listed', () => {
     expect(await read((sql) => sql.query('PRAGMA foreign_keys'))).toEqual([{ foreign_keys: 1 }]);
   });
 
-  test('a full disk is reported, and keeps only the table that does not fit listed', async () => {
+  async function overwriteOnFullDisk() {
     const { database, read, write, listTables } = await openListedJournal();
     await write((transaction) => addEntry(transaction, { body: 'long '.repeat(10_000) }));
-    const { entries } = (await read(dumpDatabase)).rowsByTable;
+    const initialEntries = (await read(dumpDatabase)).rowsByTable.entries;
     const [{ page_count: pageCount }] = await read((sql) => sql.query('PRAGMA page_count'));
     await read((sql) => sql.execute(`PRAGMA max_page_count = ${pageCount + 3}`));
     const reportError = jest.fn();
-
     await overwriteErasedText(database, reportError);
+    return { read, listTables, initialEntries, reportError };
+  }
+
+  test('a full disk is reported', async () => {
+    const { reportError } = await overwriteOnFullDisk();
 
     expect(reportError.mock.calls).toEqual([[expect.anything(), 'overwriteErasedText']]);
+  });
+
+  test('a full disk keeps only the table that does not fit listed', async () => {
+    const { listTables } = await overwriteOnFullDisk();
+
     expect(await listTables()).toEqual(['entries']);
-    expect((await read(dumpDatabase)).rowsByTable.entries).toEqual(entries);
+  });
+
+  test('a full disk keeps the rows of the table that does not fit', async () => {
+    const { read, initialEntries } = await overwriteOnFullDisk();
+
+    expect((await read(dumpDatabase)).rowsByTable.entries).toEqual(initialEntries);
   });
 });

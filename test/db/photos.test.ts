@@ -80,14 +80,26 @@ test('deleting abandoned photos spares those that an entry has', async () => {
   expect(await listStoredIds(ids)).toEqual(photoIds);
 });
 
-test('the photos of an export exclude drafts and expired entries', async () => {
-  const { write, read, record, photoIds } = await openJournalWithPhotoEntry();
-  await write((transaction) => addDraftPhotos(transaction, 1));
-  const deletedAt = await write(async (transaction) => {
-    await softDeleteRecord(transaction, record);
-    return transaction.now.timestamp;
+describe('the photos of an export', () => {
+  async function openJournalWithDraftAndDeletedEntry() {
+    const { write, read, record, photoIds } = await openJournalWithPhotoEntry();
+    await write((transaction) => addDraftPhotos(transaction, 1));
+    const deletedAt = await write(async (transaction) => {
+      await softDeleteRecord(transaction, record);
+      return transaction.now.timestamp;
+    });
+    return { read, photoIds, deletedAt };
+  }
+
+  test('exclude those of a draft', async () => {
+    const { read, photoIds, deletedAt } = await openJournalWithDraftAndDeletedEntry();
+
+    expect(await read((sql) => listPhotoIds(sql, deletedAt - 1))).toEqual(photoIds);
   });
 
-  expect(await read((sql) => listPhotoIds(sql, deletedAt - 1))).toEqual(photoIds);
-  expect(await read((sql) => listPhotoIds(sql, deletedAt))).toEqual([]);
+  test('exclude those of an expired entry', async () => {
+    const { read, deletedAt } = await openJournalWithDraftAndDeletedEntry();
+
+    expect(await read((sql) => listPhotoIds(sql, deletedAt))).toEqual([]);
+  });
 });

@@ -21,13 +21,20 @@ async function openJournal() {
   };
 }
 
-test('an existing journal gains the fifteen feelings and no activity', async () => {
+test('an existing journal gains only the fifteen feelings', async () => {
   const { read, applyTags } = await openJournal();
 
   await applyTags(ENGLISH_TAGS);
 
   const kinds = (await read(listTags)).map(({ kind }) => kind);
   expect(kinds).toEqual(['activity', ...Array(15).fill('feeling')]);
+});
+
+test('the starter tags are not outdated after an update', async () => {
+  const { read, applyTags } = await openJournal();
+
+  await applyTags(ENGLISH_TAGS);
+
   expect(await read((sql) => areStarterTagsOutdated(sql, ENGLISH_TAGS))).toBe(false);
 });
 
@@ -60,13 +67,21 @@ test('a renamed starter tag keeps its name', async () => {
   expect((await listNames())[0]).toBe('Office');
 });
 
-test('a name that the user’s own tag has is left to that tag', async () => {
-  const { read, write, applyTags, listNames } = await openJournal();
-  await write((transaction) => createTag(transaction, { name: 'العمل', emoji: null }));
-  await write((transaction) => createTag(transaction, { name: 'قلق', emoji: null }));
+describe('a starter name that the user’s own tag has', () => {
+  let journal;
 
-  await applyTags(ARABIC_TAGS);
+  beforeEach(async () => {
+    journal = await openJournal();
+    await journal.write((transaction) => createTag(transaction, { name: 'العمل', emoji: null }));
+    await journal.write((transaction) => createTag(transaction, { name: 'قلق', emoji: null }));
+    await journal.applyTags(ARABIC_TAGS);
+  });
 
-  expect((await listNames()).slice(0, 3)).toEqual(['Work', 'العمل', 'قلق']);
-  expect(await read((sql) => areStarterTagsOutdated(sql, ARABIC_TAGS))).toBe(false);
+  test('is left to that tag', async () => {
+    expect((await journal.listNames()).slice(0, 3)).toEqual(['Work', 'العمل', 'قلق']);
+  });
+
+  test('does not leave the starter tags outdated', async () => {
+    expect(await journal.read((sql) => areStarterTagsOutdated(sql, ARABIC_TAGS))).toBe(false);
+  });
 });

@@ -18,12 +18,21 @@ test.each([
   });
 });
 
-test.each([createTestJpeg, createTestPng])('a large image of %p is scaled', async (createImage) => {
-  const photo = await createPhoto(nodeImages, createImage({ width: 4_096, height: 40 }));
+describe.each([createTestJpeg, createTestPng])('a large image of %p', (createImage) => {
+  let photo;
 
-  expect(photo).toMatchObject({ width: 2_048, height: 20 });
-  expect(decodePixels(photo!.jpeg)).toMatchObject({ width: 2_048, height: 20 });
-  expect(decodePixels(photo!.thumbnailJpeg)).toMatchObject({ width: 400, height: 4 });
+  beforeAll(async () => {
+    photo = await createPhoto(nodeImages, createImage({ width: 4_096, height: 40 }));
+  });
+
+  test('is scaled to 2,048 pixels', () => {
+    expect(photo).toMatchObject({ width: 2_048, height: 20 });
+    expect(decodePixels(photo.jpeg)).toMatchObject({ width: 2_048, height: 20 });
+  });
+
+  test('has a thumbnail of 400 pixels', () => {
+    expect(decodePixels(photo.thumbnailJpeg)).toMatchObject({ width: 400, height: 4 });
+  });
 });
 
 test.each([

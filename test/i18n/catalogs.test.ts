@@ -60,9 +60,10 @@ test('no message has an Arabic-Indic numeral when the digits are Western', () =>
   expect(listMessages(translation).filter(([, text]) => /[٠-٬]/.test(text))).toEqual([]);
 });
 
-test('Western digits apply to a count and not to interpolated text', () => {
-  const { t } = createI18n('ar', 'western');
+test('Western digits apply to a count', () => {
+  expect(createI18n('ar', 'western').t('common.dayCount', { count: 11 })).toBe('11 يومًا');
+});
 
-  expect(t('common.dayCount', { count: 11 })).toBe('11 يومًا');
-  expect(t('tags.edit', { name: '٥' })).toBe('تعديل ٥');
+test('Western digits do not apply to interpolated text', () => {
+  expect(createI18n('ar', 'western').t('tags.edit', { name: '٥' })).toBe('تعديل ٥');
 });

@@ -61,10 +61,15 @@ async function turnOnDisguise() {
   await press('Use this icon');
 }
 
-test('the disguise replaces the launcher icon and leaves the screen open', async () => {
+test('the disguise replaces the launcher icon', async () => {
   await turnOnDisguise();
 
   expect(launcherIconNames).toEqual(['Disguise']);
+});
+
+test('the screen stays open after the icon changes', async () => {
+  await turnOnDisguise();
+
   expect(screen.getByRole('switch', { name: /Disguise icon/ })).toBeChecked();
 });
 

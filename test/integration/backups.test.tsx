@@ -59,30 +59,63 @@ async function setUpBackups(treeUri?: string) {
   return { device, directory: picker.directory, recoveryKey };
 }
 
-test('a picked directory gets a backup that restores through the document picker', async () => {
-  const { device, directory, recoveryKey } = await setUpBackups();
+test('the screen names the picked directory', async () => {
+  await setUpBackups();
+
   expect(screen.getByText('Documents')).toBeOnTheScreen();
-  const [file] = directory.list();
-  const documentPicker = mockDocumentPicker(device.appState);
-
-  await press('Restore from a backup');
-  await press('Choose another file');
-  await returnFromPicker(() => documentPicker.selectFile(file.name, file.bytesSync()));
-  await enterRecoveryKey(recoveryKey);
-
-  expect(screen.getByText('Your backup is intact')).toBeOnTheScreen();
-  expect(documentPicker.listRemainingCopies()).toEqual([]);
 });
 
-test('rotation keeps three backups and the other files of the directory', async () => {
-  const { directory } = await setUpBackups();
-  directory.createFile('passport.pdf', 'application/pdf');
+describe('a backup in the picked directory', () => {
+  async function openThroughDocumentPicker() {
+    const { device, directory, recoveryKey } = await setUpBackups();
+    const [file] = directory.list();
+    const documentPicker = mockDocumentPicker(device.appState);
+    await press('Restore from a backup');
+    await press('Choose another file');
+    await returnFromPicker(() => documentPicker.selectFile(file.name, file.bytesSync()));
+    await enterRecoveryKey(recoveryKey);
+    return documentPicker;
+  }
 
-  for (let index = 0; index < 3; index += 1) await press('Back up now');
+  test('opens through the document picker', async () => {
+    await openThroughDocumentPicker();
 
-  const extensions = directory.list().map((file) => file.extension);
-  expect(extensions.sort()).toEqual(['.bin', '.bin', '.bin', '.pdf']);
-  expect(new Directory(Paths.cache, 'backups').list()).toEqual([]);
+    expect(screen.getByText('Your backup is intact')).toBeOnTheScreen();
+  });
+
+  test('leaves no picker copy once it is opened', async () => {
+    const documentPicker = await openThroughDocumentPicker();
+
+    expect(documentPicker.listRemainingCopies()).toEqual([]);
+  });
+});
+
+describe('after four backups', () => {
+  let extensions;
+  let workingFiles;
+
+  // One launch serves these tests, because each backup derives its key at the real cost.
+  beforeAll(async () => {
+    const { directory } = await setUpBackups();
+    directory.createFile('passport.pdf', 'application/pdf');
+
+    for (let index = 0; index < 3; index += 1) await press('Back up now');
+
+    extensions = directory.list().map((file) => file.extension);
+    workingFiles = new Directory(Paths.cache, 'backups').list();
+  });
+
+  test('the directory holds three of them', () => {
+    expect(extensions.filter((extension) => extension === '.bin')).toHaveLength(3);
+  });
+
+  test('the directory keeps its other files', () => {
+    expect(extensions.filter((extension) => extension !== '.bin')).toEqual(['.pdf']);
+  });
+
+  test('the cache holds no working file', () => {
+    expect(workingFiles).toEqual([]);
+  });
 });
 
 test('a cloud directory gets verified backups, which rotate', async () => {
@@ -104,16 +137,24 @@ test('a deleted directory is named', async () => {
   expect(takeReportedOperations()).toEqual(['createBackup', 'listBackups']);
 });
 
-test('closing the directory picker is not an error, and a copy can still be sent', async () => {
-  const { picker } = await showNewKey();
-  await confirmShownKey();
-  await press('Choose a folder');
-  await returnFromPicker(picker.cancelPick);
+describe('after the directory picker is closed', () => {
+  beforeEach(async () => {
+    const { picker } = await showNewKey();
+    await confirmShownKey();
+    await press('Choose a folder');
+    await returnFromPicker(picker.cancelPick);
+  });
 
-  await press('Send a copy off this phone');
+  test('no error is reported', () => {
+    expect(takeReportedOperations()).toEqual([]);
+  });
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.bin$/), {
-    mimeType: 'application/octet-stream',
+  test('a copy can still be sent', async () => {
+    await press('Send a copy off this phone');
+
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.bin$/), {
+      mimeType: 'application/octet-stream',
+    });
   });
 });
 

@@ -66,10 +66,15 @@ async function saveEntryWithImage(bytes: Uint8Array) {
   return { device, jpeg: Buffer.from(jpeg!) };
 }
 
-test('a camera photo is stored scaled and without EXIF', async () => {
-  const { device, jpeg } = await saveEntryWithImage(CAMERA_JPEG);
+test('a camera photo is stored scaled', async () => {
+  const { device } = await saveEntryWithImage(CAMERA_JPEG);
 
   expect(await listSavedWidths(device)).toEqual([2_048]);
+});
+
+test('a camera photo is stored without EXIF', async () => {
+  const { jpeg } = await saveEntryWithImage(CAMERA_JPEG);
+
   expect(jpeg.includes('Exif')).toBe(false);
 });
 
@@ -89,15 +94,31 @@ test("a marker inside a photo's bytes is in no plain stored file", async () => {
   expect(listCacheFiles()).toEqual([]);
 });
 
-test('a pick releases every native image and leaves no file', async () => {
-  const { picker, manipulator } = await openPicker();
+describe('a pick with one unreadable image', () => {
+  async function pickWithUnreadableImage() {
+    const { picker, manipulator } = await openPicker();
+    await returnFromPicker(() => picker.selectImages([CAMERA_JPEG, Uint8Array.of(1, 2, 3)]));
+    expect(takeReportedOperations()).toEqual(['decodeImage']);
+    return manipulator;
+  }
 
-  await returnFromPicker(() => picker.selectImages([CAMERA_JPEG, Uint8Array.of(1, 2, 3)]));
+  test('shows an error', async () => {
+    await pickWithUnreadableImage();
 
-  expect(manipulator.unreleasedObjects.size).toBe(0);
-  expect(listCacheFiles()).toEqual([]);
-  expect(screen.getByText(/A photo couldn’t be read/)).toBeOnTheScreen();
-  expect(takeReportedOperations()).toEqual(['decodeImage']);
+    expect(screen.getByText(/A photo couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  test('releases every native image', async () => {
+    const manipulator = await pickWithUnreadableImage();
+
+    expect(manipulator.unreleasedObjects.size).toBe(0);
+  });
+
+  test('leaves no copy', async () => {
+    await pickWithUnreadableImage();
+
+    expect(listCacheFiles()).toEqual([]);
+  });
 });
 
 test('the picker is limited to the photos that the entry still holds', async () => {
@@ -118,26 +139,38 @@ test('cancelling changes nothing', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
-test('a failed pick keeps the text and leaves no copy', async () => {
-  const { picker } = await openPicker();
+describe('a failed pick', () => {
+  beforeEach(async () => {
+    const { picker } = await openPicker();
+    await returnFromPicker(() => picker.failAfterCopying([CAMERA_JPEG]));
+    expect(takeReportedOperations()).toEqual(['addPhotos']);
+  });
 
-  await returnFromPicker(() => picker.failAfterCopying([CAMERA_JPEG]));
+  test('shows an error beside the unchanged text', () => {
+    expect(screen.getByText(/A photo wasn’t added/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('At the sea')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/A photo wasn’t added/)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('At the sea')).toBeOnTheScreen();
-  expect(listCacheFiles()).toEqual([]);
-  expect(takeReportedOperations()).toEqual(['addPhotos']);
+  test('leaves no copy', () => {
+    expect(listCacheFiles()).toEqual([]);
+  });
 });
 
-test('a selection made after the app was killed reaches the editor', async () => {
-  const { device, picker } = await openPicker();
-  picker.selectAfterActivityDestruction([CAMERA_JPEG]);
+describe('a selection made after the app was killed', () => {
+  beforeEach(async () => {
+    const { device, picker } = await openPicker();
+    picker.selectAfterActivityDestruction([CAMERA_JPEG]);
+    await restartAndUnlock(device);
+    await flushPendingWork();
+  });
 
-  await restartAndUnlock(device);
-  await flushPendingWork();
+  test('reaches the editor', () => {
+    expect(countVisiblePhotos()).toBe(1);
+  });
 
-  expect(countVisiblePhotos()).toBe(1);
-  expect(listCacheFiles()).toEqual([]);
+  test('leaves no copy', () => {
+    expect(listCacheFiles()).toEqual([]);
+  });
 });
 
 test("a launch deletes the copies that a kill left, and no other library's file", async () => {

@@ -67,10 +67,15 @@ beforeEach(async () => {
   await press(/Maknun Premium/);
 });
 
-test('a payment in the store’s sheet unlocks Premium and is acknowledged', async () => {
+test('a payment in the store’s sheet unlocks Premium', async () => {
   await buyPremium('owned');
 
   expect(screen.getByText(OWNED_TEXT)).toBeVisible();
+});
+
+test('a payment in the store’s sheet is acknowledged', async () => {
+  await buyPremium('owned');
+
   expect(store.isAcknowledged).toBe(true);
 });
 

@@ -38,10 +38,15 @@ function listTriggerTimestamps() {
   return [...system.triggersById.values()].map(({ trigger }) => trigger.timestamp);
 }
 
-test('accepting the permission dialog schedules the reminder and leaves Settings open', async () => {
+test('accepting the permission dialog schedules the reminder', async () => {
   await toggleReminder();
 
   expect(listTriggerTimestamps()).toEqual([Date.parse('2027-02-12T21:00:00+03:00')]);
+});
+
+test('the permission dialog leaves Settings open', async () => {
+  await toggleReminder();
+
   expect(screen.getByRole('switch', { name: /Daily reminder/ })).toBeChecked();
 });
 

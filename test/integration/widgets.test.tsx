@@ -25,12 +25,19 @@ beforeEach(() => {
 
 const openApp = (options?) => openAppWithAdapters(() => ({ widgetStore }), options);
 
-test('a mood tap reaches the Home Screen file and not the Lock Screen file', async () => {
+test('a mood tap reaches the Home Screen file', async () => {
   await openApp();
 
   await press('Good');
 
   expect(findDayRow(files.homeScreen)).toMatchObject({ streak: 1, todayMood: 4 });
+});
+
+test('a mood tap puts no mood in the Lock Screen file', async () => {
+  await openApp();
+
+  await press('Good');
+
   expect(JSON.stringify(files.lockScreen)).not.toMatch(/mood/i);
 });
 
@@ -44,7 +51,7 @@ test('both files have the row that a flight west across midnight returns to', as
   expect(findDayRow(files.lockScreen, '2027-02-12')).toMatchObject({ streak: 1 });
 });
 
-test('a native write error is reported and the mood is still saved', async () => {
+test('a native write error does not stop the mood from being saved', async () => {
   const device = await openApp();
   HomeWidget.writeSnapshots.mockRejectedValue(
     new Error("Call to function 'HomeWidget.writeSnapshots' has been rejected."),

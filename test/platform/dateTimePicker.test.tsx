@@ -94,14 +94,21 @@ if (isIos) {
     expect(getNativeProps()).toMatchObject({ display: 'spinner', locale });
   });
 } else {
-  test('the dialog stays open across a render and calls the latest onChange', () => {
+  test('a render does not open the dialog again', () => {
     const { props, rerender } = renderPicker();
-    const onChange = jest.fn();
 
-    rerender(<Picker {...props} onChange={onChange} />);
-    getNativeProps().onValueChange({}, new Date('2025-02-20T12:00+03:00'));
+    rerender(<Picker {...props} onChange={jest.fn()} />);
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+
+  test('the dialog calls the latest onChange', () => {
+    const { props, rerender } = renderPicker();
+    const onChange = jest.fn();
+    rerender(<Picker {...props} onChange={onChange} />);
+
+    getNativeProps().onValueChange({}, new Date('2025-02-20T12:00+03:00'));
+
     expect(onChange).toHaveBeenCalledWith('2025-02-20');
   });
 

@@ -58,15 +58,25 @@ test.each([
   expect([...storage.items.values()].join()).not.toContain('secret');
 });
 
-test('a record has the native code, the SQLite code and the stack frames', async () => {
-  const { errorLog, reportError } = createLog();
-  const error = new Error('Call to function rejected. Error code 11: malformed');
+describe('the record of a native error', () => {
+  async function recordNativeError() {
+    const { errorLog, reportError } = createLog();
+    const error = new Error('Call to function rejected. Error code 11: malformed');
+    reportError(Object.assign(error, { code: 'ERR_INTERNAL_SQLITE_ERROR' }), 'query:tags');
+    return (await errorLog.listRecords())[0];
+  }
 
-  reportError(Object.assign(error, { code: 'ERR_INTERNAL_SQLITE_ERROR' }), 'query:tags');
+  test('has the error codes', async () => {
+    const { codes } = await recordNativeError();
 
-  const [{ codes, stackFrames }] = await errorLog.listRecords();
-  expect(codes).toEqual(['ERR_INTERNAL_SQLITE_ERROR', 'Error code 11']);
-  expect(stackFrames[0]).toContain('errorLog.test');
+    expect(codes).toEqual(['ERR_INTERNAL_SQLITE_ERROR', 'Error code 11']);
+  });
+
+  test('has the stack frames', async () => {
+    const { stackFrames } = await recordNativeError();
+
+    expect(stackFrames[0]).toContain('errorLog.test');
+  });
 });
 
 test('a record that cannot be stored is still listed', async () => {

@@ -34,10 +34,16 @@ test('resolves to null when the user cancels', async () => {
   expect(await importFiles.pickFile()).toBeNull();
 });
 
-test('reports the original name, and the size even when the provider omits it', async () => {
+test('reports the original name', async () => {
   mockPickedFile();
 
-  expect(await importFiles.pickFile()).toMatchObject({ name: 'journal.json', byteCount: 3 });
+  expect(await importFiles.pickFile()).toMatchObject({ name: 'journal.json' });
+});
+
+test('reports the size when the provider omits it', async () => {
+  mockPickedFile();
+
+  expect(await importFiles.pickFile()).toMatchObject({ byteCount: 3 });
 });
 
 test('onCopyStart is not called when the user cancels', async () => {
@@ -101,13 +107,21 @@ test('rejects when the picker cannot copy the file', async () => {
   await expect(importFiles.pickFile()).rejects.toThrow('Failed to read');
 });
 
-test('deleteAll removes the copy and keeps the original', async () => {
-  const original = mockPickedFile();
+test('deleteAll removes the copy', async () => {
+  mockPickedFile();
   await importFiles.pickFile();
 
   await importFiles.deleteAll();
 
   expect(new Directory(Paths.cache, 'DocumentPicker').exists).toBe(false);
+});
+
+test('deleteAll keeps the original', async () => {
+  const original = mockPickedFile();
+  await importFiles.pickFile();
+
+  await importFiles.deleteAll();
+
   expect(original.exists).toBe(true);
 });
 

@@ -45,10 +45,15 @@ test.each([
   expect(await reminders.getPermission()).toBe(expectedPermission);
 });
 
-test('schedules a daily trigger from the first timestamp', async () => {
-  const { notification, trigger } = await scheduleReminder();
+test('the notification has the text of the reminder', async () => {
+  const { notification } = await scheduleReminder();
 
   expect(notification).toMatchObject({ title: REMINDER.title, body: REMINDER.body });
+});
+
+test('schedules a daily trigger from the first timestamp', async () => {
+  const { trigger } = await scheduleReminder();
+
   expect(trigger).toMatchObject({
     timestamp: REMINDER.firstTimestamp,
     repeatFrequency: RepeatFrequency.DAILY,

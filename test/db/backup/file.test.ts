@@ -85,10 +85,15 @@ describe('a backup file', () => {
     expect(rows).toEqual([{ title: MARKER }]);
   });
 
-  test('holds neither the Premium state nor a key', async () => {
+  test('holds no Premium state', async () => {
     const { rowsByTable } = await withShell(writeFile(backupBytes), dumpDatabase);
 
     expect(rowsByTable.purchases).toEqual([]);
+  });
+
+  test('holds no key', async () => {
+    const { rowsByTable } = await withShell(writeFile(backupBytes), dumpDatabase);
+
     expect(JSON.stringify(rowsByTable)).not.toMatch(new RegExp(`${TEST_RECOVERY_KEY}|(ab){32}`));
   });
 
@@ -103,16 +108,16 @@ describe('a backup file', () => {
 });
 
 describe('a restore to a new phone', () => {
-  test('keeps the preferences, without biometrics or a Premium theme', async () => {
+  test.each([
+    ['keeps the preferences', { language: 'en' }],
+    ['turns biometrics off', { biometricsOn: false }],
+    ['resets a Premium theme', { themeId: 'oasis' }],
+  ])('%s', async (_title, expectedSettings) => {
     const journal = await openJournal();
 
     await journal.restore(writeFile(backupBytes));
 
-    expect(await journal.database.read(getSettings)).toMatchObject({
-      language: 'en',
-      biometricsOn: false,
-      themeId: 'oasis',
-    });
+    expect(await journal.database.read(getSettings)).toMatchObject(expectedSettings);
   });
 
   test('takes no Premium state from an edited file', async () => {
@@ -152,17 +157,28 @@ describe('a restore to a new phone', () => {
     await expect(journal.restore(writeFile(backupBytes))).rejects.toThrow('has records');
   });
 
-  test('changes nothing when the disk fills, and works afterwards', async () => {
-    const { database, restore } = await openJournal();
-    const initialDump = await database.read(dumpDatabase);
+  async function failRestoreOnFullDisk({ database, restore }) {
     await database.read((sql) => sql.execute('PRAGMA max_page_count = 1'));
-
     await expect(restore(writeFile(backupBytes))).rejects.toThrow(/full/);
-    expect(await database.read(dumpDatabase)).toEqual(initialDump);
+  }
 
-    await database.read((sql) => sql.execute('PRAGMA max_page_count = 100000'));
-    await restore(writeFile(backupBytes));
-    expect(await database.read(countRecords)).toMatchObject({ entryCount: 1 });
+  test('changes nothing when the disk fills', async () => {
+    const journal = await openJournal();
+    const initialDump = await journal.database.read(dumpDatabase);
+
+    await failRestoreOnFullDisk(journal);
+
+    expect(await journal.database.read(dumpDatabase)).toEqual(initialDump);
+  });
+
+  test('succeeds on a retry once the disk has space', async () => {
+    const journal = await openJournal();
+    await failRestoreOnFullDisk(journal);
+    await journal.database.read((sql) => sql.execute('PRAGMA max_page_count = 100000'));
+
+    await journal.restore(writeFile(backupBytes));
+
+    expect(await journal.database.read(countRecords)).toMatchObject({ entryCount: 1 });
   });
 });
 

@@ -174,9 +174,8 @@ describe('the last backup', () => {
   });
 
   test('is not a copy for the share sheet', async () => {
-    const uri = await journal.backups.createCopy();
+    await journal.backups.createCopy();
 
-    expect(await journal.openBackup(uri)).toMatchObject({ counts: { entryCount: 1 } });
     expect(getLatestBackup(getState())).toBeNull();
   });
 
@@ -187,18 +186,33 @@ describe('the last backup', () => {
   });
 });
 
+test('a copy for the share sheet opens as a backup', async () => {
+  const uri = await journal.backups.createCopy();
+
+  expect(await journal.openBackup(uri)).toMatchObject({ counts: { entryCount: 1 } });
+});
+
 describe('a failed backup', () => {
-  test('on a full disk removes its partial file and keeps the earlier ones', async () => {
-    const filePaths = await createDailyBackups(3);
+  async function failFourthBackup() {
+    const earlierPaths = await createDailyBackups(3);
     journal.services.clock.sleep(millisecondsInDay);
     interceptCopies((filePath) => {
       truncateSync(filePath, 5_000);
       throw new Error('ENOSPC');
     });
-
     expect(await journal.backups.backUpNow()).toBe(false);
+    return earlierPaths;
+  }
 
-    expect(journal.listPaths()).toEqual(filePaths);
+  test('on a full disk leaves exactly the earlier files', async () => {
+    const earlierPaths = await failFourthBackup();
+
+    expect(journal.listPaths()).toEqual(earlierPaths);
+  });
+
+  test('on a full disk has the cause diskFull', async () => {
+    await failFourthBackup();
+
     expect(getLastingFailure(getState())).toBe('diskFull');
   });
 
@@ -269,17 +283,26 @@ describe('during a backup', () => {
     expect(getLatestBackup(getState())?.counts.moodLogCount).toBe(1);
   });
 
-  test('a reset stops it from deleting a file or storing its record', async () => {
-    const filePaths = await createDailyBackups(3);
+  async function resetDuringBackup() {
+    const earlierPaths = await createDailyBackups(3);
     const backupSecret = createSecrets(journal.services.secureStorage).backup;
     interceptCopies(async () => {
       await journal.backups.close();
       await backupSecret.remove();
     });
-
     await journal.backups.backUpNow().catch(() => undefined);
+    return { earlierPaths, backupSecret };
+  }
 
-    expect(journal.listPaths()).toEqual(expect.arrayContaining(filePaths));
+  test('a reset stops it from deleting a file', async () => {
+    const { earlierPaths } = await resetDuringBackup();
+
+    expect(journal.listPaths()).toEqual(expect.arrayContaining(earlierPaths));
+  });
+
+  test('a reset stops it from storing its record', async () => {
+    const { backupSecret } = await resetDuringBackup();
+
     expect(await backupSecret.read()).toBeNull();
   });
 });

@@ -3,7 +3,10 @@ import { Dimensions } from 'react-native';
 
 import { openApp, openTab, press, typeText } from '../../support/app';
 import { TEST_RECOVERY_KEY } from '../../support/backupServices';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
 import { createBackedUpDevice, listBackups, openBackupScreen } from '../backup/backupActions';
+
+reduceKeyDerivationCost();
 
 const SMALL_WINDOW = { width: 320, height: 568 };
 const REGULAR_WINDOW = { width: 390, height: 844 };
@@ -15,14 +18,20 @@ function setWindow(size, fontScale) {
 
 const getFontScaleLimit = (text) => screen.getByText(text).props.maxFontSizeMultiplier;
 
-test('a button in a header grows to 130%, and the entry text without a limit', async () => {
-  setWindow(SMALL_WINDOW, 2);
-  await openApp();
+describe('in the editor', () => {
+  beforeEach(async () => {
+    setWindow(SMALL_WINDOW, 2);
+    await openApp();
+    await press('Write');
+  });
 
-  await press('Write');
+  test('a button in the header grows to 130%', () => {
+    expect(getFontScaleLimit('Save')).toBe(1.3);
+  });
 
-  expect(getFontScaleLimit('Save')).toBe(1.3);
-  expect(screen.getByLabelText('Entry text').props.maxFontSizeMultiplier).toBeUndefined();
+  test('the entry text grows without a limit', () => {
+    expect(screen.getByLabelText('Entry text').props.maxFontSizeMultiplier).toBeUndefined();
+  });
 });
 
 test.each([

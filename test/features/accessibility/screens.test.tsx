@@ -74,9 +74,14 @@ describe.each(Object.keys(SCREEN_PATHS))('on %s', (screenName) => {
 });
 
 describe('every control has a role and a label', () => {
-  test('on the lock screen and its reset sheet', async () => {
+  test('on the lock screen', async () => {
     await launchApp(await createOnboardedDevice());
+
     expect(listUnlabelledControls()).toEqual([]);
+  });
+
+  test('on the reset sheet', async () => {
+    await launchApp(await createOnboardedDevice());
 
     await press('Forgot your passcode?');
 

@@ -59,16 +59,30 @@ async function finishOnboarding() {
 }
 
 describe('on a new phone', () => {
-  test('the journal comes back, and goes on with the same key', async () => {
-    const device = await chooseFileOnNewPhone(await createBackupPath());
+  describe('a completed restore', () => {
+    let device;
 
-    await enterRecoveryKey(localizeDigits(TEST_RECOVERY_KEY, 'arabicIndic'));
-    await finishOnboarding();
+    beforeEach(async () => {
+      device = await chooseFileOnNewPhone(await createBackupPath());
+      await enterRecoveryKey(localizeDigits(TEST_RECOVERY_KEY, 'arabicIndic'));
+      await finishOnboarding();
+    });
 
-    expect(screen.getByText(BACKED_UP_BODY)).toBeOnTheScreen();
-    expect(screen.getByText('Your backups need a folder')).toBeOnTheScreen();
-    expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
-    expect(readdirSync(device.backupFiles.workingDirectory)).toEqual([]);
+    test('shows the restored entry', () => {
+      expect(screen.getByText(BACKED_UP_BODY)).toBeOnTheScreen();
+    });
+
+    test('asks for a backup directory', () => {
+      expect(screen.getByText('Your backups need a folder')).toBeOnTheScreen();
+    });
+
+    test('keeps the recovery key of the backup', async () => {
+      expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
+    });
+
+    test('leaves no working file', () => {
+      expect(readdirSync(device.backupFiles.workingDirectory)).toEqual([]);
+    });
   });
 
   test('the restored reminder is scheduled', async () => {
@@ -81,18 +95,25 @@ describe('on a new phone', () => {
     expect([...device.reminders.triggersById.values()]).toMatchObject([{ time: '20:30' }]);
   });
 
-  test.each([
+  describe.each([
     ['a missing digit', TEST_RECOVERY_KEY.slice(1), '1 digit is missing'],
     ['an extra digit', `${TEST_RECOVERY_KEY}0`, 'That’s more than 30 digits'],
     ['a wrong digit', `0${TEST_RECOVERY_KEY.slice(1)}`, /This key doesn’t open the file/],
-  ])('%s is named, and the right key then works', async (_, typedKey, message) => {
-    await chooseFileOnNewPhone(await createBackupPath());
+  ])('after a key with %s', (_, typedKey, expectedMessage) => {
+    beforeEach(async () => {
+      await chooseFileOnNewPhone(await createBackupPath());
+      await enterRecoveryKey(typedKey);
+    });
 
-    await enterRecoveryKey(typedKey);
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    test('the error names the cause', () => {
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
 
-    await enterRecoveryKey();
-    expect(screen.getByText('Your backup is intact')).toBeOnTheScreen();
+    test('the right key opens the backup', async () => {
+      await enterRecoveryKey();
+
+      expect(screen.getByText('Your backup is intact')).toBeOnTheScreen();
+    });
   });
 
   test('another kind of file is refused before the key is asked for', async () => {
@@ -104,19 +125,34 @@ describe('on a new phone', () => {
     expect(screen.getByText('This isn’t a backup file')).toBeOnTheScreen();
   });
 
-  test('a restore that fails leaves no journal and no key', async () => {
-    const device = createDevice();
-    interceptStorageCalls(device).failCalls(/INSERT INTO main."tags"/, 'database or disk is full');
-    await chooseFileOnNewPhone(await createBackupPath(), device);
-    await enterRecoveryKey();
+  describe('a restore that fills the disk', () => {
+    async function failRestore() {
+      const device = createDevice();
+      interceptStorageCalls(device).failCalls(
+        /INSERT INTO main."tags"/,
+        'database or disk is full',
+      );
+      await chooseFileOnNewPhone(await createBackupPath(), device);
+      await enterRecoveryKey();
+      await finishOnboarding();
+      expect(takeReportedOperations()).toEqual(['completeOnboarding']);
+      return device;
+    }
 
-    await finishOnboarding();
-    expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
-    expect(takeReportedOperations()).toEqual(['completeOnboarding']);
+    test('names the cause', async () => {
+      await failRestore();
 
-    await restartApp(device);
-    expect(await device.databaseFile.exists()).toBe(false);
-    expect(await readRecoveryKey(device)).toBeUndefined();
+      expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
+    });
+
+    test('leaves nothing stored after a restart', async () => {
+      const device = await failRestore();
+
+      await restartApp(device);
+
+      expect(await device.databaseFile.exists()).toBe(false);
+      expect(await readRecoveryKey(device)).toBeUndefined();
+    });
   });
 
   test('going back from an opened backup starts a new journal without it', async () => {
@@ -139,23 +175,43 @@ describe('on a new phone', () => {
 });
 
 describe('after a forgotten passcode', () => {
-  test('the reset leads to the kept backup and a new passcode', async () => {
-    const device = await createBackedUpDevice();
-    const [filePath] = listBackups(device);
-    const backupBytes = readFileSync(filePath);
-    await launchApp(device);
-
+  async function eraseFromLockScreen() {
     await press(/Forgot/);
-    expect(screen.getByText('Your backup will be kept')).toBeOnTheScreen();
     await typeText(/to confirm/, 'erase');
     await press('Erase everything');
+  }
+
+  async function resetAndRestore(device) {
+    await launchApp(device);
+    await eraseFromLockScreen();
     await press('Restore the last backup');
     await enterRecoveryKey();
     await finishOnboarding();
     await restartApp(device);
     await enterPasscode(NEW_PASSCODE);
+  }
+
+  test('the reset sheet says that the backup is kept', async () => {
+    await launchApp(await createBackedUpDevice());
+
+    await press(/Forgot/);
+
+    expect(screen.getByText('Your backup will be kept')).toBeOnTheScreen();
+  });
+
+  test('the kept backup restores the journal under a new passcode', async () => {
+    await resetAndRestore(await createBackedUpDevice());
 
     expect(screen.getByText(BACKED_UP_BODY)).toBeOnTheScreen();
+  });
+
+  test('the kept backup file stays unchanged', async () => {
+    const device = await createBackedUpDevice();
+    const [filePath] = listBackups(device);
+    const backupBytes = readFileSync(filePath);
+
+    await resetAndRestore(device);
+
     expect(readFileSync(filePath).equals(backupBytes)).toBe(true);
   });
 
@@ -163,9 +219,7 @@ describe('after a forgotten passcode', () => {
     const device = await createBackedUpDevice();
     await launchApp(device);
     jest.spyOn(device.databaseFile, 'delete').mockRejectedValueOnce(new Error('Injected failure.'));
-    await press(/Forgot/);
-    await typeText(/to confirm/, 'erase');
-    await press('Erase everything');
+    await eraseFromLockScreen();
 
     await press('Try again');
 
@@ -177,9 +231,7 @@ describe('after a forgotten passcode', () => {
     const device = await createBackedUpDevice();
     await launchApp(device);
     jest.spyOn(device.databaseFile, 'exists').mockRejectedValueOnce(new Error('Injected failure.'));
-    await press(/Forgot/);
-    await typeText(/to confirm/, 'erase');
-    await press('Erase everything');
+    await eraseFromLockScreen();
 
     await press('Try again');
 
@@ -218,6 +270,14 @@ describe('in Settings', () => {
     await enterPasscode();
 
     expect(await listStoredItems(device)).toHaveLength(2);
+  });
+
+  test('a journal without a key takes the key of a merged backup', async () => {
+    const device = await openBackupInSettings(await createBackupPath());
+
+    await press('Restore');
+    await enterPasscode();
+
     expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
   });
 

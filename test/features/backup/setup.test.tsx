@@ -33,30 +33,57 @@ async function showCurrentKey() {
   return device;
 }
 
-test('setup ends with a verified backup and its counts', async () => {
-  const device = await showFirstKey();
+describe('a completed setup', () => {
+  async function completeSetup() {
+    const device = await showFirstKey();
+    const recoveryKey = await confirmShownKey();
+    await press('Choose a folder');
+    return { device, recoveryKey };
+  }
 
-  const recoveryKey = await confirmShownKey();
-  await press('Choose a folder');
+  test('creates a verified backup', async () => {
+    const { device } = await completeSetup();
 
-  expect(screen.getByText('Last backup today at 7:40 PM, verified')).toBeOnTheScreen();
-  expect(screen.getByText('1 entry')).toBeOnTheScreen();
-  expect(listBackups(device)).toHaveLength(1);
-  expect(await readRecoveryKey(device)).toBe(recoveryKey);
+    expect(screen.getByText('Last backup today at 7:40 PM, verified')).toBeOnTheScreen();
+    expect(listBackups(device)).toHaveLength(1);
+  });
+
+  test('shows the record counts of the backup', async () => {
+    await completeSetup();
+
+    expect(screen.getByText('1 entry')).toBeOnTheScreen();
+  });
+
+  test('stores the key that was shown', async () => {
+    const { device, recoveryKey } = await completeSetup();
+
+    expect(await readRecoveryKey(device)).toBe(recoveryKey);
+  });
 });
 
-test('a key that is typed back wrongly is not stored', async () => {
-  const device = await showFirstKey();
-  const firstGroup = Number(readShownKey().slice(0, 5));
-  await press('I’ve saved it');
+describe('a key that is typed back wrongly', () => {
+  async function confirmWrongKey() {
+    const device = await showFirstKey();
+    const firstGroup = Number(readShownKey().slice(0, 5));
+    await press('I’ve saved it');
+    await typeText('Group 1', String(firstGroup + 100_001).slice(-5));
+    await typeText('Group 6', '1234');
+    await press('Confirm');
+    return device;
+  }
 
-  await typeText('Group 1', String(firstGroup + 100_001).slice(-5));
-  await typeText('Group 6', '1234');
-  await press('Confirm');
+  test('shows the error of each group', async () => {
+    await confirmWrongKey();
 
-  expect(screen.getByText('Doesn’t match the key')).toBeOnTheScreen();
-  expect(screen.getByText('1 digit is missing')).toBeOnTheScreen();
-  expect(await readRecoveryKey(device)).toBeUndefined();
+    expect(screen.getByText('Doesn’t match the key')).toBeOnTheScreen();
+    expect(screen.getByText('1 digit is missing')).toBeOnTheScreen();
+  });
+
+  test('is not stored', async () => {
+    const device = await confirmWrongKey();
+
+    expect(await readRecoveryKey(device)).toBeUndefined();
+  });
 });
 
 test('a lock during setup keeps the key that was shown', async () => {
@@ -100,24 +127,36 @@ test('the printed page has the groups in order', async () => {
   expect(html.match(/\d{5}/g)).toEqual(splitIntoGroups(TEST_RECOVERY_KEY));
 });
 
-test('a replaced key gets a backup at once', async () => {
-  const device = await showCurrentKey();
-  await press('Replace the key');
-  await press('Create a new key');
+describe('a new key', () => {
+  async function showNewKey() {
+    const device = await showCurrentKey();
+    await press('Replace the key');
+    await press('Create a new key');
+    return device;
+  }
 
-  const recoveryKey = await confirmShownKey();
+  test('replaces the old one when it is confirmed', async () => {
+    const device = await showNewKey();
 
-  expect(await readRecoveryKey(device)).toBe(recoveryKey);
-  expect(listBackups(device)).toHaveLength(2);
-  expect(screen.getByText('Your journal is backed up')).toBeOnTheScreen();
-});
+    const recoveryKey = await confirmShownKey();
 
-test('leaving before a new key is confirmed keeps the old one', async () => {
-  const device = await showCurrentKey();
-  await press('Replace the key');
-  await press('Create a new key');
+    expect(await readRecoveryKey(device)).toBe(recoveryKey);
+  });
 
-  await press('Back');
+  test('gets a backup at once', async () => {
+    const device = await showNewKey();
 
-  expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
+    await confirmShownKey();
+
+    expect(listBackups(device)).toHaveLength(2);
+    expect(screen.getByText('Your journal is backed up')).toBeOnTheScreen();
+  });
+
+  test('does not replace the old one when it is left unconfirmed', async () => {
+    const device = await showNewKey();
+
+    await press('Back');
+
+    expect(await readRecoveryKey(device)).toBe(TEST_RECOVERY_KEY);
+  });
 });

@@ -124,13 +124,26 @@ test('a copy that is ready while the app is locked is shared after the unlock', 
   expect(device.backupFiles.sharedPaths).toHaveLength(1);
 });
 
-test('the offer appears after seven active days, and a month after it is dismissed', async () => {
-  const device = await openApp({ seed: seedWeek });
+test('the offer appears after seven active days', async () => {
+  await openApp({ seed: seedWeek });
+
+  expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
+});
+
+test('Not now hides the offer', async () => {
+  await openApp({ seed: seedWeek });
 
   await press('Not now');
+
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+});
+
+test('the offer returns 30 days after it is dismissed', async () => {
+  const device = await openApp({ seed: seedWeek });
+  await press('Not now');
 
   await returnAfterDays(device, 30);
+
   expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
 });
 

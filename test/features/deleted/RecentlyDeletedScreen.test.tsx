@@ -56,19 +56,25 @@ test('a record shows its days left', async () => {
   expect(screen.getByText('18 days left')).toBeOnTheScreen();
 });
 
-test.each([
+describe.each([
   ['entry', insertDeletedEntry, 'A walk by the sea'],
   ['mood log', insertDeletedMoodLog, 'Tired'],
-])('a restored %s is back on Today and in the streak', async (_type, seed, text) => {
-  await openApp({ seed });
-  await openRecentlyDeleted();
+])('a restored %s', (_type, seed, text) => {
+  beforeEach(async () => {
+    await openApp({ seed });
+    await openRecentlyDeleted();
+    await press('Restore');
+    await press('Back');
+    await openTab('Today');
+  });
 
-  await press('Restore');
-  await press('Back');
-  await openTab('Today');
+  test('is back on Today', () => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(text)).toBeOnTheScreen();
-  expect(screen.getByText('1-day streak')).toBeOnTheScreen();
+  test('counts toward the streak', () => {
+    expect(screen.getByText('1-day streak')).toBeOnTheScreen();
+  });
 });
 
 test('Delete now removes an entry and its mood log after a confirmation', async () => {

@@ -78,13 +78,20 @@ describe('the draft of a saved entry', () => {
     expect(await listDeletedBodies(device)).toEqual([]);
   });
 
-  test('moves the text of a later import to Recently deleted, and says so', async () => {
+  test('moves the text of a later import to Recently deleted', async () => {
     await importRecords(device, { entries: [IMPORTED_ENTRY] });
 
     await saveDraft();
 
     expect(await listDeletedBodies(device)).toEqual([IMPORTED_ENTRY.body]);
     expect(screen.getByText('Rewritten')).toBeVisible();
+  });
+
+  test('says where the text of a later import is kept', async () => {
+    await importRecords(device, { entries: [IMPORTED_ENTRY] });
+
+    await saveDraft();
+
     expect(screen.getByText(KEPT_MESSAGE)).toBeOnTheScreen();
   });
 
@@ -159,12 +166,19 @@ describe('a gratitude draft', () => {
     expect(await listDeletedBodies(device)).toEqual([]);
   });
 
-  test('moves the items of a later import to Recently deleted, and says so', async () => {
+  test('moves the items of a later import to Recently deleted', async () => {
     await importRecords(device, { gratitudeNotes: [IMPORTED_NOTE] });
 
     await saveDraft();
 
     expect(await listDeletedBodies(device)).toEqual(['Tea\nRain\nBread']);
+  });
+
+  test('says where the items of a later import are kept', async () => {
+    await importRecords(device, { gratitudeNotes: [IMPORTED_NOTE] });
+
+    await saveDraft();
+
     expect(screen.getByText(KEPT_MESSAGE)).toBeOnTheScreen();
   });
 

@@ -40,15 +40,21 @@ test('a failed write is listed', async () => {
   expect(screen.getByText('mutation: Error, Error code 13')).toBeOnTheScreen();
 });
 
-test('the shared file names the operation and omits the message', async () => {
-  const device = await openAppAfterError();
-  await openErrorLog();
+describe('the shared file', () => {
+  async function shareErrorLog() {
+    const device = await openAppAfterError();
+    await openErrorLog();
+    await press('Share this list');
+    return device.exportFiles.sharedFiles[0].text;
+  }
 
-  await press('Share this list');
+  test('names the operation', async () => {
+    expect(await shareErrorLog()).toContain('saveDraft: TypeError');
+  });
 
-  const [{ text }] = device.exportFiles.sharedFiles;
-  expect(text).toContain('saveDraft: TypeError');
-  expect(text).not.toContain('secret');
+  test('omits the error message', async () => {
+    expect(await shareErrorLog()).not.toContain('secret');
+  });
 });
 
 test('a failed share is shown', async () => {

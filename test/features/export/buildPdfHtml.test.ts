@@ -204,16 +204,22 @@ test('a paragraph takes the direction of most of its letters', async () => {
   expect(html).toMatch(/<p dir="rtl"[^>]*>OK /);
 });
 
-test('an Arabic document has the chosen digits and month names', async () => {
-  const html = await buildHtml(async (transaction) => {
-    await updateSettings(transaction, {
-      language: 'ar',
-      arabicDigits: 'western',
-      monthNameSet: 'levantIraq',
-    });
-    await addEntry(transaction, { day: '2027-02-12' });
+describe('an Arabic document with locale settings', () => {
+  beforeEach(() =>
+    journal.write((transaction) =>
+      updateSettings(transaction, {
+        language: 'ar',
+        arabicDigits: 'western',
+        monthNameSet: 'levantIraq',
+      }),
+    ),
+  );
+
+  test('has the chosen month names', async () => {
+    expect(await buildHtml(addEntry)).toContain('12 شباط');
   });
 
-  expect(html).toContain('12 شباط');
-  expect(html).not.toMatch(/[٠-٩]/);
+  test('has only the chosen digits', async () => {
+    expect(await buildHtml(addEntry)).not.toMatch(/[٠-٩]/);
+  });
 });

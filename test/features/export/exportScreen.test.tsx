@@ -244,7 +244,7 @@ describe('a PDF', () => {
     expect(screen.getByText('Nothing to print')).toBeOnTheScreen();
   });
 
-  test('that is too large suggests ranges, and exports the chosen one', async () => {
+  test('that is too large is exported for the chosen part', async () => {
     const { exportFiles } = await openExportScreen({
       seed: (transaction) => addDailyEntries(transaction, 20, 'word '.repeat(10_000)),
     });

@@ -45,17 +45,26 @@ test('without an image decoder, no photo is printed', async () => {
   expect(listImageWidths(result)).toEqual([]);
 });
 
-test('more than 200 photos split the PDF, unless they are left out', async () => {
-  const { database, write, today } = await openTestDatabase();
-  await write(async (transaction) => {
-    const photoIds = await addDraftPhotos(transaction, 10);
-    for (let dayOffset = 0; dayOffset < 21; dayOffset += 1) {
-      await addEntry(transaction, { day: addDays(today, -dayOffset), photoIds });
-    }
+describe('a journal with more than 200 photos', () => {
+  let journal;
+
+  beforeEach(async () => {
+    journal = await openTestDatabase();
+    await journal.write(async (transaction) => {
+      const photoIds = await addDraftPhotos(transaction, 10);
+      for (let dayOffset = 0; dayOffset < 21; dayOffset += 1) {
+        await addEntry(transaction, { day: addDays(journal.today, -dayOffset), photoIds });
+      }
+    });
   });
 
-  expect(await buildPdfHtml(database, { ...OPTIONS, images: nodeImages })).toMatchObject({
-    parts: [{ photoCount: 200 }, { photoCount: 10 }],
+  test('is split into parts', async () => {
+    expect(await buildPdfHtml(journal.database, { ...OPTIONS, images: nodeImages })).toMatchObject({
+      parts: [{ photoCount: 200 }, { photoCount: 10 }],
+    });
   });
-  expect(await buildPdfHtml(database, OPTIONS)).toMatchObject({ status: 'built' });
+
+  test('is one PDF when the photos are left out', async () => {
+    expect(await buildPdfHtml(journal.database, OPTIONS)).toMatchObject({ status: 'built' });
+  });
 });

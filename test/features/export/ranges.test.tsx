@@ -15,14 +15,15 @@ describe('a CSV file with a date range', () => {
   }
 
   test('has the rows of those days', async () => {
-    const [{ uri, text }] = await exportMonthToDate((transaction) =>
-      addDailyEntries(transaction, 40),
-    );
+    const [{ text }] = await exportMonthToDate((transaction) => addDailyEntries(transaction, 40));
 
-    expect([uri, text.match(/Entry body/g).length]).toEqual([
-      'maknun-2027-02-08-to-2027-02-12.csv',
-      5,
-    ]);
+    expect(text.match(/Entry body/g)).toHaveLength(5);
+  });
+
+  test('is named after that range', async () => {
+    const [{ uri }] = await exportMonthToDate((transaction) => addDailyEntries(transaction, 40));
+
+    expect(uri).toBe('maknun-2027-02-08-to-2027-02-12.csv');
   });
 
   test('is not created when those days have no records', async () => {

@@ -31,11 +31,16 @@ test('a cancelled picker leaves the first step', async () => {
   expect(screen.getByText('Bring your history')).toBeOnTheScreen();
 });
 
-test('the preview shows the counts before anything is stored', async () => {
-  const device = await previewFile(exportText);
+test('the preview shows the counts', async () => {
+  await previewFile(exportText);
 
   expect(screen.getByLabelText('New entries: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('To Recently deleted: 2')).toBeOnTheScreen();
+});
+
+test('the preview stores nothing', async () => {
+  const device = await previewFile(exportText);
+
   expect(await countMoodLogs(device)).toBe(0);
 });
 
@@ -56,14 +61,22 @@ test('the preview survives the lock', async () => {
 });
 
 describe('after an import', () => {
-  test('Today shows the streak and On This Day', async () => {
+  async function importAndOpenToday() {
     await previewFile(exportText);
-
     await press('Import');
     await press('Open journal');
     await openTab('Today');
+  }
+
+  test('the streak counts the imported days', async () => {
+    await importAndOpenToday();
 
     expect(screen.getByText('3-day streak')).toBeOnTheScreen();
+  });
+
+  test('On This Day shows an imported entry', async () => {
+    await importAndOpenToday();
+
     expect(screen.getByText(/سهرة في بيت الجدّة/)).toBeOnTheScreen();
   });
 
@@ -160,9 +173,14 @@ test('the preferences stay when their switch is off', async () => {
   expect((await readDatabase(device, getSettings)).hijriOffset).toBe(0);
 });
 
-test('Import waits for a face for each unknown mood', async () => {
-  const device = await previewFile(buildDaylioCsv({ mood: 'calm' }));
+test('Import is disabled while an unknown mood has no face', async () => {
+  await previewFile(buildDaylioCsv({ mood: 'calm' }));
+
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
+test('an unknown mood is stored with the score of the chosen face', async () => {
+  const device = await previewFile(buildDaylioCsv({ mood: 'calm' }));
 
   await chooseFace('calm', 'Great');
   await press('Import');
@@ -233,32 +251,67 @@ test('a file that cannot be read gets a message', async () => {
   expect(takeReportedOperations()).toEqual(['readImportFile']);
 });
 
-test('Cancel returns to the preview and stores nothing', async () => {
-  const device = await previewFile(exportText);
+describe('while an import runs', () => {
+  async function startImport() {
+    const device = await previewFile(exportText);
+    fireEvent.press(screen.getByRole('button', { name: 'Import' }));
+    return device;
+  }
 
-  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
-  expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
-  await flushPendingWork();
+  async function cancelImport() {
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await flushPendingWork();
+  }
 
-  expect(screen.getByLabelText('New entries: 2')).toBeOnTheScreen();
-  expect(await countMoodLogs(device)).toBe(0);
+  test('a progress bar is shown', async () => {
+    await startImport();
+
+    expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
+    await cancelImport();
+  });
+
+  test('Cancel returns to the preview', async () => {
+    await startImport();
+
+    await cancelImport();
+
+    expect(screen.getByLabelText('New entries: 2')).toBeOnTheScreen();
+  });
+
+  test('Cancel stores nothing', async () => {
+    const device = await startImport();
+
+    await cancelImport();
+
+    expect(await countMoodLogs(device)).toBe(0);
+  });
 });
 
-test('a write that fails in the last batch shows the error and stores nothing', async () => {
-  const device = await previewFile(exportText);
-  await withDatabase(device, (database) =>
-    database.transact((sql) =>
-      sql.execute(`CREATE TRIGGER fail_insert BEFORE INSERT ON gratitude_notes
-                   BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`),
-    ),
-  );
+describe('a write that fails in the last batch', () => {
+  async function failImport() {
+    const device = await previewFile(exportText);
+    await withDatabase(device, (database) =>
+      database.transact((sql) =>
+        sql.execute(`CREATE TRIGGER fail_insert BEFORE INSERT ON gratitude_notes
+                     BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`),
+      ),
+    );
+    await press('Import');
+    expect(takeReportedOperations()).toEqual(['importContent']);
+    return device;
+  }
 
-  await press('Import');
+  test('shows the error', async () => {
+    await failImport();
 
-  expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
-  expect(takeReportedOperations()).toEqual(['importContent']);
-  expect(await countMoodLogs(device)).toBe(0);
+    expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
+  });
+
+  test('stores nothing', async () => {
+    const device = await failImport();
+
+    expect(await countMoodLogs(device)).toBe(0);
+  });
 });
 
 describe('a file with another version of a stored entry', () => {

@@ -62,15 +62,24 @@ describe("the picker's copy of an archive", () => {
     expect(importFiles.copiedFileNames).toEqual([]);
   });
 
-  test('is asked for again after it has expired', async () => {
+  async function returnAfterExpiry() {
     const device = await previewFile(zip);
     await setAppStatus(device, 'background');
     device.clock.sleep(TEMPORARY_FILE_LIFETIME_MINUTES * 60_000);
-
     await setAppStatus(device, 'active');
     await enterPasscode();
+    return device;
+  }
 
-    expect(device.importFiles.copiedFileNames).toEqual([]);
+  test('is deleted after it has expired', async () => {
+    const { importFiles } = await returnAfterExpiry();
+
+    expect(importFiles.copiedFileNames).toEqual([]);
+  });
+
+  test('is asked for again after it has expired', async () => {
+    await returnAfterExpiry();
+
     expect(screen.getByText('Choose the file again')).toBeOnTheScreen();
   });
 });

@@ -28,7 +28,7 @@ test('the screen shows progress until the picked file is copied', async () => {
   expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
 });
 
-test('after leaving during the copy, the file is deleted and never read', async () => {
+test('after leaving during the copy, the file is never read', async () => {
   const { device, finishCopy } = await startCopy();
   const readSpy = jest.spyOn(device.importFiles.nextFile, 'readBytes');
   await press('Back');
@@ -36,5 +36,13 @@ test('after leaving during the copy, the file is deleted and never read', async 
   await finishCopy();
 
   expect(readSpy).not.toHaveBeenCalled();
+});
+
+test('after leaving during the copy, the file is deleted', async () => {
+  const { device, finishCopy } = await startCopy();
+  await press('Back');
+
+  await finishCopy();
+
   expect(device.importFiles.copiedFileNames).toEqual([]);
 });

@@ -16,11 +16,18 @@ import { addMoodLog } from '../../support/records';
 const TOOLTIP_NAME = /^Show in Journal/;
 const queryTooltip = () => screen.queryByRole('button', { name: TOOLTIP_NAME });
 
-test('the trend opens with a sentence and the change from the period before', async () => {
-  await openInsights({ seed: insertLogs([0, 4], [1, 4], [2, 3], [30, 3], [31, 3], [32, 3]) });
+describe('with logs in two periods, the trend', () => {
+  beforeEach(() =>
+    openInsights({ seed: insertLogs([0, 4], [1, 4], [2, 3], [30, 3], [31, 3], [32, 3]) }),
+  );
 
-  expect(screen.getByText('You mostly felt good')).toBeOnTheScreen();
-  expect(screen.getByText('Average 3.7, up 0.7 on the period before')).toBeOnTheScreen();
+  test('opens with a sentence about the current period', () => {
+    expect(screen.getByText('You mostly felt good')).toBeOnTheScreen();
+  });
+
+  test('gives the change from the period before', () => {
+    expect(screen.getByText('Average 3.7, up 0.7 on the period before')).toBeOnTheScreen();
+  });
 });
 
 test('the trend has a spoken summary', async () => {

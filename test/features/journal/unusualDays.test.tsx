@@ -34,12 +34,19 @@ describe('a day with 2,000 mood logs', () => {
 });
 
 describe('after a flight to the west', () => {
-  test('the later day opens in the calendar, without an offer to write on it', async () => {
+  test('the later day opens in the calendar', async () => {
     await openCalendar({ seed: addEntryOn('2027-02-13') });
 
     await press(/13 February 2027/, 'radio');
 
     expect(screen.getByText('A later day')).toBeOnTheScreen();
+  });
+
+  test('the calendar does not offer to write on the later day', async () => {
+    await openCalendar({ seed: addEntryOn('2027-02-13') });
+
+    await press(/13 February 2027/, 'radio');
+
     expect(screen.queryByText('Write on this day')).toBeNull();
   });
 

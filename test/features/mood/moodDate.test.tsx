@@ -39,22 +39,28 @@ async function openCalendarDay(options) {
 }
 
 describe('about yesterday', () => {
-  test('files a mood at the end of yesterday and repairs the streak', async () => {
-    const device = await openApp({ now: AFTER_MIDNIGHT, seed: logOn('2027-02-10') });
+  async function logMoodAboutYesterday(seed?) {
+    const device = await openApp({ now: AFTER_MIDNIGHT, seed });
     await press('About yesterday', 'checkbox');
-
     await press('Good');
     await press('Done');
+    return device;
+  }
+
+  test('files a mood at the end of yesterday', async () => {
+    const device = await logMoodAboutYesterday(logOn('2027-02-10'));
 
     expect(await listStoredTimes(device, '2027-02-11')).toEqual(['23:59']);
+  });
+
+  test('repairs the streak', async () => {
+    await logMoodAboutYesterday(logOn('2027-02-10'));
+
     expect(screen.getByText('2-day streak')).toBeVisible();
   });
 
   test('applies to one log', async () => {
-    const device = await openApp({ now: AFTER_MIDNIGHT });
-    await press('About yesterday', 'checkbox');
-    await press('Good');
-    await press('Done');
+    const device = await logMoodAboutYesterday();
 
     await press('Great');
 
@@ -93,16 +99,25 @@ describe('a past day in the calendar', () => {
     expect(await listStoredItems(device, '2027-02-10')).toMatchObject([{ score: 5 }]);
   });
 
-  test('keeps its sheet, which names the day, through a lock', async () => {
+  async function unlockWithOpenSheet() {
     const device = await openCalendarDay({ seed: logOn('2027-02-10') });
     await press(/Earlier/);
-
     await setAppStatus(device, 'background');
     await setAppStatus(device, 'active');
     await enterPasscode();
+  }
+
+  test('keeps the sheet of its mood log through a lock', async () => {
+    await unlockWithOpenSheet();
 
     expect(screen.getByRole('button', { name: /Change date.*10 February/ })).toBeVisible();
+  });
+
+  test('keeps the Journal tab under its sheet through a lock', async () => {
+    await unlockWithOpenSheet();
+
     await press('Done');
+
     expect(screen.getByRole('tab', { name: 'Journal' })).toBeSelected();
   });
 });

@@ -22,13 +22,20 @@ function typeNoteWithoutPause(text) {
 }
 
 describe('logging a mood', () => {
-  test('the tap itself commits the log, with one haptic', async () => {
+  test('the tap itself commits the log', async () => {
+    const device = await openApp();
+
+    await press('Great');
+
+    expect(await listStoredItems(device)).toMatchObject([{ score: 5 }]);
+  });
+
+  test('the tap plays one haptic', async () => {
     const device = await openApp();
     device.haptics.playedFeedback.length = 0;
 
     await press('Great');
 
-    expect(await listStoredItems(device)).toMatchObject([{ score: 5 }]);
     expect(device.haptics.playedFeedback).toEqual(['success']);
   });
 
@@ -43,7 +50,7 @@ describe('logging a mood', () => {
     expect(await listStoredItems(device)).toHaveLength(1);
   });
 
-  test('skipping the sheet keeps the log and starts the streak', async () => {
+  test('a log whose sheet is skipped starts the streak', async () => {
     await openApp();
     await press('Good');
 
@@ -187,13 +194,21 @@ describe('a failed save', () => {
     expect(screen.getByText('Last change not saved')).toBeVisible();
   });
 
-  test('is retried by Done, which removes the error', async () => {
+  test('is retried by Done', async () => {
     const { device, storageCalls } = await failToSaveNote();
     storageCalls.clearInterceptor();
 
     await press('Done');
 
     expect(await listStoredItems(device)).toMatchObject([{ note: 'Slept well' }]);
+  });
+
+  test('shows no error after a successful retry', async () => {
+    const { storageCalls } = await failToSaveNote();
+    storageCalls.clearInterceptor();
+
+    await press('Done');
+
     expect(screen.queryByText(/wasn’t saved/)).toBeNull();
   });
 
@@ -219,17 +234,29 @@ describe('a note over 280 characters', () => {
     return device;
   }
 
-  test('is stored as an entry that owns the same log', async () => {
-    const device = await openNewLog();
-    const logIds = await listLogIds(device);
-
+  /** The second change saves a note that is already an entry. */
+  async function typeLongNoteTwice() {
     await typeText(NOTE_LABEL, LONG_NOTE);
     await typeText(NOTE_LABEL, `${LONG_NOTE}b`);
+  }
+
+  test('is stored as one entry', async () => {
+    const device = await openNewLog();
+
+    await typeLongNoteTwice();
 
     expect(screen.getByText('Saved as an entry')).toBeVisible();
     expect(await listStoredItems(device)).toMatchObject([
       { type: 'entry', moodScore: 4, tagIds: [expect.any(String)] },
     ]);
+  });
+
+  test('keeps the id of its mood log', async () => {
+    const device = await openNewLog();
+    const logIds = await listLogIds(device);
+
+    await typeLongNoteTwice();
+
     expect(await listLogIds(device)).toEqual(logIds);
   });
 

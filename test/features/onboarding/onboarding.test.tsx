@@ -59,16 +59,16 @@ test('a confirmation that differs asks for the passcode again', async () => {
   expect(screen.getByText('Those didn’t match. Start again')).toBeVisible();
 });
 
-test('the biometric opt-in is stored', async () => {
+test.each([
+  ['the biometric opt-in', { biometricsOn: true }],
+  ['the chosen language', { language: 'en' }],
+])('%s is stored', async (_name, expectedSettings) => {
   const device = await createPasscode();
 
   await press('Turn on');
   await press('Open my journal');
 
-  expect(await readDatabase(device, findSettings)).toMatchObject({
-    biometricsOn: true,
-    language: 'en',
-  });
+  expect(await readDatabase(device, findSettings)).toMatchObject(expectedSettings);
 });
 
 test('a failed biometric check shows its message outside the scrolling area', async () => {
@@ -148,15 +148,23 @@ test('a journal that cannot be created is reported on the last step', async () =
   expect(takeReportedOperations()).toEqual(['completeOnboarding']);
 });
 
-test('ten starter tags are created in the chosen language', async () => {
-  const device = await createPasscode();
-  await press('Not now');
+describe('the starter tags', () => {
+  let tags;
 
-  await press('Open my journal');
+  beforeAll(async () => {
+    const device = await createPasscode();
+    await press('Not now');
+    await press('Open my journal');
+    tags = await readDatabase(device, listTags);
+  });
 
-  const tags = await readDatabase(device, listTags);
-  expect(tags.filter((tag) => tag.kind === 'activity')).toHaveLength(10);
-  expect(tags[0].name).toBe('Work');
+  test('include ten activities', () => {
+    expect(tags.filter((tag) => tag.kind === 'activity')).toHaveLength(10);
+  });
+
+  test('are in the chosen language', () => {
+    expect(tags[0].name).toBe('Work');
+  });
 });
 
 test('an interrupted onboarding starts again with nothing stored', async () => {

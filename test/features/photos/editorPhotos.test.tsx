@@ -35,6 +35,13 @@ describe('picking', () => {
     await press('Save');
 
     expect(await listSavedWidths(device)).toEqual([30, 10, 20]);
+  });
+
+  test('the row of the saved entry is labelled with its photo count', async () => {
+    await startEntryWithImages(createImages(30, 10, 20));
+
+    await press('Save');
+
     expect(screen.getByLabelText('3 photos')).toBeOnTheScreen();
   });
 
@@ -65,25 +72,17 @@ describe('picking', () => {
     expect(screen.getByText(/Remove one to add another/)).toBeOnTheScreen();
   });
 
-  test('an unreadable image is reported, and the text and the other photos stay', async () => {
+  test('an unreadable image shows an error', async () => {
     await startEntryWithImages([GARBAGE, ...createImages(10)]);
 
     expect(screen.getByText(/A photo couldn’t be read/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('At the sea')).toBeOnTheScreen();
-    expect(countVisiblePhotos()).toBe(1);
   });
 
-  test('a full disk is named, no copy remains, and the text can be saved', async () => {
-    const device = await openApp();
-    device.images.decodeImage = () => Promise.reject(new Error('ENOSPC'));
-    await startEntry('At the sea');
+  test('an unreadable image leaves the rest of the entry intact', async () => {
+    await startEntryWithImages([GARBAGE, ...createImages(10)]);
 
-    await pickImages(device, createImages(10));
-
-    expect(screen.getByText(/because your phone is full/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
-    expect(device.images.copyCount).toBe(0);
-    expect(takeReportedOperations()).toEqual(['addPhotos']);
+    expect(screen.getByDisplayValue('At the sea')).toBeOnTheScreen();
+    expect(countVisiblePhotos()).toBe(1);
   });
 
   test('Save waits for a photo that is being converted', async () => {
@@ -97,13 +96,48 @@ describe('picking', () => {
   });
 });
 
-describe('arranging', () => {
-  test('a photo moves earlier and later', async () => {
-    const device = await startEntryWithImages(createImages(10, 20, 30));
+describe('picking on a full disk', () => {
+  let device;
 
+  beforeEach(async () => {
+    device = await openApp();
+    device.images.decodeImage = () => Promise.reject(new Error('ENOSPC'));
+    await startEntry('At the sea');
+    await pickImages(device, createImages(10));
+    expect(takeReportedOperations()).toEqual(['addPhotos']);
+  });
+
+  test('names the cause', () => {
+    expect(screen.getByText(/because your phone is full/)).toBeOnTheScreen();
+  });
+
+  test('leaves Save enabled', () => {
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+
+  test('leaves no copy', () => {
+    expect(device.images.copyCount).toBe(0);
+  });
+});
+
+describe('arranging', () => {
+  test('Move earlier swaps the opened photo with the previous one', async () => {
+    const device = await startEntryWithImages(createImages(10, 20, 30));
+    await press('Photo 3 of 3');
+
+    await press('Move earlier');
+    await press('Done');
+    await press('Save');
+
+    expect(await listSavedWidths(device)).toEqual([10, 30, 20]);
+  });
+
+  test('Move later swaps a newly selected photo with the next one', async () => {
+    const device = await startEntryWithImages(createImages(10, 20, 30));
     await press('Photo 3 of 3');
     await press('Move earlier');
     await press('Photo 1 of 3', 'radio');
+
     await press('Move later');
     await press('Done');
     await press('Save');

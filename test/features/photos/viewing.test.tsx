@@ -68,18 +68,25 @@ test('unlocking returns to the open photo', async () => {
   expect(screen.getByText('Photo 2 of 5')).toBeOnTheScreen();
 });
 
-test('a photo whose image is missing says so, and the text stays readable', async () => {
-  const device = await openAppWithPhotoEntry(1);
-  await withDatabase(device, (database) =>
-    database.transact((sql) => sql.execute('DELETE FROM photo_images')),
-  );
+describe('a photo whose image is missing', () => {
+  beforeEach(async () => {
+    const device = await openAppWithPhotoEntry(1);
+    await withDatabase(device, (database) =>
+      database.transact((sql) => sql.execute('DELETE FROM photo_images')),
+    );
+    await press(/Sea/);
+    await press('Photo 1 of 1');
+  });
 
-  await press(/Sea/);
-  await press('Photo 1 of 1');
-  expect(screen.getByText('This photo can’t be shown')).toBeOnTheScreen();
-  await press('Close');
+  test('shows a message in the viewer', () => {
+    expect(screen.getByText('This photo can’t be shown')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('A calm day')).toBeOnTheScreen();
+  test('leaves the text of its entry readable', async () => {
+    await press('Close');
+
+    expect(screen.getByText('A calm day')).toBeOnTheScreen();
+  });
 });
 
 test('On This Day shows the first photo of its entry', async () => {

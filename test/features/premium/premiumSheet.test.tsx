@@ -63,9 +63,15 @@ describe('the price', () => {
     expect(screen.getByRole('button', { name: 'Loading the price' })).toBeDisabled();
   });
 
+  test('shows an error when it does not load', async () => {
+    await openSheet({ isReachable: false });
+
+    expect(screen.getByText('The price didn’t load. Check your connection.')).toBeVisible();
+    expect(takeReportedOperations()).toEqual(['query:premiumProduct']);
+  });
+
   test('can be requested again after a failure', async () => {
     const device = await openSheet({ isReachable: false });
-    expect(screen.getByText('The price didn’t load. Check your connection.')).toBeVisible();
     expect(takeReportedOperations()).toEqual(['query:premiumProduct']);
     device.purchases.isReachable = true;
 
@@ -156,8 +162,11 @@ describe('a pending purchase', () => {
     await press(BUY_LABEL);
   });
 
-  test('is explained and keeps Premium locked', async () => {
+  test('is explained', () => {
     expect(screen.getByText('Waiting for the store')).toBeVisible();
+  });
+
+  test('keeps Premium locked', async () => {
     expect(await readPurchaseState(device)).toBe('pending');
   });
 

@@ -48,16 +48,26 @@ test('a word written as a note, tag, entry and draft is in no stored byte', asyn
   ).toEqual([{ body: MARKER, note: MARKER, name: MARKER }]);
 });
 
-test('secure storage holds a salted, iterated hash and not the passcode', async () => {
-  const [firstRecord, secondRecord] = [
-    await createOnboardedDevice(),
-    await createOnboardedDevice(),
-  ].map((device) => JSON.parse(device.secureStorage.items.get('passcode')));
+describe('the passcode record', () => {
+  async function createPasscodeRecord() {
+    const device = await createOnboardedDevice();
+    return JSON.parse(device.secureStorage.items.get('passcode'));
+  }
 
-  expect(firstRecord).toEqual({
-    saltHex: expect.stringMatching(/^[0-9a-f]{32}$/),
-    hashHex: expect.stringMatching(/^[0-9a-f]{64}$/),
-    iterationCount: 10_000,
+  test('holds a salted, iterated hash instead of the passcode', async () => {
+    expect(await createPasscodeRecord()).toEqual({
+      saltHex: expect.stringMatching(/^[0-9a-f]{32}$/),
+      hashHex: expect.stringMatching(/^[0-9a-f]{64}$/),
+      iterationCount: 10_000,
+    });
   });
-  expect(firstRecord.hashHex).not.toBe(secondRecord.hashHex);
+
+  test('has a different hash of the same passcode on each device', async () => {
+    const [firstRecord, secondRecord] = [
+      await createPasscodeRecord(),
+      await createPasscodeRecord(),
+    ];
+
+    expect(firstRecord.hashHex).not.toBe(secondRecord.hashHex);
+  });
 });

@@ -45,14 +45,22 @@ test('permission is not requested while the reminder is off', async () => {
   expect(device.reminders.permission).toBe('undetermined');
 });
 
-test('turning the reminder on requests permission and schedules it', async () => {
+test('turning the reminder on requests permission', async () => {
   const device = await openSettings();
 
   await toggleReminder();
 
-  expect(device.reminders).toMatchObject({
-    permission: 'granted',
-    scheduledReminder: { time: '21:00', firstTimestamp: Date.parse('2027-02-12T21:00:00+03:00') },
+  expect(device.reminders.permission).toBe('granted');
+});
+
+test('turning the reminder on schedules it', async () => {
+  const device = await openSettings();
+
+  await toggleReminder();
+
+  expect(device.reminders.scheduledReminder).toMatchObject({
+    time: '21:00',
+    firstTimestamp: Date.parse('2027-02-12T21:00:00+03:00'),
   });
 });
 
@@ -134,12 +142,19 @@ describe('when the scheduler fails', () => {
     expect(screen.getByText(SCHEDULE_NOTICE)).toBeOnTheScreen();
   });
 
-  test('Try again schedules it and removes the notice', async () => {
+  test('Try again schedules it', async () => {
     const device = await failSchedule();
 
     await press('Try again');
 
     expect(device.reminders.scheduledReminder).toMatchObject({ time: '21:00' });
+  });
+
+  test('Try again removes the notice', async () => {
+    await failSchedule();
+
+    await press('Try again');
+
     expect(screen.queryByText(SCHEDULE_NOTICE)).toBeNull();
   });
 

@@ -176,21 +176,26 @@ describe('with more notes than a page holds', () => {
   });
 });
 
-test('the report says how many tags it shows, and when a kind has none', async () => {
-  const tagNames = [...'ABCDEFGH'];
+describe('with eight activities and no feeling', () => {
+  async function addEightActivities(transaction) {
+    const tagNames = [...'ABCDEFGH'];
+    for (const name of tagNames) await createTag(transaction, { name, emoji: null });
+    await addMoodLog(transaction, { tagNames });
+  }
 
-  const body = await renderBody(
-    async (transaction) => {
-      for (const name of tagNames) await createTag(transaction, { name, emoji: null });
-      await addMoodLog(transaction, { tagNames });
-    },
-    { hasTags: true },
-  );
+  test('the report says that there is no feeling', async () => {
+    const [feelingRemark] = listRemarks(await renderBody(addEightActivities, { hasTags: true }));
 
-  expect(listRemarks(body)).toEqual([
-    'None for these dates.',
-    'The 6 most frequent of 8 are shown.',
-  ]);
+    expect(feelingRemark).toBe('None for these dates.');
+  });
+
+  test('the report says how many activities it shows', async () => {
+    const [, ...activityRemarks] = listRemarks(
+      await renderBody(addEightActivities, { hasTags: true }),
+    );
+
+    expect(activityRemarks).toEqual(['The 6 most frequent of 8 are shown.']);
+  });
 });
 
 test('a range of three years names the periods of its table and its trend', async () => {

@@ -12,18 +12,26 @@ async function openReport(seed = addWorkedExample) {
   return exportFiles;
 }
 
-test('the default report is four weeks of numbers, shared without a passcode', async () => {
-  const exportFiles = await openReport();
+describe('the default report', () => {
+  let sharedFiles;
 
-  await press('Share PDF');
+  beforeAll(async () => {
+    const exportFiles = await openReport();
+    await press('Share PDF');
+    sharedFiles = exportFiles.sharedFiles;
+  });
 
-  expect(exportFiles.sharedFiles).toMatchObject([
-    {
-      uri: 'mood-report-2027-01-16-to-2027-02-12.pdf',
-      mimeType: 'application/pdf',
-      text: expect.not.stringMatching(/Uneasy|Slept badly/),
-    },
-  ]);
+  test('is shared as a PDF without a passcode', () => {
+    expect(sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
+  });
+
+  test('covers four weeks', () => {
+    expect(sharedFiles[0].uri).toBe('mood-report-2027-01-16-to-2027-02-12.pdf');
+  });
+
+  test('holds none of the user’s text', () => {
+    expect(sharedFiles[0].text).not.toMatch(/Uneasy|Slept badly/);
+  });
 });
 
 test('the preview follows the chosen number of weeks', async () => {
@@ -46,29 +54,50 @@ test('a custom range names the file', async () => {
   expect(exportFiles.sharedFiles[0].uri).toBe('mood-report-2027-01-20-to-2027-02-12.pdf');
 });
 
-test('another language applies to the preview and the file, and not to the screen', async () => {
-  const exportFiles = await openReport();
+test('another language applies to the preview', async () => {
+  await openReport();
 
   await press('العربية', 'radio');
+
   expect(screen.getByText('متوسط المزاج')).toBeOnTheScreen();
+});
+
+test('another language applies to the file that the English screen shares', async () => {
+  const exportFiles = await openReport();
+  await press('العربية', 'radio');
 
   await press('Share PDF');
+
   expect(exportFiles.sharedFiles[0].text).toContain('<html lang="ar" dir="rtl">');
 });
 
-test.each([
+describe.each([
   [/Activities and feelings/, 'Uneasy'],
   [/Mood notes/, 'Slept badly'],
-])('with %s on, the text is previewed and needs the passcode', async (switchName, text) => {
-  const exportFiles = await openReport();
-  await press(switchName, 'switch');
-  expect(screen.getByText(text)).toBeOnTheScreen();
+])('with %s on', (switchName, text) => {
+  let exportFiles;
 
-  await press('Share PDF');
-  expect(exportFiles.files.size).toBe(0);
+  beforeEach(async () => {
+    exportFiles = await openReport();
+    await press(switchName, 'switch');
+  });
 
-  await enterPasscode();
-  expect(exportFiles.sharedFiles[0].text).toContain(text);
+  test('the preview shows the text', () => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('no file is written before the passcode is entered', async () => {
+    await press('Share PDF');
+
+    expect(exportFiles.files.size).toBe(0);
+  });
+
+  test('the shared file holds the text', async () => {
+    await press('Share PDF');
+    await enterPasscode();
+
+    expect(exportFiles.sharedFiles[0].text).toContain(text);
+  });
 });
 
 test('a range without logs says what to do, and cannot be shared', async () => {

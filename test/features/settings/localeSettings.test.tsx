@@ -56,10 +56,20 @@ describe('the Hijri adjustment', () => {
 describe('in Arabic', () => {
   const ARABIC = { settings: { language: 'ar' } };
 
-  test('Western digits apply to the keypad and to Today', async () => {
+  async function restartWithWesternDigits() {
     const device = await openSetting(/^الأرقام/, ARABIC);
     await press('0123', 'radio');
     await restartApp(device);
+  }
+
+  test('Western digits apply to the keypad', async () => {
+    await restartWithWesternDigits();
+
+    expect(screen.getAllByLabelText(/^[0-9]$/)).toHaveLength(10);
+  });
+
+  test('Western digits apply to Today', async () => {
+    await restartWithWesternDigits();
 
     await enterPasscode('123456', 'en');
 

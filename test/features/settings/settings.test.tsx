@@ -97,12 +97,19 @@ test('a new auto-lock delay applies at once', async () => {
   expect(screen.queryByText('Enter your passcode')).toBeNull();
 });
 
-test('a language switch changes text and direction without locking', async () => {
-  const device = await openSettings();
+test('a language switch translates the open screen', async () => {
+  await openSettings();
 
   await switchToArabic();
 
   expect(screen.getByRole('tab', { name: 'الإعدادات' })).toBeSelected();
+});
+
+test('a language switch stores the native layout direction', async () => {
+  const device = await openSettings();
+
+  await switchToArabic();
+
   expect(device.deviceLocale.nativeDirection).toBe('rtl');
 });
 

@@ -200,36 +200,57 @@ test('a new tag can be a feeling', async () => {
   expect((await readDatabase(device, listTags)).at(-1).kind).toBe('feeling');
 });
 
-test('a merged tag hands its records to the chosen tag', async () => {
-  await openTagManager({ seed: insertTaggedLog });
-  await press('Edit Work');
-  await press('Merge');
-  await press('Study', 'checkbox');
+describe('a merged tag', () => {
+  beforeEach(async () => {
+    await openTagManager({ seed: insertTaggedLog });
+    await press('Edit Work');
+    await press('Merge');
+    await press('Study', 'checkbox');
+    await press('Merge into “Study”');
+  });
 
-  await press('Merge into “Study”');
+  test('is removed from the list', () => {
+    expect(screen.queryByLabelText('Edit Work')).toBeNull();
+  });
 
-  expect(screen.queryByLabelText('Edit Work')).toBeNull();
-  await returnToToday();
-  expect(screen.getByText('Study')).toBeOnTheScreen();
+  test('is replaced by the chosen tag on its records', async () => {
+    await returnToToday();
+
+    expect(screen.getByText('Study')).toBeOnTheScreen();
+  });
 });
 
-test('a used tag cannot be deleted', async () => {
-  await openTagManager({ seed: insertTaggedLog });
+describe('a used tag', () => {
+  beforeEach(async () => {
+    await openTagManager({ seed: insertTaggedLog });
+    await press('Edit Work');
+  });
 
-  await press('Edit Work');
+  test('shows its use count', () => {
+    expect(screen.getByText('Times used: 1')).toBeVisible();
+  });
 
-  expect(screen.getByText('Times used: 1')).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  test('cannot be deleted', () => {
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
 });
 
-test('an unused tag can be deleted, with Undo', async () => {
+test('an unused tag can be deleted', async () => {
   await openTagManager();
   await press('Edit Work');
 
   await press('Delete');
+
   expect(screen.queryByLabelText('Edit Work')).toBeNull();
+});
+
+test('Undo restores a deleted tag', async () => {
+  await openTagManager();
+  await press('Edit Work');
+  await press('Delete');
 
   await press('Undo');
+
   expect(screen.getByLabelText('Edit Work')).toBeOnTheScreen();
 });
 

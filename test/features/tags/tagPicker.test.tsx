@@ -61,15 +61,23 @@ describe('tags in the sheet', () => {
     expect(screen.queryByRole('checkbox', { name: 'Work' })).toBeNull();
   });
 
-  test('a name over 30 characters is refused, and Done still closes the sheet', async () => {
+  async function submitLongName() {
     await openApp();
     await press('Good');
     await press('New tag');
     await typeText('Tag name', 'x'.repeat(31));
-
     await press('Done');
+  }
+
+  test('a name over 30 characters is refused', async () => {
+    await submitLongName();
 
     expect(screen.getByText(/longer than 30 characters/)).toBeOnTheScreen();
+  });
+
+  test('a refused name does not stop Done from closing the sheet', async () => {
+    await submitLongName();
+
     expect(screen.getByText('Your day')).toBeVisible();
   });
 });
@@ -85,10 +93,15 @@ describe('an archived tag in the editor', () => {
     return device;
   }
 
-  test('is selected by its name and stays archived', async () => {
-    const device = await typeArchivedName();
+  test('is selected by its name', async () => {
+    await typeArchivedName();
 
     expect(screen.getByRole('checkbox', { name: 'Work' })).toBeChecked();
+  });
+
+  test('stays archived when it is selected', async () => {
+    const device = await typeArchivedName();
+
     expect((await readDatabase(device, listTags))[0].archived).toBe(true);
   });
 
@@ -165,10 +178,17 @@ describe('a journal with 5,000 tags', () => {
     }
   }
 
-  test('the picker renders a few and finds the others by name', async () => {
+  test('the picker renders 16 chips', async () => {
+    await openApp({ seed });
+
+    await press('Great');
+
+    expect(listChipNames()).toHaveLength(16);
+  });
+
+  test('the picker finds any tag by name', async () => {
     await openApp({ seed });
     await press('Great');
-    expect(listChipNames()).toHaveLength(16);
 
     await typeText('Search tags', 'tag 4999');
 
