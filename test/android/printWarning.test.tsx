@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { openBackedUpApp, openBackupScreen } from '../features/backup/backupActions';
 import { enterPasscode, press } from '../support/app';
+import { reduceKeyDerivationCost } from '../support/keyDerivation';
+
+reduceKeyDerivationCost();
 
 async function pressPrint() {
   const device = await openBackedUpApp();

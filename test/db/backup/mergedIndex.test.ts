@@ -8,8 +8,11 @@ import { deferIndexing } from '@/db/search';
 import { createBackupFile, openJournal } from './openJournal';
 import { searchJournal } from '../../../bench/search';
 import { buildEntry, buildRecords } from '../../support/exportedRecords';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
 import { addJournalContent, journalArbitrary } from '../../support/randomJournals';
 import { addEntry } from '../../support/records';
+
+reduceKeyDerivationCost();
 
 const SELECT_INDEX = `
   SELECT DISTINCT word, record_type, block, value FROM search_words, json_each('[' || record_numbers || ']')

@@ -1,6 +1,9 @@
 import { getSettings, updateSettings } from '@/db/settings';
 
 import { createBackupFile, openJournal } from './openJournal';
+import { reduceKeyDerivationCost } from '../../support/keyDerivation';
+
+reduceKeyDerivationCost();
 
 test('the date, digit and colour settings survive a backup and a restore', async () => {
   const preferences = {
