@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { openBackupJournal } from '../../support/backups';
 import { createTemporaryPath } from '../../support/temporaryFiles';
 
@@ -20,4 +22,17 @@ export async function createBackupFile({ backups, listPaths }: BackupJournal): P
   const earlierPaths = listPaths();
   expect(await backups.backUpNow()).toBe(true);
   return listPaths().find((filePath) => !earlierPaths.includes(filePath)) ?? '';
+}
+
+/** Makes one backup on each of the next `backupCount` days and resolves to their paths. */
+export async function createDailyBackups(
+  journal: BackupJournal,
+  backupCount: number,
+): Promise<string[]> {
+  const filePaths: string[] = [];
+  for (let index = 0; index < backupCount; index += 1) {
+    journal.services.clock.sleep(millisecondsInDay);
+    filePaths.push(await createBackupFile(journal));
+  }
+  return filePaths;
 }

@@ -42,6 +42,10 @@ export async function createBackedUpDevice(options: AppOptions = {}): Promise<De
   return device;
 }
 
+export async function createBackupPath(options?: AppOptions): Promise<string> {
+  return listBackups(await createBackedUpDevice(options))[0]!;
+}
+
 export async function openBackedUpApp(): Promise<Device> {
   const device = await createBackedUpDevice();
   await launchApp(device);

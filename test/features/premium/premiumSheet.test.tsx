@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getPremiumPurchase } from '@/db/purchases';
-
+import { openSheet, readPurchaseState } from './premiumActions';
 import {
   advanceTime,
   enterPasscode,
@@ -12,25 +11,12 @@ import {
   press,
   setAppStatus,
 } from '../../support/app';
-import { listStoredItems, readDatabase, withDatabase } from '../../support/device';
-import { changeStoreState, getHeadingThemeId } from '../../support/premium';
-import { addEntry } from '../../support/records';
+import { withDatabase } from '../../support/device';
+import { changeStoreState } from '../../support/premium';
 import { takeReportedOperations } from '../../support/reportedErrors';
 
 const BUY_LABEL = 'Buy for SAR 29.99';
 const OWNED_TEXT = /It’s all yours/;
-
-async function openSheet(storeScript = {}, appOptions = {}) {
-  const device = await openApp(appOptions);
-  Object.assign(device.purchases, storeScript);
-  await openTab('Settings');
-  await press(/Maknun Premium/);
-  return device;
-}
-
-async function readPurchaseState(device) {
-  return (await readDatabase(device, getPremiumPurchase)).state;
-}
 
 function failPurchaseWrites(device) {
   return withDatabase(device, (database) =>
@@ -231,71 +217,4 @@ describe('while the app is locked', () => {
 
     expect(screen.getByText(/Purchase cancelled/)).toBeOnTheScreen();
   });
-});
-
-describe('restoring', () => {
-  test('an earlier purchase unlocks Premium', async () => {
-    const device = await openSheet({ storeState: 'owned' });
-
-    await press('Restore purchase');
-
-    expect(screen.getByText('Your purchase is restored')).toBeOnTheScreen();
-    expect(await readPurchaseState(device)).toBe('owned');
-  });
-
-  test('says when there is nothing to restore', async () => {
-    await openSheet();
-
-    await press('Restore purchase');
-
-    expect(screen.getByText(/no purchase to restore/)).toBeOnTheScreen();
-  });
-
-  test('an unreachable store does not clear Premium', async () => {
-    const device = await openSheet({ isReachable: false }, { isPremium: true });
-
-    await press('Restore purchase');
-
-    expect(screen.getByText(/Restoring didn’t work/)).toBeOnTheScreen();
-    expect(takeReportedOperations()).toEqual(['restorePremium']);
-    expect(await readPurchaseState(device)).toBe('owned');
-  });
-
-  test('an empty answer clears Premium', async () => {
-    const device = await openSheet({ storeState: 'none' }, { isPremium: true });
-
-    await press('Restore purchase');
-
-    expect(screen.getByText(/no longer on your store account/)).toBeOnTheScreen();
-    expect(await readPurchaseState(device)).toBe('none');
-  });
-});
-
-describe('a refund', () => {
-  test('returns the app to the default theme', async () => {
-    const device = await openApp({ isPremium: true, settings: { themeId: 'rose' } });
-    await openTab('Settings');
-
-    await changeStoreState(device, 'none');
-
-    expect(getHeadingThemeId('Settings')).toBe('oasis');
-  });
-
-  test('keeps the journal', async () => {
-    const device = await openApp({ isPremium: true, seed: addEntry });
-
-    await changeStoreState(device, 'none');
-
-    const items = await listStoredItems(device);
-    expect(items).toHaveLength(1);
-  });
-});
-
-test('the first frame of Settings shows an owner no offer', async () => {
-  await openApp({ isPremium: true });
-
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-
-  expect(screen.getByText('Unlocked. Thank you!')).toBeOnTheScreen();
-  await flushPendingWork();
 });
