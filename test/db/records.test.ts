@@ -114,23 +114,32 @@ describe('paging', () => {
     expect([records.length, new Set(records.map(({ id }) => id)).size]).toEqual([70, 70]);
   });
 
-  test('a late page seeks its key in the index of each table', async () => {
-    let steps;
-    await journal.read((sql) => {
-      async function query(statement, parameters) {
-        steps = await sql.query(`EXPLAIN QUERY PLAN ${statement}`, parameters);
-        return [];
-      }
-      return listRecords({ query }, { olderThan: getDayEndKey(DAYS[1]), limit: 30 });
+  describe('a late page', () => {
+    async function explainQuery() {
+      let steps;
+      await journal.read((sql) => {
+        async function query(statement, parameters) {
+          steps = await sql.query(`EXPLAIN QUERY PLAN ${statement}`, parameters);
+          return [];
+        }
+        return listRecords({ query }, { olderThan: getDayEndKey(DAYS[1]), limit: 30 });
+      });
+      return steps.map((step) => step.detail).join('\n');
+    }
+
+    test('seeks its key in the index of each table', async () => {
+      const plan = await explainQuery();
+
+      expect(plan).toMatch(/SEARCH entries USING INDEX entries_by_day \(deleted_at=\? AND \(day,/);
+      expect(plan).toMatch(
+        /SEARCH mood_logs USING INDEX mood_logs_by_day \(deleted_at=\? AND \(day,/,
+      );
+      expect(plan).toMatch(/SEARCH gratitude_notes USING INDEX \w+ \(day</);
     });
 
-    const plan = steps.map((step) => step.detail).join('\n');
-    expect(plan).toMatch(/SEARCH entries USING INDEX entries_by_day \(deleted_at=\? AND \(day,/);
-    expect(plan).toMatch(
-      /SEARCH mood_logs USING INDEX mood_logs_by_day \(deleted_at=\? AND \(day,/,
-    );
-    expect(plan).toMatch(/SEARCH gratitude_notes USING INDEX \w+ \(day</);
-    expect(plan).not.toMatch(/TEMP B-TREE FOR ORDER BY/);
+    test('sorts no whole table', async () => {
+      expect(await explainQuery()).not.toMatch(/TEMP B-TREE FOR ORDER BY/);
+    });
   });
 });
 

@@ -132,15 +132,17 @@ describe('backup', () => {
 });
 
 describe('icons and names', () => {
-  test.each(ICON_IDS.filter((iconId) => iconId !== 'default'))(
-    '%s is a disabled launcher alias with a themeable adaptive icon',
-    async (iconId) => {
+  describe.each(ICON_IDS.filter((iconId) => iconId !== 'default'))('%s', (iconId) => {
+    test('is a disabled launcher alias', () => {
+      expect(findAlias(iconId).$['android:enabled']).toBe('false');
+    });
+
+    test('has a themeable adaptive icon', async () => {
       const icon = await readXml(`main/res/mipmap-anydpi-v26/ic_launcher_${iconId}.xml`);
 
-      expect(findAlias(iconId).$['android:enabled']).toBe('false');
       expect(icon['adaptive-icon']).toHaveProperty('monochrome');
-    },
-  );
+    });
+  });
 
   test('only the disguise alias has its own label', () => {
     const labelledAliases = application['activity-alias'].filter(({ $ }) => $['android:label']);

@@ -101,14 +101,19 @@ describe('privacy', () => {
 });
 
 describe('icons and names', () => {
-  test.each([
+  describe.each([
     ['ar', 'مكنون', /NSFaceIDUsageDescription = "\p{Script=Arabic}/u],
     ['en', 'Maknun', /NSFaceIDUsageDescription = "\p{Script=Latin}/u],
-  ])('%s has the app name and the Face ID text', (language, appName, faceIdPattern) => {
-    const strings = readText(`Maknun/Supporting/${language}.lproj/InfoPlist.strings`);
+  ])('%s', (language, appName, faceIdPattern) => {
+    const readStrings = () => readText(`Maknun/Supporting/${language}.lproj/InfoPlist.strings`);
 
-    expect(strings).toContain(`CFBundleDisplayName = "${appName}";`);
-    expect(strings).toMatch(faceIdPattern);
+    test('has the app name', () => {
+      expect(readStrings()).toContain(`CFBundleDisplayName = "${appName}";`);
+    });
+
+    test('has the Face ID text', () => {
+      expect(readStrings()).toMatch(faceIdPattern);
+    });
   });
 
   test('the Xcode project lists both languages', () => {
@@ -144,10 +149,15 @@ describe('icons and names', () => {
 });
 
 describe('the widget extension', () => {
-  test('is a WidgetKit target inside the app', () => {
+  test('has a bundle id inside that of the app', () => {
     const settings = getReleaseBuildSettings(WIDGET_TARGET_NAME);
 
     expect(settings.PRODUCT_BUNDLE_IDENTIFIER).toBe('app.maknun.journal.widgets');
+  });
+
+  test('is a WidgetKit target', () => {
+    const settings = getReleaseBuildSettings(WIDGET_TARGET_NAME);
+
     expect(readPlist(settings.INFOPLIST_FILE).NSExtension).toEqual({
       NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
     });

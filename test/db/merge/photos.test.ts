@@ -24,23 +24,36 @@ async function openJournalWithPhotos() {
 }
 
 test('an entry arrives with its photos in order', async () => {
-  const { merge, read, readRecords } = await openMergeDatabase();
+  const { merge, readRecords } = await openMergeDatabase();
 
   const summary = await merge({ entries: [ENTRY] }, { readPhoto: createReader() });
 
   expect(summary.addedPhotoCount).toBe(2);
   expect((await readRecords()).entries).toEqual([ENTRY]);
+});
+
+test('a photo keeps its bytes', async () => {
+  const { read } = await openJournalWithPhotos();
+
   const jpeg = await read((sql) => readPhotoJpeg(sql, 'first'));
+
   expect([...jpeg!]).toEqual([...PHOTOS.first.jpeg]);
 });
 
-test('a second merge reads no photo and changes nothing', async () => {
+test('a second merge changes nothing', async () => {
+  const { merge } = await openJournalWithPhotos();
+
+  const summary = await merge({ entries: [ENTRY] }, { readPhoto: createReader() });
+
+  expect(summary.hasChanges).toBe(false);
+});
+
+test('a second merge reads no photo', async () => {
   const { merge } = await openJournalWithPhotos();
   const reader = createReader();
 
-  const summary = await merge({ entries: [ENTRY] }, { readPhoto: reader });
+  await merge({ entries: [ENTRY] }, { readPhoto: reader });
 
-  expect(summary.hasChanges).toBe(false);
   expect(reader).not.toHaveBeenCalled();
 });
 
@@ -52,16 +65,27 @@ test('a plan counts a photo that two entries share once', async () => {
   expect(summary.addedPhotoCount).toBe(2);
 });
 
-test('a replaced photo stays in Recently deleted until the purge', async () => {
-  const { merge, read, write } = await openJournalWithPhotos();
+describe('a photo that a later version lacks', () => {
+  const records = { entries: [{ ...ENTRY, photoIds: ['first'], updatedAt: LATER }] };
 
-  const summary = await merge({ entries: [{ ...ENTRY, photoIds: ['first'], updatedAt: LATER }] });
-  expect(summary.keptVersionCount).toBe(1);
-  expect(await read((sql) => readPhotoJpeg(sql, 'second'))).not.toBeNull();
-  await write(purgeAllDeletedRecords);
+  test('stays in Recently deleted', async () => {
+    const { merge, read } = await openJournalWithPhotos();
 
-  expect(await read((sql) => readPhotoJpeg(sql, 'second'))).toBeNull();
-  expect(await read((sql) => readPhotoJpeg(sql, 'first'))).not.toBeNull();
+    const summary = await merge(records);
+
+    expect(summary.keptVersionCount).toBe(1);
+    expect(await read((sql) => readPhotoJpeg(sql, 'second'))).not.toBeNull();
+  });
+
+  test('is the only one that the purge erases', async () => {
+    const { merge, read, write } = await openJournalWithPhotos();
+    await merge(records);
+
+    await write(purgeAllDeletedRecords);
+
+    expect(await read((sql) => readPhotoJpeg(sql, 'second'))).toBeNull();
+    expect(await read((sql) => readPhotoJpeg(sql, 'first'))).not.toBeNull();
+  });
 });
 
 describe.each(['newerWins', 'keepStored'] as const)(
@@ -131,33 +155,45 @@ describe('a record that was imported from a file without photos', () => {
   const createDerivedId = (digit: number) => `0000000${digit}-0000-8000-8000-000000000000`;
   const options = { conflictRule: 'keepStored', readPhoto: createReader() } as const;
 
-  test('gains the photos and the star', async () => {
+  test.each([
+    ['photos', { photoIds: ENTRY.photoIds }],
+    ['star', { isFavorite: true }],
+  ])('gains the %s', async (_, expectedFields) => {
     const id = createDerivedId(1);
     const { merge, readRecords } = await openMergeDatabase({ entries: [buildEntry({ id })] });
 
     await merge({ entries: [{ ...ENTRY, id: createDerivedId(2), isFavorite: true }] }, options);
 
-    expect((await readRecords()).entries).toMatchObject([
-      { id, isFavorite: true, photoIds: ENTRY.photoIds },
-    ]);
+    expect((await readRecords()).entries).toMatchObject([{ id, ...expectedFields }]);
   });
 
-  test('becomes one entry when it was a standalone log', async () => {
+  describe('when it was a standalone log', () => {
     const [storedLogId, logId, id] = [createDerivedId(1), createDerivedId(2), createDerivedId(3)];
-    const { merge, readRecords } = await openMergeDatabase({
-      moodLogs: [buildMoodLog({ id: storedLogId })],
-    });
     const records = {
       entries: [{ ...ENTRY, id, body: '', moodLogId: logId }],
       moodLogs: [buildMoodLog({ id: logId })],
     };
+    const openJournalWithLog = () =>
+      openMergeDatabase({ moodLogs: [buildMoodLog({ id: storedLogId })] });
 
-    await merge(records, options);
+    test('becomes one entry', async () => {
+      const { merge, readRecords } = await openJournalWithLog();
 
-    expect((await merge(records, options)).hasChanges).toBe(false);
-    expect(await readRecords()).toMatchObject({
-      entries: [{ moodLogId: storedLogId, photoIds: ENTRY.photoIds }],
-      moodLogs: [{ id: storedLogId }],
+      await merge(records, options);
+
+      expect(await readRecords()).toMatchObject({
+        entries: [{ moodLogId: storedLogId, photoIds: ENTRY.photoIds }],
+        moodLogs: [{ id: storedLogId }],
+      });
+    });
+
+    test('is not changed by a second merge', async () => {
+      const { merge, readRecords } = await openJournalWithLog();
+      await merge(records, options);
+      const expectedRecords = await readRecords();
+
+      expect((await merge(records, options)).hasChanges).toBe(false);
+      expect(await readRecords()).toEqual(expectedRecords);
     });
   });
 });

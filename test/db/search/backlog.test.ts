@@ -115,14 +115,22 @@ test('an entry that is purged while it waits is never indexed', async () => {
   expect(await listIndexedWords()).toEqual([]);
 });
 
-test('a full disk is reported, and the next search finishes the backlog', async () => {
-  await importRecords({ entries: buildManyEntries(500) });
-  await journal.read((sql) => sql.execute('PRAGMA max_page_count = 1'));
-  const reportError = jest.fn();
+describe('a full disk during indexing', () => {
+  let reportError;
 
-  await indexBacklog(journal.database, reportError);
+  beforeEach(async () => {
+    await importRecords({ entries: buildManyEntries(500) });
+    await journal.read((sql) => sql.execute('PRAGMA max_page_count = 1'));
+    reportError = jest.fn();
+    await indexBacklog(journal.database, reportError);
+  });
 
-  expect(reportError.mock.calls).toEqual([[expect.anything(), 'indexBacklog']]);
-  await journal.read((sql) => sql.execute('PRAGMA max_page_count = 100000'));
-  expect(await searchJournal(journal, 'shared')).toHaveLength(500);
+  test('is reported', () => {
+    expect(reportError.mock.calls).toEqual([[expect.anything(), 'indexBacklog']]);
+  });
+
+  test('leaves the backlog to the next search', async () => {
+    await journal.read((sql) => sql.execute('PRAGMA max_page_count = 100000'));
+    expect(await searchJournal(journal, 'shared')).toHaveLength(500);
+  });
 });

@@ -107,9 +107,13 @@ describe('a search', () => {
 });
 
 describe('a deleted record', () => {
-  test('is not found or counted', async () => {
+  test('is not found', async () => {
     await changeEntry(softDeleteRecord, await writeEntry({ body: 'tea' }));
     expect(await searchJournal(journal, 'tea')).toEqual([]);
+  });
+
+  test('is not counted', async () => {
+    await changeEntry(softDeleteRecord, await writeEntry({ body: 'tea' }));
     expect(await countMatches('tea')).toBe(0);
   });
 

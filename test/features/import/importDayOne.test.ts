@@ -68,13 +68,18 @@ test('a tag that is too long stays in the text', async () => {
   ]);
 });
 
-test('text over the limit continues in a later entry of the same day', async () => {
+describe('text over the limit', () => {
   const text = 'كلمة '.repeat(12_000).trim();
 
-  const [first, second] = await importEntries({ text });
+  test('continues in a second entry', async () => {
+    const [first, second] = await importEntries({ text });
+    expect(`${first.body} ${second.body}`).toBe(text);
+  });
 
-  expect(`${first.body} ${second.body}`).toBe(text);
-  expect([second.entryDate, second.writtenAt > first.writtenAt]).toEqual([first.entryDate, true]);
+  test('continues later on the same day', async () => {
+    const [first, second] = await importEntries({ text });
+    expect([second.entryDate, second.writtenAt > first.writtenAt]).toEqual([first.entryDate, true]);
+  });
 });
 
 test('an invalid optional field does not cost the entry', async () => {

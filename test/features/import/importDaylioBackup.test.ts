@@ -38,12 +38,20 @@ test('a record is on the day of its own offset', async () => {
   ]);
 });
 
-test('a short note and activities become a mood log with tags', async () => {
-  await importBackup({ note: '<b>يوم</b><br>هادئ &amp; <3', tags: [1, 2] });
+test('a short note becomes the plain text of a mood log', async () => {
+  await importBackup({ note: '<b>يوم</b><br>هادئ &amp; <3' });
 
   expect(await readRecords()).toMatchObject({
     entries: [],
-    moodLogs: [{ note: 'يوم\nهادئ & <3', tagIds: [expect.any(String), expect.any(String)] }],
+    moodLogs: [{ note: 'يوم\nهادئ & <3' }],
+  });
+});
+
+test('activities become the tags of a mood log', async () => {
+  await importBackup({ tags: [1, 2] });
+
+  expect(await readRecords()).toMatchObject({
+    moodLogs: [{ tagIds: [expect.any(String), expect.any(String)] }],
     tags: [{ name: 'gym' }, { name: 'قراءة' }],
   });
 });
