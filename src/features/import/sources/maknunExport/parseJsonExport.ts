@@ -9,6 +9,7 @@ import {
 } from '@/domain/exportFormat';
 import { upgradeExport } from '@/domain/exportUpgrades';
 import { createBatchRunner, type ProgressListener } from '@/lib/batches';
+import { memoize } from '@/lib/memoize';
 
 import { checkRecordIntegrity } from './checkRecordIntegrity';
 import { ImportFileError } from '../../importFileError';
@@ -16,12 +17,25 @@ import { ImportFileError } from '../../importFileError';
 const BATCH_SIZE = 2_000;
 const DATE_FIELD = /^(day|entryDate|\w+At)$/;
 
+type RecordSchemas = Pick<typeof journalExportSchema.shape, keyof ExportedRecords>;
+
 /** The records are validated afterwards, in batches, so that the screen can show progress. */
 const envelopeSchema = journalExportSchema.extend({
   tags: z.array(z.unknown()),
   moodLogs: z.array(z.unknown()),
   entries: z.array(z.unknown()),
   gratitudeNotes: z.array(z.unknown()),
+});
+
+/** Compiles at the first import, which keeps that work out of the launch. */
+const getRecordSchemas = memoize<RecordSchemas, void>(() => {
+  const { shape } = journalExportSchema;
+  return {
+    tags: z.compile(shape.tags),
+    moodLogs: z.compile(shape.moodLogs),
+    entries: z.compile(shape.entries),
+    gratitudeNotes: z.compile(shape.gratitudeNotes),
+  };
 });
 
 function parseEnvelope(json: unknown) {
@@ -61,23 +75,22 @@ export async function parseJsonExport(
   const runBatches = createBatchRunner(recordCount, onProgress);
 
   async function parseRecords<Item>(collection: keyof ExportedRecords, schema: z.ZodType<Item[]>) {
-    const compiledSchema = z.compile(schema);
     const records: Item[] = [];
     await runBatches(envelope[collection], BATCH_SIZE, (batch, startIndex) => {
-      const result = compiledSchema.safeParse(batch);
+      const result = schema.safeParse(batch);
       if (!result.success) throw createRecordError(result.error, collection, startIndex);
       records.push(...result.data);
     });
     return records;
   }
 
-  const { shape } = journalExportSchema;
+  const schemas = getRecordSchemas();
   const journal = {
     ...envelope,
-    tags: await parseRecords('tags', shape.tags),
-    moodLogs: await parseRecords('moodLogs', shape.moodLogs),
-    entries: await parseRecords('entries', shape.entries),
-    gratitudeNotes: await parseRecords('gratitudeNotes', shape.gratitudeNotes),
+    tags: await parseRecords('tags', schemas.tags),
+    moodLogs: await parseRecords('moodLogs', schemas.moodLogs),
+    entries: await parseRecords('entries', schemas.entries),
+    gratitudeNotes: await parseRecords('gratitudeNotes', schemas.gratitudeNotes),
   };
   checkRecordIntegrity(journal);
   return journal;
