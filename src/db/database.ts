@@ -42,26 +42,29 @@ export interface OpenOptions {
   onProgress?: ProgressListener;
 }
 
-async function prepareConnection(connection: SqlConnection, options: OpenOptions): Promise<void> {
+/** Closes `resource` when `task` rejects. */
+export async function closeOnError<Result>(
+  resource: { close(): Promise<void> },
+  task: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await task;
+  } catch (error) {
+    await resource.close();
+    throw error;
+  }
+}
+
+async function prepareConnection(connection: SqlConnection): Promise<void> {
   const schemaVersion = await getSchemaVersion(connection);
   if (schemaVersion > MIGRATIONS.length) throw new NewerDatabaseError(schemaVersion);
 
   await connection.execute(CONNECTION_PRAGMAS);
-  await runMigrations(connection, MIGRATIONS, options.onProgress);
 }
 
-async function openConnection(
-  file: DatabaseFile,
-  keyHex: string,
-  options: OpenOptions = {},
-): Promise<SqlConnection> {
+async function openConnection(file: DatabaseFile, keyHex: string): Promise<SqlConnection> {
   const connection = await file.open(keyHex);
-  try {
-    await prepareConnection(connection, options);
-  } catch (error) {
-    await connection.close();
-    throw error;
-  }
+  await closeOnError(connection, prepareConnection(connection));
   return connection;
 }
 
@@ -69,11 +72,12 @@ async function openConnection(
 export async function openDatabase(
   file: DatabaseFile,
   keyHex: string,
-  options?: OpenOptions,
+  { onProgress }: OpenOptions = {},
 ): Promise<Database> {
-  const connection = createReopeningConnection(await openConnection(file, keyHex, options), () =>
+  const connection = createReopeningConnection(await openConnection(file, keyHex), () =>
     openConnection(file, keyHex),
   );
+  await closeOnError(connection, runMigrations(connection, MIGRATIONS, onProgress));
   const enqueue = createTaskQueue();
   return {
     read: (task) => enqueue(() => task(connection)),

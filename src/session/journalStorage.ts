@@ -2,7 +2,13 @@ import { ZodError } from 'zod';
 
 import { copyBackup, type PreparedBackup } from '@/db/backup';
 import { fallBackOnDamage } from '@/db/damage';
-import { NewerDatabaseError, openDatabase, type Database, type OpenOptions } from '@/db/database';
+import {
+  closeOnError,
+  NewerDatabaseError,
+  openDatabase,
+  type Database,
+  type OpenOptions,
+} from '@/db/database';
 import { createDraftStore, type DraftStore } from '@/db/drafts';
 import { findSettings, saveSettings } from '@/db/settings';
 import { createTag, type TagContent } from '@/db/tags';
@@ -60,15 +66,6 @@ export function classifyStartupError(error: unknown): StartupFailure {
   if (error instanceof NewerDatabaseError) return 'newerVersion';
   if (error instanceof DamagedSettingsError) return 'damagedSettings';
   return classifyStorageError(error);
-}
-
-async function closeOnError<Result>(database: Database, task: Promise<Result>): Promise<Result> {
-  try {
-    return await task;
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
 }
 
 async function readEncryptionKeys({ secureStorage }: Services) {

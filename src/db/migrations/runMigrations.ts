@@ -2,6 +2,7 @@ import type { ProgressListener } from '@/lib/batches';
 import type { SqlExecutor } from '@/services/databaseFile';
 
 import { runTransactionWithoutForeignKeys } from '../bulkWrite';
+import { fallBackOnDamage, verifyEarlierReads } from '../damage';
 
 /** Runs with foreign keys off, so dropping a table for a rebuild deletes no row that references it. */
 export type Migration = (sql: SqlExecutor, onProgress: ProgressListener) => Promise<void>;
@@ -40,15 +41,25 @@ export async function runMigrations(
   const pendingMigrations = migrations.slice(await getSchemaVersion(sql));
   if (pendingMigrations.length === 0) return;
 
+  function commitMigrations(checkResult: (sql: SqlExecutor) => Promise<void>): Promise<void> {
+    return runTransactionWithoutForeignKeys(sql, async () => {
+      for (const [index, migrate] of pendingMigrations.entries()) {
+        await migrate(sql, (fraction) =>
+          onProgress?.((index + fraction) / pendingMigrations.length),
+        );
+      }
+      await checkResult(sql);
+      await sql.execute(`PRAGMA user_version = ${migrations.length}`);
+    });
+  }
+
   await onProgress?.(0);
   await enableAutoVacuum(sql);
-  await runTransactionWithoutForeignKeys(sql, async () => {
-    for (const [index, migrate] of pendingMigrations.entries()) {
-      await migrate(sql, (fraction) => onProgress?.((index + fraction) / pendingMigrations.length));
-    }
-    await checkForeignKeys(sql);
-    await sql.execute(`PRAGMA user_version = ${migrations.length}`);
-  });
+  // `checkForeignKeys` reads every record. Damage that no migration reads must not block opening.
+  await fallBackOnDamage(
+    () => commitMigrations(checkForeignKeys),
+    () => commitMigrations(verifyEarlierReads),
+  );
   await sql.execute('PRAGMA wal_checkpoint(TRUNCATE)');
   await onProgress?.(1);
 }
