@@ -5,7 +5,7 @@ import type { SqlExecutor } from '@/services/databaseFile';
 
 import {
   IS_STANDALONE_MOOD_LOG,
-  parseTimedFields,
+  parseMoment,
   readPage,
   type Page,
   type RecordKey,
@@ -50,7 +50,9 @@ export function readPrintablePage(
       limit: PAGE_SIZE,
     },
     (row) => ({
-      ...parseTimedFields(row),
+      id: row.id,
+      moment: parseMoment(row),
+      tagIds: row.tagIds,
       type: row.type === 'entry' ? 'entry' : 'moodLog',
       title: row.title,
       body: row.text,

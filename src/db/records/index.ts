@@ -8,7 +8,7 @@ export {
 } from './recordKeys';
 export {
   listRecords,
-  parseTimedFields,
+  parseMoment,
   parseTimedRecord,
   readDayPage,
   readPage,

@@ -1,5 +1,6 @@
 import type { DayKey } from '@/domain/day';
 import type { DayRecord, TimedRecord } from '@/domain/dayRecords';
+import type { Moment } from '@/domain/moment';
 import type { GratitudeItems } from '@/domain/records';
 import { createExcerptBuilder } from '@/domain/searchMatches';
 import type { SqlExecutor } from '@/services/databaseFile';
@@ -18,19 +19,28 @@ export interface Page<Item> {
   nextKey: RecordKey | null;
 }
 
-/** Returns the fields that entries and mood logs share. */
-export function parseTimedFields({ id, timestamp, utcOffsetMinutes, day, tagIds }: RecordRow) {
-  return { id, moment: { timestamp, utcOffsetMinutes, day }, tagIds };
+export function parseMoment({ timestamp, utcOffsetMinutes, day }: RecordRow): Moment {
+  return { timestamp, utcOffsetMinutes, day };
 }
 
 export function parseTimedRecord(row: RecordRow): TimedRecord {
-  const { title, text, moodScore, photoIds } = row;
-  const fields = parseTimedFields(row);
+  const { id, tagIds, title, text, moodScore, photoIds } = row;
+  const moment = parseMoment(row);
   if (row.type === 'moodLog' && moodScore !== null) {
-    return { type: 'moodLog', ...fields, score: moodScore, note: text || null };
+    return { type: 'moodLog', id, moment, tagIds, score: moodScore, note: text || null };
   }
   const isFavorite = row.isFavorite === 1;
-  return { type: 'entry', ...fields, title, preview: text, moodScore, photoIds, isFavorite };
+  return {
+    type: 'entry',
+    id,
+    moment,
+    tagIds,
+    title,
+    preview: text,
+    moodScore,
+    photoIds,
+    isFavorite,
+  };
 }
 
 function parseRecord(row: RecordRow): DayRecord {

@@ -27,20 +27,27 @@ export function listKeyFields({ deletedAfter }: RecordFilter): (keyof RecordKey)
     : ['deletedAt', 'day', 'timestamp', 'id'];
 }
 
-function buildKeyConditions({ columns }: RecordSource, query: BoundedFilter): Condition[] {
-  const fields = listKeyFields(query);
+function buildKeyCondition(
+  { columns }: RecordSource,
+  fields: (keyof RecordKey)[],
+  operator: '<' | '>',
+  key: RecordKey,
+): Condition {
   const keyColumns = fields.map((field) => columns[field]).join(', ');
-  const buildComparison = (operator: '<' | '>', key: RecordKey): Condition => ({
+  return {
     expression: `(${keyColumns}) ${operator} (${fields.map(() => '?').join(', ')})`,
     parameters: fields.map((field) => key[field] ?? null),
-  });
+  };
+}
 
+function buildKeyConditions(source: RecordSource, query: BoundedFilter): Condition[] {
+  const fields = listKeyFields(query);
   const { range } = query;
   const olderThan = query.olderThan ?? (range && getDayEndKey(range.lastDay));
   const newerThan = query.newerThan ?? (range && getDayStartKey(range.firstDay));
   return [
-    olderThan && buildComparison('<', olderThan),
-    newerThan && buildComparison('>', newerThan),
+    olderThan && buildKeyCondition(source, fields, '<', olderThan),
+    newerThan && buildKeyCondition(source, fields, '>', newerThan),
   ].filter((condition) => condition !== undefined);
 }
 

@@ -27,31 +27,21 @@ export const RECORD_TUPLE_JSON = `format('[%s,%s,%s]',
   json_array(type, id, deletedAt, day, timestamp, utcOffsetMinutes, moodScore, isFavorite, title, text || ''),
   tagIds, photoIds)`;
 
-export function parseRecordTuple([scalars, tagIds, photoIds]: RecordTuple): RecordRow {
-  const [
-    type,
-    id,
-    deletedAt,
-    day,
-    timestamp,
-    utcOffsetMinutes,
-    moodScore,
-    isFavorite,
-    title,
-    text,
-  ] = scalars;
+// Destructuring an array runs its iterator, which takes several times as long as indexing it.
+export function parseRecordTuple(tuple: RecordTuple): RecordRow {
+  const scalars = tuple[0];
   return {
-    type,
-    id,
-    deletedAt,
-    day,
-    timestamp,
-    utcOffsetMinutes,
-    moodScore,
-    isFavorite,
-    title,
-    text,
-    tagIds,
-    photoIds,
+    type: scalars[0],
+    id: scalars[1],
+    deletedAt: scalars[2],
+    day: scalars[3],
+    timestamp: scalars[4],
+    utcOffsetMinutes: scalars[5],
+    moodScore: scalars[6],
+    isFavorite: scalars[7],
+    title: scalars[8],
+    text: scalars[9],
+    tagIds: tuple[1],
+    photoIds: tuple[2],
   };
 }
