@@ -9,7 +9,7 @@ import { themes } from './src/theme/tokens.json';
 const APPLICATION_ID = 'app.maknun.journal';
 
 /** Both stores require a higher number for each upload. */
-const BUILD_NUMBER = 3;
+const BUILD_NUMBER = 4;
 
 /** Only a development build gets the launcher's URL scheme and local network access. */
 const IS_DEVELOPMENT_BUILD = process.env.DEVELOPMENT_BUILD === '1';

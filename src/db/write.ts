@@ -16,7 +16,7 @@ export interface Transaction extends SqlExecutor {
 
 export type WriteServices = Pick<Services, 'clock' | 'cryptography'>;
 
-/** The only write path: runs `task` and updates the word index and streak cache in one transaction. */
+/** Runs `task` and updates the word index and streak cache in one transaction. */
 export function commitWrite<Result>(
   database: Database,
   { clock, cryptography }: WriteServices,
