@@ -17,9 +17,13 @@ export interface JournalOptions {
 }
 
 /** Stores what onboarding with `TEST_PASSCODE` would store, then runs `seed`. */
-export async function installJournal(services: Services, options: JournalOptions): Promise<void> {
+export async function installJournal(
+  services: Services,
+  options: JournalOptions,
+  passcodeGuard = createPasscodeGuard(services),
+): Promise<void> {
   const settings = { ...DEFAULT_SETTINGS, ...options.settings };
-  const { database } = await createJournal(services, createPasscodeGuard(services), {
+  const { database } = await createJournal(services, passcodeGuard, {
     passcode: TEST_PASSCODE,
     settings,
     tags: listStarterTags(createI18n(settings.language).t),

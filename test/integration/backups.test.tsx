@@ -12,6 +12,7 @@ import {
   enterRecoveryKey,
   openBackupScreen,
 } from '../features/backup/backupActions';
+import { reduceKeyDerivationCost } from '../support/keyDerivation';
 import { openAppWithAdapters } from '../support/adapters';
 import { enterPasscode, flushPendingWork, press } from '../support/app';
 import { CLOUD_TREE_URI, mockDirectoryPicker, mockSqlite } from '../support/mockBackupLibraries';
@@ -29,6 +30,8 @@ jest.mock('expo-file-system/legacy', () => ({
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+reduceKeyDerivationCost();
 
 /** Android's pickers send the app to the background, so the app comes back locked. */
 async function returnFromPicker(closePicker: () => void): Promise<void> {

@@ -4,8 +4,10 @@ import { App } from '@/app/App';
 import { getDigitSet, type Language } from '@/domain/settings';
 import { localizeDigits } from '@/i18n/numbers';
 import type { AppStatus } from '@/services/appState';
+import { createPasscodeGuard } from '@/session/passcodeGuard';
 
 import { createDevice, type Device, type DeviceOptions } from './device';
+import { createSingleIterationGuard } from './passcodeGuard';
 import { installJournal, TEST_PASSCODE, type JournalOptions } from '../../dev/installJournal';
 
 // Each tick scans every pending timer, and an unmounted app leaves one for each cached query.
@@ -95,16 +97,19 @@ export async function restartApp(device: Device): Promise<void> {
 export type AppOptions = DeviceOptions & JournalOptions;
 
 /** Returns a device on which onboarding is complete, in English unless `settings` says otherwise. */
-export async function createOnboardedDevice(options: AppOptions = {}): Promise<Device> {
+export async function createOnboardedDevice(
+  options: AppOptions = {},
+  createGuard = createPasscodeGuard,
+): Promise<Device> {
   const device = createDevice(options);
   const settings = { language: 'en' as const, ...options.settings };
-  await resolveWithTimers(installJournal(device, { ...options, settings }));
+  await resolveWithTimers(installJournal(device, { ...options, settings }, createGuard(device)));
   return device;
 }
 
 /** Launches the app on an onboarded device and unlocks it. */
 export async function openApp(options: AppOptions = {}): Promise<Device> {
-  const device = await createOnboardedDevice(options);
+  const device = await createOnboardedDevice(options, createSingleIterationGuard);
   await launchApp(device);
   if (!options.settings?.biometricsOn)
     await enterPasscode(TEST_PASSCODE, options.settings?.language);

@@ -2,7 +2,7 @@ import { addScoreTotals, analyzeRhythm, calculateTagImpacts, DAY_PARTS } from '@
 import { MOOD_SCORES } from '@/domain/records';
 import { groupItems } from '@/lib/groupItems';
 
-import { createRandom } from '../../../bench/random';
+import { createRandom } from '../../bench/random';
 
 const JOURNAL_COUNT = 200;
 const MAX_FALSE_CLAIM_COUNT = 10;
