@@ -12,9 +12,9 @@ import {
   enterRecoveryKey,
   openBackupScreen,
 } from '../features/backup/backupActions';
-import { reduceKeyDerivationCost } from '../support/keyDerivation';
 import { openAppWithAdapters } from '../support/adapters';
 import { enterPasscode, flushPendingWork, press } from '../support/app';
+import { reduceKeyDerivationCost } from '../support/keyDerivation';
 import { CLOUD_TREE_URI, mockDirectoryPicker, mockSqlite } from '../support/mockBackupLibraries';
 import { mockDocumentPicker } from '../support/mockDocumentPicker';
 import { addEntry } from '../support/records';
