@@ -18,7 +18,7 @@ export interface RecordQuery extends RecordFilter {
   hasWholeBody?: boolean;
 }
 
-export type BoundedFilter = Omit<RecordQuery, 'limit'>;
+type BoundedFilter = Omit<RecordQuery, 'limit'>;
 
 /** The fields that order the list, which are also the leading columns of each table's index. */
 export function listKeyFields({ deletedAfter }: RecordFilter): (keyof RecordKey)[] {
